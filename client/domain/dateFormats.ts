@@ -1,0 +1,40 @@
+import { getWeekEndDate } from './weeks';
+
+/**
+ * Returns a device-locale formatter for the wall-clock value of a date or a start. The value is
+ * formatted as UTC, so the device's current time zone does not shift it.
+ */
+function createFormatter(options: Intl.DateTimeFormatOptions): (dateOrStart: string) => string {
+  let format: Intl.DateTimeFormat | undefined;
+  return (dateOrStart) => {
+    format ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+    const time = dateOrStart.slice(11, 19) || '00:00:00';
+    return format.format(new Date(`${dateOrStart.slice(0, 10)}T${time}Z`));
+  };
+}
+
+// The examples are en-GB.
+/** "18:10" */
+export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
+/** "Mon" */
+export const formatShortWeekday = createFormatter({ weekday: 'short' });
+/** "Monday" */
+export const formatWeekday = createFormatter({ weekday: 'long' });
+/** "4 Jan" */
+export const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
+/** "4 Jan 2027" */
+export const formatDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
+
+/**
+ * Gives "4 – 10 Jan" or "28 Dec – 3 Jan", with the year when the week ends before the year of
+ * `today`. Hermes has no `Intl.DateTimeFormat.formatRange`.
+ */
+export function formatWeekRange(weekStartDate: string, today: string): string {
+  const endDate = getWeekEndDate(weekStartDate);
+  const isEarlierYear = endDate.slice(0, 4) < today.slice(0, 4);
+  const startText = formatDayAndMonth(weekStartDate);
+  const endText = isEarlierYear ? formatDate(endDate) : formatDayAndMonth(endDate);
+  const isSameMonth = weekStartDate.slice(0, 7) === endDate.slice(0, 7);
+  const leadingDay = isSameMonth ? /^\d+\.?(?= )/.exec(startText)?.[0] : undefined;
+  return `${leadingDay ?? startText} – ${endText}`;
+}

@@ -1,0 +1,39 @@
+import { MS_PER_MINUTE } from './dates';
+import type { Workout } from './workout';
+
+type TimedWorkout = Pick<Workout, 'start' | 'durationMin'>;
+
+export interface TimeInterval {
+  startMs: number;
+  endMs: number;
+}
+
+export function getWorkoutInterval({ start, durationMin }: TimedWorkout): TimeInterval {
+  const startMs = Date.parse(start);
+  return { startMs, endMs: startMs + Math.round(durationMin * MS_PER_MINUTE) };
+}
+
+/** True when the intervals share more than 50% of the shorter one. */
+export function isOverlapping(left: TimeInterval, right: TimeInterval): boolean {
+  const sharedMs = Math.min(left.endMs, right.endMs) - Math.max(left.startMs, right.startMs);
+  return sharedMs * 2 > Math.min(left.endMs - left.startMs, right.endMs - right.startMs);
+}
+
+/** Returns the ids of all workouts that overlap another. */
+export function findOverlappingIds(
+  workouts: readonly (TimedWorkout & { id: string })[],
+): Set<string> {
+  const intervals = workouts
+    .map((workout) => ({ id: workout.id, ...getWorkoutInterval(workout) }))
+    .sort((left, right) => left.startMs - right.startMs);
+  const overlappingIds = new Set<string>();
+  let openIntervals: typeof intervals = [];
+  for (const interval of intervals) {
+    openIntervals = openIntervals.filter(({ endMs }) => endMs > interval.startMs);
+    for (const earlier of openIntervals) {
+      if (isOverlapping(earlier, interval)) overlappingIds.add(earlier.id).add(interval.id);
+    }
+    openIntervals.push(interval);
+  }
+  return overlappingIds;
+}

@@ -1,0 +1,56 @@
+import { getLocalDate } from './dates';
+import { calculateMet, convertActiveEnergy, isHighIntensity, type MetResult } from './met';
+
+/** The values from which every other figure of a workout is derived. */
+export interface WorkoutMeasurements {
+  activityType: string;
+  /** ISO timestamp with the UTC offset in force where the workout happened. */
+  start: string;
+  durationMin: number;
+  /** Total energy. Derived from `activeEnergyKcal` when that is set. */
+  energyKcal: number | null;
+  activeEnergyKcal: number | null;
+  avgHr: number | null;
+  peakHr: number | null;
+  metOverride: number | null;
+  /** The weight at creation; edits reuse it. */
+  weightKg: number;
+  z4Min: number;
+  z5Min: number;
+  hrSampleCount: number;
+}
+
+export interface WorkoutScore extends MetResult {
+  highIntensity: boolean;
+  /** The calendar date of `start`, which decides the week. */
+  localDate: string;
+}
+
+export interface Workout extends WorkoutMeasurements, WorkoutScore {
+  id: string;
+  source: 'manual' | 'health';
+  externalId: string | null;
+  /** Bundle identifier or package name of the app that wrote the health record. */
+  sourceId: string | null;
+  sourceName: string | null;
+  hidden: boolean;
+  /** UTC ISO timestamps. */
+  createdAt: string;
+  updatedAt: string;
+}
+
+/** Returns `workout` with all derived fields recalculated. Every write path calls this. */
+export function scoreWorkout<T extends WorkoutMeasurements>(workout: T): T & WorkoutScore {
+  const energyKcal =
+    workout.activeEnergyKcal === null
+      ? workout.energyKcal
+      : convertActiveEnergy(workout.activeEnergyKcal, workout.weightKg, workout.durationMin);
+  const result = calculateMet({ ...workout, energyKcal });
+  return {
+    ...workout,
+    ...result,
+    energyKcal,
+    highIntensity: isHighIntensity({ ...workout, met: result.met }),
+    localDate: getLocalDate(workout.start),
+  };
+}

@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+
+export interface DateTimeDialogProps {
+  /** The dialog displays and returns times in the device's time zone. */
+  initialValue: Date;
+  maximumDate: Date;
+  /** `value` can exceed `maximumDate`: Android's time dialog has no upper bound. */
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}
+
+export interface DateTimePicker {
+  /** Open while mounted. Calls exactly one of `onConfirm` and `onCancel`. */
+  Dialog: ComponentType<DateTimeDialogProps>;
+}
