@@ -1,0 +1,27 @@
+import type { ExerciseSegmentType } from 'react-native-health-connect';
+import type { TimeInterval } from '@/domain/overlap';
+import type { ExerciseSession } from './library';
+
+/** Rest between sets is another segment type and counts as exercise. */
+const PAUSE_SEGMENT_TYPE: typeof ExerciseSegmentType.PAUSE = 39;
+
+export function parseInterval(record: { startTime: string; endTime: string }): TimeInterval {
+  return { startMs: Date.parse(record.startTime), endMs: Date.parse(record.endTime) };
+}
+
+function getOverlapMs(left: TimeInterval, right: TimeInterval): number {
+  return Math.max(0, Math.min(left.endMs, right.endMs) - Math.max(left.startMs, right.startMs));
+}
+
+/**
+ * Returns the unpaused time of `session` within `interval`. Health Connect accepts only segments
+ * that lie within their session and do not overlap.
+ */
+export function getActiveMs(session: ExerciseSession, interval: TimeInterval): number {
+  return (session.segments ?? [])
+    .filter(({ segmentType }) => segmentType === PAUSE_SEGMENT_TYPE)
+    .reduce(
+      (activeMs, pause) => activeMs - getOverlapMs(interval, parseInterval(pause)),
+      getOverlapMs(interval, parseInterval(session)),
+    );
+}

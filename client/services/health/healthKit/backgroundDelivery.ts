@@ -1,0 +1,47 @@
+import type { UpdateFrequency } from '@kingstinct/react-native-healthkit';
+import { withStoreTimeout } from '../storeTimeout';
+import type { HealthSource } from '../types';
+import { WORKOUT_TYPE, type HealthKitLibrary } from './library';
+
+const FREQUENCY_IMMEDIATE: UpdateFrequency.immediate = 1;
+
+export function createBackgroundDelivery(
+  library: HealthKitLibrary,
+): Pick<HealthSource, 'subscribeBackground' | 'unsubscribeBackground'> {
+  let subscription: { remove(): unknown } | null = null;
+  let lastOperation = Promise.resolve();
+
+  /** The native calls run concurrently, so overlapping operations could finish in either order. */
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
+  }
+
+  function removeSubscription(): void {
+    subscription?.remove();
+    subscription = null;
+  }
+
+  return {
+    subscribeBackground: (onChange) =>
+      enqueueOperation(async () => {
+        // The library holds one callback per type. Removal and configuration both delete it.
+        removeSubscription();
+        await withStoreTimeout(
+          library.configureBackgroundTypes([WORKOUT_TYPE], FREQUENCY_IMMEDIATE),
+        );
+        subscription = library.subscribeToChanges(WORKOUT_TYPE, () => {
+          // The library takes no result. A failed import keeps its anchor for the next trigger.
+          onChange().catch(() => {});
+        });
+      }),
+
+    unsubscribeBackground: () =>
+      enqueueOperation(async () => {
+        removeSubscription();
+        // The first call stops the observers; without the second, iOS still wakes the app.
+        await withStoreTimeout(library.clearBackgroundTypes());
+        await withStoreTimeout(library.disableAllBackgroundDelivery());
+      }),
+  };
+}
