@@ -1,0 +1,2 @@
+/** Implemented by the `.ios.ts` and `.android.ts` files. */
+export function openHealthSettings(): Promise<void>;
