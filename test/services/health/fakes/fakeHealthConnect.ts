@@ -1,0 +1,255 @@
+import type {
+  HealthConnectRecordResult,
+  Permission,
+  ReadRecordsResult,
+  RecordType,
+} from 'react-native-health-connect';
+import type {
+  ExerciseSession,
+  HealthConnectLibrary,
+} from '@/services/health/healthConnect/library';
+import { createCallInterceptor } from './callInterceptor';
+import {
+  addMinutes,
+  applyWorkoutDefaults,
+  DEFAULT_SOURCE_ID,
+  type SampleInput,
+  type WorkoutInput,
+} from './workoutInput';
+
+type StoredRecord = Extract<HealthConnectRecordResult, { startTime: string }>;
+
+interface EnergyInput {
+  start: string;
+  elapsedMin: number;
+  energyKcal: number;
+  recordType?: 'TotalCaloriesBurned' | 'ActiveCaloriesBurned';
+  sourceId?: string;
+}
+
+export function createNativeError(code: string, message: string) {
+  return Object.assign(new Error(message), { code });
+}
+
+/** Models react-native-health-connect. No permission starts as granted. */
+export function createFakeHealthConnect() {
+  const { interceptCall, controls } = createCallInterceptor<keyof HealthConnectLibrary>();
+  const state = {
+    sdkStatus: 3,
+    isInitialized: false,
+    isInBackground: false,
+    grantedTypes: new Set<string>(),
+    /** The types that the user leaves off in the permission prompt. */
+    refusedTypes: new Set<string>(),
+    /** The records that fail native validation and so reject every page that holds them. */
+    invalidRecordIds: new Set<string | undefined>(),
+    pageSize: 1000,
+    lastPageToken: null as null | undefined | '',
+  };
+  const recordsById = new Map<string, StoredRecord>();
+  /** An entry without `record` is a deletion. */
+  const changeLog: { id: string; recordType: RecordType; record?: StoredRecord }[] = [];
+  const tokens = new Map<
+    string,
+    { logIndex: number; recordTypes: RecordType[]; isExpired: boolean }
+  >();
+
+  function assertInitialized() {
+    if (!state.isInitialized) {
+      throw createNativeError('CLIENT_NOT_INITIALIZED', 'Health Connect client is not initialized');
+    }
+  }
+
+  function assertReadable(recordType: RecordType) {
+    const isBlocked = state.isInBackground && !state.grantedTypes.has('BackgroundAccessPermission');
+    if (isBlocked || !state.grantedTypes.has(recordType)) {
+      throw createNativeError('PERMISSION_ERROR', `Caller may not read ${recordType}`);
+    }
+  }
+
+  function assertValid(records: StoredRecord[]) {
+    if (records.some(({ metadata }) => state.invalidRecordIds.has(metadata?.id))) {
+      throw createNativeError('ARGUMENT_VALIDATION_ERROR', 'startTime must be before endTime.');
+    }
+  }
+
+  /** The library never reports the history permission. */
+  function listGrantedPermissions() {
+    return [...state.grantedTypes]
+      .filter((recordType) => recordType !== 'ReadHealthDataHistory')
+      .map((recordType) => ({ accessType: 'read', recordType }) as Permission);
+  }
+
+  function createToken(logIndex: number, recordTypes: RecordType[]) {
+    const token = `token-${tokens.size}`;
+    tokens.set(token, { logIndex, recordTypes, isExpired: false });
+    return token;
+  }
+
+  function upsertRecord(
+    fields: StoredRecord,
+    dataOrigin: string,
+    id = `record-${changeLog.length}`,
+  ) {
+    const record = { metadata: { id, dataOrigin }, ...fields };
+    recordsById.set(id, record);
+    changeLog.push({ id, recordType: record.recordType, record });
+    return id;
+  }
+
+  function addEnergy({
+    start,
+    elapsedMin,
+    energyKcal,
+    recordType = 'TotalCaloriesBurned',
+    sourceId = DEFAULT_SOURCE_ID,
+  }: EnergyInput) {
+    const energy = {
+      inKilocalories: energyKcal,
+      inCalories: energyKcal * 1000,
+      inKilojoules: energyKcal * 4.184,
+      inJoules: energyKcal * 4184,
+    };
+    return upsertRecord(
+      { recordType, startTime: start, endTime: addMinutes(start, elapsedMin), energy },
+      sourceId,
+    );
+  }
+
+  const library: HealthConnectLibrary = {
+    async getSdkStatus() {
+      await interceptCall('getSdkStatus');
+      return state.sdkStatus;
+    },
+
+    async initialize() {
+      await interceptCall('initialize');
+      if (state.sdkStatus !== 3)
+        throw createNativeError('SERVICE_UNAVAILABLE', 'Service not available');
+      state.isInitialized = true;
+      return true;
+    },
+
+    async requestPermission(permissions) {
+      await interceptCall('requestPermission', permissions);
+      assertInitialized();
+      for (const { recordType } of permissions) {
+        if (!state.refusedTypes.has(recordType)) state.grantedTypes.add(recordType);
+      }
+      return listGrantedPermissions();
+    },
+
+    async getGrantedPermissions() {
+      await interceptCall('getGrantedPermissions');
+      assertInitialized();
+      return listGrantedPermissions();
+    },
+
+    async readRecords(recordType, options) {
+      await interceptCall('readRecords', recordType, options);
+      assertInitialized();
+      assertReadable(recordType);
+      const { timeRangeFilter: range, dataOriginFilter: origins = [], pageToken } = options;
+      const startMs = 'startTime' in range ? Date.parse(range.startTime) : -Infinity;
+      const endMs = 'endTime' in range ? Date.parse(range.endTime) : Infinity;
+      if (startMs >= endMs) {
+        throw createNativeError('ARGUMENT_VALIDATION_ERROR', 'end time needs be after start time');
+      }
+      const matches = [...recordsById.values()]
+        .filter((record) => record.recordType === recordType)
+        .filter(
+          ({ startTime }) => Date.parse(startTime) >= startMs && Date.parse(startTime) < endMs,
+        )
+        .filter(
+          ({ metadata }) => origins.length === 0 || origins.includes(metadata?.dataOrigin ?? ''),
+        )
+        .sort((left, right) => Date.parse(left.startTime) - Date.parse(right.startTime));
+      const startIndex = Number(pageToken ?? 0);
+      const endIndex = startIndex + state.pageSize;
+      const page = matches.slice(startIndex, endIndex);
+      assertValid(page);
+      // The declarations omit the null that the native module returns.
+      return {
+        records: page.map(({ recordType: _, ...record }) => record),
+        pageToken: endIndex < matches.length ? String(endIndex) : state.lastPageToken,
+      } as unknown as ReadRecordsResult<typeof recordType>;
+    },
+
+    async getChanges(request) {
+      await interceptCall('getChanges', request);
+      assertInitialized();
+      const token = tokens.get(
+        request.changesToken ?? createToken(changeLog.length, request.recordTypes ?? []),
+      );
+      if (!token) throw createNativeError('ARGUMENT_VALIDATION_ERROR', 'Invalid token');
+      token.recordTypes.forEach(assertReadable);
+      const changes = changeLog
+        .slice(token.isExpired ? changeLog.length : token.logIndex)
+        .filter(({ recordType }) => token.recordTypes.includes(recordType));
+      const page = changes.slice(0, state.pageSize);
+      const nextChange = changes[state.pageSize];
+      const upsertedRecords = page.flatMap(({ record }) => record ?? []);
+      assertValid(upsertedRecords);
+      return {
+        upsertionChanges: upsertedRecords.map((record) => ({ record })),
+        deletionChanges: page.filter(({ record }) => !record).map(({ id }) => ({ recordId: id })),
+        nextChangesToken: createToken(
+          nextChange ? changeLog.indexOf(nextChange) : changeLog.length,
+          token.recordTypes,
+        ),
+        hasMore: nextChange !== undefined,
+        changesTokenExpired: token.isExpired,
+      };
+    },
+  };
+
+  return {
+    library,
+    state,
+    ...controls,
+    addEnergy,
+
+    addWorkout(input: WorkoutInput, overrides: Partial<ExerciseSession> = {}) {
+      const { id, start, elapsedMin, pausedMin, energyKcal, sourceId } =
+        applyWorkoutDefaults(input);
+      const pause = {
+        startTime: addMinutes(start, (elapsedMin - pausedMin) / 2),
+        endTime: addMinutes(start, (elapsedMin + pausedMin) / 2),
+        segmentType: 39,
+        repetitions: 0,
+      };
+      const session = {
+        startTime: start,
+        endTime: addMinutes(start, elapsedMin),
+        exerciseType: 56,
+        segments: pausedMin > 0 ? [pause] : [],
+        ...overrides,
+      };
+      upsertRecord({ recordType: 'ExerciseSession', ...session }, sourceId, id);
+      if (energyKcal !== undefined) addEnergy({ start, elapsedMin, energyKcal, sourceId });
+    },
+
+    deleteWorkout(id: string) {
+      recordsById.delete(id);
+      changeLog.push({ id, recordType: 'ExerciseSession' });
+    },
+
+    /** Adds one series record and returns its id. */
+    addHeartRate(samples: SampleInput[], sourceId = DEFAULT_SOURCE_ID) {
+      const timesMs = samples.map(({ time }) => Date.parse(time));
+      return upsertRecord(
+        {
+          recordType: 'HeartRate',
+          startTime: new Date(Math.min(...timesMs)).toISOString(),
+          endTime: new Date(Math.max(...timesMs)).toISOString(),
+          samples: samples.map(({ time, bpm }) => ({ time, beatsPerMinute: bpm })),
+        },
+        sourceId,
+      );
+    },
+
+    expireTokens() {
+      for (const token of tokens.values()) token.isExpired = true;
+    },
+  };
+}
