@@ -5,7 +5,7 @@ import type { HealthConnectLibrary } from './library';
 type PermissionRequest = Parameters<HealthConnectLibrary['requestPermission']>[0];
 export type ReadableTypes = ReadonlySet<PermissionRequest[number]['recordType']>;
 
-/** Each entry needs its `android.permission.health` permission in app.config.ts. */
+/** Each entry needs its `android.permission.health` permission in app.json. */
 const READ_REQUEST: PermissionRequest = [
   { accessType: 'read', recordType: 'ExerciseSession' },
   { accessType: 'read', recordType: 'HeartRate' },
