@@ -1,0 +1,23 @@
+/** Runs test/native/app under one platform's preset. `*.ios.test.*` and `*.android.test.*` run under one only. */
+function createAppProject(platform, otherPlatform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/native/app/**/*.test.{ts,tsx}', `!**/*.${otherPlatform}.test.*`],
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/client/$1' },
+  };
+}
+
+module.exports = {
+  // The first test of a suite includes the transformation of React Native.
+  testTimeout: 60_000,
+  projects: [
+    createAppProject('ios', 'android'),
+    createAppProject('android', 'ios'),
+    {
+      displayName: 'build',
+      testMatch: ['<rootDir>/test/native/build/**/*.test.ts'],
+    },
+  ],
+};
