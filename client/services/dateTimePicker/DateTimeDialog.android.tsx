@@ -1,0 +1,56 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { DateTimeDialogProps } from './types';
+
+type PickerMode = 'date' | 'time';
+
+/** Resolves `value` with its date or its time replaced, or null if the dialog gave no answer. */
+function openPicker(mode: PickerMode, value: Date, maximumDate?: Date): Promise<Date | null> {
+  return new Promise((resolve) => {
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      maximumDate,
+      onValueChange: (_event, selectedValue) => resolve(selectedValue),
+      onDismiss: () => resolve(null),
+      onError: () => resolve(null),
+    });
+  });
+}
+
+/** Android has no combined picker: this opens the system date dialog, then the time dialog. */
+export function DateTimeDialog({
+  initialValue,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}: DateTimeDialogProps): null {
+  const openDatePicker = useEffectEvent(() => openPicker('date', initialValue, maximumDate));
+  const reportResult = useEffectEvent((value: Date | null) =>
+    value ? onConfirm(value) : onCancel(),
+  );
+
+  useEffect(() => {
+    /** Null once the result is reported or the component is unmounted. */
+    let openMode: PickerMode | null = 'date';
+
+    async function pickDateAndTime(): Promise<void> {
+      const date = await openDatePicker();
+      if (!openMode) return;
+      openMode = 'time';
+      const value = date && (await openPicker('time', date));
+      if (!openMode) return;
+      openMode = null;
+      reportResult(value);
+    }
+
+    void pickDateAndTime();
+    return () => {
+      if (openMode) void DateTimePickerAndroid.dismiss(openMode);
+      openMode = null;
+    };
+  }, []);
+
+  return null;
+}
