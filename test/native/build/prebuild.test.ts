@@ -1,12 +1,13 @@
 import plist from '@expo/plist';
 import { AndroidConfig, XML } from 'expo/config-plugins';
-import { cpSync, existsSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import packageLock from '../../../package-lock.json';
 import { version } from '../../../package.json';
 import { BACKFILL_WEEK_COUNT } from '../../../client/services/health/types';
-import { createTemporaryDirectory, EXPO_TIMEOUT_MS, PROJECT_ROOT, runExpo } from './expoCli';
+import { EXPO_TIMEOUT_MS, runExpo } from './expoCli';
+import { copyProject, PROJECT_ROOT } from './projectCopy';
 
 const APP_ID = 'org.briskweek.app';
 const ANDROID_MAIN = 'android/app/src/main';
@@ -45,15 +46,7 @@ async function readLibraryPermissions() {
 }
 
 beforeAll(async () => {
-  projectDirectory = createTemporaryDirectory();
-  for (const path of ['app.json', 'package.json', 'assets', 'plugins']) {
-    cpSync(join(PROJECT_ROOT, path), join(projectDirectory, path), { recursive: true });
-  }
-  symlinkSync(
-    join(PROJECT_ROOT, 'node_modules'),
-    join(projectDirectory, 'node_modules'),
-    'junction',
-  );
+  projectDirectory = copyProject(['app.json', 'package.json', 'assets', 'plugins']);
   await runExpo(['prebuild', '--no-install'], projectDirectory);
 }, EXPO_TIMEOUT_MS);
 
