@@ -1,5 +1,11 @@
 import { getLocalDate } from './dates';
-import { calculateMet, convertActiveEnergy, isHighIntensity, type MetResult } from './met';
+import {
+  calculateMet,
+  convertActiveEnergy,
+  isHighIntensity,
+  type MetInput,
+  type MetResult,
+} from './met';
 
 /** The values from which every other figure of a workout is derived. */
 export interface WorkoutMeasurements {
@@ -19,6 +25,9 @@ export interface WorkoutMeasurements {
   z5Min: number;
   hrSampleCount: number;
 }
+
+/** The measurements that decide MET and MET-hours. */
+export type CalculationInput = Pick<WorkoutMeasurements, keyof MetInput | 'activeEnergyKcal'>;
 
 export interface WorkoutScore extends MetResult {
   highIntensity: boolean;

@@ -1,0 +1,59 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand/react';
+
+import { CrashBoundary } from '@/components/startup/CrashBoundary';
+import { AppearanceProvider } from '@/components/ui/AppearanceProvider';
+import { ICON_FONT_SOURCES } from '@/components/ui/AppIcon';
+import { SnackbarProvider } from '@/components/ui/SnackbarProvider';
+import { FONT_SOURCES } from '@/constants/typography';
+import { AppNavigator } from '@/navigation/AppNavigator';
+import { CrashScreen } from '@/screens/CrashScreen';
+import { StorageRecoveryScreen } from '@/screens/StorageRecoveryScreen';
+import type { AppServices } from '@/services/types';
+import { createAppStore } from '@/store/appStore';
+import { AppStoreContext } from '@/store/selectors';
+import { synchronizeStore } from '@/store/synchronizeStore';
+import { getAppContext } from '@/usecases/appContext';
+
+interface AppProps {
+  services: AppServices;
+}
+
+/** Keeps the splash screen until the fonts and the database have both settled. */
+function AppContent({ services }: AppProps): ReactNode {
+  const [store] = useState(() => createAppStore(getAppContext(services)));
+  useEffect(() => synchronizeStore(store), [store]);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_SOURCES, ...ICON_FONT_SOURCES });
+  const status = useStore(store, (state) =>
+    state.snapshot ? 'ready' : (state.failure ?? 'loading'),
+  );
+  const isSettled = status !== 'loading' && (areFontsLoaded || fontError !== null);
+  useEffect(() => {
+    if (isSettled) hideSplashScreen();
+  }, [isSettled]);
+
+  return (
+    <AppStoreContext value={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SnackbarProvider>
+          {isSettled &&
+            (status === 'ready' ? <AppNavigator /> : <StorageRecoveryScreen failure={status} />)}
+        </SnackbarProvider>
+      </SafeAreaProvider>
+    </AppStoreContext>
+  );
+}
+
+export function App({ services }: AppProps): ReactNode {
+  const { useFontScale } = services.systemSettings;
+  return (
+    <AppearanceProvider fontScale={useFontScale()}>
+      <CrashBoundary Fallback={CrashScreen}>
+        <AppContent services={services} />
+      </CrashBoundary>
+    </AppearanceProvider>
+  );
+}

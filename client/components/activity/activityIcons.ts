@@ -1,0 +1,67 @@
+import type { IconName } from '@/components/ui/AppIcon';
+import { getActivity } from '@/domain/activities';
+
+const ICONS_BY_CATEGORY: Record<string, IconName> = {
+  Walking: 'walk',
+  Running: 'run-fast',
+  Cycling: 'bike',
+  Water: 'swim',
+  'Gym and classes': 'human-handsup',
+  'Gentle and seated': 'meditation',
+  Dancing: 'dance-ballroom',
+  Garden: 'flower',
+};
+
+const ICONS_BY_KEY: Record<string, IconName> = {
+  brisk_walk: 'run',
+  very_brisk_walk: 'run',
+  dog_walk: 'dog-side',
+  uphill_walk: 'slope-uphill',
+  easy_hike: 'hiking',
+  hiking: 'hiking',
+  cross_country_hike: 'hiking',
+  nordic_walk: 'hiking',
+  brisk_nordic_walk: 'hiking',
+  stick_walk: 'human-cane',
+  rollator_walk: 'human-walker',
+  slow_stairs: 'stairs',
+  stair_climbing: 'stairs',
+  ebike_low_assist: 'bicycle-electric',
+  ebike_high_assist: 'bicycle-electric',
+  water_aerobics: 'pool',
+  pool_walk: 'pool',
+  kayaking: 'kayaking',
+  strength: 'weight-lifter',
+  mixed_weights: 'dumbbell',
+  rowing: 'rowing',
+  stair_machine: 'stairs',
+  circuits: 'kettlebell',
+  interval_training: 'timer-outline',
+  yoga: 'yoga',
+  power_yoga: 'yoga',
+  chair_exercise: 'seat',
+  sit_to_stand: 'seat',
+  wheelchair: 'wheelchair-accessibility',
+  handcycle: 'wheelchair-accessibility',
+  digging: 'shovel',
+  raking: 'rake',
+  mowing: 'mower',
+  golf: 'golf',
+  golf_buggy: 'golf-cart',
+  tennis: 'tennis',
+  tennis_doubles: 'tennis',
+  pickleball: 'racquetball',
+  table_tennis: 'table-tennis',
+  badminton: 'badminton',
+  lawn_bowls: 'bowling',
+  bowling: 'bowling',
+  football: 'soccer',
+  walking_football: 'soccer',
+  downhill_skiing: 'ski',
+  cross_country_skiing: 'ski-cross-country',
+  snowshoeing: 'snowshoeing',
+};
+
+export function getActivityIconName(key: string): IconName {
+  return ICONS_BY_KEY[key] ?? ICONS_BY_CATEGORY[getActivity(key).category] ?? 'heart-pulse';
+}

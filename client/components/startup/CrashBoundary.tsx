@@ -1,0 +1,33 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { Component, type ComponentType, type ReactNode } from 'react';
+
+interface CrashBoundaryProps {
+  Fallback: ComponentType<{ onRestart: () => void }>;
+  children: ReactNode;
+}
+
+interface CrashBoundaryState {
+  hasCrashed: boolean;
+}
+
+/** Replaces the tree after a render error. The error is not logged: it can contain health values. */
+export class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
+  override state: CrashBoundaryState = { hasCrashed: false };
+
+  static getDerivedStateFromError(): CrashBoundaryState {
+    return { hasCrashed: true };
+  }
+
+  override componentDidCatch(): void {
+    hideSplashScreen();
+  }
+
+  override render(): ReactNode {
+    const { Fallback, children } = this.props;
+    return this.state.hasCrashed ? (
+      <Fallback onRestart={() => this.setState({ hasCrashed: false })} />
+    ) : (
+      children
+    );
+  }
+}

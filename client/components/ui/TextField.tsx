@@ -1,0 +1,131 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/spacing';
+import type { TextVariant } from '@/constants/typography';
+import { useColors, useIsLargeText } from '@/hooks/useAppearance';
+import { useTextStyle } from '@/hooks/useTextStyle';
+
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { Column, Row } from './FlexLayout';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  /** The visible label and the accessible name. */
+  label: string;
+  /** For a field whose card title or unit already labels it visually. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string | null;
+  /** Displayed inside the field, or below it with large text. */
+  unit?: string;
+  variant?: TextVariant;
+  /** Controls on each side of the field. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  unit,
+  variant = 'body',
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const colors = useColors();
+  // A line height misaligns the text of a single-line input on iOS.
+  const { fontFamily, fontSize, color } = StyleSheet.flatten(useTextStyle(variant, 'text'));
+  const isUnitInside = !useIsLargeText() && unit !== undefined;
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColor = error ? colors.danger : isFocused ? colors.text : colors.outline;
+
+  return (
+    <Column gap="xs">
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="bodyStrong">
+          {label}
+        </AppText>
+      )}
+      <Row>
+        {leading}
+        <View style={styles.frame}>
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            accessibilityHint={error ?? unit}
+            allowFontScaling={false}
+            autoCorrect={false}
+            autoComplete="off"
+            returnKeyType="done"
+            placeholderTextColor={colors.textMuted}
+            style={[
+              styles.input,
+              isUnitInside && styles.inputWithUnit,
+              { fontFamily, fontSize, color, borderColor, backgroundColor: colors.input },
+            ]}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            {...inputProps}
+          />
+          {isUnitInside && (
+            <View aria-hidden style={styles.unit}>
+              <AppText variant="caption" color="textMuted">
+                {unit}
+              </AppText>
+            </View>
+          )}
+        </View>
+        {trailing}
+      </Row>
+      {unit !== undefined && !isUnitInside && (
+        <AppText aria-hidden variant="caption" color="textMuted" align="center">
+          {unit}
+        </AppText>
+      )}
+      <FieldError message={error} />
+      {hint !== undefined && (
+        <AppText variant="caption" color="textMuted">
+          {hint}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+// The unit overlays the input's padding, so the whole field is one touch target.
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  input: {
+    width: '100%',
+    minHeight: 52,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+  },
+  inputWithUnit: { paddingLeft: SPACING.xs, paddingRight: '50%', textAlign: 'right' },
+  unit: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '50%',
+    right: 0,
+    paddingLeft: SPACING.sm,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ZoneName } from '@/components/zone/ZoneName';
+import { SPACING } from '@/constants/spacing';
+import { formatMetHours } from '@/domain/rounding';
+import {
+  formatWeeklyTotal,
+  getWeeklyZone,
+  isRoundedUpToThreshold,
+  ROUNDED_UP_PREFIX,
+  ZONE_LABELS,
+} from '@/domain/zones';
+import { useAppearance } from '@/hooks/useAppearance';
+
+import { GaugeArc } from './GaugeArc';
+
+const MAX_GAUGE_WIDTH = 326;
+/** Below this width the unit and the zone name do not fit inside the arc. */
+const MIN_INLINE_WIDTH = 290;
+/** Space between the band's centre line and the edge of the drawing, for the labels. */
+const LABEL_MARGIN = 35;
+
+interface WeekGaugeProps {
+  totalMetH: number;
+  showsNextWalk: boolean;
+  testIdPrefix: string;
+}
+
+export function WeekGauge({ totalMetH, showsNextWalk, testIdPrefix }: WeekGaugeProps): ReactNode {
+  // The screen and the card each have one margin on both sides.
+  const width = Math.min(useWindowDimensions().width - 4 * SPACING.lg, MAX_GAUGE_WIDTH);
+  const isInline = useAppearance().fontScale <= 1 && width >= MIN_INLINE_WIDTH;
+  const geometry = { centerX: width / 2, centerY: width / 2, radius: width / 2 - LABEL_MARGIN };
+  const zone = getWeeklyZone(totalMetH);
+  const isRoundedUp = isRoundedUpToThreshold(totalMetH);
+  const totalText = formatMetHours(totalMetH);
+  const isFullSize = width === MAX_GAUGE_WIDTH && !isRoundedUp && totalText.length <= 4;
+  const caption = (
+    <>
+      <AppText variant="caption" color="textMuted">
+        MET-hours
+      </AppText>
+      <ZoneName testID={`${testIdPrefix}-zone`} zone={zone} variant="subtitle" align="center" />
+    </>
+  );
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Weekly gauge: ${formatWeeklyTotal(totalMetH)} MET-hours, ${ZONE_LABELS[zone]} zone`}
+      style={styles.gauge}
+    >
+      <View>
+        <GaugeArc geometry={geometry} totalMetH={totalMetH} showsNextWalk={showsNextWalk} />
+        <View style={[styles.center, !isInline && styles.raisedCenter]}>
+          {isRoundedUp && (
+            <AppText variant="labelStrong" color="textMuted">
+              {ROUNDED_UP_PREFIX}
+            </AppText>
+          )}
+          <AppText
+            testID={`${testIdPrefix}-total`}
+            variant={isFullSize ? 'display' : 'figureLarge'}
+            style={styles.total}
+          >
+            {totalText}
+          </AppText>
+          {isInline && caption}
+        </View>
+      </View>
+      {!isInline && caption}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gauge: { alignItems: 'center' },
+  center: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center' },
+  raisedCenter: { bottom: SPACING.lg },
+  total: { marginBottom: -SPACING.xs },
+});

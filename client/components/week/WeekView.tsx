@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { formatMetHours } from '@/domain/rounding';
+import { getWeekEndDate, isDateInWeek } from '@/domain/weeks';
+import type { WeekOverview } from '@/domain/weekSummary';
+import { useIsLargeText } from '@/hooks/useAppearance';
+import { useToday } from '@/store/selectors';
+
+import { DayBars } from './DayBars';
+import { NextWalkHint } from './NextWalkHint';
+import { WeekGauge } from './WeekGauge';
+import { WorkoutRow } from './WorkoutRow';
+
+interface WeekViewProps {
+  week: WeekOverview;
+  testIdPrefix: string;
+  /** A second action for the empty state. */
+  emptyAction?: ReactNode;
+}
+
+/** The cards of one week, current or past. Render it inside a `ScreenLayout`. */
+export function WeekView({ week, testIdPrefix, emptyAction }: WeekViewProps): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const isLargeText = useIsLargeText();
+  const { weekStartDate, totalMetH } = week.summary;
+  const isCurrentWeek = isDateInWeek(today, weekStartDate);
+  const hint = isCurrentWeek && (
+    <NextWalkHint totalMetH={totalMetH} testID={`${testIdPrefix}-hint`} />
+  );
+
+  function openEditor(): void {
+    navigation.navigate(
+      'WorkoutEditor',
+      isCurrentWeek ? {} : { prefill: { date: getWeekEndDate(weekStartDate) } },
+    );
+  }
+
+  return (
+    <>
+      <SectionCard isTinted gap="md">
+        <WeekGauge
+          totalMetH={totalMetH}
+          showsNextWalk={isCurrentWeek}
+          testIdPrefix={testIdPrefix}
+        />
+        {!isLargeText && hint}
+        <ActionButton
+          testID={`${testIdPrefix}-add`}
+          variant="accent"
+          icon="plus"
+          label="Add workout"
+          onPress={openEditor}
+        />
+        {isLargeText && hint}
+      </SectionCard>
+      <SectionCard
+        title="Day by day"
+        accessory={
+          <AppText variant="caption" color="textMuted">
+            {isCurrentWeek ? 'Last week' : 'Week before'}{' '}
+            {formatMetHours(week.previousSummary.totalMetH)}
+          </AppText>
+        }
+      >
+        <DayBars days={week.days} today={today} />
+      </SectionCard>
+      <SectionCard title="Workouts">
+        {week.workouts.map((workout) => (
+          <WorkoutRow
+            key={workout.id}
+            workout={workout}
+            today={today}
+            isOverlapping={week.overlappingIds.has(workout.id)}
+            onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
+          />
+        ))}
+        {week.workouts.length === 0 && (
+          <>
+            <AppText variant="bodyStrong">No workouts this week</AppText>
+            <AppText color="textMuted">Any exercise counts, even a short walk.</AppText>
+            <ActionButton
+              variant="secondary"
+              icon="pencil-outline"
+              label="Add one by hand"
+              onPress={openEditor}
+            />
+            {emptyAction}
+          </>
+        )}
+      </SectionCard>
+    </>
+  );
+}

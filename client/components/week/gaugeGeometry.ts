@@ -1,0 +1,46 @@
+import { SCALE_MAX_MET_H } from '@/domain/zones';
+
+/** A semicircle, in points. */
+export interface GaugeGeometry {
+  centerX: number;
+  centerY: number;
+  radius: number;
+}
+
+export const BAND_WIDTH = 21;
+
+/** Returns the point for `metHours` at `radialOffset` outside the band's centre line. */
+export function getGaugePoint(
+  geometry: GaugeGeometry,
+  metHours: number,
+  radialOffset: number,
+): { x: number; y: number } {
+  'worklet';
+  const angle = (Math.PI * Math.min(metHours, SCALE_MAX_MET_H)) / SCALE_MAX_MET_H;
+  const radius = geometry.radius + radialOffset;
+  return {
+    x: geometry.centerX - radius * Math.cos(angle),
+    y: geometry.centerY - radius * Math.sin(angle),
+  };
+}
+
+/** Returns an SVG path that draws nothing when `endMetH` does not exceed `startMetH`. */
+export function createArcPath(geometry: GaugeGeometry, startMetH: number, endMetH: number): string {
+  'worklet';
+  const start = getGaugePoint(geometry, startMetH, 0);
+  if (Math.min(endMetH, SCALE_MAX_MET_H) <= startMetH) return `M ${start.x} ${start.y}`;
+  const end = getGaugePoint(geometry, endMetH, 0);
+  return `M ${start.x} ${start.y} A ${geometry.radius} ${geometry.radius} 0 0 1 ${end.x} ${end.y}`;
+}
+
+/** Returns an SVG path across the band at `metHours`, extending `overhang` beyond each edge. */
+export function createTickPath(
+  geometry: GaugeGeometry,
+  metHours: number,
+  overhang: number,
+): string {
+  'worklet';
+  const inner = getGaugePoint(geometry, metHours, -BAND_WIDTH / 2 - overhang);
+  const outer = getGaugePoint(geometry, metHours, BAND_WIDTH / 2 + overhang);
+  return `M ${inner.x} ${inner.y} L ${outer.x} ${outer.y}`;
+}

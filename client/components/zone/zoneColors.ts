@@ -1,0 +1,6 @@
+import type { ColorName } from '@/constants/colors';
+import type { WeeklyZone } from '@/domain/zones';
+
+export function getZoneColor(zone: WeeklyZone): ColorName {
+  return `zone${zone}`;
+}

@@ -1,0 +1,4 @@
+import initialSchema from './0000_initial_schema.sql';
+
+/** `MIGRATIONS[n]` upgrades format version n to n + 1. A released element never changes. */
+export const MIGRATIONS: readonly string[] = [initialSchema];

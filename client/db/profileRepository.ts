@@ -1,0 +1,19 @@
+import type { Profile } from '@/domain/profile';
+
+import type { Orm } from './database';
+import { profileTable, SINGLETON_ID } from './schema';
+
+/** Returns null before onboarding has stored a profile. */
+export async function findProfile(orm: Orm): Promise<Profile | null> {
+  const [row] = await orm.select().from(profileTable);
+  if (!row) return null;
+  const { id, ...profile } = row;
+  return profile;
+}
+
+export async function upsertProfile(orm: Orm, profile: Profile): Promise<void> {
+  await orm
+    .insert(profileTable)
+    .values({ ...profile, id: SINGLETON_ID })
+    .onConflictDoUpdate({ target: profileTable.id, set: profile });
+}

@@ -1,0 +1,66 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { useAppearance, type Appearance } from '@/hooks/useAppearance';
+import { AboutScreen } from '@/screens/AboutScreen';
+import { ActivityPickerScreen } from '@/screens/ActivityPickerScreen';
+import { CalculationScreen } from '@/screens/CalculationScreen';
+import { OnboardingScreen } from '@/screens/OnboardingScreen';
+import { ProfileEditorScreen } from '@/screens/ProfileEditorScreen';
+import { WeekScreen } from '@/screens/WeekScreen';
+import { WorkoutDetailScreen } from '@/screens/WorkoutDetailScreen';
+import { WorkoutEditorScreen } from '@/screens/WorkoutEditorScreen';
+import { useAppState } from '@/store/selectors';
+
+import { AppTabs } from './AppTabs';
+import type { RootParams } from './routes';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+function createNavigationTheme({ isDark, colors }: Appearance): Theme {
+  const { primary, backgroundStart, surface, text, border, accent } = colors;
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {
+      primary,
+      background: backgroundStart,
+      card: surface,
+      text,
+      border,
+      notification: accent,
+    },
+  };
+}
+
+/** With Metro's inline requires, `getComponent` defers a screen's module until its first visit. */
+export function AppNavigator(): ReactNode {
+  const isOnboarded = useAppState((state) => state.snapshot?.profile?.onboarded);
+  return (
+    <NavigationContainer
+      theme={createNavigationTheme(useAppearance())}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={AppTabs} />
+            <Stack.Screen name="Week" getComponent={() => WeekScreen} />
+            <Stack.Screen name="WorkoutDetail" getComponent={() => WorkoutDetailScreen} />
+            <Stack.Screen name="Calculation" getComponent={() => CalculationScreen} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} />
+            <Stack.Screen name="ProfileEditor" getComponent={() => ProfileEditorScreen} />
+            <Stack.Screen name="OnboardingReplay" getComponent={() => OnboardingScreen} />
+            <Stack.Group screenOptions={{ presentation: 'modal' }}>
+              <Stack.Screen name="WorkoutEditor" getComponent={() => WorkoutEditorScreen} />
+              <Stack.Screen name="ActivityPicker" getComponent={() => ActivityPickerScreen} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

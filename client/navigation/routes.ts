@@ -1,0 +1,59 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { CalculationInput } from '@/domain/workout';
+
+export type AboutSectionId =
+  | 'methods'
+  | 'override'
+  | 'energy'
+  | 'table'
+  | 'zones'
+  | 'activities'
+  | 'trial'
+  | 'heartRate'
+  | 'questions'
+  | 'safety'
+  | 'sources';
+
+export interface WorkoutPrefill {
+  activityType?: string;
+  durationMin?: number;
+  /** A calendar date; the editor chooses the time. */
+  date?: string;
+  start?: string;
+}
+
+export type TabParams = {
+  Home: undefined;
+  History: undefined;
+  Protocol: undefined;
+  Reports: undefined;
+  Settings: undefined;
+};
+
+export type RootParams = {
+  Onboarding: undefined;
+  OnboardingReplay: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Week: { weekStartDate: string };
+  /** Edits `workoutId`, or adds a workout when it is absent. */
+  WorkoutEditor: { workoutId?: string; prefill?: WorkoutPrefill };
+  WorkoutDetail: { workoutId: string };
+  ActivityPicker: { selectedKey: string; callerRouteKey: string };
+  Calculation: { input: CalculationInput };
+  About: { section?: AboutSectionId };
+  ProfileEditor: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<
+  RootParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootParams {}
+  }
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+
+export function ProfileEditorScreen(): ReactNode {
+  return <ScreenLayout header={<ScreenHeader title="Profile" />}>{null}</ScreenLayout>;
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+
+export function SettingsScreen(): ReactNode {
+  return <ScreenLayout header={<ScreenHeader title="Settings" />}>{null}</ScreenLayout>;
+}

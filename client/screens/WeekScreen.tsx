@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+
+export function WeekScreen(): ReactNode {
+  return <ScreenLayout header={<ScreenHeader title="Week" />}>{null}</ScreenLayout>;
+}

@@ -1,0 +1,50 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand/react';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { Profile } from '@/domain/profile';
+import type { Settings } from '@/domain/settings';
+import type { WeekOverview } from '@/domain/weekSummary';
+import type { AppContext } from '@/usecases/appContext';
+
+import type { AppState, AppStore } from './appStore';
+
+export const AppStoreContext = createContext<AppStore | null>(null);
+
+function requireValue<T>(value: T | null | undefined, name: string): T {
+  if (value === null || value === undefined) throw new Error(`${name} is not available`);
+  return value;
+}
+
+export function useAppState<T>(selector: (state: AppState) => T): T {
+  return useStore(requireValue(useContext(AppStoreContext), 'AppStoreContext'), selector);
+}
+
+export function useAppContext(): AppContext {
+  return useAppState((state) => state.context);
+}
+
+/** Returns null during the first onboarding. */
+export function useOptionalProfile(): Profile | null {
+  return useAppState(useShallow((state) => state.snapshot?.profile ?? null));
+}
+
+export function useProfile(): Profile {
+  return requireValue(useOptionalProfile(), 'profile');
+}
+
+export function useSettings(): Settings {
+  const settings = useAppState(useShallow((state) => state.snapshot?.settings));
+  return requireValue(settings, 'settings');
+}
+
+/** Returns the device's calendar date. It changes at midnight. */
+export function useToday(): string {
+  const today = useAppState((state) => state.snapshot?.today);
+  return requireValue(today, 'today');
+}
+
+export function useCurrentWeek(): WeekOverview {
+  const currentWeek = useAppState((state) => state.snapshot?.currentWeek);
+  return requireValue(currentWeek, 'currentWeek');
+}

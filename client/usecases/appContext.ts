@@ -1,0 +1,20 @@
+import { createStorage, type Storage } from '@/db/storage';
+import type { AppServices } from '@/services/types';
+
+/** The first argument of every use case. */
+export interface AppContext {
+  services: AppServices;
+  storage: Storage;
+}
+
+const contextsByServices = new WeakMap<AppServices, AppContext>();
+
+/** Returns one context per `services`, so that screens and background tasks share a connection. */
+export function getAppContext(services: AppServices): AppContext {
+  const context = contextsByServices.get(services) ?? {
+    services,
+    storage: createStorage(services.keyStore, services.databaseDriver),
+  };
+  contextsByServices.set(services, context);
+  return context;
+}

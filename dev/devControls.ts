@@ -1,0 +1,128 @@
+import { flushSync } from 'react-dom';
+
+import { MIGRATIONS } from '@/db/migrations';
+import { upsertProfile } from '@/db/profileRepository';
+import { insertWorkouts } from '@/db/workoutRepository';
+import type { HealthRecord } from '@/domain/healthRecord';
+import type { Workout } from '@/domain/workout';
+import { getAppContext } from '@/usecases/appContext';
+import { deleteAllData } from '@/usecases/deleteAllData';
+import { startImportTriggers } from '@/usecases/importTriggers';
+import { updateSettings } from '@/usecases/updateSettings';
+
+import { useDeviceState, useOverlayState, type AccessStatus } from './deviceState';
+import { previewServices } from './previewServices';
+import { createSampleWorkout, SAMPLE_PROFILE, type WorkoutFields } from './scenarios/sampleData';
+import { SCENARIOS, type Scenario, type ScenarioName } from './scenarios/scenarios';
+import { failNextWrite } from './standIns/previewStorage';
+
+const INSERT_BATCH_SIZE = 250;
+
+const context = getAppContext(previewServices);
+const { healthSource, clock } = previewServices;
+
+/** Unmounts the app while `operation` runs, so that it restarts on its first screen. */
+async function runWhileUnmounted(operation: () => Promise<unknown>): Promise<void> {
+  flushSync(() => useOverlayState.setState({ isAppMounted: false }));
+  try {
+    await operation();
+  } finally {
+    useOverlayState.setState({ isAppMounted: true });
+  }
+}
+
+async function storeWorkouts(workouts: Workout[]): Promise<void> {
+  await context.storage.write(async (orm) => {
+    for (let index = 0; index < workouts.length; index += INSERT_BATCH_SIZE) {
+      await insertWorkouts(orm, workouts.slice(index, index + INSERT_BATCH_SIZE));
+    }
+  });
+}
+
+async function resetDevice(): Promise<void> {
+  useDeviceState.setState({
+    healthAccess: 'granted',
+    notificationAccess: 'undetermined',
+    isKeychainLocked: false,
+  });
+  healthSource.clearRecords();
+  await deleteAllData(context);
+}
+
+async function replaceData({
+  profile,
+  workouts = [],
+  healthRecords = [],
+}: Scenario): Promise<void> {
+  await resetDevice();
+  await context.storage.write((orm) => upsertProfile(orm, { ...SAMPLE_PROFILE, ...profile }));
+  await storeWorkouts(workouts);
+  await updateSettings(context, { healthImport: true });
+  startImportTriggers(previewServices);
+  await healthSource.addRecords(healthRecords);
+  useDeviceState.setState({ notificationAccess: 'granted' });
+  await updateSettings(context, { notify: true });
+}
+
+export const STARTUP_FAULTS = {
+  'locked-keychain': async () => useDeviceState.setState({ isKeychainLocked: true }),
+  'lost-key': async () => useDeviceState.setState({ databaseKey: null }),
+  'newer-schema': () =>
+    context.storage.write(
+      async (orm) => void (await orm.run(`PRAGMA user_version = ${MIGRATIONS.length + 1}`)),
+    ),
+} satisfies Record<string, () => Promise<void>>;
+
+export type StartupFault = keyof typeof STARTUP_FAULTS;
+
+/** Shared by the control panel and the browser tests. */
+export interface DevControls {
+  loadScenario(name: ScenarioName): Promise<void>;
+  /** Returns to the state of a fresh install. */
+  resetApp(): Promise<void>;
+  addWorkouts(workouts: WorkoutFields[]): Promise<void>;
+  /** Resolves when the import that the background callback starts has finished. */
+  addHealthRecords(records: HealthRecord[]): Promise<void>;
+  setHealthAccess(status: AccessStatus): Promise<void>;
+  setNotificationAccess(status: AccessStatus): Promise<void>;
+  setSharingAvailable(isAvailable: boolean): Promise<void>;
+  setFontScale(fontScale: number): Promise<void>;
+  /** The clock runs on from `isoTime`. */
+  setCurrentTime(isoTime: string): Promise<void>;
+  /** Emits the app-state event of a return to the foreground. */
+  enterForeground(): Promise<void>;
+  failNextWrite(): Promise<void>;
+  /** Takes effect at the next page load. */
+  injectStartupFault(fault: StartupFault): Promise<void>;
+  unlockKeychain(): Promise<void>;
+  getSharedReportHtml(): Promise<string | null>;
+}
+
+export const devControls: DevControls = {
+  loadScenario: (name) =>
+    runWhileUnmounted(() => replaceData(SCENARIOS[name](clock.getCurrentTime()))),
+  resetApp: () => runWhileUnmounted(resetDevice),
+  addWorkouts: (workouts) => storeWorkouts(workouts.map(createSampleWorkout)),
+  addHealthRecords: (records) => healthSource.addRecords(records),
+  setHealthAccess: async (healthAccess) => useDeviceState.setState({ healthAccess }),
+  setNotificationAccess: async (notificationAccess) =>
+    useDeviceState.setState({ notificationAccess }),
+  setSharingAvailable: async (isSharingAvailable) =>
+    useDeviceState.setState({ isSharingAvailable }),
+  setFontScale: async (fontScale) => useDeviceState.setState({ fontScale }),
+  async setCurrentTime(isoTime) {
+    useDeviceState.setState({ clockOffsetMs: Date.parse(isoTime) - Date.now() });
+    await devControls.enterForeground();
+  },
+  enterForeground: async () => void document.dispatchEvent(new Event('visibilitychange')),
+  failNextWrite: async () => failNextWrite(),
+  injectStartupFault: (fault) => STARTUP_FAULTS[fault](),
+  unlockKeychain: async () => useDeviceState.setState({ isKeychainLocked: false }),
+  getSharedReportHtml: async () => useOverlayState.getState().sharedReport?.html ?? null,
+};
+
+declare global {
+  interface Window {
+    devControls: DevControls;
+  }
+}

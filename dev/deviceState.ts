@@ -1,0 +1,50 @@
+import { create } from 'zustand/react';
+
+import type { LocalNotification, NotificationAccess } from '@/services/notifier/types';
+
+export type AccessStatus = 'granted' | 'denied';
+
+/** The simulated phone's settings. They survive a reload, as a phone's survive a restart. */
+interface DeviceState {
+  clockOffsetMs: number;
+  fontScale: number;
+  healthAccess: AccessStatus;
+  notificationAccess: NotificationAccess;
+  isSharingAvailable: boolean;
+  isKeychainLocked: boolean;
+  databaseKey: string | null;
+  hasDatabase: boolean;
+}
+
+/** What the simulated operating system displays. */
+interface OverlayState {
+  notifications: LocalNotification[];
+  sharedReport: { fileName: string; html: string } | null;
+  isAppMounted: boolean;
+  isShareSheetOpen: boolean;
+  settingsPage: 'healthAccess' | 'notificationAccess' | null;
+}
+
+const STORAGE_KEY = 'briskweek-preview-device';
+
+export const useDeviceState = create<DeviceState>(() => ({
+  clockOffsetMs: 0,
+  fontScale: 1,
+  healthAccess: 'granted',
+  notificationAccess: 'undetermined',
+  isSharingAvailable: true,
+  isKeychainLocked: false,
+  databaseKey: null,
+  hasDatabase: false,
+  ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),
+}));
+
+useDeviceState.subscribe((state) => localStorage.setItem(STORAGE_KEY, JSON.stringify(state)));
+
+export const useOverlayState = create<OverlayState>(() => ({
+  notifications: [],
+  sharedReport: null,
+  isAppMounted: true,
+  isShareSheetOpen: false,
+  settingsPage: null,
+}));

@@ -1,0 +1,35 @@
+import { uuidGenerator } from '@/services/idGenerator/uuidGenerator';
+import type { AppServices } from '@/services/types';
+
+import { useDeviceState, useOverlayState } from './deviceState';
+import { FakeHealthSource } from './standIns/FakeHealthSource';
+import { PreviewDateTimeDialog } from './standIns/PreviewDateTimeDialog';
+import { previewNotifier } from './standIns/previewNotifier';
+import { previewReportExporter } from './standIns/previewReportExporter';
+import { previewScheduler } from './standIns/previewScheduler';
+import { previewDatabaseDriver, previewKeyStore } from './standIns/previewStorage';
+
+export const previewServices = {
+  healthSource: new FakeHealthSource(),
+  notifier: previewNotifier,
+  keyStore: previewKeyStore,
+  databaseDriver: previewDatabaseDriver,
+  reportExporter: previewReportExporter,
+  backgroundScheduler: previewScheduler,
+  systemSettings: {
+    openHealthSettings: async () => useOverlayState.setState({ settingsPage: 'healthAccess' }),
+    openNotificationSettings: async () =>
+      useOverlayState.setState({ settingsPage: 'notificationAccess' }),
+    useFontScale: () => useDeviceState((state) => state.fontScale),
+  },
+  dateTimePicker: { Dialog: PreviewDateTimeDialog },
+  clock: { getCurrentTime: () => new Date(Date.now() + useDeviceState.getState().clockOffsetMs) },
+  idGenerator: uuidGenerator,
+} satisfies AppServices;
+
+function applyHealthAccess(): void {
+  previewServices.healthSource.access = useDeviceState.getState().healthAccess;
+}
+
+applyHealthAccess();
+useDeviceState.subscribe(applyHealthAccess);
