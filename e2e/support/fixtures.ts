@@ -7,7 +7,11 @@ export const test = baseTest.extend<{ app: AppPage }>({
   app: async ({ page }, runTest) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    page.on(
+      'console',
+      (message) =>
+        message.type() === 'error' && errors.push(`${message.text()} (${message.location().url})`),
+    );
     await runTest(new AppPage(page));
     expect(errors).toEqual([]);
   },
