@@ -1,8 +1,44 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 
+import { DeleteAllDialog } from '@/components/settings/DeleteAllDialog';
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { SectionCard } from '@/components/ui/SectionCard';
 
 export function SettingsScreen(): ReactNode {
-  return <ScreenLayout header={<ScreenHeader title="Settings" />}>{null}</ScreenLayout>;
+  const navigation = useNavigation();
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+  return (
+    <ScreenLayout header={<ScreenHeader title="Settings" />}>
+      <SectionCard title="Help">
+        <ListRow
+          icon="information-outline"
+          title="About Briskweek"
+          subtitle="MET-hours, the trial and safety"
+          onPress={() => navigation.navigate('About', {})}
+        />
+        <ListRow
+          icon="replay"
+          title="Repeat the introduction"
+          subtitle="Your workouts are kept"
+          onPress={() => navigation.navigate('OnboardingReplay')}
+        />
+      </SectionCard>
+      <SectionCard title="Your data">
+        <AppText color="textMuted">
+          Your data stays on this phone. There is no backup, so save a report to keep a record.
+        </AppText>
+        <ListRow
+          icon="trash-can-outline"
+          color="danger"
+          title="Delete all data"
+          onPress={() => setIsDeleteDialogOpen(true)}
+        />
+      </SectionCard>
+      {isDeleteDialogOpen && <DeleteAllDialog onClose={() => setIsDeleteDialogOpen(false)} />}
+    </ScreenLayout>
+  );
 }

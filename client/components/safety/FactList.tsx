@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { IconName } from '@/components/ui/AppIcon';
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/FlexLayout';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { useIsLargeText } from '@/hooks/useAppearance';
+
+export interface Fact {
+  icon: IconName;
+  title: string;
+  text: string;
+  isWarning?: boolean;
+}
+
+export function FactList({ facts }: { facts: readonly Fact[] }): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <Column gap="lg">
+      {facts.map(({ icon, title, text, isWarning }) => (
+        <Row key={title} gap="md" style={styles.fact}>
+          {!isLargeText && <IconBadge name={icon} color={isWarning ? 'accentText' : 'text'} />}
+          <Column grow gap="none">
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText color="textMuted">{text}</AppText>
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ fact: { alignItems: 'flex-start' } });
