@@ -24,6 +24,11 @@ export interface WorkoutPrefill {
   start?: string;
 }
 
+/** The params that the activity picker merges into its caller's route. */
+export interface ActivityPickerResult {
+  pickedActivityKey?: string;
+}
+
 export type TabParams = {
   Home: undefined;
   History: undefined;
@@ -40,7 +45,7 @@ export type RootParams = {
   /** Edits `workoutId`, or adds a workout when it is absent. */
   WorkoutEditor: { workoutId?: string; prefill?: WorkoutPrefill };
   WorkoutDetail: { workoutId: string };
-  ActivityPicker: { selectedKey: string; callerRouteKey: string };
+  ActivityPicker: { selectedKey: string; callerRouteKey: string; callerNavigatorKey?: string };
   Calculation: { input: CalculationInput };
   About: { section?: AboutSectionId };
   ProfileEditor: undefined;

@@ -1,0 +1,106 @@
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Column } from '@/components/ui/FlexLayout';
+import { TextField } from '@/components/ui/TextField';
+import { SPACING } from '@/constants/spacing';
+import { OTHER_KEY } from '@/domain/activities';
+import {
+  ACTIVITY_CATEGORIES,
+  searchActivities,
+  type ActivityCategory,
+} from '@/domain/activitySearch';
+import { formatCount } from '@/domain/plurals';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { ActivityRow, type ActivityRowOptions } from './ActivityRow';
+
+interface ActivityListProps extends ActivityRowOptions {
+  selectedKey?: string;
+  /** The level of the category headings. */
+  headingLevel?: 2 | 3;
+}
+
+interface CategorySectionProps extends ActivityListProps {
+  category: ActivityCategory;
+  /** Space-separated, so that an unchanged category compares equal and skips its render. */
+  visibleKeys: string;
+}
+
+/** Rows that do not match stay mounted: mounting them again would exceed the keystroke budget. */
+const CategorySection = memo(function CategorySection({
+  category,
+  visibleKeys,
+  selectedKey,
+  headingLevel = 2,
+  ...rowOptions
+}: CategorySectionProps): ReactNode {
+  const keys = visibleKeys.split(' ');
+  return (
+    <View style={visibleKeys === '' && styles.hidden}>
+      <AppText
+        variant="overline"
+        color="textMuted"
+        headingLevel={headingLevel}
+        style={styles.heading}
+      >
+        {category.name}
+      </AppText>
+      {category.activities.map((activity) => (
+        <View key={activity.key} style={!keys.includes(activity.key) && styles.hidden}>
+          <ActivityRow
+            activity={activity}
+            isSelected={activity.key === selectedKey}
+            {...rowOptions}
+          />
+        </View>
+      ))}
+    </View>
+  );
+});
+
+/** The search field and the activities by category. It has no scroll view and no card of its own. */
+export function ActivityList(props: ActivityListProps): ReactNode {
+  const [query, setQuery] = useState('');
+  const matchingKeys = searchActivities(query).map(({ key }) => key);
+  const hasMatch = matchingKeys.length > 0;
+  const visibleKeys = new Set(hasMatch ? matchingKeys : [OTHER_KEY]);
+  const status = hasMatch
+    ? formatCount(matchingKeys.length, 'result')
+    : 'Nothing matches that. Try another word, or use Other.';
+  useAnnouncement(query === '' ? null : status);
+
+  return (
+    <Column>
+      <TextField
+        label="Search activities"
+        placeholder="Such as bike"
+        autoCapitalize="none"
+        returnKeyType="search"
+        clearButtonMode="while-editing"
+        value={query}
+        onChangeText={setQuery}
+      />
+      <AppText aria-live="polite" variant="caption" color="textMuted">
+        {status}
+      </AppText>
+      {ACTIVITY_CATEGORIES.map((category) => (
+        <CategorySection
+          key={category.name}
+          category={category}
+          visibleKeys={category.activities
+            .map(({ key }) => key)
+            .filter((key) => visibleKeys.has(key))
+            .join(' ')}
+          {...props}
+        />
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+  heading: { paddingVertical: SPACING.xs },
+});
