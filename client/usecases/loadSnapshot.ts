@@ -22,18 +22,20 @@ export interface AppSnapshot {
 
 export type StorageFailure = OpenFailure | 'storage-error';
 
-export async function loadSnapshot(
-  context: AppContext,
-): Promise<Result<AppSnapshot, StorageFailure>> {
-  try {
-    const [profile, settings] = await context.storage.read((orm) =>
-      Promise.all([findProfile(orm), getSettings(orm)]),
-    );
-    const today = getDeviceDate(context.services.clock.getCurrentTime());
-    const currentWeek =
-      profile && (await loadWeekOverview(context, getWeekStartDate(today, profile.weekStart)));
-    return createSuccess({ today, settings, profile, currentWeek });
-  } catch (error) {
-    return createFailure(error instanceof DatabaseOpenError ? error.reason : 'storage-error');
-  }
+async function readSnapshot(context: AppContext): Promise<AppSnapshot> {
+  const [profile, settings] = await context.storage.read((orm) =>
+    Promise.all([findProfile(orm), getSettings(orm)]),
+  );
+  const today = getDeviceDate(context.services.clock.getCurrentTime());
+  const currentWeek =
+    profile && (await loadWeekOverview(context, getWeekStartDate(today, profile.weekStart)));
+  return { today, settings, profile, currentWeek };
+}
+
+export function loadSnapshot(context: AppContext): Promise<Result<AppSnapshot, StorageFailure>> {
+  return context.storage.getDatabase().then(
+    () => readSnapshot(context).then(createSuccess, () => createFailure('unreadable')),
+    (error: unknown) =>
+      createFailure(error instanceof DatabaseOpenError ? error.reason : 'storage-error'),
+  );
 }
