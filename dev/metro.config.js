@@ -1,13 +1,1 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-
-const appConfig = require('../metro.config');
-
-const config = getDefaultConfig(__dirname);
-
-config.watchFolders = [path.dirname(__dirname)];
-config.resolver.assetExts.push('wasm');
-config.resolver.sourceExts = appConfig.resolver.sourceExts;
-config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
-
-module.exports = config;
+module.exports = require('./createMetroConfig')(__dirname);
