@@ -48,12 +48,16 @@ export interface Workout extends WorkoutMeasurements, WorkoutScore {
   updatedAt: string;
 }
 
+/** Returns total kilocalories. `activeEnergyKcal` takes precedence over `energyKcal`. */
+export function getTotalEnergy(input: CalculationInput): number | null {
+  return input.activeEnergyKcal === null
+    ? input.energyKcal
+    : convertActiveEnergy(input.activeEnergyKcal, input.weightKg, input.durationMin);
+}
+
 /** Returns `workout` with all derived fields recalculated. Every write path calls this. */
 export function scoreWorkout<T extends WorkoutMeasurements>(workout: T): T & WorkoutScore {
-  const energyKcal =
-    workout.activeEnergyKcal === null
-      ? workout.energyKcal
-      : convertActiveEnergy(workout.activeEnergyKcal, workout.weightKg, workout.durationMin);
+  const energyKcal = getTotalEnergy(workout);
   const result = calculateMet({ ...workout, energyKcal });
   return {
     ...workout,
