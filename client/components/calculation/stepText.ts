@@ -1,0 +1,52 @@
+import { getActivity, OTHER_KEY } from '@/domain/activities';
+import type { CalculationStepKind } from '@/domain/calculationSteps';
+import { MET_RANGE } from '@/domain/limits';
+import { MINUTES_PER_HOUR, RESTING_MET } from '@/domain/met';
+
+interface StepText {
+  title: string;
+  explanation: string;
+}
+
+export function getStepText(kind: CalculationStepKind, activityType: string): StepText {
+  switch (kind) {
+    case 'override':
+      return {
+        title: 'Take your own MET',
+        explanation: 'A MET that you set comes before calories and the table.',
+      };
+    case 'table':
+      return {
+        title: 'Look up the MET',
+        explanation:
+          activityType === OTHER_KEY
+            ? 'This is the app’s own value for an activity that is not in the table.'
+            : `This is the table’s value for “${getActivity(activityType).label}”.`,
+      };
+    case 'total-energy':
+      return {
+        title: 'Find the total calories',
+        explanation: `Active calories leave out what you burn at rest. That is ${RESTING_MET} kcal an hour for each kg you weigh, so add it back.`,
+      };
+    case 'energy':
+      return {
+        title: 'Turn calories into a MET',
+        explanation: 'The MET is the calories burned for each kg of weight in an hour.',
+      };
+    case 'clamped-low':
+      return {
+        title: 'Raise it to the lower limit',
+        explanation: `A MET from calories never counts as less than ${MET_RANGE.min}.`,
+      };
+    case 'clamped-high':
+      return {
+        title: 'Lower it to the upper limit',
+        explanation: `A MET from calories never counts as more than ${MET_RANGE.max}.`,
+      };
+    case 'met-hours':
+      return {
+        title: 'Multiply by the time',
+        explanation: `Dividing by ${MINUTES_PER_HOUR} turns minutes into hours.`,
+      };
+  }
+}
