@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/FlexLayout';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { TagChip } from '@/components/ui/TagChip';
+import { TouchTarget } from '@/components/ui/TouchTarget';
+import { ZoneChip } from '@/components/zone/ZoneChip';
+import { formatWeekRange } from '@/domain/dateFormats';
+import { IN_PROGRESS_LABEL } from '@/domain/history';
+import { formatCount } from '@/domain/plurals';
+import { formatMetHours } from '@/domain/rounding';
+import { isDateInWeek } from '@/domain/weeks';
+import type { WeekSummary } from '@/domain/weekSummary';
+import {
+  formatWeeklyTotal,
+  isRoundedUpToThreshold,
+  ROUNDED_UP_PREFIX,
+  ZONE_LABELS,
+} from '@/domain/zones';
+import { useIsLargeText } from '@/hooks/useAppearance';
+
+import { WeekBar } from './WeekBar';
+
+/** A row at the default text size, with the gap below it. */
+export const MIN_ROW_HEIGHT = 114;
+
+interface HistoryRowProps {
+  week: WeekSummary;
+  today: string;
+}
+
+export const HistoryRow = memo(function HistoryRow({ week, today }: HistoryRowProps): ReactNode {
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const { weekStartDate, totalMetH, zone, workoutCount, hasOverlap } = week;
+  const isCurrentWeek = isDateInWeek(today, weekStartDate);
+  const dates = formatWeekRange(weekStartDate, today);
+  const countText = workoutCount === 0 ? 'No workouts' : formatCount(workoutCount, 'workout');
+  const caption = isCurrentWeek ? IN_PROGRESS_LABEL : countText;
+  const align = isLargeText ? undefined : 'right';
+  const total = (
+    <Column gap="none">
+      {isRoundedUpToThreshold(totalMetH) && (
+        <AppText variant="captionStrong" color="textMuted" align={align}>
+          {ROUNDED_UP_PREFIX}
+        </AppText>
+      )}
+      <AppText variant="monoValue" align={align}>
+        {formatMetHours(totalMetH)}
+      </AppText>
+    </Column>
+  );
+
+  return (
+    <TouchTarget
+      aria-label={`${dates}, ${formatWeeklyTotal(totalMetH)} MET-hours, ${ZONE_LABELS[zone]} zone, ${caption}${hasOverlap ? ', Overlap' : ''}`}
+      onPress={() => navigation.navigate('Week', { weekStartDate })}
+    >
+      <SectionCard isTinted={isCurrentWeek}>
+        <Row gap="xs">
+          <Column grow gap="xs">
+            <AppText variant="bodyStrong">{dates}</AppText>
+            {isLargeText && total}
+            <Row wrap>
+              <ZoneChip zone={zone} />
+              <AppText variant="caption" color="textMuted">
+                {caption}
+              </AppText>
+              {hasOverlap && <TagChip label="Overlap" icon="alert-outline" color="accentText" />}
+            </Row>
+          </Column>
+          {!isLargeText && total}
+          <AppIcon name="chevron-right" color="textMuted" />
+        </Row>
+        <WeekBar week={week} />
+      </SectionCard>
+    </TouchTarget>
+  );
+});
