@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Row } from '@/components/ui/FlexLayout';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { ZoneName } from '@/components/zone/ZoneName';
+import { SPACING } from '@/constants/spacing';
+import type { ReportTable } from '@/domain/report/types';
+import { useColors } from '@/hooks/useAppearance';
+
+const SEPARATOR = ' · ';
+
+/** A phone is too narrow for the document's columns, so each row lists its cells as text. */
+export function PreviewTable({ table }: { table: ReportTable }): ReactNode {
+  const borderColor = useColors().border;
+  const detailColumns = table.columns.filter(({ key }) => key !== 'metHours' && key !== 'zone');
+  return (
+    <SectionCard
+      title={table.title}
+      accessory={
+        <AppText variant="caption" color="textMuted">
+          MET-hours
+        </AppText>
+      }
+    >
+      <View role="list" aria-label={table.title} style={styles.list}>
+        {table.rows.map(({ key, title, marks, zone, cells }) => (
+          <View key={key} accessible role="listitem" style={[styles.row, { borderColor }]}>
+            <Row wrap spaceBetween gap="none" style={styles.title}>
+              <AppText variant="bodyStrong">{title}</AppText>
+              <AppText variant="mono">{cells.metHours}</AppText>
+            </Row>
+            {(zone || marks.length > 0) && (
+              <AppText variant="captionStrong" color="textMuted">
+                {zone && <ZoneName zone={zone} variant="captionStrong" />}
+                {zone && marks.length > 0 && SEPARATOR}
+                {marks.join(SEPARATOR)}
+              </AppText>
+            )}
+            {cells.metHours !== undefined && (
+              <AppText variant="caption" color="textMuted">
+                {detailColumns
+                  .map((column) => `${column.label}:\u00A0${cells[column.key]}`)
+                  .join(SEPARATOR)}
+              </AppText>
+            )}
+          </View>
+        ))}
+      </View>
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.sm },
+  row: { paddingTop: SPACING.sm, borderTopWidth: 1 },
+  title: { columnGap: SPACING.md },
+});

@@ -1,0 +1,68 @@
+import {
+  getHeartRateProfile,
+  getHeartRateThresholds,
+  ZONE_4_RESERVE_FRACTION,
+  ZONE_5_RESERVE_FRACTION,
+} from '../heartRate';
+import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MIN } from '../met';
+import { formatDecimal, roundUp } from '../rounding';
+import { formatZoneRange, WEEKLY_ZONES, ZONE_LABELS } from '../zones';
+import { HIGH_INTENSITY_LABEL, NOT_TRACKED_LABEL, OVERLAP_LABEL } from './reportTables';
+import type { ReportWeek } from './reportWeeks';
+import type { ReportData, ReportNote } from './types';
+
+const ZONE_RANGES = WEEKLY_ZONES.map((zone) => `${ZONE_LABELS[zone]} ${formatZoneRange(zone)}`);
+
+const ZONES_NOTE: ReportNote = {
+  term: 'Zones',
+  text: `In MET-hours a week: ${ZONE_RANGES.join('; ')}. The names are the app’s own. ${ZONE_LABELS.Shield} is the range that the CHALLENGE colon cancer trial’s aerobic programme built up toward (Courneya et al., N Engl J Med 2025).`,
+};
+
+const METHOD_NOTE: ReportNote = {
+  term: 'Method',
+  text: 'All logged exercise counts, including strength and yoga. MET is the person’s own value if set, else from calories and weight, else from a table based on the Compendium of Physical Activities. Totals and zones use unrounded values.',
+};
+
+const NOT_TRACKED_NOTE: ReportNote = {
+  term: NOT_TRACKED_LABEL,
+  text: 'Before the first logged workout, and left out of the average.',
+};
+
+const OVERLAP_NOTE: ReportNote = {
+  term: OVERLAP_LABEL,
+  text: 'Some workouts overlap in time and may be duplicates. All are counted, so the total may be too high.',
+};
+
+const HIGH_INTENSITY_NOTE: ReportNote = {
+  term: HIGH_INTENSITY_LABEL,
+  text: `A session of at least ${HIGH_INTENSITY_MET} MET, or with at least ${HIGH_INTENSITY_ZONE_MIN} minutes in heart-rate (HR) zones 4 and 5. It is tracked for the app’s optional visceral fat protocol, which measures no fat and was not part of the trial.`,
+};
+
+function formatZoneStart(bpm: number, reserveFraction: number): string {
+  return `${roundUp(bpm)} bpm (${formatDecimal(reserveFraction * 100, 0)}%)`;
+}
+
+function createHeartRateNote({ profile, today }: ReportData): ReportNote {
+  const heartRate = getHeartRateProfile(profile, new Date(today).getUTCFullYear());
+  const { z4Bpm, z5Bpm } = getHeartRateThresholds(heartRate);
+  const resting = `${heartRate.restingHr}${profile.restingHrSource === 'default' ? ' (assumed)' : ''}`;
+  const maximum = `${heartRate.maxHr}${profile.maxHrSource === 'age' ? ' (estimated from age)' : ''}`;
+  return {
+    term: 'HR zones',
+    text: `By heart-rate reserve, currently with resting ${resting} and maximum ${maximum}: zone 4 from ${formatZoneStart(z4Bpm, ZONE_4_RESERVE_FRACTION)}, zone 5 from ${formatZoneStart(z5Bpm, ZONE_5_RESERVE_FRACTION)}. Workouts without heart-rate data add no minutes.`,
+  };
+}
+
+export function listReportNotes(
+  data: ReportData,
+  weeks: readonly ReportWeek[],
+  includesProtocol: boolean,
+): ReportNote[] {
+  return [
+    ZONES_NOTE,
+    METHOD_NOTE,
+    ...(weeks.some(({ summary }) => !summary) ? [NOT_TRACKED_NOTE] : []),
+    ...(weeks.some(({ summary }) => summary?.hasOverlap) ? [OVERLAP_NOTE] : []),
+    ...(includesProtocol ? [HIGH_INTENSITY_NOTE, createHeartRateNote(data)] : []),
+  ];
+}

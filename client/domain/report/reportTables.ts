@@ -1,0 +1,112 @@
+import { getActivity } from '../activities';
+import { formatDayAndMonth, formatShortWeekday, formatTime, formatWeekRange } from '../dateFormats';
+import { IN_PROGRESS_LABEL } from '../history';
+import type { MetMethod } from '../met';
+import { formatDecimal, formatFixed, formatMetHours } from '../rounding';
+import type { WeekOverview, WeekSummary } from '../weekSummary';
+import type { Workout } from '../workout';
+import { formatWeeklyTotal, ZONE_LABELS } from '../zones';
+import type { ReportWeek } from './reportWeeks';
+import type { ReportRow, ReportTable } from './types';
+
+export const NOT_TRACKED_LABEL = 'Not tracked';
+export const OVERLAP_LABEL = 'Overlap';
+export const HIGH_INTENSITY_LABEL = 'High intensity';
+
+const WEEK_COLUMNS: ReportTable['columns'] = [
+  { key: 'workouts', label: 'Workouts', isNumeric: true },
+  { key: 'minutes', label: 'Minutes', isNumeric: true },
+  { key: 'metHours', label: 'MET-hours', isNumeric: true },
+  { key: 'zone', label: 'Zone', isNumeric: false },
+];
+
+const PROTOCOL_COLUMNS: ReportTable['columns'] = [
+  { key: 'hiSessions', label: 'High-intensity sessions', isNumeric: true },
+  { key: 'z4Min', label: 'HR zone 4 minutes', isNumeric: true },
+  { key: 'z5Min', label: 'HR zone 5 minutes', isNumeric: true },
+];
+
+const WORKOUT_COLUMNS: ReportTable['columns'] = [
+  { key: 'start', label: 'Started', isNumeric: false },
+  { key: 'source', label: 'Recorded', isNumeric: false },
+  { key: 'minutes', label: 'Minutes', isNumeric: true },
+  { key: 'met', label: 'MET', isNumeric: true },
+  { key: 'method', label: 'MET from', isNumeric: false },
+  { key: 'metHours', label: 'MET-hours', isNumeric: true },
+];
+
+const SOURCE_LABELS: Record<Workout['source'], string> = { manual: 'By hand', health: 'By device' };
+const METHOD_LABELS: Record<MetMethod, string> = {
+  table: 'Table',
+  energy: 'Calories',
+  override: 'Own value',
+};
+
+function listMarks(conditionsByLabel: Record<string, boolean | undefined>): string[] {
+  return Object.keys(conditionsByLabel).filter((label) => conditionsByLabel[label]);
+}
+
+function createWeekCells(summary: WeekSummary): ReportRow['cells'] {
+  return {
+    workouts: String(summary.workoutCount),
+    minutes: formatDecimal(summary.totalMin, 0),
+    metHours: formatWeeklyTotal(summary.totalMetH),
+    zone: ZONE_LABELS[summary.zone],
+    hiSessions: String(summary.hiSessions),
+    z4Min: formatDecimal(summary.z4Min, 0),
+    z5Min: formatDecimal(summary.z5Min, 0),
+  };
+}
+
+export function createWeekTable(
+  weeks: readonly ReportWeek[],
+  today: string,
+  includesProtocol: boolean,
+): ReportTable {
+  return {
+    title: weeks.length === 1 ? 'Weekly total' : 'Week by week',
+    rowTitleLabel: 'Week',
+    columns: includesProtocol ? [...WEEK_COLUMNS, ...PROTOCOL_COLUMNS] : WEEK_COLUMNS,
+    rows: weeks.map(({ weekStartDate, summary, isInProgress }) => ({
+      key: weekStartDate,
+      title: formatWeekRange(weekStartDate, today),
+      marks: listMarks({
+        [NOT_TRACKED_LABEL]: !summary,
+        [IN_PROGRESS_LABEL]: isInProgress,
+        [OVERLAP_LABEL]: summary?.hasOverlap,
+      }),
+      zone: summary?.zone,
+      cells: summary ? createWeekCells(summary) : {},
+    })),
+  };
+}
+
+export function createWorkoutTable(
+  { workouts, overlappingIds }: WeekOverview,
+  includesProtocol: boolean,
+): ReportTable | null {
+  if (workouts.length === 0) return null;
+  return {
+    title: 'Workouts',
+    rowTitleLabel: 'Activity',
+    columns: WORKOUT_COLUMNS,
+    rows: workouts
+      .map(({ id, start, ...workout }) => ({
+        key: id,
+        title: getActivity(workout.activityType).label,
+        marks: listMarks({
+          [HIGH_INTENSITY_LABEL]: includesProtocol && workout.highIntensity,
+          [OVERLAP_LABEL]: overlappingIds.has(id),
+        }),
+        cells: {
+          start: `${formatShortWeekday(start)} ${formatDayAndMonth(start)}, ${formatTime(start)}`,
+          source: SOURCE_LABELS[workout.source],
+          minutes: formatDecimal(workout.durationMin, 0),
+          met: formatFixed(workout.met, 1),
+          method: METHOD_LABELS[workout.metMethod],
+          metHours: formatMetHours(workout.metHours),
+        },
+      }))
+      .reverse(),
+  };
+}
