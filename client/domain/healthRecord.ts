@@ -68,7 +68,7 @@ export function parseRecordHeader(
   const offsetMin = getOffsetMinutes(record.startDate);
   return createSuccess({
     externalId: record.uuid,
-    sourceId: record.sourceId ?? null,
+    sourceId: parseOptionalText(record.sourceId),
     activityType: isActivityKey(record.activityType) ? record.activityType : OTHER_KEY,
     start:
       offsetMin === null
@@ -81,7 +81,11 @@ export function parseRecordHeader(
 }
 
 function isPositiveNumber(value: unknown): value is number {
-  return typeof value === 'number' && value > 0;
+  return typeof value === 'number' && Number.isFinite(value) && value > 0;
+}
+
+function parseOptionalText(value: unknown): string | null {
+  return typeof value === 'string' && value !== '' ? value : null;
 }
 
 export function convertHealthRecord(
@@ -111,7 +115,7 @@ export function convertHealthRecord(
       ...header.value,
       ...heartRate,
       source: 'health' as const,
-      sourceName: record.sourceName ?? null,
+      sourceName: parseOptionalText(record.sourceName),
       energyKcal,
       activeEnergyKcal: record.energyKind === 'active' ? energyKcal : null,
       metOverride: null,
