@@ -4,16 +4,19 @@ import { MIGRATIONS } from '@/db/migrations';
 import { upsertProfile } from '@/db/profileRepository';
 import { insertWorkouts } from '@/db/workoutRepository';
 import type { HealthRecord } from '@/domain/healthRecord';
+import type { Settings } from '@/domain/settings';
 import type { Workout } from '@/domain/workout';
+import type { HealthAvailability } from '@/services/health/types';
 import { getAppContext } from '@/usecases/appContext';
 import { deleteAllData } from '@/usecases/deleteAllData';
-import { startImportTriggers } from '@/usecases/importTriggers';
+import { synchronizeImportTriggers } from '@/usecases/importTriggers';
 import { updateSettings } from '@/usecases/updateSettings';
 
 import { useDeviceState, useOverlayState, type AccessStatus } from './deviceState';
 import { previewServices } from './previewServices';
 import { createSampleWorkout, SAMPLE_PROFILE, type WorkoutFields } from './scenarios/sampleData';
 import { SCENARIOS, type Scenario, type ScenarioName } from './scenarios/scenarios';
+import type { QueryMode } from './standIns/FakeHealthSource';
 import { failNextWrite } from './standIns/previewStorage';
 
 const INSERT_BATCH_SIZE = 250;
@@ -46,6 +49,7 @@ async function resetDevice(): Promise<void> {
     isKeychainLocked: false,
   });
   healthSource.clearRecords();
+  healthSource.setQueryMode('normal');
   await deleteAllData(context);
 }
 
@@ -58,7 +62,7 @@ async function replaceData({
   await context.storage.write((orm) => upsertProfile(orm, { ...SAMPLE_PROFILE, ...profile }));
   await storeWorkouts(workouts);
   await updateSettings(context, { healthImport: true });
-  startImportTriggers(previewServices);
+  await synchronizeImportTriggers(context);
   await healthSource.addRecords(healthRecords);
   useDeviceState.setState({ notificationAccess: 'granted' });
   await updateSettings(context, { notify: true });
@@ -83,8 +87,14 @@ export interface DevControls {
   addWorkouts(workouts: WorkoutFields[]): Promise<void>;
   /** Resolves when the import that the background callback starts has finished. */
   addHealthRecords(records: HealthRecord[]): Promise<void>;
+  /** Access changes in the system settings, so both setters end with a return to the foreground. */
   setHealthAccess(status: AccessStatus): Promise<void>;
   setNotificationAccess(status: AccessStatus): Promise<void>;
+  setHealthAvailability(availability: HealthAvailability): Promise<void>;
+  /** False simulates HealthKit, which reports a denied read as an empty store. */
+  setHealthDenialReported(isReported: boolean): Promise<void>;
+  setHealthQueryMode(mode: QueryMode): Promise<void>;
+  updateSettings(changes: Partial<Settings>): Promise<void>;
   setSharingAvailable(isAvailable: boolean): Promise<void>;
   setFontScale(fontScale: number): Promise<void>;
   /** The clock runs on from `isoTime`. */
@@ -104,9 +114,21 @@ export const devControls: DevControls = {
   resetApp: () => runWhileUnmounted(resetDevice),
   addWorkouts: (workouts) => storeWorkouts(workouts.map(createSampleWorkout)),
   addHealthRecords: (records) => healthSource.addRecords(records),
-  setHealthAccess: async (healthAccess) => useDeviceState.setState({ healthAccess }),
-  setNotificationAccess: async (notificationAccess) =>
-    useDeviceState.setState({ notificationAccess }),
+  async setHealthAccess(healthAccess) {
+    useDeviceState.setState({ healthAccess });
+    await devControls.enterForeground();
+  },
+  setHealthAvailability: async (availability) => void (healthSource.availability = availability),
+  setHealthDenialReported: async (isReported) => void (healthSource.reportsDenial = isReported),
+  setHealthQueryMode: async (mode) => healthSource.setQueryMode(mode),
+  async updateSettings(changes) {
+    await updateSettings(context, changes);
+    await synchronizeImportTriggers(context);
+  },
+  async setNotificationAccess(notificationAccess) {
+    useDeviceState.setState({ notificationAccess });
+    await devControls.enterForeground();
+  },
   setSharingAvailable: async (isSharingAvailable) =>
     useDeviceState.setState({ isSharingAvailable }),
   setFontScale: async (fontScale) => useDeviceState.setState({ fontScale }),

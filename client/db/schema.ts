@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm/sql';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** Primary key of the only row in `profile`, `settings` and `workout_draft`. */
@@ -62,6 +63,7 @@ export const workoutTable = sqliteTable(
   (table) => [
     index('workouts_localDate').on(table.localDate),
     index('workouts_source_createdAt').on(table.source, table.createdAt),
+    index('workouts_startInstant').on(sql`unixepoch(${table.start})`),
   ],
 );
 
@@ -80,4 +82,9 @@ export const importNoticeTable = sqliteTable('import_notices', {
   start: text().notNull(),
   durationMin: real().notNull(),
   dismissed: integer({ mode: 'boolean' }).notNull(),
+});
+
+/** Ids of health records that their source has rewritten under a new id. */
+export const supersededRecordTable = sqliteTable('superseded_records', {
+  externalId: text().primaryKey(),
 });

@@ -1,24 +1,35 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { AppState } from 'react-native';
 
+import { importWorkouts } from '@/usecases/importWorkouts';
+
 import type { AppStore } from './appStore';
 
-/** Loads the snapshot now, after each commit, on foreground and at midnight. Returns the cleanup. */
+/**
+ * Loads the snapshot now, after each commit, on foreground and at midnight. Imports now and on
+ * foreground. Returns the cleanup.
+ */
 export function synchronizeStore(store: AppStore): () => void {
   const { context, refreshSnapshot } = store.getState();
   let midnightTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function refreshStore(): void {
+  function refreshStore(): Promise<void> {
     const now = context.services.clock.getCurrentTime();
     clearTimeout(midnightTimer);
     midnightTimer = setTimeout(refreshStore, endOfDay(now).getTime() + 1 - now.getTime());
-    void refreshSnapshot();
+    return refreshSnapshot();
   }
 
-  refreshStore();
+  /** The snapshot loads first, so that the import's queries do not delay Home. */
+  async function refreshAndImport(): Promise<void> {
+    await refreshStore();
+    await importWorkouts(context);
+  }
+
+  void refreshAndImport();
   const unsubscribeStorage = context.storage.subscribe(refreshStore);
   const appStateSubscription = AppState.addEventListener('change', (status) => {
-    if (status === 'active') refreshStore();
+    if (status === 'active') void refreshAndImport();
   });
   return () => {
     clearTimeout(midnightTimer);

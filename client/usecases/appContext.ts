@@ -1,10 +1,15 @@
 import { createStorage, type Storage } from '@/db/storage';
 import type { AppServices } from '@/services/types';
 
+import { createImportQueue, type ImportQueue } from './importQueue';
+import { createTriggerRegistry, type TriggerRegistry } from './triggerRegistry';
+
 /** The first argument of every use case. */
 export interface AppContext {
   services: AppServices;
   storage: Storage;
+  importQueue: ImportQueue;
+  triggerRegistry: TriggerRegistry;
 }
 
 const contextsByServices = new WeakMap<AppServices, AppContext>();
@@ -14,6 +19,8 @@ export function getAppContext(services: AppServices): AppContext {
   const context = contextsByServices.get(services) ?? {
     services,
     storage: createStorage(services.keyStore, services.databaseDriver),
+    importQueue: createImportQueue(),
+    triggerRegistry: createTriggerRegistry(services),
   };
   contextsByServices.set(services, context);
   return context;

@@ -1,21 +1,17 @@
-import { withTimeout } from '@/services/timeout';
-
 import type { AppContext } from './appContext';
+import { settlePlatformCall } from './platformCall';
 
-const PLATFORM_CALL_TIMEOUT_MS = 3_000;
-
-/** A platform call that fails or never returns must not prevent the deletion. */
-async function settleCalls(calls: Promise<void>[]): Promise<void> {
-  await Promise.allSettled(calls.map((call) => withTimeout(call, PLATFORM_CALL_TIMEOUT_MS)));
-}
-
-/** A running import holds the closed database, so it can neither commit nor notify afterwards. */
-export async function deleteAllData({ services, storage }: AppContext): Promise<void> {
+/** Does not wait for a running import: it is cancelled, and it holds the closed database. */
+export async function deleteAllData({
+  services,
+  storage,
+  importQueue,
+  triggerRegistry,
+}: AppContext): Promise<void> {
   await services.reportExporter.deletePdfs();
-  await settleCalls([
-    services.healthSource.unsubscribeBackground(),
-    services.backgroundScheduler.unregisterTask(),
-  ]);
+  await triggerRegistry.unregisterTriggers();
+  // No await separates these calls, so an import that is not cancelled opens the new database.
+  importQueue.cancelImports();
   await storage.destroy();
-  await settleCalls([services.notifier.dismissAll()]);
+  await settlePlatformCall(services.notifier.dismissAll());
 }

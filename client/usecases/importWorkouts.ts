@@ -1,46 +1,38 @@
-import { eq } from 'drizzle-orm/sql';
-
-import { findProfile } from '@/db/profileRepository';
-import { workoutTable } from '@/db/schema';
-import { getSettings, upsertSettings } from '@/db/settingsRepository';
-import { insertWorkouts } from '@/db/workoutRepository';
-import { convertHealthRecord } from '@/domain/healthRecord';
+import { getSettings } from '@/db/settingsRepository';
 
 import type { AppContext } from './appContext';
+import { commitImport } from './commitImport';
+import type { ImportFailure, ImportRun } from './importQueue';
+import { queryHealthSource } from './queryHealthSource';
+import { sendImportNotifications } from './sendImportNotifications';
 
-export async function importWorkouts({ services, storage }: AppContext): Promise<void> {
+async function runImport(
+  { services, storage }: AppContext,
+  run: ImportRun,
+): Promise<ImportFailure | null> {
   const database = await storage.getDatabase();
-  const profile = await database.read(findProfile);
-  const settings = await database.read(getSettings);
-  if (!profile || !settings.healthImport) return;
-  const { records, nextAnchor } = await services.healthSource.queryWorkouts(
-    settings.lastImportAnchor,
+  const { healthImport, hrCorrectionPending, lastImportAnchor, lastImportAt } =
+    await database.read(getSettings);
+  if (!healthImport) return null;
+
+  const anchor = hrCorrectionPending ? null : lastImportAnchor;
+  const query = await queryHealthSource(services.healthSource, anchor, run.reportProgress);
+  if (!query.ok) return query.error;
+  // A correction does not read the changes since the stored anchor, so it must not advance it.
+  const nextAnchor = (hrCorrectionPending ? lastImportAnchor : null) ?? query.value.nextAnchor;
+
+  const context = { ...run, services, database };
+  const result = { ...query.value, nextAnchor };
+  const newWorkoutIds = await commitImport(context, result, hrCorrectionPending);
+  // Connecting clears `lastImportAt`. HealthKit gives no anchor until access has been granted.
+  const isBackfill = lastImportAt === null || lastImportAnchor === null;
+  await sendImportNotifications(context, { newWorkoutIds, isBackfill });
+  return null;
+}
+
+/** Imports from the health store if import is on. Resolves with the failure; never rejects. */
+export function importWorkouts(context: AppContext): Promise<ImportFailure | null> {
+  return context.importQueue.enqueueImport((run) =>
+    runImport(context, run).catch(() => 'storage-error'),
   );
-  const now = services.clock.getCurrentTime();
-  const timestamp = now.toISOString();
-  await database.write(async (orm) => {
-    const stored = await orm.select().from(workoutTable).where(eq(workoutTable.source, 'health'));
-    for (const record of records) {
-      const result = convertHealthRecord(record, profile, now);
-      if (!result.ok) continue;
-      const { externalId, sourceId, start } = result.value;
-      if (
-        stored.some(
-          (row) =>
-            row.externalId === externalId ||
-            (sourceId !== null && row.sourceId === sourceId && row.start === start),
-        )
-      )
-        continue;
-      const workout = {
-        ...result.value,
-        id: services.idGenerator.createId(),
-        createdAt: timestamp,
-        updatedAt: timestamp,
-      };
-      stored.push(workout);
-      await insertWorkouts(orm, [workout]);
-    }
-    await upsertSettings(orm, { lastImportAnchor: nextAnchor, lastImportAt: timestamp });
-  });
 }

@@ -4,8 +4,12 @@ import {
   type HealthAccess,
   type HealthAvailability,
   type HealthSource,
+  type QueryProgress,
   type WorkoutQueryResult,
 } from '@/services/health/types';
+
+/** A paused query reports half of its progress, then waits for the next mode. */
+export type QueryMode = 'normal' | 'paused' | 'failing';
 
 /** An in-memory health store. Its anchor is an index into the change log. */
 export class FakeHealthSource implements HealthSource {
@@ -15,6 +19,8 @@ export class FakeHealthSource implements HealthSource {
   access: 'granted' | 'denied' = 'granted';
   private changeLog: HealthRecord[] = [];
   private changeLogId = crypto.randomUUID();
+  private queryMode: QueryMode = 'normal';
+  private resumeCallbacks: (() => void)[] = [];
   private onChange: (() => Promise<void>) | undefined;
 
   async getAvailability(): Promise<HealthAvailability> {
@@ -25,16 +31,27 @@ export class FakeHealthSource implements HealthSource {
     return this.reportsDenial ? this.access : 'unknown';
   }
 
-  async queryWorkouts(anchor: string | null): Promise<WorkoutQueryResult> {
+  async queryWorkouts(
+    anchor: string | null,
+    onProgress?: (progress: QueryProgress) => void,
+  ): Promise<WorkoutQueryResult> {
     if (this.access === 'denied') {
       if (this.reportsDenial) throw new PermissionDenied();
       return { records: [], nextAnchor: anchor };
     }
     const [changeLogId, index] = anchor?.split(':') ?? [];
-    return {
-      records: this.changeLog.slice(changeLogId === this.changeLogId ? Number(index) : 0),
-      nextAnchor: `${this.changeLogId}:${this.changeLog.length}`,
-    };
+    const changes = this.changeLog.slice(changeLogId === this.changeLogId ? Number(index) : 0);
+    // A store returns only the latest version of each id.
+    const records = [...new Map(changes.map((record) => [record?.uuid, record])).values()];
+    const nextAnchor = `${this.changeLogId}:${this.changeLog.length}`;
+    const totalCount = records.length;
+    if (this.queryMode === 'paused') {
+      onProgress?.({ completedCount: Math.floor(totalCount / 2), totalCount });
+      await new Promise<void>((resolve) => this.resumeCallbacks.push(resolve));
+    }
+    if (this.queryMode === 'failing') throw new Error('Simulated health store failure');
+    onProgress?.({ completedCount: totalCount, totalCount });
+    return { records, nextAnchor };
   }
 
   async subscribeBackground(onChange: () => Promise<void>): Promise<void> {
@@ -49,6 +66,11 @@ export class FakeHealthSource implements HealthSource {
   async addRecords(records: HealthRecord[]): Promise<void> {
     this.changeLog = this.changeLog.concat(records);
     await this.onChange?.();
+  }
+
+  setQueryMode(mode: QueryMode): void {
+    this.queryMode = mode;
+    this.resumeCallbacks.splice(0).forEach((resume) => resume());
   }
 
   clearRecords(): void {

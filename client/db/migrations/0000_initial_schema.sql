@@ -34,6 +34,10 @@ CREATE TABLE `settings` (
 	`hrCorrectionPending` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `superseded_records` (
+	`externalId` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `workout_draft` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`form` text NOT NULL,
@@ -70,4 +74,5 @@ CREATE TABLE `workouts` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `workouts_externalId_unique` ON `workouts` (`externalId`);--> statement-breakpoint
 CREATE INDEX `workouts_localDate` ON `workouts` (`localDate`);--> statement-breakpoint
-CREATE INDEX `workouts_source_createdAt` ON `workouts` (`source`,`createdAt`);
+CREATE INDEX `workouts_source_createdAt` ON `workouts` (`source`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `workouts_startInstant` ON `workouts` (unixepoch("start"));

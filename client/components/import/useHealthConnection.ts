@@ -1,0 +1,25 @@
+import { useState } from 'react';
+
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAppContext } from '@/store/selectors';
+import { connectHealthSource, getConnectMessage } from '@/usecases/connectHealthSource';
+
+interface HealthConnection {
+  connect: () => Promise<void>;
+  isPending: boolean;
+  /** Why the last attempt left import off. */
+  errorMessage: string | null;
+}
+
+export function useHealthConnection(): HealthConnection {
+  const context = useAppContext();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { run, isPending } = useAsyncAction(async () => {
+    setErrorMessage(null);
+    const outcome = await connectHealthSource(context).catch(() => 'error' as const);
+    // HealthAccessNotice reports a denial for as long as it lasts.
+    if (outcome === 'connected' || outcome === 'denied') return;
+    setErrorMessage(getConnectMessage(outcome, context.services.healthSource.displayName));
+  });
+  return { connect: run, isPending, errorMessage };
+}

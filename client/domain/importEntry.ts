@@ -1,0 +1,30 @@
+import {
+  convertHealthRecord,
+  parseRecordHeader,
+  type HealthRecord,
+  type ImportedWorkout,
+  type RecordHeader,
+} from './healthRecord';
+import type { Profile } from './profile';
+
+export type ImportEntry =
+  { kind: 'workout'; value: ImportedWorkout } | { kind: 'too-long'; value: RecordHeader };
+
+/** Tells the user about a record that exceeds the duration limit. */
+export interface ImportNotice extends RecordHeader {
+  dismissed: boolean;
+}
+
+/** Returns null for a record that is skipped without a notice. */
+export function createImportEntry(
+  record: HealthRecord,
+  profile: Profile,
+  now: Date,
+): ImportEntry | null {
+  const workout = convertHealthRecord(record, profile, now);
+  if (workout.ok) return { kind: 'workout', value: workout.value };
+  const header = parseRecordHeader(record, now);
+  return header.ok && workout.error === 'too-long'
+    ? { kind: 'too-long', value: header.value }
+    : null;
+}

@@ -1,0 +1,70 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createTaskQueue } from '@/db/taskQueue';
+import type { QueryProgress } from '@/services/health/types';
+
+/** Only 'denied' needs the user; the next trigger retries the others. */
+export type ImportFailure = 'denied' | 'query-error' | 'storage-error';
+
+export interface ImportStatus {
+  isRunning: boolean;
+  progress: QueryProgress | null;
+  /** The result of the last finished import. */
+  failure: ImportFailure | null;
+}
+
+export interface ImportRun {
+  isCancelled(): boolean;
+  reportProgress(progress: QueryProgress): void;
+}
+
+/** Must not reject. */
+type ImportTask = (run: ImportRun) => Promise<ImportFailure | null>;
+
+export interface ImportQueue {
+  statusStore: StoreApi<ImportStatus>;
+  /** Runs `task` after the running one. Calls made while a task is waiting share that task. */
+  enqueueImport(task: ImportTask): Promise<ImportFailure | null>;
+  /** Resets the status. Later imports do not wait for the cancelled ones. */
+  cancelImports(): void;
+}
+
+const IDLE_STATUS: ImportStatus = { isRunning: false, progress: null, failure: null };
+
+export function createImportQueue(): ImportQueue {
+  const statusStore = createStore(() => IDLE_STATUS);
+  let enqueueTask = createTaskQueue();
+  let waitingResult: Promise<ImportFailure | null> | null = null;
+  let generation = 0;
+
+  async function runTask(task: ImportTask, taskGeneration: number): Promise<ImportFailure | null> {
+    const isCancelled = (): boolean => taskGeneration !== generation;
+    if (isCancelled()) return null;
+    waitingResult = null;
+    statusStore.setState({ isRunning: true });
+    const failure = await task({
+      isCancelled,
+      reportProgress(progress) {
+        if (!isCancelled()) statusStore.setState({ progress });
+      },
+    });
+    if (isCancelled()) return null;
+    statusStore.setState({ ...IDLE_STATUS, failure });
+    return failure;
+  }
+
+  return {
+    statusStore,
+    enqueueImport(task) {
+      const taskGeneration = generation;
+      waitingResult ??= enqueueTask(() => runTask(task, taskGeneration));
+      return waitingResult;
+    },
+    cancelImports() {
+      generation++;
+      enqueueTask = createTaskQueue();
+      waitingResult = null;
+      statusStore.setState(IDLE_STATUS);
+    },
+  };
+}
