@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import packageLock from '../../../package-lock.json';
 import { version } from '../../../package.json';
+import { DARK_COLORS, LIGHT_COLORS } from '../../../client/constants/colors';
 import { BACKFILL_WEEK_COUNT } from '../../../client/services/health/types';
 import { EXPO_TIMEOUT_MS, runExpo } from './expoCli';
 import { copyProject, PROJECT_ROOT } from './projectCopy';
@@ -193,6 +194,15 @@ describe('Android project', () => {
       'splashscreen_logo.png',
     ]);
     expect(readText(`${ANDROID_MAIN}/res/values/styles.xml`)).toContain('@color/colorAccent');
+  });
+
+  it.each([
+    ['values', LIGHT_COLORS],
+    ['values-night', DARK_COLORS],
+  ])("uses the app's theme colours in %s", (directory, colors) => {
+    const resources = readText(`${ANDROID_MAIN}/res/${directory}/colors.xml`);
+    expect(resources).toContain(`"splashscreen_background">${colors.backgroundStart}<`);
+    expect(resources).toContain(`"colorAccent">${colors.accentText}<`);
   });
 });
 
