@@ -15,7 +15,6 @@ const IMAGES = [
   { name: 'notification-icon', size: 96, scale: 0.92, css: WHITE_SILHOUETTE },
   { name: 'splash-light', size: 640, scale: 1, colorScheme: 'light' },
   { name: 'splash-dark', size: 640, scale: 1 },
-  { name: 'favicon', size: 48, scale: 0.84, css: `${DARK_BACKGROUND}; border-radius: 22%` },
 ];
 
 const logo = readFileSync(`${IMAGE_DIRECTORY}/logo.svg`, 'utf8');
