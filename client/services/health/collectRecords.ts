@@ -15,10 +15,6 @@ interface CollectOptions<StoreWorkout> {
   onProgress?(progress: QueryProgress): void;
 }
 
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 function tryMapWorkout<StoreWorkout>(
   workout: StoreWorkout,
   mapWorkout: (workout: StoreWorkout) => HealthRecord,
@@ -37,8 +33,11 @@ function isCountable(record: HealthRecord, now: Date): boolean {
 }
 
 /**
- * Converts `workouts` one per event-loop task and omits those that cannot be mapped. A rejection of
+ * Converts `workouts` in sequence and omits those that cannot be mapped. A rejection of
  * `readDetails` rejects the whole call, so the caller's anchor does not pass an incomplete record.
+ *
+ * The store calls of `readDetails` yield to the event loop between records. A timer must not be
+ * used for that: Android suspends timers when the user leaves the app.
  */
 export async function collectRecords<StoreWorkout>(
   workouts: readonly StoreWorkout[],
@@ -52,7 +51,6 @@ export async function collectRecords<StoreWorkout>(
       records.push({ ...record, ...details });
     }
     onProgress?.({ completedCount: index + 1, totalCount: workouts.length });
-    await yieldToEventLoop();
   }
   return records;
 }

@@ -122,15 +122,25 @@ describe.each(PLATFORMS)('$platform source', ({ connectStore }) => {
   });
 
   describe('scheduling', () => {
-    it('reports progress and runs other tasks between records', async () => {
+    it('reports progress and yields in a store call between records', async () => {
       const { store, source } = await connectStore();
       for (const day of [1, 2]) store.addWorkout({ id: `day-${day}`, start: getTimeDaysAgo(day) });
-      const events = [];
-      await source.queryWorkouts(null, ({ completedCount, totalCount }) => {
-        events.push(`${completedCount}/${totalCount}`);
-        setTimeout(() => events.push('task'), 0);
-      });
-      expect(events).toEqual(['1/2', 'task', '2/2', 'task']);
+      const reports = [];
+      await source.queryWorkouts(null, (progress) =>
+        reports.push({ ...progress, callCount: store.getCallNames().length }),
+      );
+      expect(reports).toMatchObject([
+        { completedCount: 1, totalCount: 2 },
+        { completedCount: 2, totalCount: 2 },
+      ]);
+      expect(reports[1].callCount).toBeGreaterThan(reports[0].callCount);
+    });
+
+    it('finishes while timers are suspended', async () => {
+      const { store, source } = await connectStore();
+      store.addWorkout({ id: 'a', start: START });
+      vi.useFakeTimers();
+      expect(getRecordIds(await source.queryWorkouts(null))).toEqual(['a']);
     });
 
     it.each(['backfill', 'incremental'])('times out at each call of a %s query', async (kind) => {

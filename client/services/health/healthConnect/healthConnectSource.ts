@@ -6,7 +6,7 @@ import type { HealthSource } from '../types';
 import { hasErrorCode, type HealthConnectLibrary } from './library';
 import { mapSession } from './mapSession';
 import { requestReadAccess, requireReadAccess } from './permissions';
-import { readSessionDetails } from './readSessionDetails';
+import { canReadDetails, readSessionDetails } from './readSessionDetails';
 import { readSessions } from './readSessions';
 
 type SdkStatus = typeof SdkAvailabilityStatus;
@@ -46,7 +46,8 @@ export function createHealthConnectSource(
           mapWorkout: mapSession,
           readDetails: (session) => readSessionDetails({ library, readableTypes, session }),
           now: clock.getCurrentTime(),
-          onProgress,
+          // Without detail reads all records convert in one task; reports would only add renders.
+          onProgress: canReadDetails(readableTypes) ? onProgress : undefined,
         });
         return { records, nextAnchor };
       } catch (error) {

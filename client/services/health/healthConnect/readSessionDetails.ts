@@ -70,6 +70,13 @@ async function readEnergy(query: DetailQuery): Promise<RecordDetails> {
   return {};
 }
 
+export function canReadDetails(readableTypes: ReadableTypes): boolean {
+  return (
+    readableTypes.has('HeartRate') ||
+    ENERGY_TYPES.some(({ recordType }) => readableTypes.has(recordType))
+  );
+}
+
 export async function readSessionDetails(query: DetailQuery): Promise<RecordDetails> {
   return { heartRateSamples: await readHeartRate(query), ...(await readEnergy(query)) };
 }

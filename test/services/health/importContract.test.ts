@@ -1,0 +1,183 @@
+import { sql } from 'drizzle-orm/sql';
+import { describe, expect, it } from 'vitest';
+import { getSettings, upsertSettings } from '@/db/settingsRepository';
+import { upsertWorkout } from '@/db/workoutRepository';
+import { isHealthAccessUnconfirmed } from '@/usecases/importNotices';
+import { importWorkouts } from '@/usecases/importWorkouts';
+import { createTestContext, listStoredWorkouts } from '../../support/testContext';
+import {
+  connectHealthConnect,
+  connectHealthKit,
+  getTimeDaysAgo,
+  NOW,
+  PLATFORMS,
+  START,
+  traceCalls,
+} from './connectedSources';
+import { addMinutes, createSamples } from './fakes/workoutInput';
+
+/** The test profile's zone 4 is 148 to 159 bpm. */
+const ZONE_4_BPM = 155;
+
+/** Returns a context that has imported one older workout, so that it has an anchor. */
+async function createImportFixture(connectStore) {
+  const { store, source } = await connectStore();
+  const context = await createTestContext({ currentTime: NOW, services: { healthSource: source } });
+  const { notifier } = context.services;
+  store.addWorkout({ id: 'backfilled', start: getTimeDaysAgo(30) });
+  await importWorkouts(context);
+  await notifier.dismissAll();
+  return {
+    store,
+    context,
+    notifier,
+    listNewRows: async () =>
+      (await listStoredWorkouts(context)).filter(({ externalId }) => externalId !== 'backfilled'),
+    readAnchor: async () => (await context.storage.read(getSettings)).lastImportAnchor,
+  };
+}
+
+describe.each(PLATFORMS)('importWorkouts from $platform', ({ connectStore }) => {
+  it('stores and notifies once for concurrent imports and a repeated page', async () => {
+    const { store, context, notifier, listNewRows, readAnchor } =
+      await createImportFixture(connectStore);
+    const lastImportAnchor = await readAnchor();
+    store.addWorkout({ id: 'a', start: START });
+    expect(await Promise.all([importWorkouts(context), importWorkouts(context)])).toEqual([
+      null,
+      null,
+    ]);
+    await context.storage.write((orm) => upsertSettings(orm, { lastImportAnchor }));
+    expect(await importWorkouts(context)).toBeNull();
+    const rows = await listNewRows();
+    expect(rows).toMatchObject([{ externalId: 'a' }]);
+    expect(notifier.notifications).toMatchObject([{ workoutId: rows[0].id }]);
+  });
+
+  it.each([undefined, 0])('uses the activity table for energy %s', async (energyKcal) => {
+    const { store, context, listNewRows } = await createImportFixture(connectStore);
+    store.addWorkout({ id: 'a', start: START, energyKcal });
+    await importWorkouts(context);
+    expect(await listNewRows()).toMatchObject([{ energyKcal: null, metMethod: 'table', met: 9.8 }]);
+  });
+
+  it('counts 40 minutes of 60 with a 20-minute pause', async () => {
+    const { store, context, listNewRows } = await createImportFixture(connectStore);
+    store.addWorkout({ id: 'a', start: START, elapsedMin: 60, pausedMin: 20, energyKcal: 420 });
+    await importWorkouts(context);
+    expect(await listNewRows()).toMatchObject([
+      { durationMin: 40, metMethod: 'energy', met: expect.closeTo(9) },
+    ]);
+  });
+
+  it('adds late heart rate without another notification', async () => {
+    const { store, context, notifier, listNewRows } = await createImportFixture(connectStore);
+    store.addWorkout({ id: 'a', start: START });
+    await importWorkouts(context);
+    expect(await listNewRows()).toMatchObject([{ z4Min: 0, avgHr: null }]);
+    store.addHeartRate(createSamples(START, [15, -5, 0, 10, 5, 35], ZONE_4_BPM));
+    store.addHeartRate(createSamples(START, [1, 6, 11], 90), 'com.example.ring');
+    await importWorkouts(context);
+    expect(await listNewRows()).toMatchObject([{ z4Min: 15, z5Min: 0, avgHr: ZONE_4_BPM }]);
+    expect(notifier.notifications).toHaveLength(1);
+  });
+
+  it('keeps one hidden row when the source rewrites a hidden workout', async () => {
+    const { store, context, notifier, listNewRows } = await createImportFixture(connectStore);
+    store.addWorkout({ id: 'a', start: START });
+    await importWorkouts(context);
+    const [row] = await listNewRows();
+    await context.storage.write((orm) => upsertWorkout(orm, { ...row, hidden: true }));
+    store.deleteWorkout('a');
+    store.addWorkout({ id: 'b', start: START });
+    expect(await importWorkouts(context)).toBeNull();
+    expect(await listNewRows()).toMatchObject([{ id: row.id, hidden: true }]);
+    expect(notifier.notifications).toHaveLength(1);
+  });
+
+  it('keeps the anchor when any store call fails, and imports at the retry', async () => {
+    const { store, context, listNewRows, readAnchor } = await createImportFixture(connectStore);
+    store.addWorkout({ id: 'traced', start: getTimeDaysAgo(4) });
+    const calls = await traceCalls(store, () => importWorkouts(context));
+    expect(calls.length).toBeGreaterThanOrEqual(4);
+    for (const [index, { name, skipCount }] of calls.entries()) {
+      const anchor = await readAnchor();
+      store.addWorkout({ id: `retried-${index}`, start: getTimeDaysAgo(5 + index) });
+      store.failCall(name, new Error('read failed'), skipCount);
+      expect(await importWorkouts(context), name).toBe('query-error');
+      expect(await readAnchor(), name).toBe(anchor);
+      await importWorkouts(context);
+      expect(await listNewRows(), name).toHaveLength(index + 2);
+    }
+  });
+
+  it('keeps the anchor when a write fails, and imports at the retry', async () => {
+    const { store, context, notifier, listNewRows, readAnchor } =
+      await createImportFixture(connectStore);
+    const runStatement = (statement) => context.storage.write(async (orm) => orm.run(statement));
+    const anchor = await readAnchor();
+    store.addWorkout({ id: 'a', start: getTimeDaysAgo(5) });
+    await runStatement(
+      sql`CREATE TRIGGER fail_insert BEFORE INSERT ON workouts BEGIN SELECT RAISE(ABORT, 'write failed'); END`,
+    );
+    expect(await importWorkouts(context)).toBe('storage-error');
+    expect(await readAnchor()).toBe(anchor);
+    expect(notifier.notifications).toEqual([]);
+    await runStatement(sql`DROP TRIGGER fail_insert`);
+    await importWorkouts(context);
+    expect(await listNewRows()).toMatchObject([{ externalId: 'a' }]);
+  });
+
+  it('skips a workout that ends before it starts', async () => {
+    const { store, context, listNewRows } = await createImportFixture(connectStore);
+    store.addWorkout({ id: 'reversed', start: addMinutes(START, -60), elapsedMin: -120 });
+    store.addWorkout({ id: 'a', start: START });
+    await importWorkouts(context);
+    expect(await listNewRows()).toMatchObject([{ externalId: 'a' }]);
+  });
+});
+
+describe('importWorkouts from HealthKit only', () => {
+  it('treats a locked phone as temporary and imports after the unlock', async () => {
+    const { store, context, listNewRows } = await createImportFixture(connectHealthKit);
+    store.addWorkout({ id: 'a', start: getTimeDaysAgo(5) });
+    store.state.isLocked = true;
+    expect(await importWorkouts(context)).toBe('query-error');
+    expect(await isHealthAccessUnconfirmed(context)).toBe(false);
+    store.state.isLocked = false;
+    expect(await importWorkouts(context)).toBeNull();
+    expect(await listNewRows()).toMatchObject([{ externalId: 'a' }]);
+  });
+
+  it("converts an Apple Watch's active energy and keeps the workout's local date", async () => {
+    const { store, context, listNewRows } = await createImportFixture(connectHealthKit);
+    store.addWorkout(
+      { id: 'a', start: '2027-01-04T02:00:00Z', energyKcal: 245, sourceId: 'com.apple.health.1' },
+      { metadata: { HKTimeZone: 'America/Los_Angeles' } },
+    );
+    await importWorkouts(context);
+    expect(await listNewRows()).toMatchObject([
+      { localDate: '2027-01-03', activeEnergyKcal: 245, energyKcal: 280, met: 8 },
+    ]);
+  });
+});
+
+describe('importWorkouts from Health Connect only', () => {
+  it('imports without energy or heart rate when only sessions are granted', async () => {
+    const { store, context, listNewRows } = await createImportFixture(connectHealthConnect);
+    store.state.grantedTypes = new Set(['ExerciseSession']);
+    store.addWorkout({ id: 'a', start: START, energyKcal: 300 });
+    store.addHeartRate(createSamples(START, [0, 5], ZONE_4_BPM));
+    expect(await importWorkouts(context)).toBeNull();
+    expect(await listNewRows()).toMatchObject([{ energyKcal: null, avgHr: null, met: 9.8 }]);
+  });
+
+  it('uses the activity table when total energy is only a basal estimate', async () => {
+    const { store, context, listNewRows } = await createImportFixture(connectHealthConnect);
+    store.addWorkout({ id: 'a', start: START });
+    store.addEnergy({ start: START, elapsedMin: 30, energyKcal: 32.6, sourceId: '_platform' });
+    store.addEnergy({ start: START, elapsedMin: 1440, energyKcal: 1564.5 });
+    await importWorkouts(context);
+    expect(await listNewRows()).toMatchObject([{ energyKcal: null, metMethod: 'table', met: 9.8 }]);
+  });
+});
