@@ -37,3 +37,14 @@ export function findOverlappingIds(
   }
   return overlappingIds;
 }
+
+/** Returns the first of `workouts`, other than `workout` itself, that overlaps it. */
+export function findOverlappingWorkout(
+  workout: Workout,
+  workouts: readonly Workout[],
+): Workout | undefined {
+  const interval = getWorkoutInterval(workout);
+  return workouts.find(
+    (other) => other.id !== workout.id && isOverlapping(interval, getWorkoutInterval(other)),
+  );
+}
