@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm/sql';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** Primary key of the only row in `profile`, `settings` and `workout_draft`. */
+/** Primary key of the only row in `profile` and `settings`. */
 export const SINGLETON_ID = 1;
 
 export const profileTable = sqliteTable('profile', {
@@ -67,7 +67,7 @@ export const workoutTable = sqliteTable(
   ],
 );
 
-/** The editor's unsaved new workout. */
+/** Unsaved new workouts, one row for each editor that was interrupted. */
 export const workoutDraftTable = sqliteTable('workout_draft', {
   id: integer().primaryKey(),
   form: text({ mode: 'json' }).notNull(),

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CalculationInput } from '@/domain/workout';
+import type { WorkoutPrefill } from '@/domain/workoutForm';
 
 export type AboutSectionId =
   | 'methods'
@@ -15,14 +16,6 @@ export type AboutSectionId =
   | 'questions'
   | 'safety'
   | 'sources';
-
-export interface WorkoutPrefill {
-  activityType?: string;
-  durationMin?: number;
-  /** A calendar date; the editor chooses the time. */
-  date?: string;
-  start?: string;
-}
 
 /** The params that the activity picker merges into its caller's route. */
 export interface ActivityPickerResult {

@@ -1,8 +1,67 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 
+import { CalculationSteps } from '@/components/calculation/CalculationSteps';
+import { DetailActions } from '@/components/detail/DetailActions';
+import { DetailNotices } from '@/components/detail/DetailNotices';
+import { IntensityCard } from '@/components/detail/IntensityCard';
+import { RecordedValuesCard } from '@/components/detail/RecordedValuesCard';
+import { SummaryCard } from '@/components/detail/SummaryCard';
+import { DeleteWorkoutButton } from '@/components/editor/DeleteWorkoutButton';
+import { InlineNotice } from '@/components/ui/InlineNotice';
+import { PendingContent } from '@/components/ui/PendingContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { TextButton } from '@/components/ui/TextButton';
+import { useIsLargeText } from '@/hooks/useAppearance';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useStorageQuery } from '@/store/useStorageQuery';
+import type { AppContext } from '@/usecases/appContext';
+import { loadWorkoutDetail } from '@/usecases/loadWorkoutDetail';
 
-export function WorkoutDetailScreen(): ReactNode {
-  return <ScreenLayout header={<ScreenHeader title="WorkoutDetail" />}>{null}</ScreenLayout>;
+export function WorkoutDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'WorkoutDetail'>): ReactNode {
+  const { workoutId } = route.params;
+  const isLargeText = useIsLargeText();
+  const state = useStorageQuery(
+    useCallback((context: AppContext) => loadWorkoutDetail(context, workoutId), [workoutId]),
+  );
+  const header = <ScreenHeader title="Workout" onBack={navigation.goBack} />;
+
+  if (state.status !== 'ready' || !state.data) {
+    return (
+      <ScreenLayout header={header}>
+        {state.status === 'ready' ? (
+          <InlineNotice
+            message="This workout has been removed."
+            actions={[{ label: 'Go back', onPress: navigation.goBack }]}
+          />
+        ) : (
+          <PendingContent state={state} />
+        )}
+      </ScreenLayout>
+    );
+  }
+
+  const { workout } = state.data;
+  const actions = <DetailActions workout={workout} />;
+  return (
+    <ScreenLayout isFooterRaised={!isLargeText} header={header} footer={!isLargeText && actions}>
+      <SummaryCard workout={workout} />
+      {isLargeText && actions}
+      <DetailNotices {...state.data} />
+      <RecordedValuesCard workout={workout} />
+      <SectionCard title="How it is worked out" gap="md">
+        <CalculationSteps input={workout} />
+        <TextButton
+          label="Why this number?"
+          onPress={() => navigation.navigate('Calculation', { input: workout })}
+        />
+      </SectionCard>
+      <IntensityCard workout={workout} />
+      <DeleteWorkoutButton workoutId={workoutId} onDeleted={navigation.goBack} />
+    </ScreenLayout>
+  );
 }

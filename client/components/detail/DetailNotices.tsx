@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { EnergyWarningNotice } from '@/components/editor/EnergyWarningNotice';
+import { useWorkoutActions } from '@/components/editor/useWorkoutActions';
+import { formatOverlapMessage } from '@/components/editor/workoutText';
+import { InlineNotice } from '@/components/ui/InlineNotice';
+import { createEditForm } from '@/domain/workoutForm';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { WorkoutDetail } from '@/usecases/loadWorkoutDetail';
+
+export function DetailNotices({ workout, overlappingWorkout }: WorkoutDetail): ReactNode {
+  const { saveWithUndo } = useWorkoutActions();
+  const overrideAction = useAsyncAction((metOverride: string) =>
+    saveWithUndo({
+      workoutId: workout.id,
+      form: { ...createEditForm(workout), metOverride },
+      draftId: null,
+    }),
+  );
+  return (
+    <>
+      <EnergyWarningNotice workout={workout} onOverride={overrideAction.run} />
+      {overrideAction.hasFailed && (
+        <InlineNotice tone="error" message="That change could not be saved. Please try again." />
+      )}
+      {overlappingWorkout && (
+        <InlineNotice tone="warning" message={formatOverlapMessage(overlappingWorkout)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { SectionCard } from '@/components/ui/SectionCard';
+import { getDisplayedFigures } from '@/domain/calculationFigures';
+import type { Workout } from '@/domain/workout';
+
+import { DetailRow } from './DetailRow';
+
+function formatSource({ source, sourceName }: Workout): string {
+  if (source === 'manual') return 'By hand';
+  return sourceName ? `Imported from ${sourceName}` : 'Imported';
+}
+
+/** Displays each value with the digits that the calculation steps use. */
+export function RecordedValuesCard({ workout }: { workout: Workout }): ReactNode {
+  const { durationMin, activeEnergyKcal, energyKcal } = getDisplayedFigures(workout);
+  const measurements = [
+    { label: 'Time', value: durationMin, unit: 'min' },
+    { label: 'Active calories', value: activeEnergyKcal, unit: 'kcal' },
+    { label: 'Total calories', value: energyKcal, unit: 'kcal' },
+    { label: 'Average heart rate', value: workout.avgHr, unit: 'bpm' },
+    { label: 'Peak heart rate', value: workout.peakHr, unit: 'bpm' },
+  ];
+  return (
+    <SectionCard title="What was recorded">
+      <DetailRow label="Source" value={formatSource(workout)} />
+      {measurements.map(
+        ({ label, value, unit }) =>
+          value !== null && <DetailRow key={label} label={label} value={`${value} ${unit}`} />,
+      )}
+    </SectionCard>
+  );
+}

@@ -1,0 +1,89 @@
+import { memo, type ReactNode } from 'react';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { Row } from '@/components/ui/FlexLayout';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { useIsLargeText } from '@/hooks/useAppearance';
+import { parseDuration } from '@/domain/inputParsers';
+import { DURATION_PRESETS_MIN, DURATION_STEP_MIN, stepDuration } from '@/domain/workoutForm';
+
+import { EditorField, type FieldHandlers } from './EditorField';
+import type { UpdateForm } from './useWorkoutForm';
+
+/** No number pad has the colon of "1:15". These layouts display digits and offer punctuation. */
+const DURATION_KEYBOARD =
+  Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';
+/** Below this window width, five presets fit one row only with the smallest gap. */
+const NARROW_WIDTH = 360;
+
+interface DurationPresetsProps extends Pick<FieldHandlers, 'changeText'> {
+  selectedMin: number | undefined;
+}
+
+const DurationPresets = memo(function DurationPresets({
+  selectedMin,
+  changeText,
+}: DurationPresetsProps): ReactNode {
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isLargeText = useIsLargeText();
+  return (
+    <Row wrap gap={isNarrow ? 'xs' : 'sm'} role="radiogroup" aria-label="Usual times">
+      {DURATION_PRESETS_MIN.map((presetMin) => (
+        <ChoiceChip
+          key={presetMin}
+          grow
+          label={String(presetMin)}
+          aria-label={`${presetMin} minutes`}
+          isSelected={presetMin === selectedMin}
+          style={isLargeText && styles.largePreset}
+          onPress={() => changeText('duration', String(presetMin))}
+        />
+      ))}
+    </Row>
+  );
+});
+
+interface DurationCardProps extends FieldHandlers {
+  text: string;
+  error: string | undefined;
+  updateForm: UpdateForm;
+}
+
+export const DurationCard = memo(function DurationCard({
+  text,
+  error,
+  updateForm,
+  ...fieldHandlers
+}: DurationCardProps): ReactNode {
+  const duration = parseDuration(text);
+  return (
+    <SectionCard title="How long">
+      <EditorField
+        isLabelHidden
+        field="duration"
+        testID="editor-duration"
+        label="Duration in minutes"
+        unit="minutes"
+        keyboardType={DURATION_KEYBOARD}
+        autoCapitalize="none"
+        value={text}
+        error={error}
+        stepper={{
+          decreaseLabel: `${DURATION_STEP_MIN} minutes less`,
+          increaseLabel: `${DURATION_STEP_MIN} minutes more`,
+          onStep: (direction) => updateForm((form) => stepDuration(form, direction)),
+        }}
+        {...fieldHandlers}
+      />
+      <DurationPresets
+        selectedMin={DURATION_PRESETS_MIN.find(
+          (presetMin) => duration.ok && duration.value === presetMin,
+        )}
+        changeText={fieldHandlers.changeText}
+      />
+    </SectionCard>
+  );
+});
+
+const styles = StyleSheet.create({ largePreset: { flexBasis: '30%' } });

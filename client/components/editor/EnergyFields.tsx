@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { Column, Row } from '@/components/ui/FlexLayout';
+import { InlineNotice } from '@/components/ui/InlineNotice';
+import { getActivity } from '@/domain/activities';
+import { getEnergyWarning, type EnergyKind } from '@/domain/met';
+import { formatFixed } from '@/domain/rounding';
+import type { Workout } from '@/domain/workout';
+import type { FormErrors, FormEvaluation } from '@/domain/workoutEvaluation';
+import type { WorkoutForm } from '@/domain/workoutForm';
+
+import { EditorField, type FieldHandlers } from './EditorField';
+import { EnergyWarningNotice } from './EnergyWarningNotice';
+import type { UpdateForm } from './useWorkoutForm';
+
+const ENERGY_KINDS: { energyKind: EnergyKind; label: string }[] = [
+  { energyKind: 'total', label: 'Total calories' },
+  { energyKind: 'active', label: 'Active calories' },
+];
+
+export interface FormSectionProps {
+  form: WorkoutForm;
+  evaluation: FormEvaluation;
+  visibleErrors: FormErrors;
+  updateForm: UpdateForm;
+  fieldHandlers: FieldHandlers;
+}
+
+function ReplacedTableNotice({ workout }: { workout: Workout }): ReactNode {
+  if (workout.metMethod !== 'energy' || getEnergyWarning(workout)) return null;
+  const tableMet = getActivity(workout.activityType).met;
+  return (
+    <InlineNotice
+      message={`These calories give ${formatFixed(workout.met, 1)} MET, which replaces the table’s ${formatFixed(tableMet, 1)}.`}
+    />
+  );
+}
+
+export function EnergyFields({
+  form,
+  evaluation: { workout, errors },
+  visibleErrors,
+  updateForm,
+  fieldHandlers,
+}: FormSectionProps): ReactNode {
+  const isMetKnown = !errors.duration && !errors.energy && !errors.metOverride;
+  return (
+    <Column>
+      <EditorField
+        field="energy"
+        label="Calories"
+        unit="kcal"
+        value={form.energy}
+        error={visibleErrors.energy}
+        {...fieldHandlers}
+      />
+      <Row wrap role="radiogroup" aria-label="Kind of calories">
+        {ENERGY_KINDS.map(({ energyKind, label }) => (
+          <ChoiceChip
+            key={energyKind}
+            grow
+            label={label}
+            isSelected={energyKind === form.energyKind}
+            onPress={() => updateForm((currentForm) => ({ ...currentForm, energyKind }))}
+          />
+        ))}
+      </Row>
+      <AppText variant="caption" color="textMuted">
+        If your watch shows “active” calories, choose that. The app adds what you burn at rest.
+      </AppText>
+      {isMetKnown && (
+        <>
+          <ReplacedTableNotice workout={workout} />
+          <EnergyWarningNotice
+            workout={workout}
+            onOverride={(metText) => fieldHandlers.changeText('metOverride', metText)}
+          />
+        </>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { formatDecimal } from '@/domain/rounding';
+import { useToday } from '@/store/selectors';
+
+import type { FormSectionProps } from './EnergyFields';
+import { EnergyWarningNotice } from './EnergyWarningNotice';
+import { OverrideField } from './OverrideField';
+import { formatWorkoutStart } from './workoutText';
+
+/** Replaces the time, the start and More details for an imported workout. */
+export function ImportedFields({
+  form,
+  evaluation: { workout, errors },
+  visibleErrors,
+  fieldHandlers,
+}: FormSectionProps): ReactNode {
+  const today = useToday();
+  return (
+    <>
+      <SectionCard title="From your watch" gap="xs">
+        <AppText variant="bodyStrong">
+          {formatWorkoutStart(workout, today)} · {formatDecimal(workout.durationMin, 1)} min
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          The time, calories and heart rate stay as they were recorded.
+        </AppText>
+      </SectionCard>
+      <SectionCard>
+        <OverrideField
+          value={form.metOverride}
+          error={visibleErrors.metOverride}
+          {...fieldHandlers}
+        />
+        {!errors.metOverride && (
+          <EnergyWarningNotice
+            workout={workout}
+            onOverride={(metText) => fieldHandlers.changeText('metOverride', metText)}
+          />
+        )}
+      </SectionCard>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column } from '@/components/ui/FlexLayout';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { SPACING } from '@/constants/spacing';
+
+import { EditorField } from './EditorField';
+import { EnergyFields, type FormSectionProps } from './EnergyFields';
+import { OverrideField } from './OverrideField';
+
+const HEART_RATE_FIELDS = [
+  { field: 'avgHr', label: 'Average heart rate' },
+  { field: 'peakHr', label: 'Peak heart rate' },
+] as const;
+
+interface MoreDetailsCardProps extends FormSectionProps {
+  isExpanded: boolean;
+  onToggle: () => void;
+}
+
+export function MoreDetailsCard({
+  isExpanded,
+  onToggle,
+  ...sectionProps
+}: MoreDetailsCardProps): ReactNode {
+  const { form, visibleErrors, fieldHandlers } = sectionProps;
+  return (
+    <SectionCard gap="md" style={styles.card}>
+      <ListRow
+        title="More details"
+        subtitle="Calories, heart rate, your own MET"
+        trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        aria-expanded={isExpanded}
+        onPress={onToggle}
+      />
+      {isExpanded && (
+        <Column gap="lg" style={styles.fields}>
+          <EnergyFields {...sectionProps} />
+          {HEART_RATE_FIELDS.map(({ field, label }) => (
+            <EditorField
+              key={field}
+              field={field}
+              label={label}
+              unit="bpm"
+              keyboardType="number-pad"
+              value={form[field]}
+              error={visibleErrors[field]}
+              {...fieldHandlers}
+            />
+          ))}
+          <OverrideField
+            value={form.metOverride}
+            error={visibleErrors.metOverride}
+            {...fieldHandlers}
+          />
+        </Column>
+      )}
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.sm },
+  fields: { paddingBottom: SPACING.sm },
+});

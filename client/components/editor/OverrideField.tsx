@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { EditorField, type FieldHandlers } from './EditorField';
+
+interface OverrideFieldProps extends FieldHandlers {
+  value: string;
+  error: string | undefined;
+}
+
+export function OverrideField(props: OverrideFieldProps): ReactNode {
+  return (
+    <EditorField
+      field="metOverride"
+      label="Your own MET"
+      unit="MET"
+      hint="Used instead of calories and the table. Leave it blank if you are not sure."
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { ZoneName } from '@/components/zone/ZoneName';
+import type { WeekChange } from '@/domain/weekChange';
+import { formatWeeklyTotal, getWeeklyZone } from '@/domain/zones';
+import { useToday } from '@/store/selectors';
+
+import { formatWeekSubject } from './workoutText';
+
+export function WeekChangeText({ weekStartDate, beforeMetH, afterMetH }: WeekChange): ReactNode {
+  const subject = formatWeekSubject(weekStartDate, useToday());
+  const beforeText = formatWeeklyTotal(beforeMetH);
+  const afterText = formatWeeklyTotal(afterMetH);
+  const beforeZone = getWeeklyZone(beforeMetH);
+  const afterZone = getWeeklyZone(afterMetH);
+  const isSameZone = beforeZone === afterZone;
+  return (
+    <AppText>
+      {subject}{' '}
+      {beforeText === afterText ? (
+        'stays at'
+      ) : (
+        <>
+          goes from {beforeText}
+          {!isSameZone && (
+            <>
+              , <ZoneName zone={beforeZone} />,
+            </>
+          )}{' '}
+          to
+        </>
+      )}{' '}
+      <AppText variant="bodyStrong">{afterText}</AppText>
+      {isSameZone ? ' in ' : ', '}
+      <ZoneName zone={afterZone} />
+    </AppText>
+  );
+}

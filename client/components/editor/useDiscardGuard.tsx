@@ -1,0 +1,56 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+
+interface DiscardGuard {
+  discardDialog: ReactNode;
+  /** Calls `discardChanges` at once without changes, and otherwise after the user agrees. */
+  confirmDiscard: (discardChanges: () => void) => void;
+  /** Leaves the editor without asking. Only the first call has an effect. */
+  exitEditor: (action: NavigationAction) => void;
+}
+
+/** Asks before the Close button, the Android back button or the iOS swipe loses changes. */
+export function useDiscardGuard(hasChanges: boolean, onDiscard: () => void): DiscardGuard {
+  const navigation = useNavigation();
+  const [pendingDiscard, setPendingDiscard] = useState<{ discardChanges: () => void } | null>(null);
+  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
+
+  function confirmDiscard(discardChanges: () => void): void {
+    if (hasChanges) setPendingDiscard({ discardChanges });
+    else discardChanges();
+  }
+
+  function exitEditor(action: NavigationAction): void {
+    setExitAction((firstAction) => firstAction ?? action);
+  }
+
+  usePreventRemove(hasChanges && !exitAction, ({ data }) =>
+    confirmDiscard(() => {
+      onDiscard();
+      exitEditor(data.action);
+    }),
+  );
+
+  // Runs after the render that releases the guard and unmounts the dialog.
+  useEffect(() => {
+    if (exitAction) navigation.dispatch(exitAction);
+  }, [navigation, exitAction]);
+
+  const discardDialog = pendingDiscard && (
+    <ConfirmDialog
+      isDestructive
+      title="Discard your changes?"
+      message="They have not been saved."
+      confirmLabel="Discard changes"
+      cancelLabel="Keep editing"
+      onConfirm={() => {
+        setPendingDiscard(null);
+        pendingDiscard.discardChanges();
+      }}
+      onCancel={() => setPendingDiscard(null)}
+    />
+  );
+  return { discardDialog, confirmDiscard, exitEditor };
+}

@@ -1,0 +1,58 @@
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import type { ScrollView, TextInput, View } from 'react-native';
+
+import { SPACING } from '@/constants/spacing';
+import type { FormFieldName } from '@/domain/workoutForm';
+import { useAppearance } from '@/hooks/useAppearance';
+
+type FieldElement = TextInput | View;
+export type RegisterField = (field: FormFieldName, element: FieldElement | null) => void;
+
+interface FieldFocus {
+  scrollRef: RefObject<ScrollView | null>;
+  /** Attach to a view that wraps all of the scroll view's content. */
+  contentRef: RefObject<View | null>;
+  registerField: RegisterField;
+  /** Takes effect after the next render, which may mount the field. */
+  focusField: (field: FormFieldName) => void;
+}
+
+/** Moves to a field on request, and keeps the focused one in view when `visibleHeight` changes. */
+export function useFieldFocus(visibleHeight: number): FieldFocus {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const elementsRef = useRef<Partial<Record<FormFieldName, FieldElement | null>>>({});
+  const [focusRequest, setFocusRequest] = useState<{ field: FormFieldName }>();
+  const labelHeight = SPACING.xxl * useAppearance().fontScale;
+
+  const scrollToElement = useEffectEvent((element: FieldElement | null | undefined) => {
+    if (!contentRef.current) return;
+    element?.measureLayout(contentRef.current, (_left, top) =>
+      scrollRef.current?.scrollTo({ y: Math.max(0, top - labelHeight), animated: false }),
+    );
+  });
+
+  useEffect(() => {
+    const element = focusRequest && elementsRef.current[focusRequest.field];
+    element?.focus();
+    scrollToElement(element);
+  }, [focusRequest]);
+
+  useEffect(() => {
+    const elements = Object.values(elementsRef.current);
+    scrollToElement(
+      elements.find((element) => element && 'isFocused' in element && element.isFocused()),
+    );
+  }, [visibleHeight]);
+
+  const registerField = useCallback<RegisterField>((field, element) => {
+    elementsRef.current[field] = element;
+  }, []);
+
+  return {
+    scrollRef,
+    contentRef,
+    registerField,
+    focusField: (field) => setFocusRequest({ field }),
+  };
+}

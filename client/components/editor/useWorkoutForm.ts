@@ -1,0 +1,84 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { WorkoutDraft } from '@/domain/workoutDraft';
+import { isFormChanged, type WorkoutForm } from '@/domain/workoutForm';
+import { useAppContext } from '@/store/selectors';
+import type { EditorSetup } from '@/usecases/loadEditorSetup';
+import { discardDraft, saveDraft } from '@/usecases/workoutDrafts';
+
+export type UpdateForm = (update: (form: WorkoutForm) => WorkoutForm) => void;
+
+export interface DraftState {
+  /** Null for an edit. */
+  draftId: number | null;
+  isRestored: boolean;
+  offeredDraft: WorkoutDraft | null;
+  hasWriteFailed: boolean;
+  acceptOffer: () => void;
+  declineOffer: () => void;
+  resetForm: () => void;
+  discardOwnDraft: () => void;
+}
+
+interface WorkoutFormState {
+  form: WorkoutForm;
+  updateForm: UpdateForm;
+  hasChanges: boolean;
+  draft: DraftState;
+}
+
+/** Holds the form, and mirrors each change of a new workout to its draft row. */
+export function useWorkoutForm(
+  { workoutId, initialForm, draftSelection }: EditorSetup,
+  now: Date,
+): WorkoutFormState {
+  const context = useAppContext();
+  const openingForm = draftSelection?.restoredForm ?? initialForm;
+  const [form, setForm] = useState(openingForm);
+  const [draftId, setDraftId] = useState(draftSelection?.draftId ?? null);
+  const [isRestored, setIsRestored] = useState(openingForm !== initialForm);
+  const [offeredDraft, setOfferedDraft] = useState(draftSelection?.offeredDraft ?? null);
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const hasChanges = isRestored || isFormChanged(form, initialForm, now);
+
+  /** A draft that cannot be deleted loses nothing: the next editor displays it with a notice. */
+  function deleteDraft(id: number | null): void {
+    if (id !== null) discardDraft(context, id).catch(() => undefined);
+  }
+
+  const writeDraft = useEffectEvent(() => {
+    if (draftId === null) return;
+    if (!hasChanges) return deleteDraft(draftId);
+    saveDraft(context, { workoutId, form, draftId }).catch(() => setHasWriteFailed(true));
+  });
+
+  useEffect(() => {
+    if (form !== openingForm) writeDraft();
+  }, [form, openingForm]);
+
+  const draft: DraftState = {
+    draftId,
+    isRestored,
+    offeredDraft,
+    hasWriteFailed,
+    acceptOffer() {
+      if (!offeredDraft) return;
+      deleteDraft(draftId);
+      setDraftId(offeredDraft.id);
+      setForm(offeredDraft.form);
+      setIsRestored(true);
+      setOfferedDraft(null);
+    },
+    declineOffer() {
+      deleteDraft(offeredDraft?.id ?? null);
+      setOfferedDraft(null);
+    },
+    resetForm() {
+      deleteDraft(draftId);
+      setForm(initialForm);
+      setIsRestored(false);
+    },
+    discardOwnDraft: () => deleteDraft(draftId),
+  };
+  return { form, updateForm: setForm, hasChanges, draft };
+}

@@ -1,0 +1,56 @@
+import { getActivity } from '@/domain/activities';
+import {
+  formatDate,
+  formatDayAndMonth,
+  formatShortWeekday,
+  formatTime,
+  formatWeekRange,
+} from '@/domain/dateFormats';
+import { addCalendarDays } from '@/domain/dates';
+import type { MetMethod } from '@/domain/met';
+import { formatMetHours } from '@/domain/rounding';
+import { getReachedZone } from '@/domain/weekChange';
+import { isDateInWeek } from '@/domain/weeks';
+import type { Workout } from '@/domain/workout';
+import { formatWeeklyTotal, ZONE_LABELS } from '@/domain/zones';
+import type { SaveResult } from '@/usecases/saveWorkout';
+
+export const METHOD_LABELS: Record<MetMethod, string> = {
+  table: 'From the activity table',
+  energy: 'From calories and your weight',
+  override: 'From your own MET',
+};
+
+/** Gives "Mon 4 Jan", with the year when it is not that of `today`. */
+export function formatCalendarDay(date: string, today: string): string {
+  const formatDay = date.slice(0, 4) === today.slice(0, 4) ? formatDayAndMonth : formatDate;
+  return `${formatShortWeekday(date)} ${formatDay(date)}`;
+}
+
+/** Gives "Today", "Yesterday" or "Mon 4 Jan". */
+export function formatRelativeDay(date: string, today: string): string {
+  if (date === today) return 'Today';
+  return date === addCalendarDays(today, -1) ? 'Yesterday' : formatCalendarDay(date, today);
+}
+
+export function formatWorkoutStart({ localDate, start }: Workout, today: string): string {
+  return `${formatRelativeDay(localDate, today)} at ${formatTime(start)}`;
+}
+
+/** Gives "This week" or "The week of 28 Dec – 3 Jan". */
+export function formatWeekSubject(weekStartDate: string, today: string): string {
+  return isDateInWeek(today, weekStartDate)
+    ? 'This week'
+    : `The week of ${formatWeekRange(weekStartDate, today)}`;
+}
+
+export function formatSaveMessage({ workout, weekChange }: SaveResult, today: string): string {
+  const week = formatWeekSubject(weekChange.weekStartDate, today);
+  const reachedZone = getReachedZone(weekChange);
+  const zoneText = reachedZone ? ` and has reached ${ZONE_LABELS[reachedZone]}` : '';
+  return `Saved ${formatMetHours(workout.metHours)} MET-hours. ${week} is now ${formatWeeklyTotal(weekChange.afterMetH)}${zoneText}.`;
+}
+
+export function formatOverlapMessage({ activityType, start }: Workout): string {
+  return `This overlaps with ${getActivity(activityType).label} at ${formatTime(start)}. Both workouts count.`;
+}

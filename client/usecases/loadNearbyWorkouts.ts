@@ -1,0 +1,12 @@
+import { listWorkoutsAroundWeeks } from '@/db/workoutRepository';
+import type { Workout } from '@/domain/workout';
+
+import type { AppContext } from './appContext';
+
+/** Returns the visible workouts of one week and of the day on each side of it. */
+export function loadNearbyWorkouts(
+  { storage }: AppContext,
+  weekStartDate: string,
+): Promise<Workout[]> {
+  return storage.read((orm) => listWorkoutsAroundWeeks(orm, weekStartDate, 1));
+}
