@@ -6,15 +6,17 @@ import { HomeScreen } from '@/screens/HomeScreen';
 import { ProtocolScreen } from '@/screens/ProtocolScreen';
 import { ReportsScreen } from '@/screens/ReportsScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
-import { useSettings } from '@/store/selectors';
+import { useAppState } from '@/store/selectors';
 
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function AppTabs(): ReactNode {
-  const { protocolOn } = useSettings();
+  const protocolOn = useAppState((state) => state.snapshot?.settings.protocolOn);
+  useNotificationTaps();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
+import { ConnectButton } from '@/components/import/ConnectButton';
+import { HealthAccessNotice } from '@/components/import/HealthAccessNotice';
+import { ImportProgress } from '@/components/import/ImportProgress';
+import { ImportStatusCard } from '@/components/import/ImportStatusCard';
+import { LongRecordNotices } from '@/components/import/LongRecordNotices';
+import { SnapshotBoundary } from '@/components/startup/SnapshotBoundary';
 import { IconButton } from '@/components/ui/IconButton';
-import { PendingContent } from '@/components/ui/PendingContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { WeekView } from '@/components/week/WeekView';
@@ -13,10 +19,14 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const week = useCurrentWeek();
   const today = useToday();
-  const hasReadFailed = useAppState((state) => state.failure !== null);
-  const refreshSnapshot = useAppState((state) => state.refreshSnapshot);
+  const isImportOn = useAppState((state) => state.snapshot?.settings.healthImport);
+  const scrollRef = useRef<ScrollView>(null);
+  // Connect is at the bottom of the screen, and its results appear at the top.
+  const scrollToTop = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false });
+
   return (
     <ScreenLayout
+      scrollRef={scrollRef}
       header={
         <ScreenHeader
           title="This week"
@@ -31,11 +41,17 @@ export function HomeScreen(): ReactNode {
         />
       }
     >
-      {hasReadFailed ? (
-        <PendingContent state={{ status: 'error', retry: refreshSnapshot }} />
-      ) : (
-        <WeekView week={week} testIdPrefix="home" />
-      )}
+      <SnapshotBoundary>
+        {isImportOn && <HealthAccessNotice />}
+        <ImportProgress />
+        <LongRecordNotices />
+        <WeekView
+          week={week}
+          testIdPrefix="home"
+          emptyAction={!isImportOn && <ConnectButton onImportEnabled={scrollToTop} />}
+        />
+        {isImportOn && <ImportStatusCard />}
+      </SnapshotBoundary>
     </ScreenLayout>
   );
 }

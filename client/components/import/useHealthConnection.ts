@@ -11,14 +11,14 @@ interface HealthConnection {
   errorMessage: string | null;
 }
 
-export function useHealthConnection(): HealthConnection {
+export function useHealthConnection(onImportEnabled?: () => void): HealthConnection {
   const context = useAppContext();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { run, isPending } = useAsyncAction(async () => {
     setErrorMessage(null);
     const outcome = await connectHealthSource(context).catch(() => 'error' as const);
     // HealthAccessNotice reports a denial for as long as it lasts.
-    if (outcome === 'connected' || outcome === 'denied') return;
+    if (outcome === 'connected' || outcome === 'denied') return onImportEnabled?.();
     setErrorMessage(getConnectMessage(outcome, context.services.healthSource.displayName));
   });
   return { connect: run, isPending, errorMessage };

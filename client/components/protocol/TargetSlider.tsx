@@ -1,0 +1,97 @@
+import Slider from '@react-native-community/slider';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/FlexLayout';
+import { IconButton } from '@/components/ui/IconButton';
+import { MIN_TARGET_SIZE } from '@/constants/spacing';
+import { clampToRange } from '@/domain/limits';
+import { formatCount } from '@/domain/plurals';
+import { PROTOCOL_TARGET_RANGES, type ProtocolTargetName } from '@/domain/protocol';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useColors } from '@/hooks/useAppearance';
+import { useReportedAction } from '@/hooks/useReportedAction';
+import { useAppContext, useSettings } from '@/store/selectors';
+import { updateSettings } from '@/usecases/updateSettings';
+
+const THUMB_SIZE = 28;
+
+interface TargetSliderProps {
+  name: ProtocolTargetName;
+  label: string;
+  /** Singular. */
+  unit: string;
+}
+
+export function TargetSlider({ name, label, unit }: TargetSliderProps): ReactNode {
+  const context = useAppContext();
+  const colors = useColors();
+  const range = PROTOCOL_TARGET_RANGES[name];
+  const storedValue = useSettings()[name];
+  // Displayed at once, so that a tap made before the previous commit is not lost.
+  const [enteredValue, setEnteredValue] = useState<number | null>(null);
+  const value = enteredValue ?? storedValue;
+  const valueText = formatCount(value, unit);
+  useAnnouncement(enteredValue === null ? null : valueText);
+
+  const saveTarget = useReportedAction(async (requestedValue: number) => {
+    const target = clampToRange(Math.round(requestedValue), range);
+    setEnteredValue(target);
+    try {
+      await updateSettings(context, { [name]: target });
+    } catch (error) {
+      setEnteredValue(null);
+      throw error;
+    }
+  });
+
+  return (
+    <Column gap="xs">
+      <Row wrap spaceBetween gap="xs">
+        <AppText variant="bodyStrong">{label}</AppText>
+        <AppText aria-live="polite">{valueText}</AppText>
+      </Row>
+      <Row gap="md">
+        <IconButton
+          isOutlined
+          icon="minus"
+          label={`Fewer ${unit}s`}
+          disabled={value <= range.min}
+          onPress={() => saveTarget(value - range.step)}
+        />
+        <Slider
+          tapToSeek
+          aria-label={`Weekly target in ${unit}s`}
+          aria-valuemin={range.min}
+          aria-valuemax={range.max}
+          aria-valuenow={value}
+          aria-valuetext={valueText}
+          minimumValue={range.min}
+          maximumValue={range.max}
+          step={range.step}
+          value={value}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.primary}
+          thumbSize={THUMB_SIZE}
+          style={styles.slider}
+          // TalkBack adjustments do not emit onSlidingComplete.
+          onValueChange={saveTarget}
+        />
+        <IconButton
+          isOutlined
+          icon="plus"
+          label={`More ${unit}s`}
+          disabled={value >= range.max}
+          onPress={() => saveTarget(value + range.step)}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The library applies `style` to a wrapper. The row direction stretches the control inside it.
+  slider: { flex: 1, flexDirection: 'row', height: MIN_TARGET_SIZE },
+});

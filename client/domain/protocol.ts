@@ -1,0 +1,36 @@
+import { getHeartRateThresholds, type HeartRateProfile } from './heartRate';
+import type { NumberRange } from './limits';
+import { formatDecimal, isAtLeast, roundUp } from './rounding';
+
+export interface TargetRange extends NumberRange {
+  step: number;
+}
+
+export const PROTOCOL_TARGET_RANGES = {
+  protocolSessionTarget: { min: 1, max: 7, step: 1 },
+  protocolZoneMinTarget: { min: 5, max: 120, step: 5 },
+} satisfies Record<string, TargetRange>;
+
+export type ProtocolTargetName = keyof typeof PROTOCOL_TARGET_RANGES;
+
+export interface TargetProgress {
+  valueText: string;
+  /** 'rounded-up': the value displays as the target but lies below it. */
+  status: 'below' | 'rounded-up' | 'reached';
+}
+
+export function formatProtocolValue(value: number): string {
+  return formatDecimal(value, 1);
+}
+
+export function getTargetProgress(value: number, target: number): TargetProgress {
+  const valueText = formatProtocolValue(value);
+  if (isAtLeast(value, target)) return { valueText, status: 'reached' };
+  return { valueText, status: valueText === String(target) ? 'rounded-up' : 'below' };
+}
+
+/** Returns the lowest whole heart rate of zones 4 and 5. */
+export function getZoneStartRates(profile: HeartRateProfile): { z4Bpm: number; z5Bpm: number } {
+  const { z4Bpm, z5Bpm } = getHeartRateThresholds(profile);
+  return { z4Bpm: roundUp(z4Bpm), z5Bpm: roundUp(z5Bpm) };
+}
