@@ -44,6 +44,10 @@ export function useToday(): string {
   return requireValue(today, 'today');
 }
 
+export function useCurrentYear(): number {
+  return new Date(useToday()).getUTCFullYear();
+}
+
 export function useCurrentWeek(): WeekOverview {
   const currentWeek = useAppState((state) => state.snapshot?.currentWeek);
   return requireValue(currentWeek, 'currentWeek');
