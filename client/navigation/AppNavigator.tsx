@@ -6,7 +6,6 @@ import { useAppearance, type Appearance } from '@/hooks/useAppearance';
 import { AboutScreen } from '@/screens/AboutScreen';
 import { ActivityPickerScreen } from '@/screens/ActivityPickerScreen';
 import { CalculationScreen } from '@/screens/CalculationScreen';
-import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { ProfileEditorScreen } from '@/screens/ProfileEditorScreen';
 import { WeekScreen } from '@/screens/WeekScreen';
 import { WorkoutDetailScreen } from '@/screens/WorkoutDetailScreen';
@@ -14,6 +13,7 @@ import { WorkoutEditorScreen } from '@/screens/WorkoutEditorScreen';
 import { useAppState } from '@/store/selectors';
 
 import { AppTabs } from './AppTabs';
+import { OnboardingNavigator } from './OnboardingNavigator';
 import type { RootParams } from './routes';
 
 const Stack = createNativeStackNavigator<RootParams>();
@@ -51,14 +51,14 @@ export function AppNavigator(): ReactNode {
             <Stack.Screen name="Calculation" getComponent={() => CalculationScreen} />
             <Stack.Screen name="About" getComponent={() => AboutScreen} />
             <Stack.Screen name="ProfileEditor" getComponent={() => ProfileEditorScreen} />
-            <Stack.Screen name="OnboardingReplay" getComponent={() => OnboardingScreen} />
+            <Stack.Screen name="OnboardingReplay" getComponent={() => OnboardingNavigator} />
             <Stack.Group screenOptions={{ presentation: 'modal' }}>
               <Stack.Screen name="WorkoutEditor" getComponent={() => WorkoutEditorScreen} />
               <Stack.Screen name="ActivityPicker" getComponent={() => ActivityPickerScreen} />
             </Stack.Group>
           </>
         ) : (
-          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingNavigator} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,8 +1,36 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
+import { useDiscardGuard } from '@/components/editor/useDiscardGuard';
+import { ProfileFields } from '@/components/profile/ProfileFields';
+import { ProfileSaveButton } from '@/components/profile/ProfileSaveButton';
+import { useProfileDraft } from '@/components/profile/useProfileDraft';
+import { useProfileEditor } from '@/components/profile/useProfileEditor';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { useSetSnackbar } from '@/components/ui/SnackbarProvider';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useProfile } from '@/store/selectors';
 
-export function ProfileEditorScreen(): ReactNode {
-  return <ScreenLayout header={<ScreenHeader title="Profile" />}>{null}</ScreenLayout>;
+export function ProfileEditorScreen({ navigation }: RootScreenProps<'ProfileEditor'>): ReactNode {
+  const setSnackbar = useSetSnackbar();
+  const draft = useProfileDraft();
+  const { discardDialog, exitEditor } = useDiscardGuard(draft.isDirty, Keyboard.dismiss);
+  const editor = useProfileEditor(draft, useProfile().disclaimerAcceptedAt, () => {
+    setSnackbar({ text: 'Profile saved.' });
+    exitEditor(CommonActions.goBack());
+  });
+
+  return (
+    <ScreenLayout
+      hidesSnackbar
+      isFooterRaised
+      header={<ScreenHeader title="Your profile" onBack={navigation.goBack} />}
+      footer={<ProfileSaveButton editor={editor} icon="check" label="Save profile" />}
+    >
+      <ProfileFields editor={editor} />
+      {discardDialog}
+    </ScreenLayout>
+  );
 }

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import { ImportToggles } from '@/components/import/ImportToggles';
 import { DeleteAllDialog } from '@/components/settings/DeleteAllDialog';
+import { ProfileSummaryCard } from '@/components/settings/ProfileSummaryCard';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -13,7 +15,11 @@ export function SettingsScreen(): ReactNode {
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   return (
     <ScreenLayout header={<ScreenHeader title="Settings" />}>
-      <SectionCard title="Help">
+      <ProfileSummaryCard onEdit={() => navigation.navigate('ProfileEditor')} />
+      <SectionCard title="Tracking" gap="md">
+        <ImportToggles />
+      </SectionCard>
+      <SectionCard title="Help" gap="md">
         <ListRow
           icon="information-outline"
           title="About Briskweek"

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { TagChip } from '@/components/ui/TagChip';
+import { DEFAULT_RESTING_HR } from '@/domain/heartRate';
+import { getDefaultMaxHeartRate } from '@/domain/profileForm';
+import { useCurrentYear } from '@/store/selectors';
+
+import { ProfileField } from './ProfileField';
+import type { ProfileEditor } from './useProfileEditor';
+
+export function HeartRateCard({ editor }: { editor: ProfileEditor }): ReactNode {
+  const defaultMaxHr = getDefaultMaxHeartRate(editor.form, useCurrentYear());
+  return (
+    <SectionCard title="Heart rate" gap="md" accessory={<TagChip label="Optional" />}>
+      <AppText variant="caption" color="textMuted">
+        These set your heart-rate zones for workouts from a watch.
+        {editor.stored?.onboarded && ' A change applies to workouts imported from now on.'}
+      </AppText>
+      <ProfileField
+        editor={editor}
+        field="restingHr"
+        label="Resting heart rate"
+        unit="bpm"
+        hint={`If left blank, ${DEFAULT_RESTING_HR} is assumed.`}
+      />
+      <ProfileField
+        editor={editor}
+        field="maxHr"
+        label="Maximum heart rate"
+        unit="bpm"
+        hint={`If left blank, ${defaultMaxHr ?? 'it'} is estimated from your age.`}
+      />
+    </SectionCard>
+  );
+}

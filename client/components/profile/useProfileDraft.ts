@@ -1,0 +1,23 @@
+import { useState } from 'react';
+
+import type { Profile } from '@/domain/profile';
+import { createProfileForm, hasUnsavedChanges, type ProfileForm } from '@/domain/profileForm';
+import { useCurrentYear, useOptionalProfile } from '@/store/selectors';
+
+export interface ProfileDraft {
+  form: ProfileForm;
+  setForm: (form: ProfileForm) => void;
+  /** Null until the first save. */
+  stored: Profile | null;
+  /** True when `form` differs from an existing profile. */
+  isDirty: boolean;
+}
+
+/** Holds the typed values. Onboarding calls it above its steps, so that Back keeps them. */
+export function useProfileDraft(): ProfileDraft {
+  const stored = useOptionalProfile();
+  const currentYear = useCurrentYear();
+  const [form, setForm] = useState(() => createProfileForm(stored));
+  const isDirty = stored !== null && hasUnsavedChanges(form, stored, currentYear);
+  return { form, setForm, stored, isDirty };
+}

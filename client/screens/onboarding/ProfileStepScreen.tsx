@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { useOnboarding } from '@/components/onboarding/OnboardingProvider';
+import { NEXT_BUTTON_PROPS, StepLayout } from '@/components/onboarding/StepLayout';
+import { ProfileFields } from '@/components/profile/ProfileFields';
+import { ProfileSaveButton } from '@/components/profile/ProfileSaveButton';
+import { useProfileEditor } from '@/components/profile/useProfileEditor';
+import type { OnboardingScreenProps } from '@/navigation/onboardingRoutes';
+
+/** Saves on Next, because the import that the following step starts needs a stored profile. */
+export function ProfileStepScreen({
+  navigation,
+  route,
+}: OnboardingScreenProps<'ProfileStep'>): ReactNode {
+  const editor = useProfileEditor(useOnboarding().draft, route.params.disclaimerAcceptedAt, () =>
+    navigation.navigate('HealthAccessStep'),
+  );
+  return (
+    <StepLayout
+      isFooterRaised
+      title="About you"
+      introduction="Only your weight and birth year are needed. You can change any of this later."
+      footer={<ProfileSaveButton editor={editor} {...NEXT_BUTTON_PROPS} />}
+    >
+      <ProfileFields editor={editor} />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Orm } from '@/db/database';
+import { updateWeightOfWorkoutsCreatedSince } from '@/db/profileCorrectionRepository';
+import { findProfile, upsertProfile } from '@/db/profileRepository';
+import { upsertSettings } from '@/db/settingsRepository';
+import { upsertWorkout } from '@/db/workoutRepository';
+import type { Profile } from '@/domain/profile';
+import type { EditKinds } from '@/domain/profileEdit';
+import type { ProfileValues } from '@/domain/profileForm';
+import { scoreWorkout, type Workout } from '@/domain/workout';
+
+import type { AppContext } from './appContext';
+import { importWorkouts } from './importWorkouts';
+
+/** Writes only the workouts whose derived figures differ from the stored ones. */
+async function rescoreWorkouts(orm: Orm, workouts: Workout[]): Promise<void> {
+  for (const workout of workouts) {
+    const rescored = scoreWorkout(workout);
+    if (rescored.met !== workout.met || rescored.energyKcal !== workout.energyKcal) {
+      await upsertWorkout(orm, rescored);
+    }
+  }
+}
+
+/** Commits the profile and its corrections in one transaction. A first save is not `onboarded`. */
+export async function saveProfile(
+  context: AppContext,
+  values: ProfileValues & Pick<Profile, 'disclaimerAcceptedAt'>,
+  editKinds: EditKinds = {},
+): Promise<void> {
+  const isWeightCorrection = editKinds.weight === 'correction';
+  const isHeartRateCorrection = editKinds.heartRate === 'correction';
+
+  await context.storage.write(async (orm) => {
+    const timestamp = context.services.clock.getCurrentTime().toISOString();
+    const stored = await findProfile(orm);
+    const keepsEntryTime = stored && (isWeightCorrection || stored.weightKg === values.weightKg);
+    const weightEnteredAt = keepsEntryTime ? stored.weightEnteredAt : timestamp;
+    await upsertProfile(orm, { ...values, weightEnteredAt, onboarded: stored?.onboarded ?? false });
+    if (isWeightCorrection) {
+      const changes = { weightKg: values.weightKg, updatedAt: timestamp };
+      const workouts = await updateWeightOfWorkoutsCreatedSince(orm, weightEnteredAt, changes);
+      await rescoreWorkouts(orm, workouts);
+    }
+    if (isHeartRateCorrection) await upsertSettings(orm, { hrCorrectionPending: true });
+  });
+
+  // Reading the health store can take minutes. `hrCorrectionPending` outlasts a failed import.
+  if (isHeartRateCorrection) void importWorkouts(context);
+}
