@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -27,6 +27,9 @@ interface CategorySectionProps extends ActivityListProps {
   /** Space-separated, so that an unchanged category compares equal and skips its render. */
   visibleKeys: string;
 }
+
+/** More than one screenful. Further rows that a query uncovers appear in a deferred render. */
+const IMMEDIATE_ROW_COUNT = 16;
 
 /** Rows that do not match stay mounted: mounting them again would exceed the keystroke budget. */
 const CategorySection = memo(function CategorySection({
@@ -63,11 +66,15 @@ const CategorySection = memo(function CategorySection({
 /** The search field and the activities by category. It has no scroll view and no card of its own. */
 export function ActivityList(props: ActivityListProps): ReactNode {
   const [query, setQuery] = useState('');
-  const matchingKeys = searchActivities(query).map(({ key }) => key);
-  const hasMatch = matchingKeys.length > 0;
-  const visibleKeys = new Set(hasMatch ? matchingKeys : [OTHER_KEY]);
+  const matches = searchActivities(query);
+  const deferredMatches = searchActivities(useDeferredValue(query));
+  const hasMatch = matches.length > 0;
+  const renderedKeys = matches
+    .filter((activity, index) => index < IMMEDIATE_ROW_COUNT || deferredMatches.includes(activity))
+    .map(({ key }) => key);
+  const visibleKeys = new Set(hasMatch ? renderedKeys : [OTHER_KEY]);
   const status = hasMatch
-    ? formatCount(matchingKeys.length, 'result')
+    ? formatCount(matches.length, 'result')
     : 'Nothing matches that. Try another word, or use Other.';
   useAnnouncement(query === '' ? null : status);
 

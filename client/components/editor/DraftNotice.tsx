@@ -6,7 +6,7 @@ import { getDeviceDate } from '@/domain/dates';
 import { getFormDate } from '@/domain/workoutForm';
 
 import type { DraftState } from './useWorkoutForm';
-import { formatCalendarDay } from './workoutText';
+import { formatRelativeDay } from './workoutText';
 
 interface DraftNoticeProps {
   draft: DraftState;
@@ -15,20 +15,18 @@ interface DraftNoticeProps {
 }
 
 export function DraftNotice({ draft, now, onAcceptOffer }: DraftNoticeProps): ReactNode {
-  if (draft.isRestored) {
-    return (
-      <InlineNotice
-        message="Your unsaved workout is restored."
-        actions={[{ label: 'Start again', onPress: draft.resetForm }]}
-      />
-    );
-  }
-  if (!draft.offeredDraft) return null;
-  const { form } = draft.offeredDraft;
-  const day = formatCalendarDay(getFormDate(form, now), getDeviceDate(now));
-  return (
+  const form = draft.restoredForm ?? draft.offeredDraft?.form;
+  if (!form) return null;
+  const day = formatRelativeDay(getFormDate(form, now), getDeviceDate(now));
+  const summary = `${getActivity(form.activityType).label} · ${day}`;
+  return draft.restoredForm ? (
     <InlineNotice
-      message={`You also have an unsaved workout: ${getActivity(form.activityType).label} on ${day}.`}
+      message={`Your unsaved workout is restored: ${summary}`}
+      actions={[{ label: 'Start again', onPress: draft.resetForm }]}
+    />
+  ) : (
+    <InlineNotice
+      message={`You also have an unsaved workout: ${summary}`}
       actions={[
         { label: 'Restore it', onPress: onAcceptOffer },
         { label: 'Discard it', onPress: draft.declineOffer },

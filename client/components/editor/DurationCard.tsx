@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Row } from '@/components/ui/FlexLayout';
@@ -9,13 +9,12 @@ import { parseDuration } from '@/domain/inputParsers';
 import { DURATION_PRESETS_MIN, DURATION_STEP_MIN, stepDuration } from '@/domain/workoutForm';
 
 import { EditorField, type FieldHandlers } from './EditorField';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 import type { UpdateForm } from './useWorkoutForm';
 
 /** No number pad has the colon of "1:15". These layouts display digits and offer punctuation. */
 const DURATION_KEYBOARD =
   Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';
-/** Below this window width, five presets fit one row only with the smallest gap. */
-const NARROW_WIDTH = 360;
 
 interface DurationPresetsProps extends Pick<FieldHandlers, 'changeText'> {
   selectedMin: number | undefined;
@@ -25,7 +24,7 @@ const DurationPresets = memo(function DurationPresets({
   selectedMin,
   changeText,
 }: DurationPresetsProps): ReactNode {
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const isLargeText = useIsLargeText();
   return (
     <Row wrap gap={isNarrow ? 'xs' : 'sm'} role="radiogroup" aria-label="Usual times">

@@ -3,14 +3,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Column, Row } from '@/components/ui/FlexLayout';
+import { Column } from '@/components/ui/FlexLayout';
 import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/spacing';
 import { formatCalculation } from '@/domain/calculationSteps';
 import { getEnergyWarning, type EnergyWarning } from '@/domain/met';
 import { formatMetHours } from '@/domain/rounding';
 import type { FormFieldName } from '@/domain/workoutForm';
+import { useIsLargeText } from '@/hooks/useAppearance';
 
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 import type { WorkoutPreview } from './useWorkoutPreview';
 import { WeekChangeText } from './WeekChangeText';
 import { METHOD_LABELS } from './workoutText';
@@ -37,30 +39,32 @@ const WARNING_LABELS: Record<EnergyWarning, string> = {
 
 function ValidResult({ workout, weekChange }: WorkoutPreview): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   const warning = getEnergyWarning(workout);
   return (
     <>
-      <Row wrap spaceBetween gap="none" style={styles.row}>
-        <AppText variant="mono">{formatCalculation(workout)}</AppText>
-        <AppText aria-live="polite" variant="figure">
-          {formatMetHours(workout.metHours)}
+      <Column style={isLargeText ? styles.stacked : styles.inline}>
+        <Column gap="none" grow={!isLargeText}>
+          <AppText variant={isNarrow ? 'monoSmall' : 'mono'}>{formatCalculation(workout)}</AppText>
+          <AppText variant="caption" color={warning ? 'accentText' : 'textMuted'}>
+            {warning ? WARNING_LABELS[warning] : METHOD_LABELS[workout.metMethod]}
+          </AppText>
+          <TextButton
+            label="Why this number?"
+            variant="caption"
+            color="textMuted"
+            style={!isLargeText && styles.link}
+            onPress={() => navigation.navigate('Calculation', { input: workout })}
+          />
+        </Column>
+        <Column accessible aria-live="polite" gap="none" style={!isLargeText && styles.figure}>
+          <AppText variant="figure">{formatMetHours(workout.metHours)}</AppText>
           <AppText variant="caption" color="textMuted">
             {' MET-hours'}
           </AppText>
-        </AppText>
-      </Row>
-      <Row wrap spaceBetween gap="none" style={[styles.row, styles.methodRow]}>
-        <AppText variant="caption" color={warning ? 'accentText' : 'textMuted'}>
-          {warning ? WARNING_LABELS[warning] : METHOD_LABELS[workout.metMethod]}
-        </AppText>
-        <TextButton
-          label="Why this number?"
-          variant="caption"
-          color="textMuted"
-          style={styles.link}
-          onPress={() => navigation.navigate('Calculation', { input: workout })}
-        />
-      </Row>
+        </Column>
+      </Column>
       {weekChange && <WeekChangeText {...weekChange} />}
     </>
   );
@@ -81,16 +85,12 @@ export function LiveResult({ preview }: { preview: WorkoutPreview }): ReactNode 
   );
 }
 
-// The link's touch target extends over the adjacent lines. Its row extends as far, because Android
-// clips touches to the parent's bounds.
+// The link's touch target overlaps the lines above and below it. Its ancestors contain the whole
+// target, because Android clips touches to their bounds.
 const styles = StyleSheet.create({
   result: { minHeight: MIN_RESULT_HEIGHT, justifyContent: 'center' },
-  row: { columnGap: SPACING.sm },
-  methodRow: {
-    zIndex: 1,
-    marginTop: -SPACING.md,
-    marginBottom: -SPACING.sm,
-    paddingVertical: SPACING.md,
-  },
-  link: { marginVertical: -SPACING.md, paddingVertical: SPACING.md },
+  inline: { zIndex: 1, flexDirection: 'row', marginBottom: -SPACING.sm },
+  stacked: { flexDirection: 'column-reverse' },
+  figure: { alignItems: 'flex-end' },
+  link: { alignSelf: 'flex-start', marginTop: -SPACING.md },
 });

@@ -29,6 +29,7 @@ export function MoreDetailsCard({
   return (
     <SectionCard gap="md" style={styles.card}>
       <ListRow
+        ref={(element) => fieldHandlers.registerField('detailsToggle', element)}
         title="More details"
         subtitle="Calories, heart rate, your own MET"
         trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}

@@ -14,25 +14,15 @@ export function WeekChangeText({ weekStartDate, beforeMetH, afterMetH }: WeekCha
   const afterText = formatWeeklyTotal(afterMetH);
   const beforeZone = getWeeklyZone(beforeMetH);
   const afterZone = getWeeklyZone(afterMetH);
-  const isSameZone = beforeZone === afterZone;
-  return (
+  const afterTotal = <AppText variant="bodyStrong">{afterText}</AppText>;
+  return beforeZone === afterZone ? (
     <AppText>
-      {subject}{' '}
-      {beforeText === afterText ? (
-        'stays at'
-      ) : (
-        <>
-          goes from {beforeText}
-          {!isSameZone && (
-            <>
-              , <ZoneName zone={beforeZone} />,
-            </>
-          )}{' '}
-          to
-        </>
-      )}{' '}
-      <AppText variant="bodyStrong">{afterText}</AppText>
-      {isSameZone ? ' in ' : ', '}
+      {subject} {beforeText === afterText ? 'stays at' : `goes from ${beforeText} to`} {afterTotal}{' '}
+      in <ZoneName zone={afterZone} />
+    </AppText>
+  ) : (
+    <AppText>
+      {subject}: from {beforeText}, <ZoneName zone={beforeZone} />, to {afterTotal},{' '}
       <ZoneName zone={afterZone} />
     </AppText>
   );

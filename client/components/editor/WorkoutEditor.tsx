@@ -72,6 +72,12 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
     focusField(invalidField);
   }
 
+  function toggleDetails(): void {
+    setIsExpanded(!isExpanded);
+    // The fields would otherwise open behind the footer.
+    if (!isExpanded) focusField('detailsToggle');
+  }
+
   const fieldHandlers = { registerField, changeText, revealErrors };
   const sectionProps = { form, evaluation: preview, visibleErrors, updateForm, fieldHandlers };
   const overlapNotice = preview.overlappingWorkout && (
@@ -129,7 +135,7 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
             {overlapNotice}
             <MoreDetailsCard
               isExpanded={Boolean(isExpanded)}
-              onToggle={() => setIsExpanded(!isExpanded)}
+              onToggle={toggleDetails}
               {...sectionProps}
             />
           </>

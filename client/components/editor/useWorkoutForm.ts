@@ -11,7 +11,7 @@ export type UpdateForm = (update: (form: WorkoutForm) => WorkoutForm) => void;
 export interface DraftState {
   /** Null for an edit. */
   draftId: number | null;
-  isRestored: boolean;
+  restoredForm: WorkoutForm | null;
   offeredDraft: WorkoutDraft | null;
   hasWriteFailed: boolean;
   acceptOffer: () => void;
@@ -36,10 +36,10 @@ export function useWorkoutForm(
   const openingForm = draftSelection?.restoredForm ?? initialForm;
   const [form, setForm] = useState(openingForm);
   const [draftId, setDraftId] = useState(draftSelection?.draftId ?? null);
-  const [isRestored, setIsRestored] = useState(openingForm !== initialForm);
+  const [restoredForm, setRestoredForm] = useState(draftSelection?.restoredForm ?? null);
   const [offeredDraft, setOfferedDraft] = useState(draftSelection?.offeredDraft ?? null);
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
-  const hasChanges = isRestored || isFormChanged(form, initialForm, now);
+  const hasChanges = restoredForm !== null || isFormChanged(form, initialForm, now);
 
   /** A draft that cannot be deleted loses nothing: the next editor displays it with a notice. */
   function deleteDraft(id: number | null): void {
@@ -58,7 +58,7 @@ export function useWorkoutForm(
 
   const draft: DraftState = {
     draftId,
-    isRestored,
+    restoredForm,
     offeredDraft,
     hasWriteFailed,
     acceptOffer() {
@@ -66,7 +66,7 @@ export function useWorkoutForm(
       deleteDraft(draftId);
       setDraftId(offeredDraft.id);
       setForm(offeredDraft.form);
-      setIsRestored(true);
+      setRestoredForm(offeredDraft.form);
       setOfferedDraft(null);
     },
     declineOffer() {
@@ -76,7 +76,7 @@ export function useWorkoutForm(
     resetForm() {
       deleteDraft(draftId);
       setForm(initialForm);
-      setIsRestored(false);
+      setRestoredForm(null);
     },
     discardOwnDraft: () => deleteDraft(draftId),
   };

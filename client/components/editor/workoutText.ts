@@ -17,12 +17,12 @@ import type { SaveResult } from '@/usecases/saveWorkout';
 
 export const METHOD_LABELS: Record<MetMethod, string> = {
   table: 'From the activity table',
-  energy: 'From calories and your weight',
+  energy: 'From calories and weight',
   override: 'From your own MET',
 };
 
 /** Gives "Mon 4 Jan", with the year when it is not that of `today`. */
-export function formatCalendarDay(date: string, today: string): string {
+function formatCalendarDay(date: string, today: string): string {
   const formatDay = date.slice(0, 4) === today.slice(0, 4) ? formatDayAndMonth : formatDate;
   return `${formatShortWeekday(date)} ${formatDay(date)}`;
 }
@@ -45,10 +45,14 @@ export function formatWeekSubject(weekStartDate: string, today: string): string 
 }
 
 export function formatSaveMessage({ workout, weekChange }: SaveResult, today: string): string {
-  const week = formatWeekSubject(weekChange.weekStartDate, today);
+  const savedText = `Saved ${formatMetHours(workout.metHours)} MET-hours.`;
   const reachedZone = getReachedZone(weekChange);
-  const zoneText = reachedZone ? ` and has reached ${ZONE_LABELS[reachedZone]}` : '';
-  return `Saved ${formatMetHours(workout.metHours)} MET-hours. ${week} is now ${formatWeeklyTotal(weekChange.afterMetH)}${zoneText}.`;
+  if (reachedZone && isDateInWeek(today, weekChange.weekStartDate)) {
+    return `${savedText} You have reached ${ZONE_LABELS[reachedZone]}.`;
+  }
+  const week = formatWeekSubject(weekChange.weekStartDate, today);
+  const zoneText = reachedZone ? ` and reaches ${ZONE_LABELS[reachedZone]}` : '';
+  return `${savedText} ${week} is now ${formatWeeklyTotal(weekChange.afterMetH)}${zoneText}.`;
 }
 
 export function formatOverlapMessage({ activityType, start }: Workout): string {
