@@ -21,10 +21,13 @@ export function createImportEntry(
   profile: Profile,
   now: Date,
 ): ImportEntry | null {
-  const workout = convertHealthRecord(record, profile, now);
-  if (workout.ok) return { kind: 'workout', value: workout.value };
-  const header = parseRecordHeader(record, now);
-  return header.ok && workout.error === 'too-long'
-    ? { kind: 'too-long', value: header.value }
-    : null;
+  try {
+    const workout = convertHealthRecord(record, profile, now);
+    if (workout.ok) return { kind: 'workout', value: workout.value };
+    const header = workout.error === 'too-long' ? parseRecordHeader(record, now) : null;
+    return header?.ok ? { kind: 'too-long', value: header.value } : null;
+  } catch {
+    // Native code supplies `record`. A field of the wrong type would otherwise fail every import.
+    return null;
+  }
 }

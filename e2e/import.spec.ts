@@ -1,0 +1,205 @@
+import { createSampleRecord } from '../dev/scenarios/sampleData';
+import { expectAccessibleScreen } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+
+const createWalk = (fields = {}) =>
+  createSampleRecord({ endTime: '2027-01-07T10:00:00Z', durationMin: 60, ...fields });
+const getNotifications = (page) =>
+  page.getByRole('region', { name: 'System notifications' }).getByRole('article');
+
+test('connects from the empty state, displays progress and sends one summary', async ({
+  app,
+  page,
+}) => {
+  await app.launchApp();
+  await app.controls.updateSettings({ healthImport: false });
+  await app.controls.addHealthRecords(
+    Array.from({ length: 40 }, (_, index) =>
+      createWalk({ endTime: new Date(Date.UTC(2027, 0, 7 - index, 10)).toISOString() }),
+    ),
+  );
+  await app.controls.setHealthAvailability('update-required');
+  await app.getButton('Connect your watch').click();
+  await expect(page.getByRole('alert')).toContainText('Install or update Health Connect');
+  await expect(page.getByRole('alert')).toBeInViewport();
+
+  await app.controls.setHealthAvailability('available');
+  await app.controls.setHealthQueryMode('paused');
+  await app.getButton('Connect your watch').click();
+  const progress = page.getByRole('progressbar', { name: 'Reading your workouts' });
+  await expect(progress).toContainText('20 of 40');
+  await expect(progress).toBeInViewport();
+  await app.expectHomeWeek('0.0', 'Baseline');
+  await expectAccessibleScreen(app);
+
+  await app.controls.setHealthQueryMode('normal');
+  await app.expectHomeWeek('14.0', 'Active');
+  await expect(progress).toBeHidden();
+  await expect(getNotifications(page)).toHaveText([/^40 workouts imported This week: 14.0 /]);
+
+  await app.openTab('History');
+  await app.getButton(/^40 workouts imported/).click();
+  await app.expectHomeWeek('14.0', 'Active');
+});
+
+test('offers the system settings while access is denied, and imports on return', async ({
+  app,
+  page,
+}) => {
+  await app.launchApp();
+  await app.controls.setHealthAccess('denied');
+  await app.restartApp();
+  await expect(app.getScreen()).toContainText('Briskweek is not allowed to read your workouts');
+  await app.controls.addHealthRecords([createWalk()]);
+  await expect(page.getByTestId('home-add')).toBeInViewport();
+  await expectAccessibleScreen(app);
+
+  await app.getButton('Open settings').click();
+  await page.getByRole('dialog', { name: 'System settings' }).getByRole('checkbox').check();
+  await app.getButton('Return to Briskweek').click();
+
+  await app.expectHomeWeek('3.5', 'Baseline');
+  await expect(app.getButton('Open settings')).toBeHidden();
+});
+
+test('turns import off from the denied banner', async ({ app }) => {
+  await app.launchApp();
+  await app.controls.setHealthAccess('denied');
+
+  await app.getButton('Turn off import').click();
+
+  await expect(app.getButton('Connect your watch')).toBeVisible();
+  await expect(app.getButton(/Open settings|Check now/)).toHaveCount(0);
+});
+
+test('uses neutral words until a store that hides denial delivers a workout', async ({ app }) => {
+  await app.launchApp();
+  await app.controls.setHealthDenialReported(false);
+  await app.controls.setHealthAccess('denied');
+  await app.controls.addHealthRecords([createWalk()]);
+  await expect(app.getScreen()).toContainText('No workouts have arrived from Health Connect yet.');
+  await expect(app.getButton('Open settings')).toBeVisible();
+
+  await app.controls.setHealthAccess('granted');
+
+  await app.expectHomeWeek('3.5', 'Baseline');
+  await expect(app.getButton('Open settings')).toBeHidden();
+});
+
+test('keeps the last successful check through failures, and retries with Check now', async ({
+  app,
+}) => {
+  await app.launchApp();
+  await expect(app.getScreen()).toContainText('Last checked today at 18:40');
+  await app.controls.setHealthQueryMode('failing');
+  await app.controls.setCurrentTime('2027-01-08T10:15:00Z');
+  await expect(app.getScreen()).toContainText('The latest check did not finish.');
+  await app.controls.addHealthRecords([createWalk()]);
+  await expect(app.getButton('Open settings')).toBeHidden();
+
+  await app.controls.setHealthQueryMode('normal');
+  await app.controls.failNextWrite();
+  await app.getButton('Check now').click();
+  await expect(app.getScreen()).toContainText('The latest check could not be saved.');
+  await expect(app.getScreen()).toContainText('Last checked 7 Jan at 18:40');
+
+  await app.getButton('Check now').click();
+  await app.expectHomeWeek('3.5', 'Baseline');
+  await expect(app.getScreen()).toContainText('Last checked today at 10:15');
+  await expect(app.getScreen()).toContainText('Check finished');
+  await expect(app.getScreen()).not.toContainText('The latest check');
+});
+
+test('offers to add an over-long recording by hand until its notice is dismissed', async ({
+  app,
+  page,
+}) => {
+  await app.launchApp();
+  const record = createWalk({
+    activityType: 'cycling',
+    endTime: '2027-01-05T21:00:00Z',
+    durationMin: 660,
+  });
+  await app.controls.addHealthRecords([record]);
+  await app.restartApp();
+  await expect(app.getScreen()).toContainText('Cycling on 5 Jan was not counted.');
+  await expectAccessibleScreen(app);
+
+  await app.getButton('Add it by hand').click();
+  await page.getByTestId('editor-duration').fill('60');
+  await page.getByTestId('editor-save').click();
+  await expect(app.getButton(/^Cycling, Tue 10:00 .* 7.0 MET-hours, By hand$/)).toBeVisible();
+
+  await app.getButton('Dismiss').click();
+  await app.controls.addHealthRecords([record]);
+  await expect(app.getScreen()).not.toContainText('was not counted');
+});
+
+test('opens a tapped notification above an open editor, which keeps its input', async ({
+  app,
+  page,
+}) => {
+  await app.launchApp();
+  await page.getByTestId('home-add').click();
+  await page.getByTestId('editor-duration').fill('47');
+  await app.controls.addHealthRecords([createWalk({ activityType: 'swimming' })]);
+
+  await app.getButton('Swimming: 6.0 MET-hours This week: 6.0 MET-hours, Baseline zone.').click();
+  await expect(app.getScreen()).toContainText('Sample watch');
+  await app.getButton('Back').click();
+
+  await expect(page.getByTestId('editor-duration')).toBeVisible();
+  await expect(page.getByTestId('editor-duration')).toHaveValue('47');
+});
+
+test('turns import and the protocol on and off in Settings', async ({ app, page }) => {
+  await app.launchApp();
+  await app.openTab('Settings');
+  const importSwitch = page.getByRole('switch', { name: /^Import workouts/ });
+  const protocolSwitch = page.getByRole('switch', { name: /^Visceral fat protocol/ });
+
+  await importSwitch.click();
+  await expect(importSwitch).not.toBeChecked();
+  await app.controls.addHealthRecords([createWalk()]);
+  await app.controls.setHealthAvailability('unavailable');
+  await importSwitch.click();
+  await expect(page.getByRole('alert')).toContainText('Health Connect is not available');
+  await expect(importSwitch).not.toBeChecked();
+  await expect(getNotifications(page)).toHaveCount(0);
+
+  await app.controls.setHealthAvailability('available');
+  await importSwitch.click();
+  await expect(importSwitch).toBeChecked();
+  await expect(getNotifications(page)).toHaveCount(1);
+
+  await protocolSwitch.click();
+  await expect(page.getByRole('tab', { name: 'Protocol' })).toBeVisible();
+  await protocolSwitch.click();
+  await expect(page.getByRole('tab', { name: 'Protocol' })).toBeHidden();
+});
+
+test('displays notifications as off, with the reason, while the phone denies them', async ({
+  app,
+  page,
+}) => {
+  await app.launchApp();
+  await app.openTab('Settings');
+  const notificationSwitch = page.getByRole('switch', { name: /^Notifications/ });
+  await expect(notificationSwitch).toBeChecked();
+
+  await app.controls.setNotificationAccess('denied');
+  await expect(app.getScreen()).toContainText('your phone does not allow them');
+  await notificationSwitch.click();
+  await expectAccessibleScreen(app);
+  await expect(notificationSwitch).not.toBeChecked();
+
+  await app.getButton('Open phone settings').click();
+  await page.getByRole('dialog', { name: 'System settings' }).getByRole('checkbox').check();
+  await app.getButton('Return to Briskweek').click();
+  await expect(notificationSwitch).toBeChecked();
+
+  await notificationSwitch.click();
+  await expect(notificationSwitch).not.toBeChecked();
+  await app.controls.addHealthRecords([createWalk()]);
+  await expect(getNotifications(page)).toHaveCount(0);
+});

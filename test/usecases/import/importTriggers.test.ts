@@ -1,0 +1,139 @@
+import { afterEach, expect, it, vi } from 'vitest';
+
+import { getAppContext } from '@/usecases/appContext';
+import { connectHealthSource, disconnectHealthSource } from '@/usecases/connectHealthSource';
+import { deleteAllData } from '@/usecases/deleteAllData';
+import { startImportTriggers } from '@/usecases/importTriggers';
+import { importWorkouts } from '@/usecases/importWorkouts';
+import { PLATFORM_CALL_TIMEOUT_MS } from '@/usecases/platformCall';
+
+import { createTestContext, listStoredWorkouts } from '../../support/testContext';
+import { createTestServices } from '../../support/testServices';
+import { createRecord, getNotifications, pauseNextCall } from './importHelpers';
+
+/** The test services settle in microtasks, which all run before the next event-loop task. */
+const flushMicrotasks = () => new Promise((resolve) => setImmediate(resolve));
+
+afterEach(() => vi.useRealTimers());
+
+async function startTriggers(context) {
+  startImportTriggers(context.services);
+  await flushMicrotasks();
+  return context;
+}
+
+it('imports and notifies on background delivery', async () => {
+  const context = await startTriggers(await createTestContext());
+  await context.services.healthSource.addRecords([createRecord('a')]);
+  expect(await listStoredWorkouts(context)).toHaveLength(1);
+  expect(getNotifications(context)).toHaveLength(1);
+});
+
+it('defines the periodic task synchronously, and reports its failure to the scheduler', async () => {
+  const context = await createTestContext();
+  const { healthSource, backgroundScheduler } = context.services;
+  await healthSource.addRecords([createRecord('a')]);
+
+  startImportTriggers(context.services);
+  await backgroundScheduler.runTask();
+
+  expect(await listStoredWorkouts(context)).toHaveLength(1);
+  healthSource.setQueryMode('failing');
+  await expect(backgroundScheduler.runTask()).rejects.toThrow('query-error');
+});
+
+it('registers the triggers on connection, and not again at each commit', async () => {
+  const context = await createTestContext({ settings: { healthImport: false } });
+  const { healthSource, backgroundScheduler } = context.services;
+  const subscribeBackground = vi.spyOn(healthSource, 'subscribeBackground');
+  await startTriggers(context);
+  expect(backgroundScheduler.isRegistered).toBe(false);
+
+  await connectHealthSource(context);
+  await importWorkouts(context);
+  await flushMicrotasks();
+
+  expect(backgroundScheduler.isRegistered).toBe(true);
+  expect(subscribeBackground).toHaveBeenCalledOnce();
+});
+
+it.each([
+  ['disconnectHealthSource', disconnectHealthSource],
+  ['deleteAllData', deleteAllData],
+])('stops every trigger after %s, even during a registration', async (_, stopImport) => {
+  const context = await createTestContext();
+  const { healthSource, backgroundScheduler } = context.services;
+  const queryWorkouts = vi.spyOn(healthSource, 'queryWorkouts');
+  const registration = pauseNextCall(backgroundScheduler, 'registerTask');
+  await startTriggers(context);
+
+  const stopping = stopImport(context);
+  await flushMicrotasks();
+  registration.resume();
+  await stopping;
+  await flushMicrotasks();
+  await backgroundScheduler.runTask();
+
+  expect(backgroundScheduler.isRegistered).toBe(false);
+  expect(healthSource.onChange).toBeUndefined();
+  expect(queryWorkouts).not.toHaveBeenCalled();
+});
+
+it('keeps the periodic task when background delivery fails, and retries after the next import', async () => {
+  const context = await createTestContext();
+  const { healthSource, backgroundScheduler } = context.services;
+  vi.spyOn(healthSource, 'subscribeBackground').mockRejectedValueOnce(new Error('Injected fault'));
+  await startTriggers(context);
+  expect(backgroundScheduler.isRegistered).toBe(true);
+
+  await importWorkouts(context);
+  await flushMicrotasks();
+  await healthSource.addRecords([createRecord('a')]);
+
+  expect(await listStoredWorkouts(context)).toHaveLength(1);
+});
+
+it('leaves the task registered through a launch with a locked keychain', async () => {
+  const services = createTestServices((await createTestContext()).directory);
+  services.backgroundScheduler.isRegistered = true;
+  const readKey = vi
+    .spyOn(services.keyStore, 'readKey')
+    .mockRejectedValue(new Error('Injected fault'));
+  const context = await startTriggers(getAppContext(services));
+  expect(await importWorkouts(context)).toBe('storage-error');
+  expect(services.backgroundScheduler.isRegistered).toBe(true);
+
+  readKey.mockRestore();
+  await services.backgroundScheduler.runTask();
+  await flushMicrotasks();
+  await services.healthSource.addRecords([createRecord('a')]);
+
+  expect(await listStoredWorkouts(context)).toHaveLength(1);
+});
+
+it('deletes all data when unsubscribing never returns', async () => {
+  const context = await startTriggers(await createTestContext());
+  await context.services.healthSource.addRecords([createRecord('a')]);
+  vi.useFakeTimers();
+  const unsubscription = pauseNextCall(context.services.healthSource, 'unsubscribeBackground');
+
+  const deletion = deleteAllData(context);
+  await unsubscription.called;
+  await vi.advanceTimersByTimeAsync(PLATFORM_CALL_TIMEOUT_MS);
+  await deletion;
+
+  expect(await listStoredWorkouts(context)).toEqual([]);
+  expect(getNotifications(context)).toEqual([]);
+});
+
+it('restores the triggers when the deletion fails', async () => {
+  const context = await startTriggers(await createTestContext());
+  vi.spyOn(context.services.databaseDriver, 'deleteDatabase').mockRejectedValue(
+    new Error('Injected fault'),
+  );
+
+  await expect(deleteAllData(context)).rejects.toThrow('Injected fault');
+  await flushMicrotasks();
+
+  expect(context.services.backgroundScheduler.isRegistered).toBe(true);
+});
