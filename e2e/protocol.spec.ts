@@ -33,10 +33,12 @@ test('stores targets set with the buttons, the keyboard and the slider', async (
   const minuteSlider = page.getByRole('slider', { name: 'Weekly target in minutes' });
 
   await app.getButton('Fewer sessions').press('Enter');
-  await expect(app.getButton('Fewer sessions')).toBeDisabled();
+  await page.keyboard.press('Enter');
+  await expect(sessionSlider).toHaveAttribute('aria-valuetext', '1 session');
   await app.getButton('More sessions').click({ clickCount: 3 });
   await minuteSlider.dragTo(app.getButton('More minutes'));
-  await expect(app.getButton('More minutes')).toBeDisabled();
+  await app.getButton('More minutes').click();
+  await expect(minuteSlider).toHaveAttribute('aria-valuetext', '120 minutes');
   await app.getButton('Fewer minutes').click();
   await expect(app.getScreen()).toContainText(/0 of 4.*0 of 115/);
 

@@ -57,7 +57,6 @@ export function TargetSlider({ name, label, unit }: TargetSliderProps): ReactNod
           isOutlined
           icon="minus"
           label={`Fewer ${unit}s`}
-          disabled={value <= range.min}
           onPress={() => saveTarget(value - range.step)}
         />
         <Slider
@@ -83,7 +82,6 @@ export function TargetSlider({ name, label, unit }: TargetSliderProps): ReactNod
           isOutlined
           icon="plus"
           label={`More ${unit}s`}
-          disabled={value >= range.max}
           onPress={() => saveTarget(value + range.step)}
         />
       </Row>
