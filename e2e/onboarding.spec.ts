@@ -81,13 +81,18 @@ test('every step is accessible, and a weight and a birth year are enough', async
   await expect(app.getScreen()).toContainText('152 (from age)');
 });
 
-test('reduced motion displays the whole sample week at once', async ({ app, page }) => {
+test('the sample week scrolls into view, and is complete at once with reduced motion', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.launchApp(null);
   await advanceToStep(app, 2);
   await app.getButton('Play a sample week').click();
 
   expect(await page.getByTestId('sample-total').textContent()).toBe('21.3');
+  await expect(page.getByTestId('sample-bar').last()).toBeInViewport();
 });
 
 test('errors appear on leaving a field, and Next focuses the first invalid one', async ({

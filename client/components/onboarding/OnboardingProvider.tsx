@@ -1,4 +1,4 @@
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useDiscardGuard } from '@/components/editor/useDiscardGuard';
@@ -6,7 +6,6 @@ import { useProfileDraft, type ProfileDraft } from '@/components/profile/useProf
 
 /** The state that outlives a step, which unmounts on Back. */
 interface OnboardingState {
-  draft: ProfileDraft;
   disclaimerAcceptedAt: string | null;
   setDisclaimerAcceptedAt: (timestamp: string | null) => void;
   /** Null during the first onboarding, which cannot be left. */
@@ -18,6 +17,8 @@ interface OnboardingProviderProps extends Pick<OnboardingState, 'closeReplay'> {
 }
 
 const OnboardingContext = createContext<OnboardingState | null>(null);
+/** Separate, so that a keystroke does not render the earlier steps, which stay mounted. */
+const DraftContext = createContext<ProfileDraft | null>(null);
 
 export function OnboardingProvider({ closeReplay, children }: OnboardingProviderProps): ReactNode {
   const draft = useProfileDraft();
@@ -28,11 +29,13 @@ export function OnboardingProvider({ closeReplay, children }: OnboardingProvider
   const [disclaimerAcceptedAt, setDisclaimerAcceptedAt] = useState(
     draft.stored?.disclaimerAcceptedAt ?? null,
   );
+  const state = useMemo(
+    () => ({ disclaimerAcceptedAt, setDisclaimerAcceptedAt, closeReplay }),
+    [disclaimerAcceptedAt, closeReplay],
+  );
   return (
-    <OnboardingContext
-      value={{ draft, disclaimerAcceptedAt, setDisclaimerAcceptedAt, closeReplay }}
-    >
-      {children}
+    <OnboardingContext value={state}>
+      <DraftContext value={draft}>{children}</DraftContext>
       {discardDialog}
     </OnboardingContext>
   );
@@ -42,4 +45,10 @@ export function useOnboarding(): OnboardingState {
   const state = useContext(OnboardingContext);
   if (!state) throw new Error('useOnboarding requires an OnboardingProvider');
   return state;
+}
+
+export function useOnboardingDraft(): ProfileDraft {
+  const draft = useContext(DraftContext);
+  if (!draft) throw new Error('useOnboardingDraft requires an OnboardingProvider');
+  return draft;
 }

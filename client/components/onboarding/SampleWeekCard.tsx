@@ -11,7 +11,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { BAR_ANIMATION_MS, SampleWorkoutRow } from './SampleWorkoutRow';
 
-export function SampleWeekCard(): ReactNode {
+export function SampleWeekCard({ onPlay }: { onPlay: () => void }): ReactNode {
   const isMotionReduced = useReducedMotion();
   const [revealedCount, setRevealedCount] = useState(0);
   const isFinished = revealedCount === SAMPLE_WEEK.length;
@@ -27,6 +27,11 @@ export function SampleWeekCard(): ReactNode {
     : null;
   useAnnouncement(result);
 
+  function playAnimation(): void {
+    setRevealedCount(isMotionReduced ? SAMPLE_WEEK.length : 1);
+    onPlay();
+  }
+
   return (
     <>
       <SectionCard isTinted>
@@ -35,7 +40,7 @@ export function SampleWeekCard(): ReactNode {
           variant={revealedCount === 0 ? 'accent' : 'secondary'}
           icon={revealedCount === 0 ? 'play' : 'replay'}
           label={revealedCount === 0 ? 'Play a sample week' : 'Play again'}
-          onPress={() => setRevealedCount(isMotionReduced ? SAMPLE_WEEK.length : 1)}
+          onPress={playAnimation}
         />
         {SAMPLE_WEEK.map((workout, index) => (
           <SampleWorkoutRow

@@ -75,7 +75,7 @@ export function ProfileImpactDialog({
   return (
     <ConfirmDialog
       title="Before you save"
-      confirmLabel="Confirm and save"
+      confirmLabel={editor.submission.isPending ? 'Saving…' : 'Confirm and save'}
       isConfirmDisabled={editor.submission.isPending}
       onConfirm={() => (isComplete ? editor.submission.run(editKinds) : setIsSubmitted(true))}
       onCancel={editor.dismissImpact}

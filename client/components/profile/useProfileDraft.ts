@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Dispatch, type SetStateAction } from 'react';
 
 import type { Profile } from '@/domain/profile';
 import { createProfileForm, hasUnsavedChanges, type ProfileForm } from '@/domain/profileForm';
@@ -6,7 +6,7 @@ import { useCurrentYear, useOptionalProfile } from '@/store/selectors';
 
 export interface ProfileDraft {
   form: ProfileForm;
-  setForm: (form: ProfileForm) => void;
+  setForm: Dispatch<SetStateAction<ProfileForm>>;
   /** Null until the first save. */
   stored: Profile | null;
   /** True when `form` differs from an existing profile. */

@@ -24,6 +24,7 @@ export interface ProfileEditor extends ProfileDraft {
   /** Without `editKinds`, an edit that bears on stored history sets `impact` instead of saving. */
   submission: AsyncAction<[editKinds?: EditKinds]>;
   impact: ProfileImpact | null;
+  /** No effect during a save, which cannot be cancelled. */
   dismissImpact: () => void;
 }
 
@@ -64,6 +65,8 @@ export function useProfileEditor(
     focusRequest,
     submission,
     impact,
-    dismissImpact: () => setImpact(null),
+    dismissImpact() {
+      if (!submission.isPending) setImpact(null);
+    },
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useOnboarding } from '@/components/onboarding/OnboardingProvider';
+import { useOnboardingDraft } from '@/components/onboarding/OnboardingProvider';
 import { NEXT_BUTTON_PROPS, StepLayout } from '@/components/onboarding/StepLayout';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { ProfileSaveButton } from '@/components/profile/ProfileSaveButton';
@@ -12,7 +12,7 @@ export function ProfileStepScreen({
   navigation,
   route,
 }: OnboardingScreenProps<'ProfileStep'>): ReactNode {
-  const editor = useProfileEditor(useOnboarding().draft, route.params.disclaimerAcceptedAt, () =>
+  const editor = useProfileEditor(useOnboardingDraft(), route.params.disclaimerAcceptedAt, () =>
     navigation.navigate('HealthAccessStep'),
   );
   return (
