@@ -7,13 +7,15 @@ export interface GroupPercentages {
 }
 
 /**
- * The CHALLENGE trial (CCTG CO.21): Courneya KS et al., N Engl J Med 2025,
- * doi:10.1056/NEJMoa2502760. The figures come from the abstract, the registry entry and published
- * summaries; docs/calculations.md gives the origin of each.
+ * The figures come from the trial's abstract, its registry entry and published summaries.
+ * docs/calculations.md gives the origin of each.
  */
 export const TRIAL = {
   name: 'CHALLENGE',
   publicationYear: 2025,
+  citation:
+    'Courneya KS et al. Structured Exercise after Adjuvant Chemotherapy for Colon Cancer. N Engl J Med 2025 (Canadian Cancer Trials Group CO.21).',
+  doi: '10.1056/NEJMoa2502760',
   exerciseGroupSize: 445,
   controlGroupSize: 444,
   stage3Percent: 90,

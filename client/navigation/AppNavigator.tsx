@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useAppearance, type Appearance } from '@/hooks/useAppearance';
 import { AboutScreen } from '@/screens/AboutScreen';
 import { ActivityPickerScreen } from '@/screens/ActivityPickerScreen';
+import { ActivityTableScreen } from '@/screens/ActivityTableScreen';
 import { CalculationScreen } from '@/screens/CalculationScreen';
 import { ProfileEditorScreen } from '@/screens/ProfileEditorScreen';
 import { WeekScreen } from '@/screens/WeekScreen';
@@ -50,6 +51,7 @@ export function AppNavigator(): ReactNode {
             <Stack.Screen name="WorkoutDetail" getComponent={() => WorkoutDetailScreen} />
             <Stack.Screen name="Calculation" getComponent={() => CalculationScreen} />
             <Stack.Screen name="About" getComponent={() => AboutScreen} />
+            <Stack.Screen name="ActivityTable" getComponent={() => ActivityTableScreen} />
             <Stack.Screen name="ProfileEditor" getComponent={() => ProfileEditorScreen} />
             <Stack.Screen name="OnboardingReplay" getComponent={() => OnboardingNavigator} />
             <Stack.Group screenOptions={{ presentation: 'modal' }}>

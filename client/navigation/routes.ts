@@ -1,15 +1,16 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { MetMethod } from '@/domain/met';
 import type { CalculationInput } from '@/domain/workout';
 import type { WorkoutPrefill } from '@/domain/workoutForm';
 
+/** A heading that About can scroll to. Each `MetMethod` is a subsection of 'methods'. */
 export type AboutSectionId =
-  | 'methods'
-  | 'override'
-  | 'energy'
-  | 'table'
+  | 'contents'
   | 'zones'
+  | 'methods'
+  | MetMethod
   | 'activities'
   | 'trial'
   | 'heartRate'
@@ -41,6 +42,7 @@ export type RootParams = {
   ActivityPicker: { selectedKey: string; callerRouteKey: string; callerNavigatorKey?: string };
   Calculation: { input: CalculationInput };
   About: { section?: AboutSectionId };
+  ActivityTable: undefined;
   ProfileEditor: undefined;
 };
 

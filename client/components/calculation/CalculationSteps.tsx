@@ -7,7 +7,9 @@ import { RADIUS, SPACING } from '@/constants/spacing';
 import { listCalculationSteps, type CalculationStep } from '@/domain/calculationSteps';
 import type { CalculationInput } from '@/domain/workout';
 import { useColors, useIsLargeText } from '@/hooks/useAppearance';
+import { useProfile } from '@/store/selectors';
 
+import { ExpressionText } from './ExpressionText';
 import { getStepText } from './stepText';
 
 const MARKER_SIZE = 28;
@@ -30,7 +32,7 @@ function StepArithmetic({ step }: { step: CalculationStep }): ReactNode {
   const { expression, result, unit, rounding } = step;
   return (
     <View style={[styles.arithmetic, { backgroundColor: useColors().input }]}>
-      {expression !== null && <AppText variant="mono">{expression} </AppText>}
+      {expression !== null && <ExpressionText expression={expression} />}
       <AppText variant="monoValue">
         {expression !== null && '= '}
         {result} {unit}
@@ -47,11 +49,12 @@ function StepArithmetic({ step }: { step: CalculationStep }): ReactNode {
 /** Draws the numbered steps from a workout's measurements to its MET-hours. It has no card. */
 export function CalculationSteps({ input }: { input: CalculationInput }): ReactNode {
   const isLargeText = useIsLargeText();
+  const { weightUnit } = useProfile();
   const steps = listCalculationSteps(input);
   return (
     <Column role="list" gap="md">
       {steps.map((step, index) => {
-        const { title, explanation } = getStepText(step.kind, input.activityType);
+        const { title, explanation } = getStepText(step.kind, input, weightUnit);
         return (
           <Row key={step.kind} role="listitem" gap="md" style={styles.step}>
             {!isLargeText && (

@@ -2,13 +2,20 @@ import { getActivity, OTHER_KEY } from '@/domain/activities';
 import type { CalculationStepKind } from '@/domain/calculationSteps';
 import { MET_RANGE } from '@/domain/limits';
 import { MINUTES_PER_HOUR, RESTING_MET } from '@/domain/met';
+import type { WeightUnit } from '@/domain/profile';
+import { formatWeightConversion } from '@/domain/weight';
+import type { CalculationInput } from '@/domain/workout';
 
 interface StepText {
   title: string;
   explanation: string;
 }
 
-export function getStepText(kind: CalculationStepKind, activityType: string): StepText {
+export function getStepText(
+  kind: CalculationStepKind,
+  { activityType, weightKg }: CalculationInput,
+  weightUnit: WeightUnit,
+): StepText {
   switch (kind) {
     case 'override':
       return {
@@ -31,7 +38,7 @@ export function getStepText(kind: CalculationStepKind, activityType: string): St
     case 'energy':
       return {
         title: 'Turn calories into a MET',
-        explanation: 'The MET is the calories burned for each kg of weight in an hour.',
+        explanation: `The MET is the calories burned for each kg of weight in an hour.${weightUnit === 'kg' ? '' : ` A weight of ${formatWeightConversion(weightKg, weightUnit)}.`}`,
       };
     case 'clamped-low':
       return {

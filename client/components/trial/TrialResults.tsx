@@ -100,6 +100,12 @@ export function TrialResults({ isCompact = false }: { isCompact?: boolean }): Re
           detail="counting the cancer returning, a new cancer or death"
         />
         <RiskReduction hazardRatio={overallSurvival.hazardRatio} title="lower risk of death" />
+        {!isCompact && (
+          <AppText>
+            These figures compare one group’s risk with the other’s. The pictures below show what
+            that meant for {POPULATION_SIZE} people.
+          </AppText>
+        )}
       </SectionCard>
       <OutcomeCard
         label={DISEASE_FREE_LABEL}
@@ -140,6 +146,6 @@ export function TrialResults({ isCompact = false }: { isCompact?: boolean }): Re
 }
 
 const styles = StyleSheet.create({
-  percentage: { minWidth: 96 },
+  percentage: { minWidth: 100 },
   qualifier: { marginBottom: -SPACING.sm },
 });

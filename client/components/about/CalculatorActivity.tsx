@@ -1,0 +1,32 @@
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+
+import { useActivityPicker } from '@/components/activity/useActivityPicker';
+import { getActivity, type Activity } from '@/domain/activities';
+import { BRISK_WALK_KEY } from '@/domain/workedExamples';
+
+interface CalculatorActivity {
+  activity: Activity;
+  openPicker: () => void;
+}
+
+const CalculatorActivityContext = createContext<CalculatorActivity | null>(null);
+
+/** Holds the activity that the calculator and the zones section share. */
+export function CalculatorActivityProvider({ children }: { children: ReactNode }): ReactNode {
+  const [activityKey, setActivityKey] = useState(BRISK_WALK_KEY);
+  const openActivityPicker = useActivityPicker(setActivityKey);
+  const value = useMemo(
+    () => ({
+      activity: getActivity(activityKey),
+      openPicker: () => openActivityPicker(activityKey),
+    }),
+    [activityKey, openActivityPicker],
+  );
+  return <CalculatorActivityContext value={value}>{children}</CalculatorActivityContext>;
+}
+
+export function useCalculatorActivity(): CalculatorActivity {
+  const value = useContext(CalculatorActivityContext);
+  if (!value) throw new Error('CalculatorActivityContext is not available');
+  return value;
+}

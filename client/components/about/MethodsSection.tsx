@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+
+import { CalculationSteps } from '@/components/calculation/CalculationSteps';
+import { FactList, type Fact } from '@/components/safety/FactList';
+import { AppText } from '@/components/ui/AppText';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { getDisplayedFigures } from '@/domain/calculationFigures';
+import { MET_RANGE } from '@/domain/limits';
+import type { MetMethod } from '@/domain/met';
+import { formatMetHours } from '@/domain/rounding';
+import { createWorkedExamples, EXAMPLE_DURATION_MIN } from '@/domain/workedExamples';
+import { formatWeight } from '@/domain/weight';
+import type { CalculationInput } from '@/domain/workout';
+import { useProfile } from '@/store/selectors';
+
+import { TopicCard } from './TopicCard';
+
+function listMethodFacts(examples: Record<MetMethod, CalculationInput>): Fact[] {
+  const formatResult = (method: MetMethod): string =>
+    formatMetHours(getDisplayedFigures(examples[method]).metHours);
+  return [
+    {
+      icon: 'fire',
+      title: 'Active and total calories',
+      text: 'Total calories are all that you burn in a workout. Active calories are only the extra from moving, and an Apple Watch sends these. The sum needs the total, so the app adds the rest. When you type calories in, say which kind they are.',
+    },
+    {
+      icon: 'arrow-collapse-vertical',
+      title: `A MET stays between ${MET_RANGE.min} and ${MET_RANGE.max}`,
+      text: 'A typing slip or a watch fault can give a MET that makes no sense. If calories give one outside this range, the app uses the nearest limit and tells you.',
+    },
+    {
+      icon: 'pause',
+      title: 'Paused time is left out',
+      text: 'If your watch records a pause, the app counts only the time you were active. When you log by hand, leave out long stops.',
+    },
+    {
+      icon: 'watch',
+      title: 'A watch and the table can differ',
+      text: `The walk above earns ${formatResult('energy')} MET-hours from a watch and ${formatResult('table')} when logged by hand. A watch judges your effort on the day. The table gives an average. Both are estimates.`,
+    },
+    {
+      icon: 'scale-bathroom',
+      title: 'A new weight leaves past weeks alone',
+      text: 'Each workout keeps the weight you had when it was saved. Gaining or losing weight does not change what you did then. If you typed the wrong weight, you can correct it in Settings.',
+    },
+  ];
+}
+
+export function MethodsSection(): ReactNode {
+  const { weightKg, weightUnit } = useProfile();
+  const examples = createWorkedExamples(weightKg);
+  return (
+    <>
+      <SectionCard gap="md">
+        <AppText>
+          There are three ways to find a workout’s MET. The app uses the first one it can: your own
+          value, then calories, then the table.
+        </AppText>
+        <AppText>
+          Here is one {EXAMPLE_DURATION_MIN}-minute walk, worked out each way. To check a sum, type
+          it into a calculator from left to right. For any workout of your own, open it and tap “Why
+          this number?”
+        </AppText>
+      </SectionCard>
+      <TopicCard title="First: your own MET" sectionId="override">
+        <AppText>
+          You can set the MET of any workout yourself. You might have one from a gym machine or your
+          physio. Say you set this walk to {examples.override.metOverride}&nbsp;MET.
+        </AppText>
+        <CalculationSteps input={examples.override} />
+      </TopicCard>
+      <TopicCard title="Next: calories" sectionId="energy">
+        <AppText>
+          If a workout has calories, the app uses them with your weight. You weigh{' '}
+          {formatWeight(weightKg, weightUnit)}. Say your watch gives this walk{' '}
+          {examples.energy.activeEnergyKcal} active calories (kcal).
+        </AppText>
+        <CalculationSteps input={examples.energy} />
+        <AppText>If you have total calories, start at step 2.</AppText>
+      </TopicCard>
+      <TopicCard title="Otherwise: the table" sectionId="table">
+        <AppText>
+          With no MET of your own and no calories, the app looks up the activity. Your weight plays
+          no part.
+        </AppText>
+        <CalculationSteps input={examples.table} />
+      </TopicCard>
+      <TopicCard title="Good to know">
+        <FactList facts={listMethodFacts(examples)} />
+      </TopicCard>
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+
+import { FactList, type Fact } from '@/components/safety/FactList';
+import { TrialResults } from '@/components/trial/TrialResults';
+import { AppText } from '@/components/ui/AppText';
+import { getActivity } from '@/domain/activities';
+import type { NumberRange } from '@/domain/limits';
+import { calculateRequiredMinutes } from '@/domain/met';
+import {
+  getPersonCounts,
+  getRiskReductionPercent,
+  POPULATION_SIZE,
+  TRIAL,
+  TRIAL_PARTICIPANT_COUNT,
+} from '@/domain/trial';
+import { BRISK_WALK_KEY } from '@/domain/workedExamples';
+
+import { TopicCard } from './TopicCard';
+
+function formatRiskReductionRange(hazardRatios: NumberRange): string {
+  return `${getRiskReductionPercent(hazardRatios.max)}% to ${getRiskReductionPercent(hazardRatios.min)}%`;
+}
+
+const TRIAL_LIMITATIONS: Fact[] = [
+  {
+    icon: 'account-outline',
+    title: 'What happens to one person',
+    text: 'These are results for a group. They cannot predict yours. Cancer can come back in people who exercise, and that is no one’s fault.',
+  },
+  {
+    icon: 'gauge',
+    title: 'What a zone or a week does',
+    text: 'The trial compared two groups over many years. It did not test this app or its zones.',
+  },
+  {
+    icon: 'approximately-equal',
+    title: 'The exact size of the effect',
+    text: `Every trial has a margin of error. The true drop in risk of recurrence is likely to be from ${formatRiskReductionRange(TRIAL.diseaseFreeSurvival.confidenceInterval)}. For death, the range is ${formatRiskReductionRange(TRIAL.overallSurvival.confidenceInterval)}.`,
+  },
+  {
+    icon: 'dumbbell',
+    title: 'Other cancers and other exercise',
+    text: 'It studied colon cancer, and aerobic exercise with a coach. This app is also for people with rectal cancer. It counts strength work and yoga too.',
+  },
+];
+
+export function TrialSection(): ReactNode {
+  const { addedWeeklyMetH, briskWalkMet, laterWeeklyMetH } = TRIAL;
+  const injuryCounts = getPersonCounts(TRIAL.musculoskeletalEvents.percentages);
+  return (
+    <>
+      <TopicCard title="Who took part">
+        <AppText>
+          The {TRIAL.name} trial came out in {TRIAL.publicationYear}. It followed{' '}
+          {TRIAL_PARTICIPANT_COUNT} people for about {Math.round(TRIAL.medianFollowUpYears)} years.
+          All had finished surgery and chemotherapy for colon cancer.
+        </AppText>
+        <AppText>
+          About {TRIAL.stage3Percent} in {POPULATION_SIZE} had stage 3 cancer. The rest had
+          high-risk stage 2.
+        </AppText>
+      </TopicCard>
+      <TopicCard title="What they were asked to do">
+        <AppText>
+          One group of {TRIAL.controlGroupSize} got health advice to read. The other{' '}
+          {TRIAL.exerciseGroupSize} were offered {TRIAL.programmeYears} years of exercise with a
+          coach. It was aerobic exercise, such as brisk walking.
+        </AppText>
+        <AppText>
+          The first goal was to add at least {addedWeeklyMetH} MET-hours a week to what they did
+          before. That is about {calculateRequiredMinutes(addedWeeklyMetH, briskWalkMet)} minutes of
+          brisk walking. Later they built up toward {laterWeeklyMetH.min}, and then{' '}
+          {laterWeeklyMetH.max}, MET-hours a week.
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          The trial counted a brisk walk as about {briskWalkMet} MET. This app’s table has{' '}
+          {getActivity(BRISK_WALK_KEY).met}.
+        </AppText>
+      </TopicCard>
+      <TrialResults />
+      <TopicCard title="Side effects">
+        <AppText>
+          Muscle and joint problems were more common with exercise. About {injuryCounts.exercise} in{' '}
+          {POPULATION_SIZE} people had them, against {injuryCounts.control} in {POPULATION_SIZE}{' '}
+          with advice only.
+        </AppText>
+      </TopicCard>
+      <TopicCard title="What it does not show">
+        <FactList facts={TRIAL_LIMITATIONS} />
+      </TopicCard>
+    </>
+  );
+}

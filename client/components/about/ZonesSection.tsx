@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/FlexLayout';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { TextButton } from '@/components/ui/TextButton';
+import { ZoneName } from '@/components/zone/ZoneName';
+import { getActivity, WALKING_KEY } from '@/domain/activities';
+import { ACTIVITY_GUIDELINE, type WeeklyRoutine } from '@/domain/exampleWeeks';
+import { calculateMetHours, calculateRequiredMinutes } from '@/domain/met';
+import { formatDecimal } from '@/domain/rounding';
+import { TRIAL } from '@/domain/trial';
+import { BRISK_WALK_KEY } from '@/domain/workedExamples';
+import {
+  formatZoneRange,
+  getWeeklyZone,
+  getZoneInterval,
+  WEEKLY_ZONES,
+  ZONE_LABELS,
+  type WeeklyZone,
+} from '@/domain/zones';
+
+import { useCalculatorActivity } from './CalculatorActivity';
+import { ExampleWeek } from './ExampleWeek';
+import { TopicCard } from './TopicCard';
+import { ZoneScale } from './ZoneScale';
+
+function ZoneValues({ formatValue }: { formatValue: (zone: WeeklyZone) => string }): ReactNode {
+  return (
+    <Column role="list" gap="md">
+      {WEEKLY_ZONES.map((zone) => (
+        <Row key={zone} accessible role="listitem" wrap spaceBetween gap="xs">
+          <ZoneName zone={zone} />
+          <AppText color="textMuted">{formatValue(zone)}</AppText>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+function formatRequiredMinutes(zone: WeeklyZone, met: number): string {
+  const { start, end } = getZoneInterval(zone);
+  return start === 0
+    ? `under ${calculateRequiredMinutes(end, met)} minutes`
+    : `${calculateRequiredMinutes(start, met)} minutes`;
+}
+
+function RequiredMinutesCard(): ReactNode {
+  const { activity, openPicker } = useCalculatorActivity();
+  return (
+    <TopicCard title="How long it takes">
+      <AppText>
+        These are the minutes a week that reach each zone, rounded up. They are for the activity in
+        the calculator: <AppText variant="bodyStrong">{activity.label}</AppText>.
+      </AppText>
+      <ZoneValues formatValue={(zone) => formatRequiredMinutes(zone, activity.met)} />
+      <TextButton label="Try another activity" onPress={openPicker} />
+    </TopicCard>
+  );
+}
+
+function GuidelineRow({ activityType, durationMin }: Omit<WeeklyRoutine, 'dayCount'>): ReactNode {
+  const { label, met } = getActivity(activityType);
+  const totalMetH = calculateMetHours(met, durationMin);
+  return (
+    <ListRow
+      title={`${label}, ${durationMin} minutes`}
+      subtitle={`${formatDecimal(totalMetH, 2)} MET-hours`}
+      value={<ZoneName zone={getWeeklyZone(totalMetH)} />}
+    />
+  );
+}
+
+export function ZonesSection(): ReactNode {
+  const { moderateMin, vigorousMin, strengthDayCount } = ACTIVITY_GUIDELINE;
+  return (
+    <>
+      <SectionCard gap="md">
+        <AppText>Your MET-hours for the week put it in one of four zones.</AppText>
+        <ZoneScale />
+        <ZoneValues formatValue={formatZoneRange} />
+        <AppText>
+          The names are this app’s own. {ZONE_LABELS.Shield} is the range that people built up
+          toward in a trial of exercise after colon cancer. Their first goal was{' '}
+          {TRIAL.addedWeeklyMetH} MET-hours a week more than they did before. So progress within any
+          zone counts.
+        </AppText>
+        <AppText>No one needs to reach {ZONE_LABELS.Peak}.</AppText>
+      </SectionCard>
+      <RequiredMinutesCard />
+      <TopicCard title="A week in each zone">
+        <AppText>These are examples, not plans. Any mix adds up the same way.</AppText>
+        {WEEKLY_ZONES.map((zone) => (
+          <ExampleWeek key={zone} zone={zone} />
+        ))}
+      </TopicCard>
+      <TopicCard title={`What about ${moderateMin.min} minutes a week?`}>
+        <AppText>
+          The usual advice for adults is {moderateMin.min} to {moderateMin.max} minutes of moderate
+          exercise a week. If it is hard exercise, the advice is {vigorousMin.min} to{' '}
+          {vigorousMin.max} minutes. It adds strength work on {strengthDayCount} days.
+        </AppText>
+        <GuidelineRow activityType={WALKING_KEY} durationMin={moderateMin.min} />
+        <GuidelineRow activityType={BRISK_WALK_KEY} durationMin={moderateMin.min} />
+        <GuidelineRow activityType={BRISK_WALK_KEY} durationMin={moderateMin.max} />
+        <AppText>
+          So {moderateMin.min} minutes is close to where {ZONE_LABELS.Active} begins.
+        </AppText>
+      </TopicCard>
+    </>
+  );
+}

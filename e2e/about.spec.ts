@@ -1,0 +1,265 @@
+import readability from 'text-readability';
+
+import previewConfig from '../dev/app.json';
+import { expectAccessibleScreen } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+
+const SECTION_TITLES = [
+  'The four zones',
+  'How the app picks a MET',
+  'The activity table',
+  'The trial',
+  'Heart-rate zones',
+  'Common questions',
+  'Safety and privacy',
+  'Sources',
+];
+
+async function openAbout(app) {
+  await app.getButton('What are MET-hours?').click();
+  await expect(app.page.getByTestId('about-sources')).toBeAttached();
+}
+
+async function expandQuestions(page) {
+  const section = page.getByTestId('about-questions');
+  await section
+    .locator('[aria-expanded]')
+    .evaluateAll((buttons) => buttons.forEach((button) => button.click()));
+  await expect(section.locator('[aria-expanded=true]')).toHaveCount(8);
+}
+
+function getHeading(page, name) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+/** Returns the text blocks of `container` that are sentences, except those in the sources. */
+async function listParagraphs(container) {
+  const blocks = await container
+    .locator('div[dir]:not([data-testid=about-sources] *)')
+    .allTextContents();
+  return blocks.map((text) => text.replace(/\s+/g, ' ')).filter((text) => /[.?]”?$/.test(text));
+}
+
+/** The library gives a numeral no syllables, which lowers the grade, so each counts as two. */
+function calculateReadingGrade(paragraphs) {
+  return readability.fleschKincaidGrade(paragraphs.join(' ').replace(/\d+(\.\d+)?/g, 'twenty'));
+}
+
+test.beforeEach(({ app }) => app.launchApp());
+
+test('calculates a week live and saves nothing', async ({ app, page }) => {
+  await openAbout(app);
+  const calculation = page.getByTestId('about-calculation');
+  const total = page.getByTestId('about-total');
+  const requiredMinutes = page.getByTestId('about-zones').getByText(/^\d+ minutes$/);
+
+  await expect(
+    page.getByRole('img', {
+      name: 'Sitting 1.0 MET, Walking 3.5 MET, Cycling 7.0 MET, Running 9.8 MET',
+    }),
+  ).toBeInViewport();
+  await expect(total).toBeInViewport();
+  await expect(calculation).toHaveText('4.3 MET × 1 hour × 5');
+  await expect(total).toHaveText('21.5 MET-hours a week, Shield');
+  await expect(requiredMinutes).toHaveText(['126 minutes', '280 minutes', '377 minutes']);
+
+  await app.getButton('Activity: Brisk walk').click();
+  await app.getButton('Walking, 3.5 MET').click();
+  await expect(requiredMinutes).toHaveText(['155 minutes', '343 minutes', '463 minutes']);
+  await app.getButton('5 minutes less').click();
+  await app.getButton('One day more').click();
+  await expect(calculation).toHaveText('3.5 MET × 55 min ÷ 60 × 6');
+  await expect(total).toHaveText('19.3 MET-hours a week, Active');
+
+  await app.getField('Minutes each time').fill('57');
+  await expect(total).toHaveText('just under 20.0 MET-hours a week, Active');
+
+  await app.getButton('Back').click();
+  await app.expectHomeWeek('0.0', 'Baseline');
+});
+
+test('explains invalid calculator input and shows no stale total', async ({ app, page }) => {
+  await openAbout(app);
+  const total = page.getByTestId('about-total');
+
+  await app.getField('Minutes each time').fill('1.30');
+  await expect(page.getByRole('alert')).toContainText('That could mean hours or minutes.');
+  await expect(total).toHaveCount(0);
+  await expect(app.getButton('Log this workout')).toBeDisabled();
+
+  await app.getField('Minutes each time').fill('1:30');
+  await app.getField('Days a week').fill('8');
+  await expect(page.getByRole('alert')).toHaveText('Enter a whole number of days between 1 and 7.');
+  await expect(total).toHaveCount(0);
+
+  await app.getField('Days a week').fill('7 days');
+  await app.getButton('One day more').click();
+  await expect(total).toHaveText('45.2 MET-hours a week, Peak Resilience');
+});
+
+test('scrolls and moves focus between the contents and each section', async ({ app, page }) => {
+  await app.getButton('What are MET-hours?').click();
+
+  for (const title of SECTION_TITLES.toReversed()) {
+    await app.getButton(title).press('Enter');
+    await expect(getHeading(page, title)).toBeFocused();
+    await expect(getHeading(page, title)).toBeInViewport({ ratio: 1 });
+    expect((await getHeading(page, title).boundingBox()).y).toBeLessThan(120);
+  }
+  for (const button of [app.getButton('Contents'), app.getButton('Back to contents').last()]) {
+    await button.click();
+    await expect(getHeading(page, 'Contents')).toBeFocused();
+    await expect(app.getButton('Sources')).toBeInViewport();
+  }
+});
+
+test('states the worked examples, the trial, the answers and the version', async ({
+  app,
+  page,
+}) => {
+  await openAbout(app);
+  await expandQuestions(page);
+  const expectedTextBySection = {
+    zones: ['Walking, 150 minutes8.75 MET-hoursBaseline'],
+    methods: [
+      '5.0 MET × 30 min ÷ 60 = 2.5 MET-hours',
+      '70 kg × 30 min ÷ 60 + 120 kcal = 155 kcal',
+      '155 kcal ÷ 70 kg ÷ 30 min × 60 = 4.4 MET',
+      '3.5 MET × 30 min ÷ 60 = 1.8 MET-hoursRounded up from 1.75',
+      'between 1.5 and 18',
+    ],
+    trial: [
+      '889 people',
+      'about 28% lower risk of recurrencecounting the cancer returning, a new cancer or death',
+      'about 37% lower risk of death',
+      'About 19 in 100 people had them, against 12 in 100',
+    ],
+    heartRate: ['(170 − 60) × 0.8 + 60 = 148', '(170 − 60) × 0.9 + 60 = 159'],
+    questions: ['Two of them make 3.5, not 3.6', '“just under 20.0”', 'as Monday begins'],
+    safety: ['not a medical device', 'chest pain', 'There is no backup'],
+    sources: ['doi:10.1056/NEJMoa2502760', `version ${previewConfig.expo.version}`],
+  };
+
+  for (const [sectionId, expectedTexts] of Object.entries(expectedTextBySection)) {
+    for (const text of expectedTexts) {
+      await expect(page.getByTestId(`about-${sectionId}`)).toContainText(text);
+    }
+  }
+  for (const name of [
+    'Baseline below 9, Active 9 to below 20, Shield 20 to below 27, Peak Resilience 27 or more',
+    'Alive and cancer-free at 5 years: 74 in 100 with advice only, 80 in 100 with exercise',
+    'Alive at 8 years: 83 in 100 with advice only, 90 in 100 with exercise',
+  ]) {
+    await expect(page.getByRole('img', { name })).toBeVisible();
+  }
+  await expect(app.getScreen().getByRole('link')).toHaveCount(0);
+});
+
+test('reads at grade 8 or lower and promises no outcome', async ({ app, page }) => {
+  await openAbout(app);
+  await expandQuestions(page);
+  const paragraphs = await listParagraphs(app.getScreen());
+
+  expect(readability.lexiconCount(paragraphs.join(' '))).toBeGreaterThan(1500);
+  expect(calculateReadingGrade(paragraphs)).toBeLessThanOrEqual(8);
+  for (const sectionId of ['zones', 'methods', 'trial', 'heartRate', 'questions', 'safety']) {
+    const sectionParagraphs = await listParagraphs(page.getByTestId(`about-${sectionId}`));
+    expect(calculateReadingGrade(sectionParagraphs), sectionId).toBeLessThanOrEqual(8);
+  }
+  const promisePattern =
+    /\byou will\b|\byour (risk|chances?|odds)\b|prevent|protect|guarantee|\bcure/i;
+  expect(paragraphs.filter((text) => promisePattern.test(text))).toEqual([]);
+  expect(
+    paragraphs.filter(
+      (text) => /%|in 100/.test(text) && /zone|Baseline|Active|Shield|Peak/.test(text),
+    ),
+  ).toEqual([]);
+});
+
+test('is accessible with every answer open', async ({ app, page }) => {
+  await openAbout(app);
+  await expandQuestions(page);
+  await expectAccessibleScreen(app);
+});
+
+test('searches the activity table and cites each value', async ({ app }) => {
+  await openAbout(app);
+  await app.getButton('Search the table').click();
+  const rows = app
+    .getScreen()
+    .getByText(/MET-hours in 30 min$/)
+    .filter({ visible: true });
+  await expect(rows).toHaveCount(81);
+  await expectAccessibleScreen(app);
+
+  await app.getField('Search activities').fill('cane');
+  await expect(rows).toHaveText(['2.7 MET · 1.4 MET-hours in 30 min']);
+  await expect(
+    app.getScreen().getByText('Compendium 2024 Older Adult (converted: × 2.7 ÷ 3.5), code 1733060'),
+  ).toBeVisible();
+});
+
+test('opens the editor with the workout from the calculator', async ({ app, page }) => {
+  await openAbout(app);
+  await app.getField('Minutes each time').fill('45');
+  await app.getButton('Log this workout').click();
+
+  await expect(app.getChip('Brisk walk')).toBeChecked();
+  await expect(page.getByTestId('editor-duration')).toHaveValue('45');
+  await page.getByTestId('editor-save').click();
+  await app.expectHomeWeek('3.2', 'Baseline');
+});
+
+test.describe('Why this number?', () => {
+  test('explains an unsaved workout and loses nothing typed', async ({ app, page }) => {
+    await page.getByTestId('home-add').click();
+    await page.getByTestId('editor-duration').fill('1:15');
+    await app.getButton(/^More details/).click();
+    await app.getField('Calories').fill('2,450');
+    await app.getButton('Why this number?').click();
+
+    await expect(page.getByRole('listitem')).toContainText([
+      '2450 kcal ÷ 70 kg ÷ 75 min × 60 = 28.0 MET',
+      'Lower it to the upper limit',
+      '18.0 MET × 75 min ÷ 60 = 22.5 MET-hours',
+    ]);
+    await expectAccessibleScreen(app);
+
+    await app.getButton(/^More about calories/).click();
+    await expect(getHeading(page, 'Next: calories')).toBeFocused();
+    await expect(getHeading(page, 'Next: calories')).toBeInViewport();
+    await expect(app.getButton('Log this workout')).toHaveCount(0);
+    await app.getButton('Back to your workout').click();
+
+    await expect(app.getField('Duration in minutes')).toHaveValue('1:15');
+    await expect(app.getField('Calories')).toHaveValue('2,450');
+  });
+
+  test('explains a saved workout with its own weight, and returns to its edit', async ({
+    app,
+    page,
+  }) => {
+    await app.controls.addWorkouts([
+      { start: '2027-01-05T09:00:00+00:00', durationMin: 45, activeEnergyKcal: 180, weightKg: 80 },
+    ]);
+    await app.getButton(/^Walking.*MET-hours/).click();
+    await app.getButton('Why this number?').click();
+    await expect(getHeading(page, 'Why this number?')).toBeVisible();
+    await expect(page.getByRole('listitem')).toContainText([
+      '80 kg × 45 min ÷ 60 + 180 kcal = 240 kcal',
+      '240 kcal ÷ 80 kg ÷ 45 min × 60 = 4.0 MET',
+      '4.0 MET × 45 min ÷ 60 = 3.0 MET-hours',
+    ]);
+
+    await app.getButton('Back').click();
+    await app.getButton('Edit').click();
+    await app.getField('Your own MET').fill('4,25');
+    await app.getButton('Why this number?').click();
+    await app.getButton(/^More about your own MET/).click();
+    await expect(getHeading(page, 'First: your own MET')).toBeFocused();
+    await app.getButton('Back to your workout').click();
+
+    await expect(getHeading(page, 'Edit workout')).toBeVisible();
+    await expect(app.getField('Your own MET')).toHaveValue('4,25');
+  });
+});
