@@ -155,6 +155,30 @@ test('states the worked examples, the trial, the answers and the version', async
   await expect(app.getScreen().getByRole('link')).toHaveCount(0);
 });
 
+test('opens from Settings and uses the profile of the reader', async ({ app, page }) => {
+  await app.openTab('Settings');
+  await app.getButton('Edit profile').click();
+  await app.getChip(/^(lb|pounds)/i).click();
+  await app.getField('Weight').fill('165');
+  await app.getField('Birth year').fill('1960');
+  await app.getField('Resting heart rate').fill('');
+  await app.getField('Maximum heart rate').fill('');
+  await app.getChip('Sunday').click();
+  await app.getButton('Save profile').click();
+  await app.getButton('Confirm and save').click();
+  await app.getButton(/^About/).click();
+
+  const methods = page.getByTestId('about-methods');
+  await expect(methods).toContainText('74.8 kg × 30 min ÷ 60 + 120 kcal = 157.4 kcal');
+  await expect(methods).toContainText('A weight of 165 lb is 74.8 kg.');
+  const heartRate = page.getByTestId('about-heartRate');
+  await expect(heartRate).toContainText('Assumed. Add your own in Settings.70');
+  await expect(heartRate).toContainText('220 minus your age, a rough estimate153');
+  await expect(heartRate).toContainText('(153 − 70) × 0.8 + 70 = 136.4, rounded up137');
+  await app.getButton('When does my week start?').click();
+  await expect(page.getByTestId('about-questions')).toContainText('as Sunday begins');
+});
+
 test('reads at grade 8 or lower and promises no outcome', async ({ app, page }) => {
   await openAbout(app);
   await expandQuestions(page);

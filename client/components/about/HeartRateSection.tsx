@@ -14,7 +14,7 @@ import {
 import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MIN } from '@/domain/met';
 import { getZoneStartRates } from '@/domain/protocol';
 import { formatDecimal } from '@/domain/rounding';
-import { useProfile, useToday } from '@/store/selectors';
+import { useCurrentYear, useProfile } from '@/store/selectors';
 
 import { TopicCard } from './TopicCard';
 
@@ -31,7 +31,7 @@ function HeartRateRow({
 
 export function HeartRateSection(): ReactNode {
   const profile = useProfile();
-  const { restingHr, maxHr } = getHeartRateProfile(profile, new Date(useToday()).getUTCFullYear());
+  const { restingHr, maxHr } = getHeartRateProfile(profile, useCurrentYear());
   const { z4Bpm, z5Bpm } = getHeartRateThresholds({ restingHr, maxHr });
   const startRates = getZoneStartRates({ restingHr, maxHr });
   const formatThreshold = (reserveFraction: number, bpm: number): string =>
