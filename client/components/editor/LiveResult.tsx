@@ -58,7 +58,12 @@ function ValidResult({ workout, weekChange }: WorkoutPreview): ReactNode {
             onPress={() => navigation.navigate('Calculation', { input: workout })}
           />
         </Column>
-        <Column accessible aria-live="polite" gap="none" style={!isLargeText && styles.figure}>
+        <Column
+          accessible
+          aria-live="polite"
+          gap="none"
+          style={isLargeText ? styles.wideFigure : styles.figure}
+        >
           <AppText variant="figure">{formatMetHours(workout.metHours)}</AppText>
           <AppText variant="caption" color="textMuted">
             {' MET-hours'}
@@ -92,5 +97,6 @@ const styles = StyleSheet.create({
   inline: { zIndex: 1, flexDirection: 'row', marginBottom: -SPACING.sm },
   stacked: { flexDirection: 'column-reverse' },
   figure: { alignItems: 'flex-end' },
+  wideFigure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   link: { alignSelf: 'flex-start', marginTop: -SPACING.md },
 });

@@ -43,7 +43,8 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
   const { form, updateForm, hasChanges, draft } = useWorkoutForm(setup, now);
   const preview = useWorkoutPreview(setup, form, now);
   const { visibleErrors, changeText, revealErrors } = useVisibleErrors(preview.errors, updateForm);
-  const { visibleHeight, isResultPinned, isHeaderPinned } = useEditorLayout();
+  const layout = useEditorLayout();
+  const { visibleHeight, isResultPinned, isHeaderPinned } = layout;
   const { scrollRef, contentRef, registerField, focusField } = useFieldFocus(visibleHeight);
   const { discardDialog, confirmDiscard, exitEditor } = useDiscardGuard(
     hasChanges,
@@ -93,7 +94,7 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
       footer={
         <EditorFooter
           preview={preview}
-          isCompact={!isResultPinned}
+          layout={layout}
           hasSaveFailed={saveAction.hasFailed}
           onSave={submitForm}
         />
