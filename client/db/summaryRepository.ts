@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm/sql';
+import { eq, min } from 'drizzle-orm/sql';
 
 import type { SummaryWorkout } from '@/domain/weekSummary';
 
@@ -18,13 +18,14 @@ export async function listSummaryWorkouts(
     .where(createWeeksFilter(lastWeekStartDate, weekCount));
 }
 
-/** Returns the date of the earliest visible workout, or null when there is none. */
+/**
+ * Returns the date of the earliest visible workout, or null when there is none. `min` is an index
+ * lookup; `ORDER BY` with a bound `LIMIT` scans the table in expo-sqlite's web build.
+ */
 export async function findFirstWorkoutDate(orm: Orm): Promise<string | null> {
-  const [workout] = await orm
-    .select({ localDate: workoutTable.localDate })
+  const [row] = await orm
+    .select({ firstDate: min(workoutTable.localDate) })
     .from(workoutTable)
-    .where(eq(workoutTable.hidden, false))
-    .orderBy(workoutTable.localDate)
-    .limit(1);
-  return workout?.localDate ?? null;
+    .where(eq(workoutTable.hidden, false));
+  return row?.firstDate ?? null;
 }

@@ -44,12 +44,11 @@ export function ReportsScreen(): ReactNode {
   );
   const nameResult = parseReportName(nameText);
   const name = nameResult.ok ? nameResult.value : null;
-  const { shareReport, isPending, failure } = useReportSharing(report, name);
+  const { shareReport, retrySharing, isPending, failedStep } = useReportSharing(report, name);
 
-  const hasFailed = failure !== null;
   useEffect(() => {
-    if (hasFailed) scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [hasFailed]);
+    if (failedStep) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [failedStep]);
 
   function submitForm(): void {
     if (!nameResult.ok) return nameRef.current?.focus();
@@ -70,11 +69,11 @@ export function ReportsScreen(): ReactNode {
         />
       }
     >
-      {failure && (
+      {failedStep && (
         <InlineNotice
           tone="error"
-          message={FAILURE_MESSAGES[failure.step]}
-          actions={[{ label: 'Try again', onPress: failure.retry }]}
+          message={FAILURE_MESSAGES[failedStep]}
+          actions={[{ label: 'Try again', onPress: retrySharing }]}
         />
       )}
       <PeriodPicker weekCount={weekCount} onChange={setWeekCount} />

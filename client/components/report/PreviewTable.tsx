@@ -9,8 +9,6 @@ import { SPACING } from '@/constants/spacing';
 import type { ReportTable } from '@/domain/report/types';
 import { useColors } from '@/hooks/useAppearance';
 
-const SEPARATOR = ' · ';
-
 /** A phone is too narrow for the document's columns, so each row lists its cells as text. */
 export function PreviewTable({ table }: { table: ReportTable }): ReactNode {
   const borderColor = useColors().border;
@@ -27,24 +25,24 @@ export function PreviewTable({ table }: { table: ReportTable }): ReactNode {
       <View role="list" aria-label={table.title} style={styles.list}>
         {table.rows.map(({ key, title, marks, zone, cells }) => (
           <View key={key} accessible role="listitem" style={[styles.row, { borderColor }]}>
-            <Row wrap spaceBetween gap="none" style={styles.title}>
+            <Row wrap spaceBetween gap="none" style={styles.line}>
               <AppText variant="bodyStrong">{title}</AppText>
-              <AppText variant="mono">{cells.metHours}</AppText>
+              <AppText variant="mono">{cells?.metHours}</AppText>
             </Row>
-            {(zone || marks.length > 0) && (
-              <AppText variant="captionStrong" color="textMuted">
-                {zone && <ZoneName zone={zone} variant="captionStrong" />}
-                {zone && marks.length > 0 && SEPARATOR}
-                {marks.join(SEPARATOR)}
-              </AppText>
-            )}
-            {cells.metHours !== undefined && (
-              <AppText variant="caption" color="textMuted">
-                {detailColumns
-                  .map((column) => `${column.label}:\u00A0${cells[column.key]}`)
-                  .join(SEPARATOR)}
-              </AppText>
-            )}
+            <Row wrap gap="none" style={styles.line}>
+              {zone && <ZoneName zone={zone} variant="captionStrong" />}
+              {marks.map((mark) => (
+                <AppText key={mark} variant="captionStrong" color="textMuted">
+                  {mark}
+                </AppText>
+              ))}
+              {cells &&
+                detailColumns.map((column) => (
+                  <AppText key={column.key} variant="caption" color="textMuted">
+                    {`${column.label}:\u00A0${cells[column.key]}`}
+                  </AppText>
+                ))}
+            </Row>
           </View>
         ))}
       </View>
@@ -55,5 +53,5 @@ export function PreviewTable({ table }: { table: ReportTable }): ReactNode {
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
   row: { paddingTop: SPACING.sm, borderTopWidth: 1 },
-  title: { columnGap: SPACING.md },
+  line: { columnGap: SPACING.md },
 });

@@ -14,9 +14,10 @@ interface ShareAttempt {
 
 interface ReportSharing {
   shareReport: () => void;
+  /** Shares the kept PDF, or a new one if the report or the name has changed since. */
+  retrySharing: () => void;
   isPending: boolean;
-  /** Cleared when the report or the name changes, because the kept file no longer matches. */
-  failure: { step: 'create' | 'share'; retry: () => void } | null;
+  failedStep: 'create' | 'share' | null;
 }
 
 /** `shareReport` does nothing while `report` or `name` is null. */
@@ -29,14 +30,16 @@ export function useReportSharing(report: Report | null, name: string | null): Re
     setLastAttempt({ ...attempt, uri });
     await context.services.reportExporter.sharePdf(uri);
   });
-  return {
-    shareReport() {
-      if (report && name !== null) void run({ report, name });
-    },
-    isPending,
-    failure:
-      hasFailed && lastAttempt?.report === report && lastAttempt.name === name
-        ? { step: lastAttempt.uri ? 'share' : 'create', retry: () => run(lastAttempt) }
-        : null,
-  };
+
+  function shareReport(): void {
+    if (report && name !== null) void run({ report, name });
+  }
+
+  function retrySharing(): void {
+    if (lastAttempt?.report === report && lastAttempt.name === name) void run(lastAttempt);
+    else shareReport();
+  }
+
+  const step = lastAttempt?.uri ? 'share' : 'create';
+  return { shareReport, retrySharing, isPending, failedStep: hasFailed ? step : null };
 }

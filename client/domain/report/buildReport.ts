@@ -17,7 +17,7 @@ export const REPORT_WEEK_RANGE: NumberRange = { min: 1, max: 12 };
 const WALKING_HOUR_MET_H = calculateMetHours(getActivity(WALKING_KEY).met, MINUTES_PER_HOUR);
 const UNIT_DEFINITION = `MET-hours are exercise intensity in metabolic equivalents (MET; sitting still is ${RESTING_MET}) multiplied by time in hours, so an hour of walking is ${formatMetHours(WALKING_HOUR_MET_H)} MET-hours.`;
 const DISCLAIMER =
-  'Briskweek is an educational tracking tool, not a medical device. Its figures are estimates. Consult a clinician before changing exercise.';
+  'Briskweek is an educational tracking tool, not a medical device. Consult a clinician before changing exercise.';
 
 export function buildReport(
   data: ReportData,

@@ -36,7 +36,7 @@ function createChart(title: string, points: ChartPoint[]): ReportChart {
   const values = bars.flatMap(({ label, total }) => (total ? `${label} ${total.text}` : []));
   return {
     title,
-    legend: `An outlined bar is in progress.${maxMetH > scaleMetH ? ` Bars stop at ${scaleMetH}.` : ''}`,
+    legend: `The outlined bar is still in progress.${maxMetH > scaleMetH ? ` Bars stop at ${scaleMetH}.` : ''}`,
     description: `${title}: ${values.join(', ')}`,
     bars,
     bands: WEEKLY_ZONES.map((zone) => ({

@@ -1,11 +1,12 @@
 import {
   getHeartRateProfile,
-  getHeartRateThresholds,
   ZONE_4_RESERVE_FRACTION,
   ZONE_5_RESERVE_FRACTION,
 } from '../heartRate';
 import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MIN } from '../met';
-import { formatDecimal, roundUp } from '../rounding';
+import { getZoneStartRates } from '../protocol';
+import { formatDecimal } from '../rounding';
+import { TRIAL } from '../trial';
 import { formatZoneRange, WEEKLY_ZONES, ZONE_LABELS } from '../zones';
 import { HIGH_INTENSITY_LABEL, NOT_TRACKED_LABEL, OVERLAP_LABEL } from './reportTables';
 import type { ReportWeek } from './reportWeeks';
@@ -15,12 +16,12 @@ const ZONE_RANGES = WEEKLY_ZONES.map((zone) => `${ZONE_LABELS[zone]} ${formatZon
 
 const ZONES_NOTE: ReportNote = {
   term: 'Zones',
-  text: `In MET-hours a week: ${ZONE_RANGES.join('; ')}. The names are the app’s own. ${ZONE_LABELS.Shield} is the range that the CHALLENGE colon cancer trial’s aerobic programme built up toward (Courneya et al., N Engl J Med 2025).`,
+  text: `In MET-hours a week: ${ZONE_RANGES.join('; ')}. The names are the app’s own. ${ZONE_LABELS.Shield} is the range that the ${TRIAL.name} colon cancer trial’s aerobic programme built up toward (Courneya et al., N Engl J Med ${TRIAL.publicationYear}).`,
 };
 
 const METHOD_NOTE: ReportNote = {
   term: 'Method',
-  text: 'All logged exercise counts, including strength and yoga. MET is the person’s own value if set, else from calories and weight, else from a table based on the Compendium of Physical Activities. Totals and zones use unrounded values.',
+  text: 'Figures are estimates from all logged exercise, including strength and yoga. MET is the person’s own value if set, else from calories and weight, else from a table based on the Compendium of Physical Activities. Totals are added before rounding.',
 };
 
 const NOT_TRACKED_NOTE: ReportNote = {
@@ -39,12 +40,12 @@ const HIGH_INTENSITY_NOTE: ReportNote = {
 };
 
 function formatZoneStart(bpm: number, reserveFraction: number): string {
-  return `${roundUp(bpm)} bpm (${formatDecimal(reserveFraction * 100, 0)}%)`;
+  return `${bpm} bpm (${formatDecimal(reserveFraction * 100, 0)}%)`;
 }
 
 function createHeartRateNote({ profile, today }: ReportData): ReportNote {
   const heartRate = getHeartRateProfile(profile, new Date(today).getUTCFullYear());
-  const { z4Bpm, z5Bpm } = getHeartRateThresholds(heartRate);
+  const { z4Bpm, z5Bpm } = getZoneStartRates(heartRate);
   const resting = `${heartRate.restingHr}${profile.restingHrSource === 'default' ? ' (assumed)' : ''}`;
   const maximum = `${heartRate.maxHr}${profile.maxHrSource === 'age' ? ' (estimated from age)' : ''}`;
   return {

@@ -2,6 +2,7 @@ import { getActivity } from '../activities';
 import { formatDayAndMonth, formatShortWeekday, formatTime, formatWeekRange } from '../dateFormats';
 import { IN_PROGRESS_LABEL } from '../history';
 import type { MetMethod } from '../met';
+import { formatProtocolValue } from '../protocol';
 import { formatDecimal, formatFixed, formatMetHours } from '../rounding';
 import type { WeekOverview, WeekSummary } from '../weekSummary';
 import type { Workout } from '../workout';
@@ -28,14 +29,14 @@ const PROTOCOL_COLUMNS: ReportTable['columns'] = [
 
 const WORKOUT_COLUMNS: ReportTable['columns'] = [
   { key: 'start', label: 'Started', isNumeric: false },
-  { key: 'source', label: 'Recorded', isNumeric: false },
+  { key: 'source', label: 'Source', isNumeric: false },
   { key: 'minutes', label: 'Minutes', isNumeric: true },
   { key: 'met', label: 'MET', isNumeric: true },
   { key: 'method', label: 'MET from', isNumeric: false },
   { key: 'metHours', label: 'MET-hours', isNumeric: true },
 ];
 
-const SOURCE_LABELS: Record<Workout['source'], string> = { manual: 'By hand', health: 'By device' };
+const SOURCE_LABELS: Record<Workout['source'], string> = { manual: 'By hand', health: 'Watch' };
 const METHOD_LABELS: Record<MetMethod, string> = {
   table: 'Table',
   energy: 'Calories',
@@ -53,8 +54,8 @@ function createWeekCells(summary: WeekSummary): ReportRow['cells'] {
     metHours: formatWeeklyTotal(summary.totalMetH),
     zone: ZONE_LABELS[summary.zone],
     hiSessions: String(summary.hiSessions),
-    z4Min: formatDecimal(summary.z4Min, 0),
-    z5Min: formatDecimal(summary.z5Min, 0),
+    z4Min: formatProtocolValue(summary.z4Min),
+    z5Min: formatProtocolValue(summary.z5Min),
   };
 }
 
@@ -76,7 +77,7 @@ export function createWeekTable(
         [OVERLAP_LABEL]: summary?.hasOverlap,
       }),
       zone: summary?.zone,
-      cells: summary ? createWeekCells(summary) : {},
+      cells: summary && createWeekCells(summary),
     })),
   };
 }

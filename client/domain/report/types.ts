@@ -59,8 +59,8 @@ export interface ReportRow {
   title: string;
   marks: string[];
   zone?: WeeklyZone;
-  /** Empty for a week that was not tracked. */
-  cells: Partial<Record<ReportColumn, string>>;
+  /** Null for a week that was not tracked. */
+  cells: Partial<Record<ReportColumn, string>> | null;
 }
 
 export interface ReportTable {

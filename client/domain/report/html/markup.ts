@@ -3,7 +3,7 @@ export interface Markup {
   source: string;
 }
 
-type MarkupValue = Markup | string | number | null | false | MarkupValue[];
+type MarkupValue = Markup | string | number | null | undefined | false | MarkupValue[];
 
 const ENTITIES: Record<string, string> = {
   '&': '&amp;',
@@ -14,17 +14,15 @@ const ENTITIES: Record<string, string> = {
 };
 
 function serializeValue(value: MarkupValue): string {
-  if (value === null || value === false) return '';
+  if (value === null || value === undefined || value === false) return '';
   if (Array.isArray(value)) return value.map(serializeValue).join('');
   if (typeof value === 'object') return value.source;
   return String(value).replace(/[&<>"']/g, (character) => ENTITIES[character]!);
 }
 
-/** Template tag that escapes every interpolated string, and omits null and false. */
+/** Template tag that escapes every interpolated string, and omits null, undefined and false. */
 export function renderMarkup(literals: TemplateStringsArray, ...values: MarkupValue[]): Markup {
   return {
-    source: literals
-      .map((literal, index) => literal + serializeValue(values[index] ?? null))
-      .join(''),
+    source: literals.map((literal, index) => literal + serializeValue(values[index])).join(''),
   };
 }

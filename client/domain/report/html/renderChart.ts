@@ -40,7 +40,7 @@ function renderBar(
     renderMarkup`
       <rect x="${centerX - width / 2}" y="${y}" width="${width}" height="${PLOT.bottom - y}" fill="${isInProgress ? '#fff' : '#555'}" stroke="#333"/>
       ${renderValue(total.text, centerX, y)}`;
-  return renderMarkup`${bar}<text x="${centerX}" y="${HEIGHT - 3}" text-anchor="middle">${label}</text>`;
+  return renderMarkup`${bar}<text x="${centerX}" y="${HEIGHT - 3}" text-anchor="middle" font-size="10">${label}</text>`;
 }
 
 function renderBand({ zone, threshold, fraction }: ReportChart['bands'][number]): Markup {

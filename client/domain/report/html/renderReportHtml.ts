@@ -1,12 +1,19 @@
 import { ZONE_LABELS } from '../../zones';
+import { HIGH_INTENSITY_LABEL, OVERLAP_LABEL } from '../reportTables';
 import type { Report, ReportFigure, ReportRow, ReportTable } from '../types';
 import { renderMarkup, type Markup } from './markup';
 import { renderChart } from './renderChart';
 import { REPORT_STYLES } from './reportStyles';
 
-/** Both counts fit US Letter when every workout's title wraps to two lines. */
-const FIRST_PAGE_WORKOUT_COUNT = 8;
-const LATER_PAGE_WORKOUT_COUNT = 20;
+/** Both counts fit US Letter with the longest name, the longest activity label and every note. */
+const FIRST_PAGE_WORKOUT_COUNT = 9;
+const LATER_PAGE_WORKOUT_COUNT = 30;
+
+/** Every row can have these marks, and their full labels would wrap it. */
+const FOOTNOTE_SYMBOLS: Record<string, string> = {
+  [OVERLAP_LABEL]: '†',
+  [HIGH_INTENSITY_LABEL]: '*',
+};
 
 function renderFigure({ label, total, unit, detail }: ReportFigure): Markup {
   return renderMarkup`
@@ -17,13 +24,23 @@ function renderFigure({ label, total, unit, detail }: ReportFigure): Markup {
     </div>`;
 }
 
+function renderMark(mark: string): Markup {
+  const symbol = FOOTNOTE_SYMBOLS[mark];
+  return symbol
+    ? renderMarkup`&nbsp;<b>${symbol}</b>`
+    : renderMarkup` <span class="mark">${mark}</span>`;
+}
+
 function renderTable({ title, rowTitleLabel, columns, rows }: ReportTable): Markup {
   const classNames = columns.map(({ key, isNumeric }) => (isNumeric ? `${key} numeric` : key));
-  function renderRow(row: ReportRow): Markup {
+  function renderRow({ title: rowTitle, marks, cells }: ReportRow): Markup {
+    if (!cells) {
+      return renderMarkup`<tr class="untracked"><th scope="row">${rowTitle}</th><td colspan="${columns.length}">${marks}</td></tr>`;
+    }
     return renderMarkup`
       <tr>
-        <th scope="row">${row.title}${row.marks.map((mark) => renderMarkup` <span class="mark">${mark}</span>`)}</th>
-        ${columns.map(({ key }, index) => renderMarkup`<td class="${classNames[index]!}">${row.cells[key] ?? '–'}</td>`)}
+        <th scope="row"><span class="row-title">${rowTitle}</span>${marks.map(renderMark)}</th>
+        ${columns.map(({ key }, index) => renderMarkup`<td class="${classNames[index]}">${cells[key]}</td>`)}
       </tr>`;
   }
   return renderMarkup`
@@ -33,7 +50,7 @@ function renderTable({ title, rowTitleLabel, columns, rows }: ReportTable): Mark
         <thead>
           <tr>
             <th scope="col">${rowTitleLabel}</th>
-            ${columns.map(({ label }, index) => renderMarkup`<th scope="col" class="${classNames[index]!}">${label}</th>`)}
+            ${columns.map(({ label }, index) => renderMarkup`<th scope="col" class="${classNames[index]}">${label}</th>`)}
           </tr>
         </thead>
         <tbody>${rows.map(renderRow)}</tbody>
@@ -61,6 +78,8 @@ function paginateTable({ rows, ...table }: ReportTable): ReportTable[] {
 function renderPageContents(report: Report): Markup[] {
   const workoutPages = report.workoutTable ? paginateTable(report.workoutTable) : [];
   const [firstWorkouts = null, ...laterPages] = workoutPages.map(renderTable);
+  const rows = [...report.weekTable.rows, ...(report.workoutTable?.rows ?? [])];
+  const marks = rows.flatMap((row) => row.marks);
   const firstPage = renderMarkup`
     <section><p>${report.unitDefinition}</p></section>
     <section class="figures">${report.figures.map(renderFigure)}</section>
@@ -68,7 +87,7 @@ function renderPageContents(report: Report): Markup[] {
     ${renderTable(report.weekTable)}
     ${firstWorkouts}
     <section class="notes">
-      ${report.notes.map(({ term, text }) => renderMarkup`<p><b>${term}.</b> ${text}</p>`)}
+      ${report.notes.map(({ term, text }) => renderMarkup`<p><b>${marks.includes(term) && FOOTNOTE_SYMBOLS[term]} ${term}.</b> ${text}</p>`)}
     </section>`;
   return [firstPage, ...laterPages];
 }
