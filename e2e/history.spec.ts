@@ -94,7 +94,8 @@ test('shows a change that was made while its week was scrolled out of view', asy
   await scrollUntilRendered(page, '1 – 7 Dec 2025');
 
   await app.controls.addWorkouts([{ start: '2026-12-29T09:00:00+00:00', durationMin: 60 }]);
-  await page.getByTestId('history-list').evaluate((list) => (list.scrollTop = 0));
+  // Pressing the selected tab scrolls its list to the top.
+  await app.openTab('History');
 
   await expect(app.getButton(/^28 Dec – 3 Jan, 3\.5 MET-hours/)).toBeInViewport();
 });

@@ -47,7 +47,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={name}
               style={styles.tab}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                const event = navigation.emit({
+                  type: 'tabPress',
+                  target: key,
+                  canPreventDefault: true,
+                });
+                if (!event.defaultPrevented) navigation.navigate(name);
+              }}
             >
               <View
                 style={[
