@@ -74,6 +74,8 @@ test('scrolls to the first week of ten years and returns to it after an edit', a
 
   await firstWeek.click();
   await page.getByTestId('week-add').click();
+  // A tap directly after scrolling delivers the last scroll event to the hidden list.
+  await page.getByTestId('history-list').dispatchEvent('scroll');
   await page.getByTestId('editor-duration').fill('60');
   await app.getChip('Walking').click();
   await page.getByTestId('editor-save').click();

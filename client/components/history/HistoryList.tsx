@@ -1,6 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View, type ViewToken } from 'react-native';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  FlatList,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+  type ViewToken,
+} from 'react-native';
 
 import { PendingContent } from '@/components/ui/PendingContent';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/ScreenLayout';
@@ -17,6 +25,21 @@ const RENDER_WINDOW_SIZE = 7;
 
 function RowSeparator(): ReactNode {
   return <View style={styles.separator} />;
+}
+
+/**
+ * Drops a scroll event that arrives after the screen is hidden. react-native-web gives it offset 0,
+ * so the list would render its first rows and be blank at the real offset.
+ */
+function renderScrollView({ onScroll, ...props }: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return (
+    <ScrollView
+      {...props}
+      onScroll={(event) => {
+        if (event.nativeEvent.layoutMeasurement.height > 0) onScroll?.(event);
+      }}
+    />
+  );
 }
 
 export function HistoryList({ currentWeekStartDate }: { currentWeekStartDate: string }): ReactNode {
@@ -50,6 +73,7 @@ export function HistoryList({ currentWeekStartDate }: { currentWeekStartDate: st
         data={history?.weeks}
         keyExtractor={(week) => week.weekStartDate}
         renderItem={({ item }) => <HistoryRow week={item} today={today} />}
+        renderScrollComponent={renderScrollView}
         ItemSeparatorComponent={RowSeparator}
         ListEmptyComponent={isComplete && !hasFailed ? EmptyHistory : null}
         ListFooterComponent={
