@@ -1,5 +1,5 @@
+import { stepDurationMinutes } from './durationStep';
 import { parseDuration } from './inputParsers';
-import { clampToRange, DURATION_RANGE_MIN } from './limits';
 import type { EnergyKind } from './met';
 import { formatDecimal } from './rounding';
 import type { Workout } from './workout';
@@ -32,7 +32,6 @@ export interface WorkoutPrefill {
 
 export const DEFAULT_DURATION_MIN = 30;
 export const DURATION_PRESETS_MIN = [15, 20, 30, 45, 60];
-export const DURATION_STEP_MIN = 5;
 
 function formatFieldValue(value: number | null): string {
   return value === null ? '' : formatDecimal(value, 2);
@@ -101,10 +100,7 @@ function getDurationOrDefault(form: WorkoutForm): number {
 }
 
 export function stepDuration(form: WorkoutForm, direction: -1 | 1): WorkoutForm {
-  const currentMin = getDurationOrDefault(form);
-  // The minimum counts as 0, so that minus then plus returns from 1 to 5.
-  const originMin = currentMin === DURATION_RANGE_MIN.min ? 0 : currentMin;
-  const steppedMin = clampToRange(originMin + direction * DURATION_STEP_MIN, DURATION_RANGE_MIN);
+  const steppedMin = stepDurationMinutes(getDurationOrDefault(form), direction);
   return setFieldText(form, 'duration', formatDurationValue(steppedMin));
 }
 

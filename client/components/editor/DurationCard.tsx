@@ -4,9 +4,10 @@ import { Platform, StyleSheet } from 'react-native';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { useIsLargeText } from '@/hooks/useAppearance';
+import { DURATION_STEP_MIN } from '@/domain/durationStep';
 import { parseDuration } from '@/domain/inputParsers';
-import { DURATION_PRESETS_MIN, DURATION_STEP_MIN, stepDuration } from '@/domain/workoutForm';
+import { DURATION_PRESETS_MIN, stepDuration } from '@/domain/workoutForm';
+import { useIsLargeText } from '@/hooks/useAppearance';
 
 import { EditorField, type FieldHandlers } from './EditorField';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
