@@ -5,7 +5,11 @@ const port = Number(process.env.E2E_PORT ?? 4173);
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '*.spec.ts',
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts', timeout: 300_000 },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 900_000, workers: 1 },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
