@@ -42,7 +42,7 @@ export async function applyImportPlan(orm: Orm, plan: ImportPlan): Promise<void>
       .onConflictDoUpdate({ target: importNoticeTable.externalId, set: notice });
   }
   for (const externalId of plan.supersededIds) {
-    await orm.insert(supersededRecordTable).values({ externalId });
+    await orm.insert(supersededRecordTable).values({ externalId }).onConflictDoNothing();
   }
 }
 

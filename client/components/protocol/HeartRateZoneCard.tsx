@@ -7,12 +7,12 @@ import { SectionCard } from '@/components/ui/SectionCard';
 import { TextButton } from '@/components/ui/TextButton';
 import { getHeartRateProfile, type ZoneMinutes } from '@/domain/heartRate';
 import { formatProtocolValue, getZoneStartRates } from '@/domain/protocol';
-import { useProfile, useToday } from '@/store/selectors';
+import { useCurrentYear, useProfile } from '@/store/selectors';
 
 export function HeartRateZoneCard({ z4Min, z5Min }: ZoneMinutes): ReactNode {
   const navigation = useNavigation();
   const profile = useProfile();
-  const heartRate = getHeartRateProfile(profile, new Date(useToday()).getUTCFullYear());
+  const heartRate = getHeartRateProfile(profile, useCurrentYear());
   const { z4Bpm, z5Bpm } = getZoneStartRates(heartRate);
   const zones = [
     { title: 'Zone 4', startBpm: z4Bpm, minutes: z4Min },
