@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { ConnectButton } from '@/components/import/ConnectButton';
@@ -17,12 +17,17 @@ import { useAppState, useCurrentWeek, useToday } from '@/store/selectors';
 
 export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
-  const week = useCurrentWeek();
+  // With the memoized element below, React renders a changed week in slices that do not block input.
+  const week = useDeferredValue(useCurrentWeek());
   const today = useToday();
   const isImportOn = useAppState((state) => state.snapshot?.settings.healthImport);
   const scrollRef = useRef<ScrollView>(null);
-  // Connect is at the bottom of the screen, and its results appear at the top.
-  const scrollToTop = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false });
+  const weekView = useMemo(() => {
+    // Connect is at the bottom of the screen, and its results appear at the top.
+    const scrollToTop = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false });
+    const connectButton = !isImportOn && <ConnectButton onImportEnabled={scrollToTop} />;
+    return <WeekView week={week} testIdPrefix="home" emptyAction={connectButton} />;
+  }, [week, isImportOn]);
 
   return (
     <ScreenLayout
@@ -45,11 +50,7 @@ export function HomeScreen(): ReactNode {
         {isImportOn && <HealthAccessNotice />}
         <ImportProgress />
         <LongRecordNotices />
-        <WeekView
-          week={week}
-          testIdPrefix="home"
-          emptyAction={!isImportOn && <ConnectButton onImportEnabled={scrollToTop} />}
-        />
+        {weekView}
         {isImportOn && <ImportStatusCard />}
       </SnapshotBoundary>
     </ScreenLayout>
