@@ -7,7 +7,7 @@ import { loadWeekOverview } from '@/usecases/loadWeekOverview';
 import { updateSettings } from '@/usecases/updateSettings';
 
 import watchFixture from '../../fixtures/health-records.json';
-import { createTestContext, listStoredWorkouts } from '../../support/testContext';
+import { createTestContext } from '../../support/testContext';
 import {
   createConnectedContext,
   createInstrumentedContext,
