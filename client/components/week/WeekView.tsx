@@ -29,6 +29,7 @@ export function WeekView({ week, testIdPrefix, emptyAction }: WeekViewProps): Re
   const isLargeText = useIsLargeText();
   const { weekStartDate, totalMetH } = week.summary;
   const isCurrentWeek = isDateInWeek(today, weekStartDate);
+  const hasWorkouts = week.workouts.length > 0;
   const hint = isCurrentWeek && (
     <NextWalkHint totalMetH={totalMetH} testID={`${testIdPrefix}-hint`} />
   );
@@ -58,6 +59,21 @@ export function WeekView({ week, testIdPrefix, emptyAction }: WeekViewProps): Re
         />
         {isLargeText && hint}
       </SectionCard>
+      {!hasWorkouts && (
+        <SectionCard>
+          <AppText variant="heading" headingLevel={2}>
+            No workouts this week
+          </AppText>
+          <AppText color="textMuted">Any exercise counts, even a short walk.</AppText>
+          <ActionButton
+            variant="secondary"
+            icon="pencil-outline"
+            label="Add one by hand"
+            onPress={openEditor}
+          />
+          {emptyAction}
+        </SectionCard>
+      )}
       <SectionCard
         title="Day by day"
         accessory={
@@ -69,30 +85,19 @@ export function WeekView({ week, testIdPrefix, emptyAction }: WeekViewProps): Re
       >
         <DayBars days={week.days} today={today} />
       </SectionCard>
-      <SectionCard title="Workouts">
-        {week.workouts.map((workout) => (
-          <WorkoutRow
-            key={workout.id}
-            workout={workout}
-            today={today}
-            isOverlapping={week.overlappingIds.has(workout.id)}
-            onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
-          />
-        ))}
-        {week.workouts.length === 0 && (
-          <>
-            <AppText variant="bodyStrong">No workouts this week</AppText>
-            <AppText color="textMuted">Any exercise counts, even a short walk.</AppText>
-            <ActionButton
-              variant="secondary"
-              icon="pencil-outline"
-              label="Add one by hand"
-              onPress={openEditor}
+      {hasWorkouts && (
+        <SectionCard title="Workouts">
+          {week.workouts.map((workout) => (
+            <WorkoutRow
+              key={workout.id}
+              workout={workout}
+              today={today}
+              isOverlapping={week.overlappingIds.has(workout.id)}
+              onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
             />
-            {emptyAction}
-          </>
-        )}
-      </SectionCard>
+          ))}
+        </SectionCard>
+      )}
     </>
   );
 }
