@@ -44,7 +44,8 @@ function renderScrollView({ onScroll, ...props }: ScrollViewProps): ReactElement
 
 export function HistoryList({ currentWeekStartDate }: { currentWeekStartDate: string }): ReactNode {
   const today = useToday();
-  const initialWeekCount = Math.ceil(useWindowDimensions().height / MIN_ROW_HEIGHT);
+  // With the footer, these rows overflow the list by over one row, so scrolling reaches the next page.
+  const initialWeekCount = Math.floor(useWindowDimensions().height / MIN_ROW_HEIGHT);
   const { history, queryState, setFirstVisibleIndex } = useHistory(
     currentWeekStartDate,
     initialWeekCount,
