@@ -17,7 +17,7 @@ import { createAppStore } from '@/store/appStore';
 import { AppStoreContext } from '@/store/selectors';
 import { synchronizeStore } from '@/store/synchronizeStore';
 import { getAppContext } from '@/usecases/appContext';
-import { deleteEarlierReports } from '@/usecases/deleteEarlierReports';
+import { deleteResidualData } from '@/usecases/deleteResidualData';
 
 interface AppProps {
   services: AppServices;
@@ -27,7 +27,7 @@ interface AppProps {
 function AppContent({ services }: AppProps): ReactNode {
   const [store] = useState(() => createAppStore(getAppContext(services)));
   useEffect(() => synchronizeStore(store), [store]);
-  useEffect(() => void deleteEarlierReports(services), [services]);
+  useEffect(() => void deleteResidualData(getAppContext(services)), [services]);
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_SOURCES, ...ICON_FONT_SOURCES });
   const status = useStore(store, (state) =>
     state.snapshot ? 'ready' : (state.failure ?? 'loading'),

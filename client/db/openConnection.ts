@@ -16,14 +16,14 @@ export class DatabaseOpenError extends Error {
   }
 }
 
-/** Creates a key only when neither a key nor a database file exists. */
+/** A new file gets a new key: a key without a file can still decrypt copies of the deleted one. */
 async function resolveKey(keyStore: KeyStore, driver: DatabaseDriver): Promise<string> {
   const key = await keyStore.readKey().catch((error: unknown) => {
     throw new DatabaseOpenError('key-unavailable', error);
   });
-  if (key !== null) return key;
-  if (await driver.hasDatabase()) throw new DatabaseOpenError('unreadable');
-  return keyStore.createKey();
+  if (!(await driver.hasDatabase())) return keyStore.createKey();
+  if (key === null) throw new DatabaseOpenError('unreadable');
+  return key;
 }
 
 async function migrateSchema(connection: SqlConnection): Promise<void> {

@@ -6,7 +6,7 @@ import { buildReport } from '@/domain/report/buildReport';
 import { renderReportHtml } from '@/domain/report/html/renderReportHtml';
 import { parseReportName } from '@/domain/report/reportName';
 import { createReport } from '@/usecases/createReport';
-import { deleteEarlierReports } from '@/usecases/deleteEarlierReports';
+import { deleteResidualData } from '@/usecases/deleteResidualData';
 import { loadReportData } from '@/usecases/loadReportData';
 
 import { SAMPLE_PROFILE } from '../../dev/scenarios/sampleData';
@@ -213,18 +213,20 @@ describe('createReport', () => {
   });
 });
 
-describe('deleteEarlierReports', () => {
+describe('deleteResidualData', () => {
   it('deletes every PDF', async () => {
-    const { services } = await createTestContext();
+    const context = await createTestContext();
+    const { services } = context;
     await services.reportExporter.createPdf('earlier', 'earlier.pdf');
 
-    await deleteEarlierReports(services);
+    await deleteResidualData(context);
 
     expect(services.reportExporter.htmlByUri.size).toBe(0);
   });
 
   it('resolves when the deletion fails', async () => {
     const reportExporter = { deletePdfs: () => Promise.reject(new Error('Simulated failure')) };
-    await expect(deleteEarlierReports({ reportExporter })).resolves.toBeUndefined();
+    const context = await createTestContext({ services: { reportExporter } });
+    await expect(deleteResidualData(context)).resolves.toBeUndefined();
   });
 });
