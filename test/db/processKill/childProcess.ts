@@ -1,0 +1,73 @@
+// Usage: node <bundle> <directory> <scenarioName> <killStepCount>
+// Runs a scenario, prints a JSON report, and sends itself SIGKILL after `killStepCount` steps.
+import { writeSync } from 'node:fs';
+
+import {
+  appendNextMigration,
+  createScenarioContext,
+  getPlatformState,
+  INITIAL_PLATFORM_STATE,
+  OPERATIONS_BY_SCENARIO,
+  setPlatformState,
+} from './scenarios';
+
+const [directory, scenarioName, killStepCount] = process.argv.slice(2);
+const context = createScenarioContext(directory);
+const { services } = context;
+const steps: string[] = [];
+let acknowledgedCount = 0;
+
+function printReport() {
+  const platformState = getPlatformState(services);
+  writeSync(1, JSON.stringify({ steps, acknowledgedCount, platformState }));
+}
+
+function completeStep(name: string) {
+  if (steps.push(name.slice(0, 60)) !== Number(killStepCount)) return;
+  printReport();
+  process.kill(process.pid, 'SIGKILL');
+}
+
+function instrumentMethods(service, ...methodNames: string[]) {
+  for (const methodName of methodNames) {
+    const method = service[methodName].bind(service);
+    service[methodName] = (...args) => method(...args).finally(() => completeStep(methodName));
+  }
+}
+
+function instrumentConnection(connection) {
+  return {
+    async executeScript(script: string) {
+      for (const statement of script.split(';').filter((text) => text.trim())) {
+        // A one-page cache writes uncommitted pages to the file, so that recovery needs the journal.
+        if (statement.startsWith('BEGIN')) await connection.executeScript('PRAGMA cache_size = 1');
+        await connection.executeScript(statement);
+        completeStep(statement);
+      }
+    },
+    executeQuery: (sql, parameters) =>
+      connection.executeQuery(sql, parameters).finally(() => completeStep(sql)),
+    close: () => connection.close().finally(() => completeStep('close')),
+  };
+}
+
+async function runScenario() {
+  for (const runOperation of OPERATIONS_BY_SCENARIO[scenarioName]) {
+    await runOperation(context);
+    acknowledgedCount++;
+    completeStep('acknowledgement');
+  }
+  printReport();
+}
+
+const { openDatabase } = services.databaseDriver;
+services.databaseDriver.openDatabase = (key) => openDatabase(key).then(instrumentConnection);
+instrumentMethods(services.databaseDriver, 'hasDatabase', 'openDatabase', 'deleteDatabase');
+instrumentMethods(services.keyStore, 'readKey', 'createKey', 'deleteKey');
+instrumentMethods(services.healthSource, 'queryWorkouts', 'unsubscribeBackground');
+instrumentMethods(services.notifier, 'sendNotification', 'dismissAll');
+instrumentMethods(services.reportExporter, 'deletePdfs');
+instrumentMethods(services.backgroundScheduler, 'unregisterTask');
+setPlatformState(services, INITIAL_PLATFORM_STATE);
+if (scenarioName === 'migration') appendNextMigration();
+void runScenario();
