@@ -10,8 +10,8 @@ function createAppProject(platform, otherPlatform) {
 }
 
 module.exports = {
-  // The first test of a suite includes the transformation of React Native.
-  testTimeout: 60_000,
+  // The first test of a suite includes the transformation of React Native and of the app.
+  testTimeout: 180_000,
   projects: [
     createAppProject('ios', 'android'),
     createAppProject('android', 'ios'),

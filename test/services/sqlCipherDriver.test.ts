@@ -5,7 +5,7 @@ import { beforeEach, expect, it, vi } from 'vitest';
 import { createSqlCipherDriver } from '@/services/database/sqlCipherDriver';
 
 import { createAppSandbox, Paths } from './fakes/fakeFileSystem';
-import { sqliteState } from './fakes/fakeSqlite';
+import { closeDatabases, sqliteState } from './fakes/fakeSqlite';
 
 vi.mock('expo-file-system', () => import('./fakes/fakeFileSystem'));
 vi.mock('expo-sqlite', () => import('./fakes/fakeSqlite'));
@@ -23,7 +23,8 @@ async function createDriverWithData() {
 }
 
 beforeEach(() => {
-  Object.assign(sqliteState, { hasSqlCipher: true, openConnectionCount: 0 });
+  sqliteState.hasSqlCipher = true;
+  closeDatabases();
   return createAppSandbox();
 });
 

@@ -4,11 +4,27 @@ import { mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+const openDatabases = new Set<Database>();
+let isDiskFull = false;
+
 export const sqliteState = {
   /** False simulates plain SQLite, which ignores SQLCipher's pragmas. */
   hasSqlCipher: true,
-  openConnectionCount: 0,
+  get openConnectionCount() {
+    return openDatabases.size;
+  },
 };
+
+/** While `isFull`, each commit rolls back and fails, as it does with SQLITE_FULL. */
+export function setDiskFull(isFull: boolean) {
+  isDiskFull = isFull;
+}
+
+/** Releases the connections, as the end of a process does. */
+export function closeDatabases() {
+  openDatabases.forEach((database) => database.close());
+  openDatabases.clear();
+}
 
 function translateSql(sql: string) {
   return sqliteState.hasSqlCipher ? sql : sql.replace(/^PRAGMA (key|cipher_\w+)/, 'PRAGMA unknown');
@@ -17,9 +33,15 @@ function translateSql(sql: string) {
 export async function openDatabaseAsync(name: string, _options: object, directoryUri: string) {
   mkdirSync(fileURLToPath(directoryUri), { recursive: true });
   const database = new Database(join(fileURLToPath(directoryUri), name));
-  sqliteState.openConnectionCount += 1;
+  openDatabases.add(database);
   return {
-    execAsync: async (sql: string) => database.exec(translateSql(sql)),
+    async execAsync(sql: string) {
+      if (isDiskFull && sql === 'COMMIT') {
+        database.exec('ROLLBACK');
+        throw new Error('database or disk is full');
+      }
+      database.exec(translateSql(sql));
+    },
     async prepareAsync(sql: string) {
       const statement = database.prepare(translateSql(sql));
       return {
@@ -32,7 +54,7 @@ export async function openDatabaseAsync(name: string, _options: object, director
     },
     async closeAsync() {
       database.close();
-      sqliteState.openConnectionCount -= 1;
+      openDatabases.delete(database);
     },
   };
 }
