@@ -1,5 +1,6 @@
-import type { ReactNode, Ref } from 'react';
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -17,16 +18,29 @@ export interface TouchTargetProps extends Omit<PressableProps, 'style' | 'onPres
 }
 
 /** The base of every control: minimum size, pressed feedback and disabled appearance. */
-export function TouchTarget({ style, onPress, ...pressableProps }: TouchTargetProps): ReactNode {
+export function TouchTarget({
+  role = 'button',
+  style,
+  onPress,
+  ...pressableProps
+}: TouchTargetProps): ReactNode {
+  /** react-native-web handles the Space key only for the button role. */
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat && !pressableProps.disabled) onPress();
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,
         style,
         (pressed || pressableProps.disabled) && styles.dimmed,
       ]}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: handleKeyDown })}
       {...pressableProps}
     />
   );
