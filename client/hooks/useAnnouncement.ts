@@ -1,10 +1,13 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Speaks `message` through VoiceOver when it changes. iOS ignores `aria-live`, so set both. */
+/**
+ * Speaks `message` through VoiceOver or TalkBack when it changes. Set `aria-live` as well, for the
+ * browser: iOS ignores that property, and so does `Text` on Android.
+ */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') {
+    if (message && Platform.OS !== 'web') {
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
     }
   }, [message]);

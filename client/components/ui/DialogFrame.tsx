@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/spacing';
 import { useColors } from '@/hooks/useAppearance';
 
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { SectionCard } from './SectionCard';
 
 interface DialogFrameProps {
@@ -39,17 +40,14 @@ export function DialogFrame({ title, onDismiss, children }: DialogFrameProps): R
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, insetStyle]}
-        >
+        <FormScrollView contentContainerStyle={[styles.content, insetStyle]}>
           <SectionCard gap="md" style={styles.card} onAccessibilityEscape={onDismiss}>
             <AppText variant="heading" headingLevel={2}>
               {title}
             </AppText>
             {children}
           </SectionCard>
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </Modal>
   );

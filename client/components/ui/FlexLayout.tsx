@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACING, type SpacingName } from '@/constants/spacing';
 
 interface ColumnProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: SpacingName;
   /** Takes the remaining space of the parent. */
   grow?: boolean;
@@ -14,8 +15,21 @@ interface RowProps extends ColumnProps {
   spaceBetween?: boolean;
 }
 
-export function Column({ gap = 'sm', grow, style, ...viewProps }: ColumnProps): ReactNode {
-  return <View style={[gapStyles[gap], grow && styles.grow, style]} {...viewProps} />;
+export function Column({
+  gap = 'sm',
+  grow,
+  style,
+  'aria-live': ariaLive,
+  ...viewProps
+}: ColumnProps): ReactNode {
+  return (
+    <View
+      // TalkBack would repeat the message of `useAnnouncement`.
+      aria-live={Platform.OS === 'android' ? undefined : ariaLive}
+      style={[gapStyles[gap], grow && styles.grow, style]}
+      {...viewProps}
+    />
+  );
 }
 
 export function Row({ wrap, spaceBetween, style, ...columnProps }: RowProps): ReactNode {

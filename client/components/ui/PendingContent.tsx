@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
 import { useColors } from '@/hooks/useAppearance';
@@ -14,12 +14,10 @@ interface PendingContentProps {
 export function PendingContent({ state }: PendingContentProps): ReactNode {
   const colors = useColors();
   return state.status === 'loading' ? (
-    <ActivityIndicator
-      aria-label="Loading"
-      size="large"
-      color={colors.textMuted}
-      style={styles.indicator}
-    />
+    // The native indicator ignores `aria-label`.
+    <View accessible role="progressbar" aria-label="Loading" style={styles.indicator}>
+      <ActivityIndicator aria-hidden size="large" color={colors.textMuted} />
+    </View>
   ) : (
     <InlineNotice
       tone="error"

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/spacing';
 import { useColors } from '@/hooks/useAppearance';
 
+import { FormScrollView } from './FormScrollView';
 import { Snackbar } from './Snackbar';
 
 interface ScreenLayoutProps {
@@ -42,6 +43,7 @@ export function ScreenLayout({
   // KeyboardAvoidingView needs it because it measures itself relative to its parent.
   const canBeSheet = Platform.OS === 'ios' && !hasTabBar;
   const [sheetOffset, setSheetOffset] = useState(0);
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
   const raisedStyle = {
     borderTopWidth: 1,
     borderColor: colors.border,
@@ -72,25 +74,20 @@ export function ScreenLayout({
       />
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={sheetOffset}
+        // The keyboard covers the bottom inset, so that padding need not stay above it.
+        keyboardVerticalOffset={sheetOffset - bottomInset}
         style={styles.fill}
       >
         <View style={[styles.column, styles.header]}>{header}</View>
         {hasOwnScrollView ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={SCREEN_CONTENT_STYLE}
-          >
+          <FormScrollView ref={scrollRef} contentContainerStyle={SCREEN_CONTENT_STYLE}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {!hidesSnackbar && <Snackbar />}
-        <View
-          style={[isFooterRaised && raisedStyle, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}
-        >
+        <View style={[isFooterRaised && raisedStyle, { paddingBottom: bottomInset }]}>
           {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>

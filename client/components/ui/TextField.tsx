@@ -1,5 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
 import type { TextVariant } from '@/constants/typography';
@@ -9,6 +9,7 @@ import { useTextStyle } from '@/hooks/useTextStyle';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Column, Row } from './FlexLayout';
+import { useFieldVisibility } from './FormScrollView';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -27,6 +28,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function TextField({
+  ref,
   label,
   isLabelHidden,
   hint,
@@ -35,6 +37,7 @@ export function TextField({
   variant = 'body',
   leading,
   trailing,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...inputProps
@@ -44,6 +47,9 @@ export function TextField({
   const { fontFamily, fontSize, color } = StyleSheet.flatten(useTextStyle(variant, 'text'));
   const isUnitInside = !useIsLargeText() && unit !== undefined;
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  const visibilityProps = useFieldVisibility(isFocused);
   const borderColor = error ? colors.danger : isFocused ? colors.text : colors.outline;
 
   return (
@@ -53,49 +59,58 @@ export function TextField({
           {label}
         </AppText>
       )}
-      <Row>
-        {leading}
-        <View style={styles.frame}>
-          <TextInput
-            aria-label={label}
-            aria-invalid={Boolean(error)}
-            accessibilityHint={error ?? unit}
-            allowFontScaling={false}
-            autoCorrect={false}
-            autoComplete="off"
-            returnKeyType="done"
-            placeholderTextColor={colors.textMuted}
-            style={[
-              styles.input,
-              isUnitInside && styles.inputWithUnit,
-              { fontFamily, fontSize, color, borderColor, backgroundColor: colors.input },
-            ]}
-            onFocus={(event) => {
-              setIsFocused(true);
-              onFocus?.(event);
-            }}
-            onBlur={(event) => {
-              setIsFocused(false);
-              onBlur?.(event);
-            }}
-            {...inputProps}
-          />
-          {isUnitInside && (
-            <View aria-hidden style={styles.unit}>
-              <AppText variant="caption" color="textMuted">
-                {unit}
-              </AppText>
-            </View>
-          )}
-        </View>
-        {trailing}
-      </Row>
-      {unit !== undefined && !isUnitInside && (
-        <AppText aria-hidden variant="caption" color="textMuted" align="center">
-          {unit}
-        </AppText>
-      )}
-      <FieldError message={error} />
+      <Column gap="xs" {...visibilityProps}>
+        <Row>
+          {leading}
+          <View style={styles.frame}>
+            <TextInput
+              ref={inputRef}
+              aria-label={label}
+              aria-invalid={Boolean(error)}
+              accessibilityHint={error ?? unit}
+              allowFontScaling={false}
+              autoCorrect={false}
+              autoComplete="off"
+              returnKeyType="done"
+              // Android selects the text again at the next layout, which can follow a keystroke.
+              selectTextOnFocus={selectTextOnFocus && !(Platform.OS === 'android' && isFocused)}
+              placeholderTextColor={colors.textMuted}
+              style={[
+                styles.input,
+                isUnitInside && styles.inputWithUnit,
+                { fontFamily, fontSize, color, borderColor, backgroundColor: colors.input },
+              ]}
+              onFocus={(event) => {
+                setIsFocused(true);
+                // iOS applies `selectTextOnFocus` only in `focus()`, which a tap can bypass.
+                if (selectTextOnFocus && Platform.OS === 'ios') {
+                  inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+                }
+                onFocus?.(event);
+              }}
+              onBlur={(event) => {
+                setIsFocused(false);
+                onBlur?.(event);
+              }}
+              {...inputProps}
+            />
+            {isUnitInside && (
+              <View aria-hidden style={styles.unit}>
+                <AppText variant="caption" color="textMuted">
+                  {unit}
+                </AppText>
+              </View>
+            )}
+          </View>
+          {trailing}
+        </Row>
+        {unit !== undefined && !isUnitInside && (
+          <AppText aria-hidden variant="caption" color="textMuted" align="center">
+            {unit}
+          </AppText>
+        )}
+        <FieldError message={error} />
+      </Column>
       {hint !== undefined && (
         <AppText variant="caption" color="textMuted">
           {hint}
@@ -117,7 +132,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.field,
   },
-  inputWithUnit: { paddingLeft: SPACING.xs, paddingRight: '50%', textAlign: 'right' },
+  // On Android, a drag that starts on a right-aligned input does not scroll the form.
+  inputWithUnit: Platform.select({
+    android: { paddingRight: '50%' },
+    default: { paddingLeft: SPACING.xs, paddingRight: '50%', textAlign: 'right' },
+  }),
   unit: {
     position: 'absolute',
     top: 0,
@@ -127,5 +146,8 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.sm,
     justifyContent: 'center',
     pointerEvents: 'none',
+    ...Platform.select({
+      android: { alignItems: 'flex-end', paddingLeft: 0, paddingRight: SPACING.sm },
+    }),
   },
 });
