@@ -72,11 +72,25 @@ test('shows an import and edits only its activity and override', async ({ app, e
   await expect(editor.startButton).toHaveCount(0);
   await expectAccessibleScreen(app);
   await app.getChip('Brisk walk').click();
+  await expectScreenTexts(app, ['another activity gives the same result', '4.0 MET × 30 min']);
   await app.getField('Your own MET').fill('4,5');
   await app.controls.addHealthRecords([{ ...WATCH_WALK, endDate: '2027-01-07T10:40:00Z' }]);
   await expect(editor.result).toContainText('4.5 MET × 40 min');
   await editor.saveWorkout();
   await expectScreenTexts(app, ['Brisk walk', '4.5 MET × 40 min ÷ 60 = 3.0 MET-hours']);
+});
+
+test('displays no figure that contradicts the high-intensity flag', async ({ app, editor }) => {
+  await app.launchApp();
+  await app.controls.addWorkouts([
+    { start: MANUAL_RIDE.start, energyKcal: 209, z4Min: 5, z5Min: 4.96, hrSampleCount: 100 },
+  ]);
+  await editor.rows.click();
+  await expectScreenTexts(app, [
+    '= 5.97 MET',
+    'Heart-rate zone 5 5 min',
+    'High intensity NoIts MET is below 6, with just under 10 minutes',
+  ]);
 });
 
 test('offers the table value for an unlikely result', async ({ app, editor }) => {

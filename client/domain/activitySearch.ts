@@ -7,7 +7,7 @@ export interface ActivityCategory {
 
 const SYNONYMS_BY_CATEGORY: Record<string, string> = {
   Walking: 'walk',
-  Running: 'run',
+  Running: 'run ran',
   Cycling: 'bike biking bicycle cycle ride riding',
   Water: 'aqua aquatic',
   Dancing: 'dance',
@@ -34,7 +34,7 @@ const SYNONYMS_BY_KEY: Record<string, string> = {
   light_exercise_bike: 'stationary static indoor recumbent',
   exercise_bike: 'stationary static indoor',
   spin_class: 'spinning indoor gym',
-  swimming: 'swim pool',
+  swimming: 'swim swam pool',
   slow_lane_swimming: 'swim pool laps lengths front crawl freestyle',
   fast_lane_swimming: 'swim pool laps lengths front crawl freestyle',
   breaststroke: 'swim swimming pool stroke',
@@ -42,7 +42,7 @@ const SYNONYMS_BY_KEY: Record<string, string> = {
   kayaking: 'canoe canoeing paddle paddling',
   strength: 'weights weightlifting lifting resistance training dumbbells',
   mixed_weights: 'strength weightlifting lifting resistance training dumbbells',
-  bodyweight: 'bodyweight strength calisthenics press push ups squats',
+  bodyweight: 'bodyweight strength calisthenics press push ups pressups pushups squats',
   elliptical: 'elliptical crosstrainer',
   rowing: 'rower ergometer',
   stair_machine: 'stepper stairmaster',
@@ -86,17 +86,19 @@ export const ACTIVITY_CATEGORIES: readonly ActivityCategory[] = [
   ...new Set(ACTIVITIES.map(({ category }) => category)),
 ].map((name) => ({ name, activities: ACTIVITIES.filter(({ category }) => category === name) }));
 
-/** True when `term` is a prefix of `word`, or `word` with a plural or past-tense suffix. */
-function matchesWord(term: string, word: string): boolean {
-  return (
-    word.startsWith(term) || (term.startsWith(word) && /^e?[sd]$/.test(term.slice(word.length)))
-  );
+const STOP_WORDS = ['a', 'my', 'the'];
+
+/** Removes a plural or verb suffix that follows three or more letters: "mowed" gives "mow". */
+function getWordStem(word: string): string {
+  return word.replace(/^(.{3,}?)(ing|ed|es|s)$/, '$1');
 }
 
-/** Returns the activities that match every word of `query`, in table order. */
+/** Returns the activities in which each stem of `query` is the prefix of a word, in table order. */
 export function searchActivities(query: string): Activity[] {
-  const terms = splitWords(query);
+  const stems = splitWords(query)
+    .filter((word) => !STOP_WORDS.includes(word))
+    .map(getWordStem);
   return SEARCH_INDEX.filter(({ words }) =>
-    terms.every((term) => words.some((word) => matchesWord(term, word))),
+    stems.every((stem) => words.some((word) => word.startsWith(stem))),
   ).map(({ activity }) => activity);
 }

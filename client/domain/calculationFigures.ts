@@ -1,5 +1,11 @@
 import { clampToRange, isInRange, MET_RANGE } from './limits';
-import { calculateMet, calculateMetHours, calculateUnclampedMet, type MetResult } from './met';
+import {
+  calculateMet,
+  calculateMetHours,
+  calculateUnclampedMet,
+  isHighIntensityMet,
+  type MetResult,
+} from './met';
 import { formatFixed, formatMetHours, quantizeValue, roundHalfUp } from './rounding';
 import { getTotalEnergy, type CalculationInput } from './workout';
 
@@ -80,13 +86,17 @@ function calculateFigures(
   };
 }
 
-/** Returns the figures with the fewest digits that reproduce the displayed MET and MET-hours. */
+/**
+ * Returns the figures with the fewest digits that reproduce the displayed MET and MET-hours, the
+ * clamp and the high-intensity flag.
+ */
 export function getDisplayedFigures(input: CalculationInput): CalculationFigures {
   const exact = calculateFigures({ ...input, energyKcal: getTotalEnergy(input) }, (met) => met);
   for (const precision of PRECISIONS) {
     const figures = calculateRoundedFigures(input, precision);
     if (
       figures.isClamped === exact.isClamped &&
+      isHighIntensityMet(figures.met) === isHighIntensityMet(exact.met) &&
       formatFixed(figures.met, 1) === formatFixed(exact.met, 1) &&
       formatMetHours(figures.metHours) === formatMetHours(exact.metHours)
     ) {

@@ -18,7 +18,7 @@ export interface CalculationStep {
   rounding: { direction: 'up' | 'down'; unroundedValue: string } | null;
 }
 
-/** Decimal digits that an unrounded value displays beyond those of its rounded result. */
+/** The fewest decimal digits that an unrounded value displays beyond those of its rounded result. */
 const UNROUNDED_EXTRA_DIGITS = 2;
 
 /** Keeps every digit of `met`, and at least one decimal digit. */
@@ -26,9 +26,14 @@ function formatMetOperand(met: number): string {
   return Number.isInteger(met) ? met.toFixed(1) : String(met);
 }
 
-/** Truncates as a calculator's display does: (1.79166, 3) gives "1.791…". */
-function formatTruncated(value: number, fractionDigits: number): string {
+/**
+ * Truncates as a calculator's display does, keeping a non-zero digit beyond `resultDigits`:
+ * (1.79166, 1) gives "1.791…" and (2.70083, 1) gives "2.7008…".
+ */
+function formatTruncated(value: number, resultDigits: number): string {
   const [integerPart, fraction = ''] = String(value).split('.');
+  const nonZeroIndex = fraction.slice(resultDigits).search(/[1-9]/);
+  const fractionDigits = resultDigits + Math.max(UNROUNDED_EXTRA_DIGITS, nonZeroIndex + 1);
   return fraction.length > fractionDigits
     ? `${integerPart}.${fraction.slice(0, fractionDigits)}…`
     : String(value);
@@ -41,7 +46,7 @@ function getRounding(value: number, result: string): CalculationStep['rounding']
   const resultDigits = result.split('.')[1]?.length ?? 0;
   return {
     direction: exact < Number(result) ? 'up' : 'down',
-    unroundedValue: formatTruncated(exact, resultDigits + UNROUNDED_EXTRA_DIGITS),
+    unroundedValue: formatTruncated(exact, resultDigits),
   };
 }
 

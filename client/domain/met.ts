@@ -91,13 +91,17 @@ interface IntensityInput {
   z5Min: number;
 }
 
+export function isHighIntensityMet(met: number): boolean {
+  return isAtLeast(met, HIGH_INTENSITY_MET);
+}
+
 /** Returns the first criterion that makes the session high-intensity, or null. */
 export function getHighIntensityReason({
   met,
   z4Min,
   z5Min,
 }: IntensityInput): 'met' | 'heart-rate' | null {
-  if (isAtLeast(met, HIGH_INTENSITY_MET)) return 'met';
+  if (isHighIntensityMet(met)) return 'met';
   return isAtLeast(z4Min + z5Min, HIGH_INTENSITY_ZONE_MIN) ? 'heart-rate' : null;
 }
 

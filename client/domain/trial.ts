@@ -39,7 +39,7 @@ export const TRIAL = {
   addedWeeklyMetH: 10,
   /** The MET that the trial assigned to brisk walking. */
   briskWalkMet: 4,
-  /** The weekly totals that later phases built up toward. */
+  /** The weekly totals that later phases built up towards. */
   laterWeeklyMetH: { min: 20, max: 27 },
 } as const;
 

@@ -79,13 +79,17 @@ export function chooseStartTime(time: Date, originalStart: string | null): Start
   return { date: null, start: isUnchanged ? originalStart : start };
 }
 
-/** Moves to `date`. An exact start keeps its time of day unless that would be in the future. */
+/**
+ * Moves to `date`. The time of day of `choice.start`, or else of `originalStart`, is kept unless
+ * it would be in the future.
+ */
 export function chooseStartDate(
-  { start }: StartChoice,
+  choice: StartChoice,
   date: string,
   originalStart: string | null,
   now: Date,
 ): StartChoice {
+  const start = choice.start ?? originalStart;
   const movedStart =
     start &&
     chooseStartTime(getWallClockTime(date + start.slice(date.length)), originalStart).start;

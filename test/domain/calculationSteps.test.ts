@@ -165,6 +165,11 @@ describe('listCalculationSteps', () => {
       ['1000 kcal ÷ 70 kg ÷ 180 min × 60 = 4.76 MET', '4.76 MET × 180 min ÷ 60 = 14.3 MET-hours'],
     ],
     [
+      'a MET that would round to the high-intensity threshold',
+      { energyKcal: 209 },
+      ['209 kcal ÷ 70 kg ÷ 30 min × 60 = 5.97 MET', '5.97 MET × 30 min ÷ 60 = 3.0 MET-hours'],
+    ],
+    [
       'a recurring MET rounded up at an exact tie',
       { energyKcal: 140, weightKg: 80, durationMin: 45 },
       ['140 kcal ÷ 80 kg ÷ 45 min × 60 = 2.34 MET', '2.34 MET × 45 min ÷ 60 = 1.8 MET-hours'],
@@ -178,7 +183,8 @@ describe('listCalculationSteps', () => {
     [30, { direction: 'up', unroundedValue: '1.75' }],
     [40, { direction: 'down', unroundedValue: '2.333…' }],
     [50, { direction: 'down', unroundedValue: '2.916…' }],
-  ])('reports the rounding of a %i-minute walk', (durationMin, expectedRounding) => {
+    [46.3, { direction: 'down', unroundedValue: '2.7008…' }],
+  ])('reports the rounding of a %d-minute walk', (durationMin, expectedRounding) => {
     expect(listCalculationSteps({ ...WALK, durationMin }).at(-1).rounding).toEqual(
       expectedRounding,
     );

@@ -58,6 +58,13 @@ describe('workout start', () => {
     expect(chooseStartDate(moved, '2027-01-07', start, NOW).start).toBe(start);
   });
 
+  it('returns to the stored start after a move that dropped its time of day', () => {
+    const start = '2027-01-06T21:00:00+01:00';
+    const moved = chooseStartDate({ date: null, start }, '2027-01-07', start, NOW);
+    expect(moved.start).toBeNull();
+    expect(chooseStartDate(moved, '2027-01-06', start, NOW).start).toBe(start);
+  });
+
   it('drops a time of day that would be in the future', () => {
     const choice = chooseStartTime(new Date('2027-01-06T21:00:45Z'), null);
     expect(choice.start).toBe('2027-01-06T21:00:00+00:00');

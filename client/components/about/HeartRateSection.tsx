@@ -38,7 +38,7 @@ export function HeartRateSection(): ReactNode {
     `(${maxHr} − ${restingHr}) × ${reserveFraction} + ${restingHr} = ${bpm}${Number.isInteger(bpm) ? '' : ', rounded up'}`;
   return (
     <>
-      <TopicCard title="Your beats a minute">
+      <TopicCard title="Your beats per minute">
         <AppText>
           These zones show how hard your heart works. They are not the four weekly zones, and they
           do not change your MET-hours.

@@ -22,7 +22,7 @@ function listMethodFacts(examples: Record<MetMethod, CalculationInput>): Fact[] 
     {
       icon: 'fire',
       title: 'Active and total calories',
-      text: 'Total calories are all that you burn in a workout. Active calories are only the extra from moving, and an Apple Watch sends these. The sum needs the total, so the app adds the rest. When you type calories in, say which kind they are.',
+      text: 'Total calories are all that you burn in a workout. Active calories are only the extra from moving, and an Apple Watch sends these. The sum needs the total, so the app adds what you burn at rest. When you type calories in, say which kind they are.',
     },
     {
       icon: 'arrow-collapse-vertical',

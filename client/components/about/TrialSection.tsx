@@ -35,7 +35,7 @@ const TRIAL_LIMITATIONS: Fact[] = [
   {
     icon: 'approximately-equal',
     title: 'The exact size of the effect',
-    text: `Every trial has a margin of error. The true drop in risk of recurrence is likely to be from ${formatRiskReductionRange(TRIAL.diseaseFreeSurvival.confidenceInterval)}. For death, the range is ${formatRiskReductionRange(TRIAL.overallSurvival.confidenceInterval)}.`,
+    text: `Every trial has a margin of error. For the cancer returning, a new cancer or death, the true drop in risk is likely to be from ${formatRiskReductionRange(TRIAL.diseaseFreeSurvival.confidenceInterval)}. For death alone, the range is ${formatRiskReductionRange(TRIAL.overallSurvival.confidenceInterval)}.`,
   },
   {
     icon: 'dumbbell',
@@ -69,7 +69,7 @@ export function TrialSection(): ReactNode {
         <AppText>
           The first goal was to add at least {addedWeeklyMetH} MET-hours a week to what they did
           before. That is about {calculateRequiredMinutes(addedWeeklyMetH, briskWalkMet)} minutes of
-          brisk walking. Later they built up toward {laterWeeklyMetH.min}, and then{' '}
+          brisk walking. Later they built up towards {laterWeeklyMetH.min}, and then{' '}
           {laterWeeklyMetH.max}, MET-hours a week.
         </AppText>
         <AppText variant="caption" color="textMuted">

@@ -82,7 +82,7 @@ export function ZonesSection(): ReactNode {
         <ZoneValues formatValue={formatZoneRange} />
         <AppText>
           The names are this app’s own. {ZONE_LABELS.Shield} is the range that people built up
-          toward in a trial of exercise after colon cancer. Their first goal was{' '}
+          towards in a trial of exercise after colon cancer. Their first goal was{' '}
           {TRIAL.addedWeeklyMetH} MET-hours a week more than they did before. So progress within any
           zone counts.
         </AppText>

@@ -2,18 +2,11 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { getHighIntensityReason, HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MIN } from '@/domain/met';
-import { formatDecimal } from '@/domain/rounding';
 import type { Workout } from '@/domain/workout';
 import { useProfile } from '@/store/selectors';
 
 import { DetailRow } from './DetailRow';
-
-const REASON_TEXTS = {
-  met: `Its MET is ${HIGH_INTENSITY_MET} or more.`,
-  'heart-rate': `It has ${HIGH_INTENSITY_ZONE_MIN} minutes or more in heart-rate zones 4 and 5.`,
-  none: `Its MET is below ${HIGH_INTENSITY_MET}, with under ${HIGH_INTENSITY_ZONE_MIN} minutes recorded in heart-rate zones 4 and 5.`,
-};
+import { formatIntensityReason, formatZoneMinutes } from './intensityText';
 
 export function IntensityCard({ workout }: { workout: Workout }): ReactNode {
   const { restingHr, restingHrSource } = useProfile();
@@ -22,8 +15,8 @@ export function IntensityCard({ workout }: { workout: Workout }): ReactNode {
     <SectionCard title="Intensity">
       {hasSamples ? (
         <>
-          <DetailRow label="Heart-rate zone 4" value={`${formatDecimal(workout.z4Min, 1)} min`} />
-          <DetailRow label="Heart-rate zone 5" value={`${formatDecimal(workout.z5Min, 1)} min`} />
+          <DetailRow label="Heart-rate zone 4" value={formatZoneMinutes(workout.z4Min)} />
+          <DetailRow label="Heart-rate zone 5" value={formatZoneMinutes(workout.z5Min)} />
         </>
       ) : (
         <DetailRow label="Heart-rate zones" value="No HR data" />
@@ -35,7 +28,7 @@ export function IntensityCard({ workout }: { workout: Workout }): ReactNode {
       )}
       <DetailRow label="High intensity" value={workout.highIntensity ? 'Yes' : 'No'} />
       <AppText variant="caption" color="textMuted">
-        {REASON_TEXTS[getHighIntensityReason(workout) ?? 'none']}
+        {formatIntensityReason(workout)}
       </AppText>
     </SectionCard>
   );

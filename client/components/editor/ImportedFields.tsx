@@ -26,6 +26,8 @@ export function ImportedFields({
         </AppText>
         <AppText variant="caption" color="textMuted">
           The time, calories and heart rate stay as they were recorded.
+          {workout.metMethod === 'energy' &&
+            ' The MET-hours come from the calories, so another activity gives the same result.'}
         </AppText>
       </SectionCard>
       <SectionCard>

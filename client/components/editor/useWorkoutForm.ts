@@ -49,7 +49,10 @@ export function useWorkoutForm(
   const writeDraft = useEffectEvent(() => {
     if (draftId === null) return;
     if (!hasChanges) return deleteDraft(draftId);
-    saveDraft(context, { workoutId, form, draftId }).catch(() => setHasWriteFailed(true));
+    saveDraft(context, { workoutId, form, draftId }).then(
+      () => setHasWriteFailed(false),
+      () => setHasWriteFailed(true),
+    );
   });
 
   useEffect(() => {

@@ -136,7 +136,7 @@ export function TrialResults({ isCompact = false }: { isCompact?: boolean }): Re
           percentages={overallSurvival.percentages}
         >
           <AppText>
-            Most people in both groups were alive. In the exercise group it was about{' '}
+            Most people in both groups were alive. The gap in favour of exercise was about{' '}
             {describeDifference(overallSurvival.percentages)}.
           </AppText>
         </OutcomeCard>
