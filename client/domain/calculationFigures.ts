@@ -6,7 +6,7 @@ import {
   isHighIntensityMet,
   type MetResult,
 } from './met';
-import { formatFixed, formatMetHours, quantizeValue, roundHalfUp } from './rounding';
+import { formatMet, formatMetHours, quantizeValue, roundHalfUp } from './rounding';
 import { getTotalEnergy, type CalculationInput } from './workout';
 
 /** The operands and results of one workout's calculation. */
@@ -97,7 +97,7 @@ export function getDisplayedFigures(input: CalculationInput): CalculationFigures
     if (
       figures.isClamped === exact.isClamped &&
       isHighIntensityMet(figures.met) === isHighIntensityMet(exact.met) &&
-      formatFixed(figures.met, 1) === formatFixed(exact.met, 1) &&
+      formatMet(figures.met) === formatMet(exact.met) &&
       formatMetHours(figures.metHours) === formatMetHours(exact.metHours)
     ) {
       return figures;

@@ -1,8 +1,7 @@
-import { getActivity, WALKING_KEY } from './activities';
+import { BRISK_WALK_KEY, getActivity, WALKING_KEY } from './activities';
 import type { NumberRange } from './limits';
 import { calculateMetHours } from './met';
 import { DAYS_PER_WEEK } from './weeks';
-import { BRISK_WALK_KEY } from './workedExamples';
 import type { WeeklyZone } from './zones';
 
 /** One workout, repeated on `dayCount` days of a week. */

@@ -30,6 +30,10 @@ export function formatDecimal(value: number, maxFractionDigits: number): string 
   return String(roundHalfUp(value, maxFractionDigits));
 }
 
+export function formatMet(value: number): string {
+  return formatFixed(value, 1);
+}
+
 export function formatMetHours(value: number): string {
   return formatFixed(value, 1);
 }

@@ -1,10 +1,9 @@
-import { getActivity, WALKING_KEY } from './activities';
+import { BRISK_WALK_KEY, getActivity, WALKING_KEY } from './activities';
 import { calculateMetHours, RESTING_MET, type MetMethod } from './met';
 import { roundHalfUp } from './rounding';
 import type { CalculationInput } from './workout';
 
 export const EXAMPLE_DURATION_MIN = 30;
-export const BRISK_WALK_KEY = 'brisk_walk';
 
 const EXAMPLE_MET_OVERRIDE = 5;
 const ENERGY_STEP_KCAL = 10;

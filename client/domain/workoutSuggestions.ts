@@ -1,4 +1,4 @@
-import { WALKING_KEY } from './activities';
+import { BRISK_WALK_KEY, WALKING_KEY } from './activities';
 import { roundHalfUp } from './rounding';
 import type { Workout } from './workout';
 
@@ -13,7 +13,7 @@ export interface WorkoutSuggestions {
 }
 
 export const SUGGESTION_WEEK_COUNT = 8;
-const INITIAL_FREQUENT_KEYS = [WALKING_KEY, 'brisk_walk', 'cycling', 'yoga'];
+const INITIAL_FREQUENT_KEYS = [WALKING_KEY, BRISK_WALK_KEY, 'cycling', 'yoga'];
 
 /** Returns the duration with which to repeat a workout. A watch's seconds are rounded away. */
 export function getRepeatDuration({ source, durationMin }: RecentWorkout): number {

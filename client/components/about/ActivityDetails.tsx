@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { Activity } from '@/domain/activities';
 import { formatActivitySource } from '@/domain/activitySource';
 import { calculateMetHours } from '@/domain/met';
-import { formatFixed, formatMetHours } from '@/domain/rounding';
+import { formatMet, formatMetHours } from '@/domain/rounding';
 import { EXAMPLE_DURATION_MIN } from '@/domain/workedExamples';
 
 export function ActivityDetails({ activity }: { activity: Activity }): ReactNode {
@@ -12,7 +12,7 @@ export function ActivityDetails({ activity }: { activity: Activity }): ReactNode
   return (
     <>
       <AppText variant="caption">
-        {`${formatFixed(activity.met, 1)} MET · ${metHours} MET-hours in ${EXAMPLE_DURATION_MIN} min`}
+        {`${formatMet(activity.met)} MET · ${metHours} MET-hours in ${EXAMPLE_DURATION_MIN} min`}
       </AppText>
       <AppText variant="caption" color="textMuted">
         {formatActivitySource(activity)}

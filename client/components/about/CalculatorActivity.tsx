@@ -1,8 +1,7 @@
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 
 import { useActivityPicker } from '@/components/activity/useActivityPicker';
-import { getActivity, type Activity } from '@/domain/activities';
-import { BRISK_WALK_KEY } from '@/domain/workedExamples';
+import { BRISK_WALK_KEY, getActivity, type Activity } from '@/domain/activities';
 
 interface CalculatorActivity {
   activity: Activity;

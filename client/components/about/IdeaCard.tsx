@@ -7,7 +7,7 @@ import { SectionCard } from '@/components/ui/SectionCard';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { getActivity, WALKING_KEY } from '@/domain/activities';
 import { calculateMetHours, MINUTES_PER_HOUR, RESTING_MET } from '@/domain/met';
-import { formatFixed, formatMetHours } from '@/domain/rounding';
+import { formatMet, formatMetHours } from '@/domain/rounding';
 import { useColors, useIsLargeText } from '@/hooks/useAppearance';
 
 const WALKING_MET = getActivity(WALKING_KEY).met;
@@ -16,7 +16,7 @@ const BARS = [
   ...[WALKING_KEY, 'cycling', 'running'].map(getActivity),
 ];
 const MAX_BAR_MET = Math.max(...BARS.map(({ met }) => met));
-const BARS_SUMMARY = BARS.map(({ label, met }) => `${label} ${formatFixed(met, 1)} MET`).join(', ');
+const BARS_SUMMARY = BARS.map(({ label, met }) => `${label} ${formatMet(met)} MET`).join(', ');
 
 function MetBar({ label, met }: { label: string; met: number }): ReactNode {
   const colors = useColors();
@@ -28,7 +28,7 @@ function MetBar({ label, met }: { label: string; met: number }): ReactNode {
       </AppText>
       <Row grow={!isLargeText}>
         <View style={[styles.bar, { flexGrow: met, backgroundColor: colors.textMuted }]} />
-        <AppText variant="monoSmall">{formatFixed(met, 1)}</AppText>
+        <AppText variant="monoSmall">{formatMet(met)}</AppText>
         <View style={{ flexGrow: MAX_BAR_MET - met }} />
       </Row>
     </View>

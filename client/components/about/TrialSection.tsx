@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { FactList, type Fact } from '@/components/safety/FactList';
 import { TrialResults } from '@/components/trial/TrialResults';
 import { AppText } from '@/components/ui/AppText';
-import { getActivity } from '@/domain/activities';
+import { BRISK_WALK_KEY, getActivity } from '@/domain/activities';
 import type { NumberRange } from '@/domain/limits';
 import { calculateRequiredMinutes } from '@/domain/met';
 import {
@@ -13,7 +13,6 @@ import {
   TRIAL,
   TRIAL_PARTICIPANT_COUNT,
 } from '@/domain/trial';
-import { BRISK_WALK_KEY } from '@/domain/workedExamples';
 
 import { TopicCard } from './TopicCard';
 

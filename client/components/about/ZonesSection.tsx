@@ -6,12 +6,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { TextButton } from '@/components/ui/TextButton';
 import { ZoneName } from '@/components/zone/ZoneName';
-import { getActivity, WALKING_KEY } from '@/domain/activities';
+import { BRISK_WALK_KEY, getActivity, WALKING_KEY } from '@/domain/activities';
 import { ACTIVITY_GUIDELINE, type WeeklyRoutine } from '@/domain/exampleWeeks';
 import { calculateMetHours, calculateRequiredMinutes } from '@/domain/met';
 import { formatDecimal } from '@/domain/rounding';
 import { TRIAL } from '@/domain/trial';
-import { BRISK_WALK_KEY } from '@/domain/workedExamples';
 import {
   formatZoneRange,
   getWeeklyZone,

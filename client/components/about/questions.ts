@@ -1,4 +1,4 @@
-import { getActivity, WALKING_KEY } from '@/domain/activities';
+import { BRISK_WALK_KEY, getActivity, WALKING_KEY } from '@/domain/activities';
 import { formatWeekday } from '@/domain/dateFormats';
 import { ACTIVITY_GUIDELINE } from '@/domain/exampleWeeks';
 import { DURATION_RANGE_MIN } from '@/domain/limits';
@@ -6,7 +6,7 @@ import { calculateMetHours } from '@/domain/met';
 import { formatCount } from '@/domain/plurals';
 import { formatDecimal, formatMetHours, roundHalfUp } from '@/domain/rounding';
 import { TRIAL } from '@/domain/trial';
-import { BRISK_WALK_KEY, EXAMPLE_DURATION_MIN } from '@/domain/workedExamples';
+import { EXAMPLE_DURATION_MIN } from '@/domain/workedExamples';
 import { formatWeeklyTotal, getWeeklyZone, ZONE_LABELS, ZONE_THRESHOLDS } from '@/domain/zones';
 
 export interface Question {

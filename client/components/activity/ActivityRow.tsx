@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import type { Activity } from '@/domain/activities';
-import { formatFixed } from '@/domain/rounding';
+import { formatMet } from '@/domain/rounding';
 import { useColors, useIsLargeText } from '@/hooks/useAppearance';
 
 import { getActivityIconName } from './activityIcons';
@@ -32,7 +32,7 @@ export const ActivityRow = memo(function ActivityRow({
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const color = isSelected ? 'onPrimary' : 'text';
-  const metText = `${formatFixed(activity.met, 1)} MET`;
+  const metText = `${formatMet(activity.met)} MET`;
   const isStacked = isLargeText || Details !== undefined;
   const content = (
     <>

@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/FlexLayout';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { getActivity } from '@/domain/activities';
 import { getEnergyWarning, type EnergyKind } from '@/domain/met';
-import { formatFixed } from '@/domain/rounding';
+import { formatMet } from '@/domain/rounding';
 import type { Workout } from '@/domain/workout';
 import type { FormErrors, FormEvaluation } from '@/domain/workoutEvaluation';
 import type { WorkoutForm } from '@/domain/workoutForm';
@@ -33,7 +33,7 @@ function ReplacedTableNotice({ workout }: { workout: Workout }): ReactNode {
   const tableMet = getActivity(workout.activityType).met;
   return (
     <InlineNotice
-      message={`These calories give ${formatFixed(workout.met, 1)} MET, which replaces the table’s ${formatFixed(tableMet, 1)}.`}
+      message={`These calories give ${formatMet(workout.met)} MET, which replaces the table’s ${formatMet(tableMet)}.`}
     />
   );
 }

@@ -4,7 +4,7 @@ import { InlineNotice } from '@/components/ui/InlineNotice';
 import { getActivity } from '@/domain/activities';
 import { MET_RANGE } from '@/domain/limits';
 import { getEnergyWarning, type EnergyWarning } from '@/domain/met';
-import { formatFixed } from '@/domain/rounding';
+import { formatMet } from '@/domain/rounding';
 import type { Workout } from '@/domain/workout';
 
 function getWarningMessage(warning: EnergyWarning, { met }: Workout): string {
@@ -14,9 +14,9 @@ function getWarningMessage(warning: EnergyWarning, { met }: Workout): string {
     case 'clamped-high':
       return `These calories give more than ${MET_RANGE.max} MET, so the upper limit of ${MET_RANGE.max} is used.`;
     case 'unlikely-low':
-      return `These calories give ${formatFixed(met, 1)} MET, which is unusually low for this activity.`;
+      return `These calories give ${formatMet(met)} MET, which is unusually low for this activity.`;
     case 'unlikely-high':
-      return `These calories give ${formatFixed(met, 1)} MET, which is unusually high for this activity.`;
+      return `These calories give ${formatMet(met)} MET, which is unusually high for this activity.`;
   }
 }
 
@@ -30,7 +30,7 @@ interface EnergyWarningNoticeProps {
 export function EnergyWarningNotice({ workout, onOverride }: EnergyWarningNoticeProps): ReactNode {
   const warning = getEnergyWarning(workout);
   if (!warning) return null;
-  const metText = formatFixed(getActivity(workout.activityType).met, 1);
+  const metText = formatMet(getActivity(workout.activityType).met);
   return (
     <InlineNotice
       tone="warning"

@@ -1,0 +1,63 @@
+import { expect, test } from './support/EditorPage';
+
+test('puts a walk logged at 00:10 on Monday into the previous week', async ({ app, editor }) => {
+  await app.launchApp('empty', '2027-01-04T00:10:00Z');
+  await editor.openNewWorkout();
+  await expect(app.getChip('Yesterday')).toBeChecked();
+  await app.getChip('Yesterday').click();
+  await expect(editor.startButton).toContainText('23:40');
+  await expect(app.getScreen()).toContainText('This counts towards the week of 28 Dec – 3 Jan.');
+
+  await editor.saveWorkout();
+
+  await expect(editor.snackbar).toHaveText(
+    'Saved 1.8 MET-hours. The week of 28 Dec – 3 Jan is now 1.8.',
+  );
+  await app.expectHomeWeek('0.0', 'Baseline');
+});
+
+test('refuses a future start and keeps a picked time', async ({ app, editor, page }) => {
+  await app.launchApp();
+  await editor.openNewWorkout();
+  await editor.pickStart('2027-01-07T19:00');
+  await editor.saveButton.click();
+  await expect(page.getByRole('alert')).toContainText('The start cannot be in the future.');
+  await expect(editor.startButton).toBeFocused();
+
+  await editor.pickStart('2027-01-05T10:15');
+  await app.getChip('60 minutes').click();
+  await expect(editor.startButton).toContainText('Tue 5 Jan, 10:15');
+  await expect(app.getChip('Today')).not.toBeChecked();
+  await editor.saveWorkout();
+  await expect(editor.rows).toHaveText([/Tue 10:15 · 60/]);
+});
+
+test('keeps the offset of an edited workout and replaces its value', async ({ app, editor }) => {
+  await app.launchApp();
+  // This instant is a Sunday of the previous week in the device's time zone.
+  await app.controls.addWorkouts([
+    { start: '2027-01-04T06:00:00+09:00' },
+    { start: '2027-01-03T21:00:00+00:00', activityType: 'yoga' },
+  ]);
+  await editor.openStoredWorkout();
+  await expect(editor.result).toContainText('This week stays at 1.8 in Baseline');
+  await editor.startButton.click();
+  await app.getButton('Done').click();
+  await app.getChip('60 minutes').click();
+  await expect(editor.result).toContainText('This week goes from 1.8 to 3.5 in Baseline');
+  await editor.saveWorkout();
+
+  await expect(app.getScreen()).toContainText(/Mon 4 Jan at 0?6:00/);
+  await expect(app.getScreen()).toContainText('This overlaps with Yoga at 21:00.');
+});
+
+test('adds to a past week and returns to its total', async ({ app, editor, page }) => {
+  await app.launchApp();
+  await app.controls.addWorkouts([{ start: '2026-12-29T09:00:00+00:00' }]);
+  await app.openTab('History');
+  await app.getButton(/^28 Dec/).click();
+  await editor.openNewWorkout();
+  await expect(editor.startButton).toContainText('Sun 3 Jan, 11:30');
+  await editor.saveWorkout();
+  await expect(page.getByTestId('week-total')).toHaveText('3.5');
+});
