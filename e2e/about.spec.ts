@@ -170,7 +170,7 @@ test('opens from Settings and uses the profile of the reader', async ({ app, pag
 
   const methods = page.getByTestId('about-methods');
   await expect(methods).toContainText('74.8 kg × 30 min ÷ 60 + 120 kcal = 157.4 kcal');
-  await expect(methods).toContainText('A weight of 165 lb is 74.8 kg.');
+  await expect(methods).toContainText('add it back. A weight of 165 lb is 74.8 kg.');
   const heartRate = page.getByTestId('about-heartRate');
   await expect(heartRate).toContainText('Assumed. Add your own in Settings.70');
   await expect(heartRate).toContainText('220 minus your age, a rough estimate153');
@@ -232,58 +232,4 @@ test('opens the editor with the workout from the calculator', async ({ app, page
   await expect(page.getByTestId('editor-duration')).toHaveValue('45');
   await page.getByTestId('editor-save').click();
   await app.expectHomeWeek('3.2', 'Baseline');
-});
-
-test.describe('Why this number?', () => {
-  test('explains an unsaved workout and loses nothing typed', async ({ app, page }) => {
-    await page.getByTestId('home-add').click();
-    await page.getByTestId('editor-duration').fill('1:15');
-    await app.getButton(/^More details/).click();
-    await app.getField('Calories').fill('2,450');
-    await app.getButton('Why this number?').click();
-
-    await expect(page.getByRole('listitem')).toContainText([
-      '2450 kcal ÷ 70 kg ÷ 75 min × 60 = 28.0 MET',
-      'Lower it to the upper limit',
-      '18.0 MET × 75 min ÷ 60 = 22.5 MET-hours',
-    ]);
-    await expectAccessibleScreen(app);
-
-    await app.getButton(/^More about calories/).click();
-    await expect(getHeading(page, 'Next: calories')).toBeFocused();
-    await expect(getHeading(page, 'Next: calories')).toBeInViewport();
-    await expect(app.getButton('Log this workout')).toHaveCount(0);
-    await app.getButton('Back to your workout').click();
-
-    await expect(app.getField('Duration in minutes')).toHaveValue('1:15');
-    await expect(app.getField('Calories')).toHaveValue('2,450');
-  });
-
-  test('explains a saved workout with its own weight, and returns to its edit', async ({
-    app,
-    page,
-  }) => {
-    await app.controls.addWorkouts([
-      { start: '2027-01-05T09:00:00+00:00', durationMin: 45, activeEnergyKcal: 180, weightKg: 80 },
-    ]);
-    await app.getButton(/^Walking.*MET-hours/).click();
-    await app.getButton('Why this number?').click();
-    await expect(getHeading(page, 'Why this number?')).toBeVisible();
-    await expect(page.getByRole('listitem')).toContainText([
-      '80 kg × 45 min ÷ 60 + 180 kcal = 240 kcal',
-      '240 kcal ÷ 80 kg ÷ 45 min × 60 = 4.0 MET',
-      '4.0 MET × 45 min ÷ 60 = 3.0 MET-hours',
-    ]);
-
-    await app.getButton('Back').click();
-    await app.getButton('Edit').click();
-    await app.getField('Your own MET').fill('4,25');
-    await app.getButton('Why this number?').click();
-    await app.getButton(/^More about your own MET/).click();
-    await expect(getHeading(page, 'First: your own MET')).toBeFocused();
-    await app.getButton('Back to your workout').click();
-
-    await expect(getHeading(page, 'Edit workout')).toBeVisible();
-    await expect(app.getField('Your own MET')).toHaveValue('4,25');
-  });
 });

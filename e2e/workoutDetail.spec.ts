@@ -52,6 +52,19 @@ test('shows a manual workout, and Log again copies only activity and duration', 
   await expect(app.getScreen()).not.toContainText(/kcal|bpm/);
 });
 
+test('saves nothing on a double tap of Log again', async ({ app, editor, page }) => {
+  await app.launchApp();
+  await app.controls.addWorkouts([MANUAL_RIDE]);
+  await editor.rows.click();
+  await app.getButton('Log again').click();
+  await expect(editor.saveButton).toBeVisible();
+  await page.mouse.down();
+  await page.mouse.up();
+
+  await editor.killApp();
+  await app.expectHomeWeek('6.0', 'Baseline');
+});
+
 test('shows an import and edits only its activity and override', async ({ app, editor, page }) => {
   await app.launchApp();
   await app.controls.updateSettings({ notify: false });

@@ -13,7 +13,6 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { TextButton } from '@/components/ui/TextButton';
-import { useIsLargeText } from '@/hooks/useAppearance';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useStorageQuery } from '@/store/useStorageQuery';
 import type { AppContext } from '@/usecases/appContext';
@@ -24,7 +23,6 @@ export function WorkoutDetailScreen({
   route,
 }: RootScreenProps<'WorkoutDetail'>): ReactNode {
   const { workoutId } = route.params;
-  const isLargeText = useIsLargeText();
   const state = useStorageQuery(
     useCallback((context: AppContext) => loadWorkoutDetail(context, workoutId), [workoutId]),
   );
@@ -46,11 +44,11 @@ export function WorkoutDetailScreen({
   }
 
   const { workout } = state.data;
-  const actions = <DetailActions workout={workout} />;
   return (
-    <ScreenLayout isFooterRaised={!isLargeText} header={header} footer={!isLargeText && actions}>
+    <ScreenLayout header={header}>
       <SummaryCard workout={workout} />
-      {isLargeText && actions}
+      {/* Not a footer: the second tap of a double tap there would press the editor's Save. */}
+      <DetailActions workout={workout} />
       <DetailNotices {...state.data} />
       <RecordedValuesCard workout={workout} />
       <SectionCard title="How it is worked out" gap="md">

@@ -13,9 +13,12 @@ interface StepText {
 
 export function getStepText(
   kind: CalculationStepKind,
-  { activityType, weightKg }: CalculationInput,
+  { activityType, weightKg, activeEnergyKcal }: CalculationInput,
   weightUnit: WeightUnit,
 ): StepText {
+  // Appended to the first step that uses the weight.
+  const weightNote =
+    weightUnit === 'kg' ? '' : ` A weight of ${formatWeightConversion(weightKg, weightUnit)}.`;
   switch (kind) {
     case 'override':
       return {
@@ -33,12 +36,12 @@ export function getStepText(
     case 'total-energy':
       return {
         title: 'Find the total calories',
-        explanation: `Active calories leave out what you burn at rest. That is ${RESTING_MET} kcal an hour for each kg you weigh, so add it back.`,
+        explanation: `Active calories leave out what you burn at rest. That is ${RESTING_MET} kcal an hour for each kg you weigh, so add it back.${weightNote}`,
       };
     case 'energy':
       return {
         title: 'Turn calories into a MET',
-        explanation: `The MET is the calories burned for each kg of weight in an hour.${weightUnit === 'kg' ? '' : ` A weight of ${formatWeightConversion(weightKg, weightUnit)}.`}`,
+        explanation: `The MET is the calories burned for each kg of weight in an hour.${activeEnergyKcal === null ? weightNote : ''}`,
       };
     case 'clamped-low':
       return {
