@@ -74,10 +74,13 @@ export function parseRecordHeader(
       offsetMin === null
         ? formatDeviceStart(new Date(startMs))
         : formatStartAtOffset(startMs, offsetMin),
-    durationMin: isPositiveNumber(record.activeDurationMin)
-      ? record.activeDurationMin
-      : (endMs - startMs) / MS_PER_MINUTE,
+    durationMin: getActiveDuration(record) ?? (endMs - startMs) / MS_PER_MINUTE,
   });
+}
+
+/** Returns the minutes without pauses, or null when the source gives none. */
+export function getActiveDuration({ activeDurationMin }: HealthRecord): number | null {
+  return isPositiveNumber(activeDurationMin) ? activeDurationMin : null;
 }
 
 function isPositiveNumber(value: unknown): value is number {

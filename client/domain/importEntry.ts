@@ -1,5 +1,6 @@
 import {
   convertHealthRecord,
+  getActiveDuration,
   parseRecordHeader,
   type HealthRecord,
   type ImportedWorkout,
@@ -7,8 +8,14 @@ import {
 } from './healthRecord';
 import type { Profile } from './profile';
 
-export type ImportEntry =
-  { kind: 'workout'; value: ImportedWorkout } | { kind: 'too-long'; value: RecordHeader };
+export interface WorkoutEntry {
+  kind: 'workout';
+  value: ImportedWorkout;
+  /** False when `value.durationMin` is the elapsed time, which can include pauses. */
+  hasActiveDuration: boolean;
+}
+
+export type ImportEntry = WorkoutEntry | { kind: 'too-long'; value: RecordHeader };
 
 /** Tells the user about a record that exceeds the duration limit. */
 export interface ImportNotice extends RecordHeader {
@@ -23,7 +30,8 @@ export function createImportEntry(
 ): ImportEntry | null {
   try {
     const workout = convertHealthRecord(record, profile, now);
-    if (workout.ok) return { kind: 'workout', value: workout.value };
+    const hasActiveDuration = getActiveDuration(record) !== null;
+    if (workout.ok) return { kind: 'workout', value: workout.value, hasActiveDuration };
     const header = workout.error === 'too-long' ? parseRecordHeader(record, now) : null;
     return header?.ok ? { kind: 'too-long', value: header.value } : null;
   } catch {

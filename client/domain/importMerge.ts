@@ -1,5 +1,5 @@
-import type { ImportedWorkout } from './healthRecord';
 import type { HeartRateSummary } from './heartRate';
+import type { WorkoutEntry } from './importEntry';
 import { scoreWorkout, type Workout } from './workout';
 
 export interface MergeOptions {
@@ -22,14 +22,20 @@ function shouldReplaceHeartRate(
   return isSameSeries ? isHeartRateCorrection : !isSuperseded;
 }
 
-function selectSourceValues(stored: Workout, incoming: ImportedWorkout): Partial<Workout> {
+function selectSourceValues(
+  stored: Workout,
+  { value: incoming, hasActiveDuration }: WorkoutEntry,
+): Partial<Workout> {
   const { energyKcal, activeEnergyKcal } = incoming.energyKcal === null ? stored : incoming;
   // The stored offset is kept, so that a repeated read in another time zone moves nothing.
   const isSameInstant = Date.parse(incoming.start) === Date.parse(stored.start);
   return {
     externalId: incoming.externalId,
     start: isSameInstant ? stored.start : incoming.start,
-    durationMin: incoming.durationMin,
+    // Elapsed time is only an upper bound, so it must not undo a correction for pauses.
+    durationMin: hasActiveDuration
+      ? incoming.durationMin
+      : Math.min(stored.durationMin, incoming.durationMin),
     energyKcal,
     activeEnergyKcal,
   };
@@ -39,16 +45,12 @@ function selectSourceValues(stored: Workout, incoming: ImportedWorkout): Partial
  * Returns `stored` with the newer measurements of `incoming`, except absent or sparser ones. The
  * activity type, override, weight and `hidden` are kept.
  */
-export function mergeWorkout(
-  stored: Workout,
-  incoming: ImportedWorkout,
-  options: MergeOptions,
-): Workout {
-  const heartRate = shouldReplaceHeartRate(stored, incoming, options) ? incoming : stored;
+export function mergeWorkout(stored: Workout, entry: WorkoutEntry, options: MergeOptions): Workout {
+  const heartRate = shouldReplaceHeartRate(stored, entry.value, options) ? entry.value : stored;
   const { avgHr, peakHr, hrSampleCount, z4Min, z5Min } = heartRate;
   return scoreWorkout({
     ...stored,
-    ...(!options.isSuperseded && selectSourceValues(stored, incoming)),
+    ...(!options.isSuperseded && selectSourceValues(stored, entry)),
     avgHr,
     peakHr,
     hrSampleCount,

@@ -1,5 +1,5 @@
-import type { ImportedWorkout, RecordHeader } from './healthRecord';
-import type { ImportEntry, ImportNotice } from './importEntry';
+import type { RecordHeader } from './healthRecord';
+import type { ImportEntry, ImportNotice, WorkoutEntry } from './importEntry';
 import { mergeWorkout } from './importMerge';
 import type { Workout } from './workout';
 
@@ -56,11 +56,12 @@ export function planImport(
   const notices = new Map(storedNotices);
   const supersededIds = new Set(stored.supersededIds);
 
-  function applyWorkout(incoming: ImportedWorkout): void {
+  function applyWorkout(entry: WorkoutEntry): void {
+    const incoming = entry.value;
     const isSuperseded = supersededIds.has(incoming.externalId);
     const [match] = findMatches(workouts, incoming);
     if (match) {
-      const merged = mergeWorkout(match, incoming, { isHeartRateCorrection, isSuperseded });
+      const merged = mergeWorkout(match, entry, { isHeartRateCorrection, isSuperseded });
       if (match.externalId && match.externalId !== merged.externalId) {
         supersededIds.add(match.externalId);
       }
@@ -84,7 +85,7 @@ export function planImport(
   }
 
   for (const entry of entries) {
-    if (entry.kind === 'workout') applyWorkout(entry.value);
+    if (entry.kind === 'workout') applyWorkout(entry);
     else applyNotice(entry.value);
   }
 
