@@ -1,9 +1,16 @@
-import { and, count, eq, gt, gte, type SQL } from 'drizzle-orm/sql';
+import { and, count, eq, gt, gte, isNotNull, isNull, sql, type SQL } from 'drizzle-orm/sql';
 
-import type { Workout } from '@/domain/workout';
+import { scoreWorkout, type Workout } from '@/domain/workout';
 
 import type { Orm } from './database';
 import { workoutTable } from './schema';
+
+const WEIGHT_DEPENDENT_FIELDS: (keyof Workout)[] = [
+  'energyKcal',
+  'met',
+  'metHours',
+  'highIntensity',
+];
 
 async function countVisibleWorkouts(orm: Orm, ...filters: SQL[]): Promise<number> {
   const [row] = await orm
@@ -25,15 +32,30 @@ export function countWorkoutsWithSamplesSince(orm: Orm, date: string): Promise<n
   );
 }
 
-/** Includes hidden workouts. Returns the updated rows, whose derived fields are now stale. */
-export async function updateWeightOfWorkoutsCreatedSince(
+/** Includes hidden workouts. Writes each row once, in three statements for any number of rows. */
+export async function correctWeightOfWorkoutsCreatedSince(
   orm: Orm,
   timestamp: string,
   changes: Pick<Workout, 'weightKg' | 'updatedAt'>,
-): Promise<Workout[]> {
-  return orm
+): Promise<void> {
+  const createdFilter = gte(workoutTable.createdAt, timestamp);
+  // Weight affects a score only through energy.
+  await orm
     .update(workoutTable)
     .set(changes)
-    .where(gte(workoutTable.createdAt, timestamp))
-    .returning();
+    .where(and(createdFilter, isNull(workoutTable.energyKcal)));
+  const workouts = await orm
+    .select()
+    .from(workoutTable)
+    .where(and(createdFilter, isNotNull(workoutTable.energyKcal)));
+  const scoresJson = JSON.stringify(
+    workouts.map((workout) => scoreWorkout({ ...workout, ...changes })),
+    ['id', ...WEIGHT_DEPENDENT_FIELDS],
+  );
+  const scores = WEIGHT_DEPENDENT_FIELDS.map((field) => [field, sql`score.value ->> ${field}`]);
+  await orm
+    .update(workoutTable)
+    .set({ ...changes, ...Object.fromEntries(scores) })
+    .from(sql`json_each(${scoresJson}) as score`)
+    .where(eq(workoutTable.id, sql`score.value ->> 'id'`));
 }

@@ -1,25 +1,12 @@
-import type { Orm } from '@/db/database';
-import { updateWeightOfWorkoutsCreatedSince } from '@/db/profileCorrectionRepository';
+import { correctWeightOfWorkoutsCreatedSince } from '@/db/profileCorrectionRepository';
 import { findProfile, upsertProfile } from '@/db/profileRepository';
 import { upsertSettings } from '@/db/settingsRepository';
-import { upsertWorkout } from '@/db/workoutRepository';
 import type { Profile } from '@/domain/profile';
 import type { EditKinds } from '@/domain/profileEdit';
 import type { ProfileValues } from '@/domain/profileForm';
-import { scoreWorkout, type Workout } from '@/domain/workout';
 
 import type { AppContext } from './appContext';
 import { importWorkouts } from './importWorkouts';
-
-/** Writes only the workouts whose derived figures differ from the stored ones. */
-async function rescoreWorkouts(orm: Orm, workouts: Workout[]): Promise<void> {
-  for (const workout of workouts) {
-    const rescored = scoreWorkout(workout);
-    if (rescored.met !== workout.met || rescored.energyKcal !== workout.energyKcal) {
-      await upsertWorkout(orm, rescored);
-    }
-  }
-}
 
 /** Commits the profile and its corrections in one transaction. A first save is not `onboarded`. */
 export async function saveProfile(
@@ -38,8 +25,7 @@ export async function saveProfile(
     await upsertProfile(orm, { ...values, weightEnteredAt, onboarded: stored?.onboarded ?? false });
     if (isWeightCorrection) {
       const changes = { weightKg: values.weightKg, updatedAt: timestamp };
-      const workouts = await updateWeightOfWorkoutsCreatedSince(orm, weightEnteredAt, changes);
-      await rescoreWorkouts(orm, workouts);
+      await correctWeightOfWorkoutsCreatedSince(orm, weightEnteredAt, changes);
     }
     if (isHeartRateCorrection) await upsertSettings(orm, { hrCorrectionPending: true });
   });

@@ -20,6 +20,7 @@ import {
   listStoredWorkouts,
 } from '../support/testContext';
 import { createTestServices } from '../support/testServices';
+import { createInstrumentedContext } from './import/importHelpers';
 
 const { weightEnteredAt, onboarded, ...VALUES } = SAMPLE_PROFILE;
 const CURRENT_TIMESTAMP = '2027-01-07T12:00:00.000Z';
@@ -111,6 +112,30 @@ describe('weight', () => {
     const context = await createTestContext({ workouts: [{ ...RIDE, ...fields }] });
     await saveProfile(context, { ...VALUES, weightKg: 98 }, { weight: 'correction' });
     expect(await listStoredWorkouts(context)).toMatchObject([{ weightKg: 98, ...expected }]);
+  });
+
+  it('corrects 200 workouts with as many statements as one', async () => {
+    const statementCounts = [];
+    for (const workoutCount of [1, 200]) {
+      const workouts = Array.from({ length: workoutCount }, (_, index) => ({
+        ...RIDE,
+        energyKcal: 200 + index,
+      }));
+      const { context, onStatement } = await createInstrumentedContext({ workouts });
+      onStatement.mockClear();
+      await saveProfile(context, { ...VALUES, weightKg: 98 }, { weight: 'correction' });
+      statementCounts.push(onStatement.mock.calls.length);
+
+      const corrected = await listStoredWorkouts(context);
+      expect(corrected.toSorted((left, right) => left.energyKcal - right.energyKcal)).toMatchObject(
+        workouts.map(({ energyKcal }) => ({
+          energyKcal,
+          metHours: expect.closeTo(energyKcal / 98, 12),
+          highIntensity: energyKcal >= 294,
+        })),
+      );
+    }
+    expect(statementCounts[1]).toBe(statementCounts[0]);
   });
 
   it('applies repeated corrections back to the last change and no further', async () => {
