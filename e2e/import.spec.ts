@@ -110,7 +110,7 @@ test('keeps the last successful check through failures, and retries with Check n
   await expect(app.getScreen()).not.toContainText('The latest check');
 });
 
-test('offers to add an over-long recording by hand until its notice is dismissed', async ({
+test('offers to add an over-long recording by hand until it is added or dismissed', async ({
   app,
   page,
 }) => {
@@ -129,7 +129,9 @@ test('offers to add an over-long recording by hand until its notice is dismissed
   await page.getByTestId('editor-duration').fill('60');
   await page.getByTestId('editor-save').click();
   await expect(app.getButton(/^Cycling, Tue 10:00 .* 7.0 MET-hours, By hand$/)).toBeVisible();
+  await expect(app.getButton('Add it by hand')).toBeHidden();
 
+  await app.getButton('Undo').click();
   await app.getButton('Dismiss').click();
   await app.controls.addHealthRecords([record]);
   await expect(app.getScreen()).not.toContainText('was not counted');

@@ -1,4 +1,4 @@
-import { desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm/sql';
+import { and, between, desc, eq, inArray, ne, notExists, or, sql, type SQL } from 'drizzle-orm/sql';
 
 import type { RecordHeader } from '@/domain/healthRecord';
 import type { ImportNotice } from '@/domain/importEntry';
@@ -46,12 +46,27 @@ export async function applyImportPlan(orm: Orm, plan: ImportPlan): Promise<void>
   }
 }
 
-/** Newest first. */
+/** Newest first. Omits a notice while a manual workout starts within a minute of its record. */
 export async function listActiveNotices(orm: Orm): Promise<ImportNotice[]> {
+  const noticeSeconds = sql`unixepoch(${importNoticeTable.start})`;
+  const manualReplacements = orm
+    .select({ id: workoutTable.id })
+    .from(workoutTable)
+    .where(
+      and(
+        // An equality would select the source index instead of the start index.
+        ne(workoutTable.source, 'health'),
+        between(
+          sql`unixepoch(${workoutTable.start})`,
+          sql`${noticeSeconds} - 60`,
+          sql`${noticeSeconds} + 60`,
+        ),
+      ),
+    );
   return orm
     .select()
     .from(importNoticeTable)
-    .where(eq(importNoticeTable.dismissed, false))
+    .where(and(eq(importNoticeTable.dismissed, false), notExists(manualReplacements)))
     .orderBy(desc(importNoticeTable.start));
 }
 

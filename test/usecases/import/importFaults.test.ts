@@ -116,6 +116,7 @@ it('reads 10,000 stored workouts only through index searches', async () => {
   onStatement.mockClear();
 
   await importWorkouts(context);
+  await loadImportNotices(context);
 
   const reads = onStatement.mock.calls.filter(([sql]) => sql.includes('from "workouts"'));
   const steps = [];
@@ -133,6 +134,7 @@ it('reads 10,000 stored workouts only through index searches', async () => {
       'SEARCH (id=?)',
       'SEARCH (externalId=?)',
       'SEARCH (<expr>=?)',
+      'SEARCH (<expr>>? AND <expr><?)',
       'SEARCH (localDate>? AND localDate<?)',
     ]),
   );
