@@ -38,7 +38,8 @@ export async function connectHealthSource(context: AppContext): Promise<ConnectO
 
   const isDenied = (await healthSource.requestPermission()) === 'denied';
   // A reconnection keeps the user's choice about notifications.
-  const isFirstConnection = (await context.storage.read(getSettings)).lastImportAt === null;
+  const { lastImportAt, lastImportAnchor } = await context.storage.read(getSettings);
+  const isFirstConnection = lastImportAt === null && lastImportAnchor === null;
   if (!isDenied && isFirstConnection) await enableNotifications(context).catch(() => undefined);
   await updateSettings(context, { healthImport: true, lastImportAt: null });
   void importWorkouts(context);

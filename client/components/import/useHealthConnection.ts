@@ -11,7 +11,9 @@ interface HealthConnection {
   errorMessage: string | null;
 }
 
-export function useHealthConnection(onImportEnabled?: () => void): HealthConnection {
+export function useHealthConnection(
+  onImportEnabled?: () => void | Promise<void>,
+): HealthConnection {
   const context = useAppContext();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { run, isPending } = useAsyncAction(async () => {

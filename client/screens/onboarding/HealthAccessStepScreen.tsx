@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
+import { useHealthConnection } from '@/components/import/useHealthConnection';
 import { HealthAccessFacts } from '@/components/onboarding/HealthAccessFacts';
 import { useOnboarding } from '@/components/onboarding/OnboardingProvider';
 import { StepLayout } from '@/components/onboarding/StepLayout';
@@ -10,7 +11,6 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { OnboardingScreenProps } from '@/navigation/onboardingRoutes';
 import { useAppContext, useSettings } from '@/store/selectors';
 import { completeOnboarding } from '@/usecases/completeOnboarding';
-import { connectHealthSource, getConnectMessage } from '@/usecases/connectHealthSource';
 
 export function HealthAccessStepScreen({
   navigation,
@@ -18,18 +18,12 @@ export function HealthAccessStepScreen({
   const context = useAppContext();
   const storeName = context.services.healthSource.displayName;
   const { closeReplay } = useOnboarding();
-  const [connectionError, setConnectionError] = useState<string | null>(null);
 
   const completion = useAsyncAction(async () =>
     closeReplay ? closeReplay() : completeOnboarding(context),
   );
-  const connection = useAsyncAction(async () => {
-    setConnectionError(null);
-    const outcome = await connectHealthSource(context).catch(() => 'error' as const);
-    if (!navigation.isFocused()) return;
-    // After a denial, Home and Settings display the link to the system settings.
-    if (outcome === 'connected' || outcome === 'denied') await completion.run();
-    else setConnectionError(getConnectMessage(outcome, storeName));
+  const connection = useHealthConnection(async () => {
+    if (navigation.isFocused()) await completion.run();
   });
   const isConnected = useSettings().healthImport && !connection.isPending;
 
@@ -45,14 +39,16 @@ export function HealthAccessStepScreen({
         <>
           <FieldError
             message={
-              completion.hasFailed ? 'That could not be saved. Please try again.' : connectionError
+              completion.hasFailed
+                ? 'That could not be saved. Please try again.'
+                : connection.errorMessage
             }
           />
           {!isConnected && (
             <ActionButton
               label="Connect"
               disabled={connection.isPending}
-              onPress={connection.run}
+              onPress={connection.connect}
             />
           )}
           <ActionButton

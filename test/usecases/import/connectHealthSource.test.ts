@@ -83,10 +83,13 @@ it('stays off when the health prompt fails, and connects when only the notificat
   expect(await readSettings(context)).toMatchObject({ healthImport: true, notify: false });
 });
 
-it('keeps notifications off through a reconnection', async () => {
+it('keeps notifications off through reconnections whose imports fail', async () => {
   const context = await createConnectedContext({ settings: { notify: false } });
-  await disconnectHealthSource(context);
-  await connectHealthSource(context);
+  context.services.healthSource.setQueryMode('failing');
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await disconnectHealthSource(context);
+    await connectHealthSource(context);
+  }
   expect(await readSettings(context)).toMatchObject({ healthImport: true, notify: false });
 });
 
