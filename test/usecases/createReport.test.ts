@@ -96,6 +96,28 @@ describe('buildReport', () => {
     expect(listTerms(report)).toContain('Overlap');
   });
 
+  it('ends the running total at the weekly total after westward travel', async () => {
+    const report = await loadReport(
+      [
+        createWorkout('2027-01-06', 4),
+        createWorkout('2027-01-08', 5, { start: '2027-01-08T00:30:00+13:00' }),
+      ],
+      { weekCount: 1 },
+    );
+    expect(report.chart.bars.flatMap(({ total }) => total?.text ?? [])).toEqual([
+      '0.0',
+      '0.0',
+      '4.0',
+      '4.0',
+      '9.0',
+    ]);
+  });
+
+  it('gives the trial’s first goal beside its later range', async () => {
+    const [zonesNote] = (await loadReport([])).notes;
+    expect(zonesNote.text).toContain('first goal was 10 above each person’s starting level');
+  });
+
   it('lists the workouts of one week in time order and charts their running total', async () => {
     const report = await loadReport(
       [

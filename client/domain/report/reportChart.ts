@@ -60,15 +60,20 @@ export function createWeeksChart(weeks: readonly ReportWeek[]): ReportChart {
 
 /** Plots the running total, because the zone thresholds apply to a week and not to a day. */
 export function createDaysChart({ currentWeek, today }: ReportData): ReportChart {
+  // After westward travel, a workout's local date can be later than `today`.
+  const lastDate = currentWeek.workouts.reduce(
+    (latest, { localDate }) => (localDate > latest ? localDate : latest),
+    today,
+  );
   return createChart(
     'Running total of MET-hours',
     currentWeek.days.map(({ date }) => ({
       label: formatShortWeekday(date),
       totalMetH:
-        date > today
+        date > lastDate
           ? null
           : sumMetHours(currentWeek.workouts.filter(({ localDate }) => localDate <= date)),
-      isInProgress: date === today,
+      isInProgress: date === lastDate,
     })),
   );
 }
