@@ -30,12 +30,12 @@ export function ProtocolScreen(): ReactNode {
             />
             <AppText variant="caption" color="textMuted">
               A workout counts at {HIGH_INTENSITY_MET} MET or more, or with at least{' '}
-              {HIGH_INTENSITY_ZONE_MIN} minutes in zones 4 and 5.
+              {HIGH_INTENSITY_ZONE_MIN} minutes in heart-rate zones 4 and 5.
             </AppText>
           </Column>
           <Column>
             <TargetMeter
-              label="Minutes in zones 4 and 5"
+              label="Minutes in heart-rate zones 4 and 5"
               value={z4Min + z5Min}
               target={protocolZoneMinTarget}
             />

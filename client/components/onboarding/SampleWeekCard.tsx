@@ -23,7 +23,7 @@ export function SampleWeekCard({ onPlay }: { onPlay: () => void }): ReactNode {
 
   const totalMetH = SAMPLE_WEEK[revealedCount - 1]?.runningTotalMetH ?? 0;
   const result = isFinished
-    ? `These workouts make ${formatWeeklyTotal(totalMetH)} MET-hours, which is ${ZONE_LABELS[getWeeklyZone(totalMetH)]}. Progress in any zone counts.`
+    ? `These workouts make ${formatWeeklyTotal(totalMetH)} MET-hours, which is the ${ZONE_LABELS[getWeeklyZone(totalMetH)]} zone. Progress in any zone counts.`
     : null;
   useAnnouncement(result);
 

@@ -48,7 +48,7 @@ const EDIT_QUESTIONS: EditQuestion[] = [
       {
         kind: 'correction',
         title: 'The old figures were wrong',
-        subtitle: `The next import reads the last ${BACKFILL_WEEK_COUNT} weeks again.`,
+        subtitle: `The next import corrects the last ${BACKFILL_WEEK_COUNT} weeks of zone minutes.`,
       },
     ],
   },

@@ -19,7 +19,7 @@ export function HeartRateZoneCard({ z4Min, z5Min }: ZoneMinutes): ReactNode {
     { title: 'Zone 5', startBpm: z5Bpm, minutes: z5Min },
   ];
   return (
-    <SectionCard title="Zone minutes this week">
+    <SectionCard title="Heart-rate zones this week">
       {zones.map(({ title, startBpm, minutes }) => (
         <ListRow
           key={title}

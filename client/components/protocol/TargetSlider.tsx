@@ -33,6 +33,7 @@ export function TargetSlider({ name, label, unit }: TargetSliderProps): ReactNod
   const [enteredValue, setEnteredValue] = useState<number | null>(null);
   const value = enteredValue ?? storedValue;
   const valueText = formatCount(value, unit);
+  const sliderLabel = `Weekly target in ${unit}s`;
   useAnnouncement(enteredValue === null ? null : valueText);
 
   const saveTarget = useReportedAction(async (requestedValue: number) => {
@@ -61,7 +62,10 @@ export function TargetSlider({ name, label, unit }: TargetSliderProps): ReactNod
         />
         <Slider
           tapToSeek
-          aria-label={`Weekly target in ${unit}s`}
+          // The native slider ignores the aria-* props, which the browser needs.
+          accessibilityLabel={sliderLabel}
+          accessibilityValue={{ text: valueText }}
+          aria-label={sliderLabel}
           aria-valuemin={range.min}
           aria-valuemax={range.max}
           aria-valuenow={value}
