@@ -79,6 +79,7 @@ function parseSamples(
     .filter(({ timeMs }, index, sorted) => timeMs !== sorted[index + 1]?.timeMs);
 }
 
+/** Sums the intervals between samples. The earlier sample sets an interval's zone. */
 function sumZoneMinutes(samples: readonly ParsedSample[], profile: HeartRateProfile): ZoneMinutes {
   const { z4Bpm, z5Bpm } = getHeartRateThresholds(profile);
   let z4Ms = 0;
@@ -90,14 +91,6 @@ function sumZoneMinutes(samples: readonly ParsedSample[], profile: HeartRateProf
     else if (bpm >= z4Bpm) z4Ms += intervalMs;
   });
   return { z4Min: z4Ms / MS_PER_MINUTE, z5Min: z5Ms / MS_PER_MINUTE };
-}
-
-/** Sums the intervals between samples. The earlier sample sets an interval's zone. */
-export function calculateHeartRateZoneMinutes(
-  samples: readonly HeartRateSample[],
-  profile: HeartRateProfile,
-): ZoneMinutes {
-  return sumZoneMinutes(parseSamples(samples, -Infinity, Infinity), profile);
 }
 
 /** Summarizes the samples that lie within `interval`, both ends included. */

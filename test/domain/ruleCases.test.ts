@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { calculateHeartRateZoneMinutes } from '@/domain/heartRate';
+import { summarizeHeartRate } from '@/domain/heartRate';
 import {
   parseDuration,
   parseEnergy,
@@ -62,7 +62,11 @@ describeInTimeZones('rule cases', () => {
         time: new Date(Date.UTC(2027, 0, 5, 9, 0, seconds)).toISOString(),
         bpm,
       }));
-      expect(calculateHeartRateZoneMinutes(samples, profile)).toEqual(expected);
+      const { z4Min, z5Min } = summarizeHeartRate(samples, profile, {
+        startMs: 0,
+        endMs: Infinity,
+      });
+      expect({ z4Min, z5Min }).toEqual(expected);
     },
   );
 
