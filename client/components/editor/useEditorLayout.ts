@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppearance } from '@/hooks/useAppearance';
@@ -30,7 +30,11 @@ export function useEditorLayout(): EditorLayout {
   }, []);
 
   const { fontScale } = useAppearance();
-  const visibleHeight = useWindowDimensions().height - useSafeAreaInsets().top - keyboardHeight;
+  const insets = useSafeAreaInsets();
+  // Android reports the keyboard's height without the navigation bar below it.
+  const navigationBarHeight = Platform.OS === 'android' && keyboardHeight > 0 ? insets.bottom : 0;
+  const visibleHeight =
+    useWindowDimensions().height - insets.top - keyboardHeight - navigationBarHeight;
   return {
     visibleHeight,
     isResultPinned: visibleHeight >= PINNED_RESULT_MIN_HEIGHT * Math.max(1, fontScale),

@@ -35,7 +35,7 @@ interface GroupGridProps {
 function GroupGrid({ label, personCount, controlCount }: GroupGridProps): ReactNode {
   const colors = useColors();
   return (
-    <Column grow={!useIsLargeText()} gap="none">
+    <Column grow={!useIsLargeText()} gap="none" style={styles.group}>
       <View style={styles.grid}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${GRID_SIZE} ${GRID_SIZE}`}>
           <Path d={createDotsPath(0, controlCount)} fill={colors.textMuted} />
@@ -85,5 +85,7 @@ export function OutcomePictogram({ outcomeLabel, percentages }: OutcomePictogram
 }
 
 const styles = StyleSheet.create({
-  grid: { width: '100%', maxWidth: 200, aspectRatio: 1, marginBottom: SPACING.xs },
+  // Yoga derives a height from aspectRatio before it applies maxWidth, so the parent has the limit.
+  group: { maxWidth: 200 },
+  grid: { width: '100%', aspectRatio: 1, marginBottom: SPACING.xs },
 });
