@@ -20,6 +20,7 @@ export default defineConfig({
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    actionTimeout: 20_000,
     timezoneId: 'Europe/London',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },

@@ -27,15 +27,16 @@ interface AppProps {
 function AppContent({ services }: AppProps): ReactNode {
   const [store] = useState(() => createAppStore(getAppContext(services)));
   useEffect(() => synchronizeStore(store), [store]);
-  useEffect(() => void deleteResidualData(getAppContext(services)), [services]);
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_SOURCES, ...ICON_FONT_SOURCES });
   const status = useStore(store, (state) =>
     state.snapshot ? 'ready' : (state.failure ?? 'loading'),
   );
   const isSettled = status !== 'loading' && (areFontsLoaded || fontError !== null);
   useEffect(() => {
-    if (isSettled) hideSplashScreen();
-  }, [isSettled]);
+    if (!isSettled) return;
+    hideSplashScreen();
+    void deleteResidualData(getAppContext(services));
+  }, [isSettled, services]);
 
   return (
     <AppStoreContext value={store}>

@@ -20,7 +20,7 @@ export function CrashScreen({ onRestart }: { onRestart: () => void }): ReactNode
       <AppText>
         Briskweek could not show this screen. The workouts you saved are still on this phone.
       </AppText>
-      <ActionButton icon="refresh" label="Restart Briskweek" onPress={onRestart} />
+      <ActionButton label="Restart Briskweek" onPress={onRestart} />
     </ScrollView>
   );
 }

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { getDisplayedFigures } from '@/domain/calculationFigures';
 import type { Workout } from '@/domain/workout';
+import { SOURCE_LABELS } from '@/domain/workoutLabels';
 
 import { DetailRow } from './DetailRow';
 
 function formatSource({ source, sourceName }: Workout): string {
-  if (source === 'manual') return 'By hand';
+  if (source === 'manual') return SOURCE_LABELS.manual;
   return sourceName ? `Imported from ${sourceName}` : 'Imported';
 }
 

@@ -5,8 +5,8 @@ import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { TagChip } from '@/components/ui/TagChip';
 import { TouchTarget } from '@/components/ui/TouchTarget';
+import { OverlapChip } from '@/components/week/OverlapChip';
 import { ZoneChip } from '@/components/zone/ZoneChip';
 import { formatWeekRange } from '@/domain/dateFormats';
 import { IN_PROGRESS_LABEL } from '@/domain/history';
@@ -14,6 +14,7 @@ import { formatCount } from '@/domain/plurals';
 import { formatMetHours } from '@/domain/rounding';
 import { isDateInWeek } from '@/domain/weeks';
 import type { WeekSummary } from '@/domain/weekSummary';
+import { OVERLAP_LABEL } from '@/domain/workoutLabels';
 import {
   formatWeeklyTotal,
   isRoundedUpToThreshold,
@@ -56,7 +57,7 @@ export const HistoryRow = memo(function HistoryRow({ week, today }: HistoryRowPr
 
   return (
     <TouchTarget
-      aria-label={`${dates}, ${formatWeeklyTotal(totalMetH)} MET-hours, ${ZONE_LABELS[zone]} zone, ${caption}${hasOverlap ? ', Overlap' : ''}`}
+      aria-label={`${dates}, ${formatWeeklyTotal(totalMetH)} MET-hours, ${ZONE_LABELS[zone]} zone, ${caption}${hasOverlap ? `, ${OVERLAP_LABEL}` : ''}`}
       onPress={() => navigation.navigate('Week', { weekStartDate })}
     >
       <SectionCard isTinted={isCurrentWeek}>
@@ -69,7 +70,7 @@ export const HistoryRow = memo(function HistoryRow({ week, today }: HistoryRowPr
               <AppText variant="caption" color="textMuted">
                 {caption}
               </AppText>
-              {hasOverlap && <TagChip label="Overlap" icon="alert-outline" color="accentText" />}
+              {hasOverlap && <OverlapChip />}
             </Row>
           </Column>
           {!isLargeText && total}

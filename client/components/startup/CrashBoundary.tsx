@@ -10,7 +10,7 @@ interface CrashBoundaryState {
   hasCrashed: boolean;
 }
 
-/** Replaces the tree after a render error. The error is not logged: it can contain health values. */
+/** Replaces the tree after a render error. */
 export class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
   override state: CrashBoundaryState = { hasCrashed: false };
 

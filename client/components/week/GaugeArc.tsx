@@ -1,18 +1,14 @@
-import { useEffect, type ReactNode } from 'react';
-import Animated, {
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
-import Svg, { Path, Text as SvgText, type PathProps } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
 import { getZoneColor } from '@/components/zone/zoneColors';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { addNextWalk } from '@/domain/weekProgress';
 import { getZoneInterval, SCALE_MAX_MET_H, WEEKLY_ZONES } from '@/domain/zones';
 import { useColors } from '@/hooks/useAppearance';
+import { useHasPainted } from '@/hooks/useHasPainted';
 
+import { AnimatedTotalPath } from './AnimatedTotalPath';
 import {
   BAND_WIDTH,
   createArcPath,
@@ -20,26 +16,13 @@ import {
   getGaugePoint,
   type GaugeGeometry,
 } from './gaugeGeometry';
+import { StaticTotalPath } from './StaticTotalPath';
 
-const ANIMATION_DURATION_MS = 900;
 const END_LABEL_HEIGHT = 22;
 const THRESHOLD_LABEL_OFFSET = 25;
 const ZONE_BANDS = WEEKLY_ZONES.map((zone) => ({ zone, ...getZoneInterval(zone) }));
 const THRESHOLDS = ZONE_BANDS.slice(1).map(({ start }) => start);
 const NEXT_WALK_MET_H = addNextWalk(0);
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
-
-interface TotalPathProps extends PathProps {
-  total: SharedValue<number>;
-  /** A worklet that returns the path for a total. */
-  createPath: (totalMetH: number) => string;
-}
-
-function TotalPath({ total, createPath, ...pathProps }: TotalPathProps): ReactNode {
-  const animatedProps = useAnimatedProps(() => ({ d: createPath(total.get()) }));
-  return <AnimatedPath animatedProps={animatedProps} strokeWidth={BAND_WIDTH} {...pathProps} />;
-}
 
 interface GaugeArcProps {
   geometry: GaugeGeometry;
@@ -49,13 +32,8 @@ interface GaugeArcProps {
 
 export function GaugeArc({ geometry, totalMetH, showsNextWalk }: GaugeArcProps): ReactNode {
   const colors = useColors();
-  const total = useSharedValue(totalMetH);
-  // withTiming follows the system's reduced-motion setting by default.
-  useEffect(
-    () => total.set(withTiming(totalMetH, { duration: ANIMATION_DURATION_MS })),
-    [total, totalMetH],
-  );
-
+  // Evaluating Reanimated is the largest avoidable cost of launch, so the first frame omits it.
+  const TotalPath = useHasPainted() ? AnimatedTotalPath : StaticTotalPath;
   const { centerX, centerY, radius } = geometry;
   const { fontFamily, fontSize } = TEXT_VARIANTS.label;
   const labels = [
@@ -68,20 +46,24 @@ export function GaugeArc({ geometry, totalMetH, showsNextWalk }: GaugeArcProps):
   ];
 
   return (
-    <Svg width={centerX * 2} height={centerY + END_LABEL_HEIGHT} fill="none">
+    <Svg
+      width={centerX * 2}
+      height={centerY + END_LABEL_HEIGHT}
+      fill="none"
+      strokeWidth={BAND_WIDTH}
+    >
       {ZONE_BANDS.map(({ zone, start, end }) => (
         <Path
           key={zone}
           d={createArcPath(geometry, start, end)}
           stroke={colors[getZoneColor(zone)]}
           strokeOpacity={0.25}
-          strokeWidth={BAND_WIDTH}
         />
       ))}
       {ZONE_BANDS.map(({ zone, start, end }) => (
         <TotalPath
           key={zone}
-          total={total}
+          totalMetH={totalMetH}
           stroke={colors[getZoneColor(zone)]}
           createPath={(value) => {
             'worklet';
@@ -99,7 +81,7 @@ export function GaugeArc({ geometry, totalMetH, showsNextWalk }: GaugeArcProps):
       ))}
       {showsNextWalk && (
         <TotalPath
-          total={total}
+          totalMetH={totalMetH}
           stroke={colors.accent}
           strokeDasharray={[3.5, 2]}
           createPath={(value) => {
@@ -109,7 +91,7 @@ export function GaugeArc({ geometry, totalMetH, showsNextWalk }: GaugeArcProps):
         />
       )}
       <TotalPath
-        total={total}
+        totalMetH={totalMetH}
         stroke={colors.text}
         strokeWidth={4}
         strokeLinecap="round"

@@ -13,7 +13,7 @@ import { useToday } from '@/store/selectors';
 import { DayBars } from './DayBars';
 import { NextWalkHint } from './NextWalkHint';
 import { WeekGauge } from './WeekGauge';
-import { WorkoutRow } from './WorkoutRow';
+import { WorkoutList } from './WorkoutList';
 
 interface WeekViewProps {
   week: WeekOverview;
@@ -85,19 +85,7 @@ export function WeekView({ week, testIdPrefix, emptyAction }: WeekViewProps): Re
       >
         <DayBars days={week.days} today={today} />
       </SectionCard>
-      {hasWorkouts && (
-        <SectionCard title="Workouts">
-          {week.workouts.map((workout) => (
-            <WorkoutRow
-              key={workout.id}
-              workout={workout}
-              today={today}
-              isOverlapping={week.overlappingIds.has(workout.id)}
-              onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
-            />
-          ))}
-        </SectionCard>
-      )}
+      {hasWorkouts && <WorkoutList week={week} today={today} />}
     </>
   );
 }

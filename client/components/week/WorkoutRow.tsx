@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
 
 import { getActivityIconName } from '@/components/activity/activityIcons';
 import { AppText } from '@/components/ui/AppText';
@@ -9,35 +10,43 @@ import { getActivity } from '@/domain/activities';
 import { formatShortWeekday, formatTime } from '@/domain/dateFormats';
 import { formatDecimal, formatMetHours } from '@/domain/rounding';
 import type { Workout } from '@/domain/workout';
+import { OVERLAP_LABEL, SOURCE_LABELS } from '@/domain/workoutLabels';
 
-const SOURCE_LABELS: Record<Workout['source'], string> = { manual: 'By hand', health: 'Watch' };
+import { OverlapChip } from './OverlapChip';
 
-interface WorkoutRowProps {
-  workout: Workout;
+/** The workout's fields are separate props, so that a reloaded but equal row skips its render. */
+interface WorkoutRowProps extends Workout {
   today: string;
   isOverlapping: boolean;
-  onPress: () => void;
 }
 
-export function WorkoutRow({ workout, today, isOverlapping, onPress }: WorkoutRowProps): ReactNode {
+export const WorkoutRow = memo(function WorkoutRow({
+  today,
+  isOverlapping,
+  ...workout
+}: WorkoutRowProps): ReactNode {
+  const navigation = useNavigation();
   const title = getActivity(workout.activityType).label;
   const day = workout.localDate === today ? 'Today' : formatShortWeekday(workout.start);
   const subtitle = `${day} ${formatTime(workout.start)} · ${formatDecimal(workout.durationMin, 0)}\u00A0min`;
   const metHours = formatMetHours(workout.metHours);
   const source = SOURCE_LABELS[workout.source];
+  const isImported = workout.source === 'health';
   return (
     <ListRow
-      aria-label={`${title}, ${subtitle}, ${metHours} MET-hours, ${source}${isOverlapping ? ', Overlap' : ''}`}
+      aria-label={`${title}, ${subtitle}, ${metHours} MET-hours, ${source}${isOverlapping ? `, ${OVERLAP_LABEL}` : ''}`}
       icon={getActivityIconName(workout.activityType)}
       title={title}
       subtitle={subtitle}
       value={<AppText variant="monoValue">{metHours}</AppText>}
-      onPress={onPress}
+      onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
     >
-      <Row wrap gap="xs">
-        <TagChip label={source} />
-        {isOverlapping && <TagChip label="Overlap" icon="alert-outline" color="accentText" />}
-      </Row>
+      {(isImported || isOverlapping) && (
+        <Row wrap gap="xs">
+          <TagChip label={source} icon={isImported ? 'watch' : 'pencil-outline'} />
+          {isOverlapping && <OverlapChip />}
+        </Row>
+      )}
     </ListRow>
   );
-}
+});

@@ -7,8 +7,9 @@ import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MIN } from '../met';
 import { getZoneStartRates } from '../protocol';
 import { formatDecimal } from '../rounding';
 import { TRIAL } from '../trial';
+import { OVERLAP_LABEL } from '../workoutLabels';
 import { formatZoneRange, WEEKLY_ZONES, ZONE_LABELS } from '../zones';
-import { HIGH_INTENSITY_LABEL, NOT_TRACKED_LABEL, OVERLAP_LABEL } from './reportTables';
+import { HIGH_INTENSITY_LABEL, NOT_TRACKED_LABEL } from './reportTables';
 import type { ReportWeek } from './reportWeeks';
 import type { ReportData, ReportNote } from './types';
 

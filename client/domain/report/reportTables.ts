@@ -6,12 +6,12 @@ import { formatProtocolValue } from '../protocol';
 import { formatDecimal, formatFixed, formatMetHours } from '../rounding';
 import type { WeekOverview, WeekSummary } from '../weekSummary';
 import type { Workout } from '../workout';
+import { OVERLAP_LABEL, SOURCE_LABELS } from '../workoutLabels';
 import { formatWeeklyTotal, ZONE_LABELS } from '../zones';
 import type { ReportWeek } from './reportWeeks';
 import type { ReportRow, ReportTable } from './types';
 
 export const NOT_TRACKED_LABEL = 'Not tracked';
-export const OVERLAP_LABEL = 'Overlap';
 export const HIGH_INTENSITY_LABEL = 'High intensity';
 
 const WEEK_COLUMNS: ReportTable['columns'] = [
@@ -36,7 +36,6 @@ const WORKOUT_COLUMNS: ReportTable['columns'] = [
   { key: 'metHours', label: 'MET-hours', isNumeric: true },
 ];
 
-const SOURCE_LABELS: Record<Workout['source'], string> = { manual: 'By hand', health: 'Watch' };
 const METHOD_LABELS: Record<MetMethod, string> = {
   table: 'Table',
   energy: 'Calories',

@@ -1,0 +1,7 @@
+import type { Workout } from './workout';
+
+export const SOURCE_LABELS: Record<Workout['source'], string> = {
+  manual: 'By hand',
+  health: 'Watch',
+};
+export const OVERLAP_LABEL = 'Overlap';
