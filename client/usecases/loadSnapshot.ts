@@ -9,7 +9,7 @@ import { getWeekStartDate } from '@/domain/weeks';
 import type { WeekOverview } from '@/domain/weekSummary';
 
 import type { AppContext } from './appContext';
-import { loadWeekOverview } from './loadWeekOverview';
+import { readWeekOverview } from './loadWeekOverview';
 
 /** The stored data that stays in memory while the app runs. */
 export interface AppSnapshot {
@@ -22,14 +22,15 @@ export interface AppSnapshot {
 
 export type StorageFailure = OpenFailure | 'storage-error';
 
-async function readSnapshot(context: AppContext): Promise<AppSnapshot> {
-  const [profile, settings] = await context.storage.read((orm) =>
-    Promise.all([findProfile(orm), getSettings(orm)]),
-  );
-  const today = getDeviceDate(context.services.clock.getCurrentTime());
-  const currentWeek =
-    profile && (await loadWeekOverview(context, getWeekStartDate(today, profile.weekStart)));
-  return { today, settings, profile, currentWeek };
+/** One queued operation, so that no other query or commit comes between its statements. */
+function readSnapshot({ services, storage }: AppContext): Promise<AppSnapshot> {
+  return storage.read(async (orm) => {
+    const [profile, settings] = await Promise.all([findProfile(orm), getSettings(orm)]);
+    const today = getDeviceDate(services.clock.getCurrentTime());
+    const currentWeek =
+      profile && (await readWeekOverview(orm, getWeekStartDate(today, profile.weekStart)));
+    return { today, settings, profile, currentWeek };
+  });
 }
 
 export function loadSnapshot(context: AppContext): Promise<Result<AppSnapshot, StorageFailure>> {

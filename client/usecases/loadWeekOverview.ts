@@ -1,12 +1,16 @@
+import type { Orm } from '@/db/database';
 import { listWorkoutsAroundWeeks } from '@/db/workoutRepository';
 import { createWeekOverview, type WeekOverview } from '@/domain/weekSummary';
 
 import type { AppContext } from './appContext';
 
-export async function loadWeekOverview(
+export async function readWeekOverview(orm: Orm, weekStartDate: string): Promise<WeekOverview> {
+  return createWeekOverview(weekStartDate, await listWorkoutsAroundWeeks(orm, weekStartDate, 2));
+}
+
+export function loadWeekOverview(
   { storage }: AppContext,
   weekStartDate: string,
 ): Promise<WeekOverview> {
-  const workouts = await storage.read((orm) => listWorkoutsAroundWeeks(orm, weekStartDate, 2));
-  return createWeekOverview(weekStartDate, workouts);
+  return storage.read((orm) => readWeekOverview(orm, weekStartDate));
 }

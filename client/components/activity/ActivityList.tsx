@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/FlexLayout';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/spacing';
-import { OTHER_KEY } from '@/domain/activities';
+import { ACTIVITIES, getActivity, OTHER_KEY } from '@/domain/activities';
 import {
   ACTIVITY_CATEGORIES,
   searchActivities,
@@ -28,7 +28,7 @@ interface CategorySectionProps extends ActivityListProps {
   visibleKeys: string;
 }
 
-/** More than one screenful. Further rows that a query uncovers appear in a deferred render. */
+/** More than one screenful. The rows after these matches change in a deferred render. */
 const IMMEDIATE_ROW_COUNT = 16;
 
 /** Rows that do not match stay mounted: mounting them again would exceed the keystroke budget. */
@@ -41,7 +41,7 @@ const CategorySection = memo(function CategorySection({
 }: CategorySectionProps): ReactNode {
   const keys = visibleKeys.split(' ');
   return (
-    <View style={visibleKeys === '' && styles.hidden}>
+    <>
       <AppText
         variant="overline"
         color="textMuted"
@@ -59,7 +59,7 @@ const CategorySection = memo(function CategorySection({
           />
         </View>
       ))}
-    </View>
+    </>
   );
 });
 
@@ -69,10 +69,13 @@ export function ActivityList(props: ActivityListProps): ReactNode {
   const matches = searchActivities(query);
   const deferredMatches = searchActivities(useDeferredValue(query));
   const hasMatch = matches.length > 0;
-  const renderedKeys = matches
-    .filter((activity, index) => index < IMMEDIATE_ROW_COUNT || deferredMatches.includes(activity))
-    .map(({ key }) => key);
-  const visibleKeys = new Set(hasMatch ? renderedKeys : [OTHER_KEY]);
+  const firstDeferredMatch = matches[IMMEDIATE_ROW_COUNT];
+  const deferredIndex = firstDeferredMatch ? ACTIVITIES.indexOf(firstDeferredMatch) : Infinity;
+  const visibleActivities = hasMatch
+    ? ACTIVITIES.filter((activity, index) =>
+        (index < deferredIndex ? matches : deferredMatches).includes(activity),
+      )
+    : [getActivity(OTHER_KEY)];
   const status = hasMatch
     ? formatCount(matches.length, 'result')
     : 'Nothing matches that. Try another word, or use Other.';
@@ -92,17 +95,17 @@ export function ActivityList(props: ActivityListProps): ReactNode {
       <AppText aria-live="polite" variant="caption" color="textMuted">
         {status}
       </AppText>
-      {ACTIVITY_CATEGORIES.map((category) => (
-        <CategorySection
-          key={category.name}
-          category={category}
-          visibleKeys={category.activities
-            .map(({ key }) => key)
-            .filter((key) => visibleKeys.has(key))
-            .join(' ')}
-          {...props}
-        />
-      ))}
+      {ACTIVITY_CATEGORIES.map((category) => {
+        const activities = category.activities.filter((item) => visibleActivities.includes(item));
+        const isHidden = activities.length === 0;
+        // A hidden category keeps all of its rows, so that hiding or restoring it renders none.
+        const keys = (isHidden ? category.activities : activities).map(({ key }) => key);
+        return (
+          <View key={category.name} style={isHidden && styles.hidden}>
+            <CategorySection category={category} visibleKeys={keys.join(' ')} {...props} />
+          </View>
+        );
+      })}
     </Column>
   );
 }

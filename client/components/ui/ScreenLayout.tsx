@@ -1,5 +1,4 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/spacing';
 import { useColors } from '@/hooks/useAppearance';
 
 import { FormScrollView } from './FormScrollView';
+import { GradientFill } from './GradientFill';
 import { Snackbar } from './Snackbar';
 
 interface ScreenLayoutProps {
@@ -68,10 +68,7 @@ export function ScreenLayout({
           : undefined
       }
     >
-      <LinearGradient
-        colors={[colors.backgroundStart, colors.backgroundEnd]}
-        style={StyleSheet.absoluteFill}
-      />
+      <GradientFill variant="screen" />
       <KeyboardAvoidingView
         behavior="padding"
         // The keyboard covers the bottom inset, so that padding need not stay above it.

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -7,6 +6,7 @@ import { useColors } from '@/hooks/useAppearance';
 
 import { AppText } from './AppText';
 import { Row } from './FlexLayout';
+import { GradientFill } from './GradientFill';
 
 interface SectionCardProps extends ViewProps {
   title?: string;
@@ -17,8 +17,6 @@ interface SectionCardProps extends ViewProps {
   gap?: SpacingName;
 }
 
-const DIAGONAL_GRADIENT = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
-
 export function SectionCard({
   title,
   accessory,
@@ -28,7 +26,7 @@ export function SectionCard({
   children,
   ...viewProps
 }: SectionCardProps): ReactNode {
-  const { surface, surfaceEnd, surfaceAccent, border, shadow } = useColors();
+  const { surface, border, shadow } = useColors();
   const themeStyle = {
     gap: SPACING[gap],
     backgroundColor: surface,
@@ -37,11 +35,7 @@ export function SectionCard({
   };
   return (
     <View style={[styles.card, themeStyle, style]} {...viewProps}>
-      <LinearGradient
-        colors={isTinted ? [surfaceAccent, surface, surfaceEnd] : [surface, surfaceEnd]}
-        style={styles.fill}
-        {...(isTinted && DIAGONAL_GRADIENT)}
-      />
+      <GradientFill variant={isTinted ? 'tintedCard' : 'card'} />
       {title !== undefined && (
         <Row wrap spaceBetween>
           <AppText variant="overline" color="textMuted" headingLevel={2}>
@@ -57,13 +51,4 @@ export function SectionCard({
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg - 1, borderRadius: RADIUS.card, borderWidth: 1 },
-  fill: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    borderRadius: RADIUS.card - 1,
-    pointerEvents: 'none',
-  },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -28,7 +28,11 @@ interface WeekGaugeProps {
   testIdPrefix: string;
 }
 
-export function WeekGauge({ totalMetH, showsNextWalk, testIdPrefix }: WeekGaugeProps): ReactNode {
+export const WeekGauge = memo(function WeekGauge({
+  totalMetH,
+  showsNextWalk,
+  testIdPrefix,
+}: WeekGaugeProps): ReactNode {
   // The screen and the card each have one margin on both sides.
   const width = Math.min(useWindowDimensions().width - 4 * SPACING.lg, MAX_GAUGE_WIDTH);
   const isInline = useAppearance().fontScale <= 1 && width >= MIN_INLINE_WIDTH;
@@ -74,7 +78,7 @@ export function WeekGauge({ totalMetH, showsNextWalk, testIdPrefix }: WeekGaugeP
       {!isInline && caption}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   gauge: { alignItems: 'center' },
