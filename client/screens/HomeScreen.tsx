@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { ConnectButton } from '@/components/import/ConnectButton';
@@ -11,23 +11,19 @@ import { SnapshotBoundary } from '@/components/startup/SnapshotBoundary';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { WeekView } from '@/components/week/WeekView';
+import { CurrentWeekView } from '@/components/week/CurrentWeekView';
 import { formatWeekRange } from '@/domain/dateFormats';
-import { useAppState, useCurrentWeek, useToday } from '@/store/selectors';
+import { getWeekStartDate } from '@/domain/weeks';
+import { useAppState, useProfile, useToday } from '@/store/selectors';
 
 export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
-  // With the memoized element below, React renders a changed week in slices that do not block input.
-  const week = useDeferredValue(useCurrentWeek());
+  const { weekStart } = useProfile();
   const today = useToday();
   const isImportOn = useAppState((state) => state.snapshot?.settings.healthImport);
   const scrollRef = useRef<ScrollView>(null);
-  const weekView = useMemo(() => {
-    // Connect is at the bottom of the screen, and its results appear at the top.
-    const scrollToTop = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false });
-    const connectButton = !isImportOn && <ConnectButton onImportEnabled={scrollToTop} />;
-    return <WeekView week={week} testIdPrefix="home" emptyAction={connectButton} />;
-  }, [week, isImportOn]);
+  // Connect can be below the first screenful, and its results appear at the top.
+  const scrollToTop = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false });
 
   return (
     <ScreenLayout
@@ -35,7 +31,7 @@ export function HomeScreen(): ReactNode {
       header={
         <ScreenHeader
           title="This week"
-          caption={formatWeekRange(week.summary.weekStartDate, today)}
+          caption={formatWeekRange(getWeekStartDate(today, weekStart), today)}
           accessory={
             <IconButton
               icon="information-outline"
@@ -50,7 +46,9 @@ export function HomeScreen(): ReactNode {
         {isImportOn && <HealthAccessNotice />}
         <ImportProgress />
         <LongRecordNotices />
-        {weekView}
+        <CurrentWeekView
+          emptyAction={!isImportOn && <ConnectButton onImportEnabled={scrollToTop} />}
+        />
         {isImportOn && <ImportStatusCard />}
       </SnapshotBoundary>
     </ScreenLayout>

@@ -1,3 +1,4 @@
+import type { Database } from '@/db/database';
 import { DatabaseOpenError, type OpenFailure } from '@/db/openConnection';
 import { findProfile } from '@/db/profileRepository';
 import { getSettings } from '@/db/settingsRepository';
@@ -7,6 +8,7 @@ import { createFailure, createSuccess, type Result } from '@/domain/result';
 import type { Settings } from '@/domain/settings';
 import { getWeekStartDate } from '@/domain/weeks';
 import type { WeekOverview } from '@/domain/weekSummary';
+import type { Clock } from '@/services/clock/types';
 
 import type { AppContext } from './appContext';
 import { readWeekOverview } from './loadWeekOverview';
@@ -23,10 +25,10 @@ export interface AppSnapshot {
 export type StorageFailure = OpenFailure | 'storage-error';
 
 /** One queued operation, so that no other query or commit comes between its statements. */
-function readSnapshot({ services, storage }: AppContext): Promise<AppSnapshot> {
-  return storage.read(async (orm) => {
+function readSnapshot(database: Database, clock: Clock): Promise<AppSnapshot> {
+  return database.read(async (orm) => {
     const [profile, settings] = await Promise.all([findProfile(orm), getSettings(orm)]);
-    const today = getDeviceDate(services.clock.getCurrentTime());
+    const today = getDeviceDate(clock.getCurrentTime());
     const currentWeek =
       profile && (await readWeekOverview(orm, getWeekStartDate(today, profile.weekStart)));
     return { today, settings, profile, currentWeek };
@@ -35,7 +37,10 @@ function readSnapshot({ services, storage }: AppContext): Promise<AppSnapshot> {
 
 export function loadSnapshot(context: AppContext): Promise<Result<AppSnapshot, StorageFailure>> {
   return context.storage.getDatabase().then(
-    () => readSnapshot(context).then(createSuccess, () => createFailure('unreadable')),
+    (database) =>
+      readSnapshot(database, context.services.clock).then(createSuccess, () =>
+        createFailure('unreadable'),
+      ),
     (error: unknown) =>
       createFailure(error instanceof DatabaseOpenError ? error.reason : 'storage-error'),
   );

@@ -19,8 +19,6 @@ import { GaugeArc } from './GaugeArc';
 const MAX_GAUGE_WIDTH = 326;
 /** Below this width the unit and the zone name do not fit inside the arc. */
 const MIN_INLINE_WIDTH = 290;
-/** Space between the band's centre line and the edge of the drawing, for the labels. */
-const LABEL_MARGIN = 35;
 
 interface WeekGaugeProps {
   totalMetH: number;
@@ -36,7 +34,6 @@ export const WeekGauge = memo(function WeekGauge({
   // The screen and the card each have one margin on both sides.
   const width = Math.min(useWindowDimensions().width - 4 * SPACING.lg, MAX_GAUGE_WIDTH);
   const isInline = useAppearance().fontScale <= 1 && width >= MIN_INLINE_WIDTH;
-  const geometry = { centerX: width / 2, centerY: width / 2, radius: width / 2 - LABEL_MARGIN };
   const zone = getWeeklyZone(totalMetH);
   const isRoundedUp = isRoundedUpToThreshold(totalMetH);
   const totalText = formatMetHours(totalMetH);
@@ -58,7 +55,7 @@ export const WeekGauge = memo(function WeekGauge({
       style={styles.gauge}
     >
       <View>
-        <GaugeArc geometry={geometry} totalMetH={totalMetH} showsNextWalk={showsNextWalk} />
+        <GaugeArc width={width} totalMetH={totalMetH} showsNextWalk={showsNextWalk} />
         <View style={[styles.center, !isInline && styles.raisedCenter]}>
           {isRoundedUp && (
             <AppText variant="labelStrong" color="textMuted">

@@ -1,4 +1,4 @@
-import { SCALE_MAX_MET_H } from '@/domain/zones';
+import { getZoneInterval, SCALE_MAX_MET_H, WEEKLY_ZONES } from '@/domain/zones';
 
 /** A semicircle, in points. */
 export interface GaugeGeometry {
@@ -8,6 +8,19 @@ export interface GaugeGeometry {
 }
 
 export const BAND_WIDTH = 21;
+/** Space between the band's centre line and the edge of the drawing, for the labels. */
+const LABEL_MARGIN = 35;
+/** About 2 pt. Each band ends this far before the next one starts. */
+const BAND_GAP_MET_H = 0.18;
+
+export const ZONE_BANDS = WEEKLY_ZONES.map((zone) => {
+  const { start, end } = getZoneInterval(zone);
+  return { zone, start, end: end === SCALE_MAX_MET_H ? end : end - BAND_GAP_MET_H };
+});
+
+export function createGaugeGeometry(width: number): GaugeGeometry {
+  return { centerX: width / 2, centerY: width / 2, radius: width / 2 - LABEL_MARGIN };
+}
 
 /** Returns the point for `metHours` at `radialOffset` outside the band's centre line. */
 export function getGaugePoint(
