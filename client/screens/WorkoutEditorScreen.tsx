@@ -13,6 +13,8 @@ export function WorkoutEditorScreen({
 }: RootScreenProps<'WorkoutEditor'>): ReactNode {
   const { workoutId, prefill } = route.params;
   const state = useEditorSetup(workoutId, prefill);
+  // The read ends within the opening transition; a placeholder would only flash and delay the form.
+  if (state.status === 'loading') return null;
   const header = (
     <ScreenHeader title={workoutId ? 'Edit workout' : 'Add workout'} onClose={navigation.goBack} />
   );

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/FlexLayout';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/spacing';
-import { ACTIVITIES, getActivity, OTHER_KEY } from '@/domain/activities';
+import { getActivity, OTHER_KEY } from '@/domain/activities';
 import {
   ACTIVITY_CATEGORIES,
   searchActivities,
@@ -28,7 +28,7 @@ interface CategorySectionProps extends ActivityListProps {
   visibleKeys: string;
 }
 
-/** More than one screenful. The rows after these matches change in a deferred render. */
+/** More than one screenful. Further matches appear in a deferred render. */
 const IMMEDIATE_ROW_COUNT = 16;
 
 /** Rows that do not match stay mounted: mounting them again would exceed the keystroke budget. */
@@ -67,15 +67,10 @@ const CategorySection = memo(function CategorySection({
 export function ActivityList(props: ActivityListProps): ReactNode {
   const [query, setQuery] = useState('');
   const matches = searchActivities(query);
-  const deferredMatches = searchActivities(useDeferredValue(query));
+  const isSettled = useDeferredValue(query) === query;
   const hasMatch = matches.length > 0;
-  const firstDeferredMatch = matches[IMMEDIATE_ROW_COUNT];
-  const deferredIndex = firstDeferredMatch ? ACTIVITIES.indexOf(firstDeferredMatch) : Infinity;
-  const visibleActivities = hasMatch
-    ? ACTIVITIES.filter((activity, index) =>
-        (index < deferredIndex ? matches : deferredMatches).includes(activity),
-      )
-    : [getActivity(OTHER_KEY)];
+  const renderedMatches = isSettled ? matches : matches.slice(0, IMMEDIATE_ROW_COUNT);
+  const visibleActivities = hasMatch ? renderedMatches : [getActivity(OTHER_KEY)];
   const status = hasMatch
     ? formatCount(matches.length, 'result')
     : 'Nothing matches that. Try another word, or use Other.';

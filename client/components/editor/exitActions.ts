@@ -14,10 +14,9 @@ export function getActionAfterAdd(
   today: string,
 ): NavigationAction {
   const callerName = routes.at(-2)?.name;
-  // From Home, the message gives the total of another week.
-  const returnsHome =
-    callerName === 'Tabs' || (callerName !== 'Week' && isDateInWeek(today, weekStartDate));
-  return returnsHome
+  // On Home, the message gives the total of another week.
+  if (callerName === 'Tabs') return StackActions.pop();
+  return callerName !== 'Week' && isDateInWeek(today, weekStartDate)
     ? StackActions.popTo('Tabs', { screen: 'Home' })
     : StackActions.popTo('Week', { weekStartDate });
 }

@@ -50,7 +50,7 @@ export function useWorkoutForm(
     if (draftId === null) return;
     if (!hasChanges) return deleteDraft(draftId);
     saveDraft(context, { workoutId, form, draftId }).then(
-      () => setHasWriteFailed(false),
+      () => hasWriteFailed && setHasWriteFailed(false),
       () => setHasWriteFailed(true),
     );
   });
