@@ -7,14 +7,20 @@ import { devControls } from './devControls';
 import { PreviewPage, SecondTabPage } from './panel/PreviewPage';
 import { previewServices } from './previewServices';
 
-// Hides inactive tabs on web, as is the default on a phone.
-enableScreens();
+/** SQLite's worker starts only while the main thread is free. It then loads in parallel with React. */
+const WORKER_START_DELAY_MS = 20;
+
+function renderPreview(): void {
+  // Hides inactive tabs on web, as is the default on a phone.
+  enableScreens();
+  window.devControls = devControls;
+  registerRootComponent(PreviewPage);
+}
 
 // SQLite on web needs exclusive access to its file. The first tab holds this lock until it closes.
 void navigator.locks.request('briskweek-preview', { ifAvailable: true }, (lock) => {
   if (!lock) return registerRootComponent(SecondTabPage);
-  window.devControls = devControls;
   startImportTriggers(previewServices);
-  registerRootComponent(PreviewPage);
+  setTimeout(renderPreview, WORKER_START_DELAY_MS);
   return new Promise(() => undefined);
 });

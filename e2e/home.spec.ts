@@ -84,4 +84,40 @@ test('keeps imported watch records through a repeated import and a restart', asy
   await app.expectHomeWeek('10.3', 'Active');
   await expect(app.getScreen()).toContainText('Last week 8.5');
   await expect(app.getButton(/MET-hours, Watch$/)).toHaveCount(2);
+  await app.openTab('History');
+  await expect(app.getButton(/MET-hours, \w+ zone/)).toHaveText([
+    /Active.*10\.3/,
+    /Baseline3 workouts.*8\.5/,
+    /Shield4 workouts20\.2/,
+  ]);
+});
+
+/** Returns the number of distinct marker positions drawn while the total rises to 18.5. */
+async function countMarkerPositions(app) {
+  await app.launchApp();
+  await app.controls.addWorkouts([WEEK_OF_18_5[0]]);
+  await app.expectHomeWeek('3.5', 'Baseline');
+  const [positionCount] = await Promise.all([
+    app.page.getByRole('img', { name: 'Weekly gauge' }).evaluate(async (gauge) => {
+      const paths = new Set();
+      const getMarker = () => [...gauge.querySelectorAll('path')].at(-1);
+      // 18.5 is just beyond the middle of the scale.
+      while (getMarker().getBBox().x < gauge.querySelector('svg').clientWidth / 2) {
+        paths.add(getMarker().getAttribute('d'));
+        await new Promise(requestAnimationFrame);
+      }
+      return paths.size;
+    }),
+    app.controls.addWorkouts(WEEK_OF_18_5.slice(1)),
+  ]);
+  return positionCount;
+}
+
+test('animates the gauge to a new total', async ({ app }) => {
+  expect(await countMarkerPositions(app)).toBeGreaterThan(2);
+});
+
+test('moves the gauge without intermediate frames under reduced motion', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  expect(await countMarkerPositions(app)).toBeLessThanOrEqual(2);
 });

@@ -17,30 +17,26 @@ import type { UpdateForm } from './useWorkoutForm';
 const DURATION_KEYBOARD =
   Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';
 
-interface DurationPresetsProps extends Pick<FieldHandlers, 'changeText'> {
-  selectedMin: number | undefined;
+interface DurationPresetProps extends Pick<FieldHandlers, 'changeText'> {
+  presetMin: number;
+  isSelected: boolean;
 }
 
-const DurationPresets = memo(function DurationPresets({
-  selectedMin,
+const DurationPreset = memo(function DurationPreset({
+  presetMin,
+  isSelected,
   changeText,
-}: DurationPresetsProps): ReactNode {
-  const isNarrow = useIsNarrowWindow();
+}: DurationPresetProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (
-    <Row wrap gap={isNarrow ? 'xs' : 'sm'} role="radiogroup" aria-label="Usual times">
-      {DURATION_PRESETS_MIN.map((presetMin) => (
-        <ChoiceChip
-          key={presetMin}
-          grow
-          label={String(presetMin)}
-          aria-label={`${presetMin} minutes`}
-          isSelected={presetMin === selectedMin}
-          style={isLargeText && styles.largePreset}
-          onPress={() => changeText('duration', String(presetMin))}
-        />
-      ))}
-    </Row>
+    <ChoiceChip
+      grow
+      label={String(presetMin)}
+      aria-label={`${presetMin} minutes`}
+      isSelected={isSelected}
+      style={isLargeText && styles.largePreset}
+      onPress={() => changeText('duration', String(presetMin))}
+    />
   );
 });
 
@@ -56,6 +52,7 @@ export const DurationCard = memo(function DurationCard({
   updateForm,
   ...fieldHandlers
 }: DurationCardProps): ReactNode {
+  const isNarrow = useIsNarrowWindow();
   const duration = parseDuration(text);
   return (
     <SectionCard title="How long">
@@ -76,12 +73,16 @@ export const DurationCard = memo(function DurationCard({
         }}
         {...fieldHandlers}
       />
-      <DurationPresets
-        selectedMin={DURATION_PRESETS_MIN.find(
-          (presetMin) => duration.ok && duration.value === presetMin,
-        )}
-        changeText={fieldHandlers.changeText}
-      />
+      <Row wrap gap={isNarrow ? 'xs' : 'sm'} role="radiogroup" aria-label="Usual times">
+        {DURATION_PRESETS_MIN.map((presetMin) => (
+          <DurationPreset
+            key={presetMin}
+            presetMin={presetMin}
+            isSelected={duration.ok && duration.value === presetMin}
+            changeText={fieldHandlers.changeText}
+          />
+        ))}
+      </Row>
     </SectionCard>
   );
 });
