@@ -43,6 +43,7 @@ export const workoutTable = sqliteTable(
     start: text().notNull(),
     localDate: text().notNull(),
     durationMin: real().notNull(),
+    hasActiveDuration: integer({ mode: 'boolean' }).notNull(),
     energyKcal: real(),
     activeEnergyKcal: real(),
     avgHr: integer(),

@@ -74,13 +74,10 @@ export function parseRecordHeader(
       offsetMin === null
         ? formatDeviceStart(new Date(startMs))
         : formatStartAtOffset(startMs, offsetMin),
-    durationMin: getActiveDuration(record) ?? (endMs - startMs) / MS_PER_MINUTE,
+    durationMin: isPositiveNumber(record.activeDurationMin)
+      ? record.activeDurationMin
+      : (endMs - startMs) / MS_PER_MINUTE,
   });
-}
-
-/** Returns the minutes without pauses, or null when the source gives none. */
-export function getActiveDuration({ activeDurationMin }: HealthRecord): number | null {
-  return isPositiveNumber(activeDurationMin) ? activeDurationMin : null;
 }
 
 function isPositiveNumber(value: unknown): value is number {
@@ -108,10 +105,11 @@ export function convertHealthRecord(
     isPositiveNumber(recordedKcal) && isInRange(recordedKcal, ENERGY_RANGE_KCAL)
       ? recordedKcal
       : null;
+  const interval = { startMs: Date.parse(record.startDate), endMs: Date.parse(record.endDate) };
   const heartRate = summarizeHeartRate(
     Array.isArray(record.heartRateSamples) ? record.heartRateSamples : [],
     getHeartRateProfile(profile, now.getFullYear()),
-    { startMs: Date.parse(record.startDate), endMs: Date.parse(record.endDate) },
+    interval,
   );
   return createSuccess(
     scoreWorkout({
@@ -123,6 +121,7 @@ export function convertHealthRecord(
       activeEnergyKcal: record.energyKind === 'active' ? energyKcal : null,
       metOverride: null,
       weightKg: profile.weightKg,
+      hasActiveDuration: isPositiveNumber(record.activeDurationMin),
       hidden: false,
     }),
   );

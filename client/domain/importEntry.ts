@@ -1,6 +1,5 @@
 import {
   convertHealthRecord,
-  getActiveDuration,
   parseRecordHeader,
   type HealthRecord,
   type ImportedWorkout,
@@ -8,14 +7,8 @@ import {
 } from './healthRecord';
 import type { Profile } from './profile';
 
-export interface WorkoutEntry {
-  kind: 'workout';
-  value: ImportedWorkout;
-  /** False when `value.durationMin` is the elapsed time, which can include pauses. */
-  hasActiveDuration: boolean;
-}
-
-export type ImportEntry = WorkoutEntry | { kind: 'too-long'; value: RecordHeader };
+export type ImportEntry =
+  { kind: 'workout'; value: ImportedWorkout } | { kind: 'too-long'; value: RecordHeader };
 
 /** Tells the user about a record that exceeds the duration limit. */
 export interface ImportNotice extends RecordHeader {
@@ -30,8 +23,7 @@ export function createImportEntry(
 ): ImportEntry | null {
   try {
     const workout = convertHealthRecord(record, profile, now);
-    const hasActiveDuration = getActiveDuration(record) !== null;
-    if (workout.ok) return { kind: 'workout', value: workout.value, hasActiveDuration };
+    if (workout.ok) return { kind: 'workout', value: workout.value };
     const header = workout.error === 'too-long' ? parseRecordHeader(record, now) : null;
     return header?.ok ? { kind: 'too-long', value: header.value } : null;
   } catch {

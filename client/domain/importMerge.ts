@@ -1,5 +1,5 @@
+import type { ImportedWorkout } from './healthRecord';
 import type { HeartRateSummary } from './heartRate';
-import type { WorkoutEntry } from './importEntry';
 import { scoreWorkout, type Workout } from './workout';
 
 export interface MergeOptions {
@@ -22,10 +22,7 @@ function shouldReplaceHeartRate(
   return isSameSeries ? isHeartRateCorrection : !isSuperseded;
 }
 
-function selectSourceValues(
-  stored: Workout,
-  { value: incoming, hasActiveDuration }: WorkoutEntry,
-): Partial<Workout> {
+function selectSourceValues(stored: Workout, incoming: ImportedWorkout): Partial<Workout> {
   const { energyKcal, activeEnergyKcal } = incoming.energyKcal === null ? stored : incoming;
   // The stored offset is kept, so that a repeated read in another time zone moves nothing.
   const isSameInstant = Date.parse(incoming.start) === Date.parse(stored.start);
@@ -33,9 +30,11 @@ function selectSourceValues(
     externalId: incoming.externalId,
     start: isSameInstant ? stored.start : incoming.start,
     // Elapsed time is only an upper bound, so it must not undo a correction for pauses.
-    durationMin: hasActiveDuration
-      ? incoming.durationMin
-      : Math.min(stored.durationMin, incoming.durationMin),
+    durationMin:
+      stored.hasActiveDuration && !incoming.hasActiveDuration
+        ? Math.min(stored.durationMin, incoming.durationMin)
+        : incoming.durationMin,
+    hasActiveDuration: stored.hasActiveDuration || incoming.hasActiveDuration,
     energyKcal,
     activeEnergyKcal,
   };
@@ -45,12 +44,16 @@ function selectSourceValues(
  * Returns `stored` with the newer measurements of `incoming`, except absent or sparser ones. The
  * activity type, override, weight and `hidden` are kept.
  */
-export function mergeWorkout(stored: Workout, entry: WorkoutEntry, options: MergeOptions): Workout {
-  const heartRate = shouldReplaceHeartRate(stored, entry.value, options) ? entry.value : stored;
+export function mergeWorkout(
+  stored: Workout,
+  incoming: ImportedWorkout,
+  options: MergeOptions,
+): Workout {
+  const heartRate = shouldReplaceHeartRate(stored, incoming, options) ? incoming : stored;
   const { avgHr, peakHr, hrSampleCount, z4Min, z5Min } = heartRate;
   return scoreWorkout({
     ...stored,
-    ...(!options.isSuperseded && selectSourceValues(stored, entry)),
+    ...(!options.isSuperseded && selectSourceValues(stored, incoming)),
     avgHr,
     peakHr,
     hrSampleCount,

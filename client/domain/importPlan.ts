@@ -1,5 +1,5 @@
-import type { RecordHeader } from './healthRecord';
-import type { ImportEntry, ImportNotice, WorkoutEntry } from './importEntry';
+import type { ImportedWorkout, RecordHeader } from './healthRecord';
+import type { ImportEntry, ImportNotice } from './importEntry';
 import { mergeWorkout } from './importMerge';
 import type { Workout } from './workout';
 
@@ -56,12 +56,11 @@ export function planImport(
   const notices = new Map(storedNotices);
   const supersededIds = new Set(stored.supersededIds);
 
-  function applyWorkout(entry: WorkoutEntry): void {
-    const incoming = entry.value;
+  function applyWorkout(incoming: ImportedWorkout): void {
     const isSuperseded = supersededIds.has(incoming.externalId);
     const [match] = findMatches(workouts, incoming);
     if (match) {
-      const merged = mergeWorkout(match, entry, { isHeartRateCorrection, isSuperseded });
+      const merged = mergeWorkout(match, incoming, { isHeartRateCorrection, isSuperseded });
       if (match.externalId && match.externalId !== merged.externalId) {
         supersededIds.add(match.externalId);
       }
@@ -85,7 +84,7 @@ export function planImport(
   }
 
   for (const entry of entries) {
-    if (entry.kind === 'workout') applyWorkout(entry);
+    if (entry.kind === 'workout') applyWorkout(entry.value);
     else applyNotice(entry.value);
   }
 

@@ -42,6 +42,8 @@ export interface Workout extends WorkoutMeasurements, WorkoutScore {
   /** Bundle identifier or package name of the app that wrote the health record. */
   sourceId: string | null;
   sourceName: string | null;
+  /** True when `durationMin` is a source's time without pauses, not the elapsed time. */
+  hasActiveDuration: boolean;
   hidden: boolean;
   /** UTC ISO timestamps. */
   createdAt: string;

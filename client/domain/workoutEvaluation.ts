@@ -72,6 +72,7 @@ export function createBlankWorkout(id: string, weightKg: number, now: Date): Wor
     weightKg,
     z4Min: 0,
     z5Min: 0,
+    hasActiveDuration: false,
     hidden: false,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),

@@ -59,6 +59,7 @@ export function createSampleWorkout(fields: WorkoutFields): Workout {
     metOverride: null,
     z4Min: 0,
     z5Min: 0,
+    hasActiveDuration: false,
     hidden: false,
     createdAt,
     updatedAt: createdAt,

@@ -54,6 +54,7 @@ CREATE TABLE `workouts` (
 	`start` text NOT NULL,
 	`localDate` text NOT NULL,
 	`durationMin` real NOT NULL,
+	`hasActiveDuration` integer NOT NULL,
 	`energyKcal` real,
 	`activeEnergyKcal` real,
 	`avgHr` integer,

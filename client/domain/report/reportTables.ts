@@ -5,7 +5,6 @@ import type { MetMethod } from '../met';
 import { formatProtocolValue } from '../protocol';
 import { formatDecimal, formatFixed, formatMetHours } from '../rounding';
 import type { WeekOverview, WeekSummary } from '../weekSummary';
-import type { Workout } from '../workout';
 import { OVERLAP_LABEL, SOURCE_LABELS } from '../workoutLabels';
 import { formatWeeklyTotal, ZONE_LABELS } from '../zones';
 import type { ReportWeek } from './reportWeeks';

@@ -1,3 +1,4 @@
+import { parseRecordHeader } from '@/domain/healthRecord';
 import { createHealthConnectSource } from '@/services/health/healthConnect/healthConnectSource';
 import { createHealthKitSource } from '@/services/health/healthKit/healthKitSource';
 import { createFakeHealthConnect } from './fakes/fakeHealthConnect';
@@ -44,3 +45,7 @@ export async function traceCalls(store, operation) {
       skipCount: names.slice(0, index).filter((earlierName) => earlierName === name).length,
     }));
 }
+
+/** The duration that an import takes from `record`. */
+export const getDurationMin = (record) =>
+  parseRecordHeader(record, new Date(record.endDate)).value.durationMin;

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { PermissionDenied } from '@/services/health/types';
 import {
   connectHealthConnect,
+  getDurationMin,
   getRecordIds,
   getTimeDaysAgo,
   START,
@@ -134,7 +135,7 @@ describe('paging and changes tokens', () => {
     store.addWorkout({ id: 'added-again', start: getTimeDaysAgo(12) });
     expect((await source.queryWorkouts(nextAnchor)).records).toMatchObject([
       { uuid: 'added-again' },
-      { uuid: 'edited', activeDurationMin: 45 },
+      { uuid: 'edited', endDate: addMinutes(getTimeDaysAgo(10), 45) },
     ]);
   });
 });
@@ -180,7 +181,8 @@ describe('session times', () => {
   ])('formats the start for offset %j as %s', async (startZoneOffset, expected) => {
     const { store, readFirstRecord } = await connectHealthConnect();
     store.addWorkout({ id: 'a', start: '2027-01-07T09:00:00.123456789Z' }, { startZoneOffset });
-    expect(await readFirstRecord()).toMatchObject({ startDate: expected, activeDurationMin: 30 });
+    const record = await readFirstRecord();
+    expect([record.startDate, getDurationMin(record)]).toEqual([expected, 30]);
   });
 
   it('subtracts every pause segment and no rest segment', async () => {

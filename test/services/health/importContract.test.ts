@@ -181,3 +181,12 @@ describe('importWorkouts from Health Connect only', () => {
     expect(await listNewRows()).toMatchObject([{ energyKcal: null, metMethod: 'table', met: 9.8 }]);
   });
 });
+
+it('keeps the pauses of a Health Connect session that is rewritten without segments', async () => {
+  const { store, context, listNewRows } = await createImportFixture(connectHealthConnect);
+  store.addWorkout({ id: 'a', start: START, elapsedMin: 60, pausedMin: 20 });
+  await importWorkouts(context);
+  store.addWorkout({ id: 'a', start: START, elapsedMin: 60 });
+  await importWorkouts(context);
+  expect(await listNewRows()).toMatchObject([{ durationMin: 40 }]);
+});

@@ -1,7 +1,14 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { STORE_TIMEOUT_MS } from '@/services/health/storeTimeout';
 import { TimeoutError } from '@/services/timeout';
-import { getRecordIds, getTimeDaysAgo, PLATFORMS, START, traceCalls } from './connectedSources';
+import {
+  getDurationMin,
+  getRecordIds,
+  getTimeDaysAgo,
+  PLATFORMS,
+  START,
+  traceCalls,
+} from './connectedSources';
 import { addMinutes, createSamples, DEFAULT_SOURCE_ID } from './fakes/workoutInput';
 
 afterEach(() => vi.useRealTimers());
@@ -16,12 +23,12 @@ describe.each(PLATFORMS)('$platform source', ({ connectStore }) => {
         activityType: 'running',
         startDate: START,
         endDate: '2027-01-07T09:30:00.000Z',
-        activeDurationMin: 30,
         totalEnergyBurned: 320,
         energyKind: 'total',
         heartRateSamples: [],
         sourceId: DEFAULT_SOURCE_ID,
       });
+      expect(getDurationMin(await readFirstRecord())).toBe(30);
     });
 
     it.each([undefined, 0])('reports energy %s as null', async (energyKcal) => {
@@ -55,10 +62,8 @@ describe.each(PLATFORMS)('$platform source', ({ connectStore }) => {
       const start = getTimeDaysAgo(10);
       store.addWorkout({ id: 'a', start, elapsedMin: 5760 });
       store.addHeartRate(createSamples(start, [1, 2], 80));
-      expect(await readFirstRecord()).toMatchObject({
-        activeDurationMin: 5760,
-        heartRateSamples: [],
-      });
+      const record = await readFirstRecord();
+      expect([getDurationMin(record), record.heartRateSamples]).toEqual([5760, []]);
     });
 
     it('omits a malformed record and continues, in this query and the next', async () => {

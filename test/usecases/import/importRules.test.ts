@@ -96,7 +96,7 @@ describe('identity', () => {
   it('matches a rewritten record whose offset gives another date, and keeps the first date', async () => {
     const context = await createConnectedContext();
     const [original] = await importRecords(context, [
-      createRecord('a', { startDate: '2027-01-06T23:30:00-10:00' }),
+      createRecord('a', { startDate: '2027-01-06T23:30:00-10:00', activeDurationMin: 30 }),
     ]);
 
     const workouts = await importRecords(context, [
@@ -206,6 +206,14 @@ describe.each([
     expect(await importRecords(context, [createRecord(uuid, fields)])).toMatchObject([
       { durationMin: expected, metHours: (3.5 * expected) / 60 },
     ]);
+  });
+
+  it('takes a longer duration when the workout had no pauses', async () => {
+    const context = await createConnectedContext();
+    await importRecords(context, [createRecord('a')]);
+    expect(
+      await importRecords(context, [createRecord(uuid, { endDate: '2027-01-07T10:15:00Z' })]),
+    ).toMatchObject([{ durationMin: 45 }]);
   });
 
   it('replaces active energy with total energy', async () => {

@@ -9,14 +9,19 @@ export function mapSession(session: ExerciseSession): HealthRecord {
   const { metadata, startZoneOffset } = session;
   if (!metadata?.id) throw new TypeError('session.metadata.id is missing');
   const interval = parseInterval(session);
+  const formatInstant = (timeMs: number): string =>
+    startZoneOffset
+      ? formatStartAtOffset(timeMs, Math.round(startZoneOffset.totalSeconds / 60))
+      : new Date(timeMs).toISOString();
+  const activeMs = getActiveMs(session, interval);
+  // Many writers supply no segments, so their absence says nothing about pauses.
+  const hasPauses = activeMs < interval.endMs - interval.startMs;
   return {
     uuid: metadata.id,
     activityType: mapHealthConnectType(session.exerciseType),
-    startDate: startZoneOffset
-      ? formatStartAtOffset(interval.startMs, Math.round(startZoneOffset.totalSeconds / 60))
-      : new Date(interval.startMs).toISOString(),
-    endDate: new Date(interval.endMs).toISOString(),
-    activeDurationMin: getActiveMs(session, interval) / MS_PER_MINUTE,
+    startDate: formatInstant(interval.startMs),
+    endDate: formatInstant(interval.endMs),
+    activeDurationMin: hasPauses ? activeMs / MS_PER_MINUTE : undefined,
     totalEnergyBurned: null,
     heartRateSamples: [],
     sourceId: metadata.dataOrigin,
