@@ -16,14 +16,14 @@ export class DatabaseOpenError extends Error {
   }
 }
 
-/** A new file gets a new key: a key without a file can still decrypt copies of the deleted one. */
+/** Never replaces a stored key: one wrong answer from `hasDatabase` would lose all data. */
 async function resolveKey(keyStore: KeyStore, driver: DatabaseDriver): Promise<string> {
   const key = await keyStore.readKey().catch((error: unknown) => {
     throw new DatabaseOpenError('key-unavailable', error);
   });
-  if (!(await driver.hasDatabase())) return keyStore.createKey();
-  if (key === null) throw new DatabaseOpenError('unreadable');
-  return key;
+  if (key !== null) return key;
+  if (await driver.hasDatabase()) throw new DatabaseOpenError('unreadable');
+  return keyStore.createKey();
 }
 
 async function migrateSchema(connection: SqlConnection): Promise<void> {

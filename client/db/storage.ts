@@ -9,7 +9,7 @@ import { createTaskQueue } from './taskQueue';
 export interface Storage extends DatabaseAccess {
   /** A long task keeps this handle: after `destroy` it rejects instead of reaching a new file. */
   getDatabase(): Promise<Database>;
-  /** Deletes the file, then the key. After an interruption, the next open replaces the key. */
+  /** Deletes the file, then the key. An interruption between the two leaves a usable state. */
   destroy(): Promise<void>;
   /** `listener` runs after each commit and after `destroy`. Returns the unsubscriber. */
   subscribe(listener: () => void): () => void;

@@ -71,14 +71,14 @@ describe('start-up', () => {
     expect(readStoredFiles(directory)).not.toContain(false);
   });
 
-  it('replaces a key that has no database', async () => {
+  it('reuses a key that has no database', async () => {
     const directory = await createStoredDirectory();
     const [, key] = readStoredFiles(directory);
     rmSync(getDatabasePath(directory));
     expect(await loadSnapshot(createContext(directory))).toMatchObject({
       value: { profile: null },
     });
-    expect(readStoredFiles(directory)[1]).not.toBe(key);
+    expect(readStoredFiles(directory)[1]).toBe(key);
   });
 
   it.each([

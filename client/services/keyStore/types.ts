@@ -2,7 +2,7 @@
 export interface KeyStore {
   /** Resolves null when no key exists. Rejects when the keychain cannot be read. */
   readKey(): Promise<string | null>;
-  /** Generates, stores and returns a new key. It replaces any stored key. */
+  /** Generates, stores and returns a new key. */
   createKey(): Promise<string>;
   deleteKey(): Promise<void>;
 }
