@@ -1,7 +1,5 @@
 import { BRISK_WALK_KEY, getActivity, WALKING_KEY } from './activities';
-import type { NumberRange } from './limits';
 import { calculateMetHours } from './met';
-import { DAYS_PER_WEEK } from './weeks';
 import type { WeeklyZone } from './zones';
 
 /** One workout, repeated on `dayCount` days of a week. */
@@ -10,8 +8,6 @@ export interface WeeklyRoutine {
   durationMin: number;
   dayCount: number;
 }
-
-export const DAY_COUNT_RANGE: NumberRange = { min: 1, max: DAYS_PER_WEEK };
 
 /** The weekly guideline of the WHO (2020) and the American Cancer Society. */
 export const ACTIVITY_GUIDELINE = {

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from './dates';
 import { HEART_RATE_RANGE_BPM, isInRange } from './limits';
 import type { Profile } from './profile';
-import { quantizeValue, roundHalfUp } from './rounding';
+import { quantizeValue, roundHalfUp, roundUp } from './rounding';
 
 export interface HeartRateSample {
   /** ISO timestamp. */
@@ -26,6 +26,11 @@ export interface HeartRateSummary extends ZoneMinutes {
 }
 
 export type HeartRateFields = Pick<Profile, 'birthYear' | 'restingHr' | 'maxHr' | 'maxHrSource'>;
+
+interface HeartRateThresholds {
+  z4Bpm: number;
+  z5Bpm: number;
+}
 
 interface ParsedSample {
   timeMs: number;
@@ -52,15 +57,21 @@ export function getHeartRateProfile(
 }
 
 /** Returns the inclusive, unrounded lower bounds of zones 4 and 5 by heart-rate reserve. */
-export function getHeartRateThresholds({ restingHr, maxHr }: HeartRateProfile): {
-  z4Bpm: number;
-  z5Bpm: number;
-} {
+export function getHeartRateThresholds({
+  restingHr,
+  maxHr,
+}: HeartRateProfile): HeartRateThresholds {
   const reserve = maxHr - restingHr;
   return {
     z4Bpm: quantizeValue(restingHr + ZONE_4_RESERVE_FRACTION * reserve),
     z5Bpm: quantizeValue(restingHr + ZONE_5_RESERVE_FRACTION * reserve),
   };
+}
+
+/** Returns the lowest whole heart rate of zones 4 and 5. */
+export function getZoneStartRates(profile: HeartRateProfile): HeartRateThresholds {
+  const { z4Bpm, z5Bpm } = getHeartRateThresholds(profile);
+  return { z4Bpm: roundUp(z4Bpm), z5Bpm: roundUp(z5Bpm) };
 }
 
 /** Returns the valid samples from `startMs` to `endMs`, sorted, with one sample per instant. */

@@ -1,5 +1,6 @@
 import { getBirthYearRange } from './inputParsers';
 import {
+  DAY_COUNT_RANGE,
   DURATION_RANGE_MIN,
   ENERGY_RANGE_KCAL,
   HEART_RATE_RANGE_BPM,
@@ -16,6 +17,7 @@ function formatRange({ min, max }: NumberRange): string {
 
 export const ENERGY_MESSAGE = `Enter calories ${formatRange(ENERGY_RANGE_KCAL)} kcal.`;
 export const HEART_RATE_MESSAGE = `Enter a heart rate ${formatRange(HEART_RATE_RANGE_BPM)}, as a whole number.`;
+export const DAY_COUNT_MESSAGE = `Enter a whole number of days ${formatRange(DAY_COUNT_RANGE)}.`;
 export const MET_MESSAGE = `Enter a MET ${formatRange(MET_RANGE)}.`;
 
 export function getDurationMessage(error: InputErrorCode): string {

@@ -1,5 +1,6 @@
 import {
   AGE_RANGE_YEARS,
+  DAY_COUNT_RANGE,
   DURATION_RANGE_MIN,
   ENERGY_RANGE_KCAL,
   HEART_RATE_RANGE_BPM,
@@ -20,6 +21,7 @@ const ENERGY_SUFFIX = / ?(k?cals?|(kilo)?calories?)\.?$/;
 const KG_SUFFIX = / ?(kgs?|kilos?|kilograms?)\.?$/;
 const LB_SUFFIX = / ?(lbs?|pounds?)\.?$/;
 const HEART_RATE_SUFFIX = / ?(bpm|beats( (a|per) minute)?)\.?$/;
+const DAY_SUFFIX = / ?days?( (a|per) week)?$/;
 const MET_SUFFIX = / ?mets?\.?$/;
 
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
@@ -118,17 +120,18 @@ export function parseMet(text: string): ParseResult {
 }
 
 /** Parses an integer in `range`. `unitSuffix` matches an optional lower-case unit. */
-export function parseInteger(
-  text: string,
-  range: NumberRange,
-  unitSuffix: RegExp = /$/,
-): ParseResult {
+function parseInteger(text: string, range: NumberRange, unitSuffix: RegExp = /$/): ParseResult {
   return parseNumber(text, range, (normalized) => readInteger(normalized.replace(unitSuffix, '')));
 }
 
 /** Returns whole beats per minute. */
 export function parseHeartRate(text: string): ParseResult {
   return parseInteger(text, HEART_RATE_RANGE_BPM, HEART_RATE_SUFFIX);
+}
+
+/** Returns whole days per week. */
+export function parseDayCount(text: string): ParseResult {
+  return parseInteger(text, DAY_COUNT_RANGE, DAY_SUFFIX);
 }
 
 export function getBirthYearRange(currentYear: number): NumberRange {

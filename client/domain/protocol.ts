@@ -1,6 +1,5 @@
-import { getHeartRateThresholds, type HeartRateProfile } from './heartRate';
 import type { NumberRange } from './limits';
-import { formatDecimal, isAtLeast, roundUp } from './rounding';
+import { formatDecimal, isAtLeast } from './rounding';
 
 export interface TargetRange extends NumberRange {
   step: number;
@@ -27,10 +26,4 @@ export function getTargetProgress(value: number, target: number): TargetProgress
   const valueText = formatProtocolValue(value);
   if (isAtLeast(value, target)) return { valueText, status: 'reached' };
   return { valueText, status: valueText === String(target) ? 'rounded-up' : 'below' };
-}
-
-/** Returns the lowest whole heart rate of zones 4 and 5. */
-export function getZoneStartRates(profile: HeartRateProfile): { z4Bpm: number; z5Bpm: number } {
-  const { z4Bpm, z5Bpm } = getHeartRateThresholds(profile);
-  return { z4Bpm: roundUp(z4Bpm), z5Bpm: roundUp(z5Bpm) };
 }

@@ -2,7 +2,6 @@ import { CommonActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useDiscardGuard } from '@/components/editor/useDiscardGuard';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { ProfileSaveButton } from '@/components/profile/ProfileSaveButton';
 import { useProfileDraft } from '@/components/profile/useProfileDraft';
@@ -10,16 +9,17 @@ import { useProfileEditor } from '@/components/profile/useProfileEditor';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { useSetSnackbar } from '@/components/ui/SnackbarProvider';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useProfile } from '@/store/selectors';
 
 export function ProfileEditorScreen({ navigation }: RootScreenProps<'ProfileEditor'>): ReactNode {
   const setSnackbar = useSetSnackbar();
   const draft = useProfileDraft();
-  const { discardDialog, exitEditor } = useDiscardGuard(draft.isDirty, Keyboard.dismiss);
+  const { discardDialog, exitScreen } = useDiscardGuard(draft.isDirty, Keyboard.dismiss);
   const editor = useProfileEditor(draft, useProfile().disclaimerAcceptedAt, () => {
     setSnackbar({ text: 'Profile saved.' });
-    exitEditor(CommonActions.goBack());
+    exitScreen(CommonActions.goBack());
   });
 
   return (

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { getTargetProgress, getZoneStartRates } from '@/domain/protocol';
+import { getZoneStartRates } from '@/domain/heartRate';
+import { getTargetProgress } from '@/domain/protocol';
 
 it.each([
   [0, '0', 'below'],

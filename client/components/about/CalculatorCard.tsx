@@ -11,10 +11,10 @@ import { SPACING } from '@/constants/spacing';
 import { getActivity } from '@/domain/activities';
 import { formatWeeklyCalculation } from '@/domain/calculationSteps';
 import { DURATION_STEP_MIN, stepDurationMinutes } from '@/domain/durationStep';
-import { DAY_COUNT_RANGE, sumRoutineMetHours, type WeeklyRoutine } from '@/domain/exampleWeeks';
-import { getDurationMessage } from '@/domain/inputMessages';
-import { parseDuration, parseInteger } from '@/domain/inputParsers';
-import { clampToRange } from '@/domain/limits';
+import { sumRoutineMetHours, type WeeklyRoutine } from '@/domain/exampleWeeks';
+import { DAY_COUNT_MESSAGE, getDurationMessage } from '@/domain/inputMessages';
+import { parseDayCount, parseDuration } from '@/domain/inputParsers';
+import { clampToRange, DAY_COUNT_RANGE } from '@/domain/limits';
 import { formatDecimal, formatMetHours } from '@/domain/rounding';
 import {
   formatWeeklyTotal,
@@ -28,9 +28,6 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { ActivitySelect } from './ActivitySelect';
 import { useCalculatorActivity } from './CalculatorActivity';
 import { LogWorkoutAction } from './LogWorkoutAction';
-
-const DAY_SUFFIX = / ?days?( (a|per) week)?$/;
-const DAY_COUNT_MESSAGE = `Enter a whole number of days between ${DAY_COUNT_RANGE.min} and ${DAY_COUNT_RANGE.max}.`;
 
 function WeeklyResult({ routine }: { routine: WeeklyRoutine }): ReactNode {
   const { activityType, durationMin, dayCount } = routine;
@@ -60,7 +57,7 @@ function CalculatorForm(): ReactNode {
   const [durationText, setDurationText] = useState('60');
   const [dayCountText, setDayCountText] = useState('5');
   const duration = parseDuration(durationText);
-  const dayCount = parseInteger(dayCountText, DAY_COUNT_RANGE, DAY_SUFFIX);
+  const dayCount = parseDayCount(dayCountText);
   return (
     <>
       <NumberField

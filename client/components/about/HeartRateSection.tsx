@@ -6,13 +6,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import {
   getHeartRateProfile,
   getHeartRateThresholds,
+  getZoneStartRates,
   MAX_HR_AT_BIRTH,
   MAX_SAMPLE_GAP_MIN,
   ZONE_4_RESERVE_FRACTION,
   ZONE_5_RESERVE_FRACTION,
 } from '@/domain/heartRate';
 import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MIN } from '@/domain/met';
-import { getZoneStartRates } from '@/domain/protocol';
 import { formatDecimal } from '@/domain/rounding';
 import { useCurrentYear, useProfile } from '@/store/selectors';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { CalculationSteps } from '@/components/calculation/CalculationSteps';
-import { FactList, type Fact } from '@/components/safety/FactList';
 import { AppText } from '@/components/ui/AppText';
+import { FactList, type Fact } from '@/components/ui/FactList';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { getDisplayedFigures } from '@/domain/calculationFigures';
 import { MET_RANGE } from '@/domain/limits';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { DataSafetyFacts } from '@/components/safety/DataSafetyFacts';
-import { FactList, type Fact } from '@/components/safety/FactList';
 import { MedicalDisclaimer } from '@/components/safety/MedicalDisclaimer';
+import { FactList, type Fact } from '@/components/ui/FactList';
 import { Column } from '@/components/ui/FlexLayout';
 
 import { TopicCard } from './TopicCard';

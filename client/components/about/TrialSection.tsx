@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { FactList, type Fact } from '@/components/safety/FactList';
 import { TrialResults } from '@/components/trial/TrialResults';
 import { AppText } from '@/components/ui/AppText';
+import { FactList, type Fact } from '@/components/ui/FactList';
 import { BRISK_WALK_KEY, getActivity } from '@/domain/activities';
 import type { NumberRange } from '@/domain/limits';
 import { calculateRequiredMinutes } from '@/domain/met';

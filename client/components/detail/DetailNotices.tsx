@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { EnergyWarningNotice } from '@/components/editor/EnergyWarningNotice';
-import { useWorkoutActions } from '@/components/editor/useWorkoutActions';
-import { formatOverlapMessage } from '@/components/editor/workoutText';
 import { InlineNotice } from '@/components/ui/InlineNotice';
+import { EnergyWarningNotice } from '@/components/workout/EnergyWarningNotice';
+import { useWorkoutActions } from '@/components/workout/useWorkoutActions';
+import { formatOverlapMessage } from '@/components/workout/workoutText';
 import { createEditForm } from '@/domain/workoutForm';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { WorkoutDetail } from '@/usecases/loadWorkoutDetail';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { getActivityIconName } from '@/components/activity/activityIcons';
-import { formatWorkoutStart, METHOD_LABELS } from '@/components/editor/workoutText';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { TagChip } from '@/components/ui/TagChip';
+import { formatWorkoutStart, METHOD_LABELS } from '@/components/workout/workoutText';
 import { getActivity } from '@/domain/activities';
 import { formatMetHours } from '@/domain/rounding';
 import type { Workout } from '@/domain/workout';

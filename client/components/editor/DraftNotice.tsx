@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { InlineNotice } from '@/components/ui/InlineNotice';
+import { formatRelativeDay } from '@/components/workout/workoutText';
 import { getActivity } from '@/domain/activities';
 import { getDeviceDate } from '@/domain/dates';
 import { getFormDate } from '@/domain/workoutForm';
 
 import type { DraftState } from './useWorkoutForm';
-import { formatRelativeDay } from './workoutText';
 
 interface DraftNoticeProps {
   draft: DraftState;

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { InlineNotice } from '@/components/ui/InlineNotice';
+import { EnergyWarningNotice } from '@/components/workout/EnergyWarningNotice';
 import { getActivity } from '@/domain/activities';
 import { getEnergyWarning, type EnergyKind } from '@/domain/met';
 import { formatMet } from '@/domain/rounding';
@@ -12,7 +13,6 @@ import type { FormErrors, FormEvaluation } from '@/domain/workoutEvaluation';
 import type { WorkoutForm } from '@/domain/workoutForm';
 
 import { EditorField, type FieldHandlers } from './EditorField';
-import { EnergyWarningNotice } from './EnergyWarningNotice';
 import type { UpdateForm } from './useWorkoutForm';
 
 const ENERGY_KINDS: { energyKind: EnergyKind; label: string }[] = [

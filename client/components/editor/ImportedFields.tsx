@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { SectionCard } from '@/components/ui/SectionCard';
+import { EnergyWarningNotice } from '@/components/workout/EnergyWarningNotice';
+import { formatWorkoutStart } from '@/components/workout/workoutText';
 import { formatDecimal } from '@/domain/rounding';
 import { useToday } from '@/store/selectors';
 
 import type { FormSectionProps } from './EnergyFields';
-import { EnergyWarningNotice } from './EnergyWarningNotice';
 import { OverrideField } from './OverrideField';
-import { formatWorkoutStart } from './workoutText';
 
 /** Replaces the time, the start and More details for an imported workout. */
 export function ImportedFields({

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/FlexLayout';
 import { TextButton } from '@/components/ui/TextButton';
+import { METHOD_LABELS } from '@/components/workout/workoutText';
 import { SPACING } from '@/constants/spacing';
 import { formatCalculation } from '@/domain/calculationSteps';
 import { getEnergyWarning, type EnergyWarning } from '@/domain/met';
@@ -15,7 +16,6 @@ import { useIsLargeText } from '@/hooks/useAppearance';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 import type { WorkoutPreview } from './useWorkoutPreview';
 import { WeekChangeText } from './WeekChangeText';
-import { METHOD_LABELS } from './workoutText';
 
 /** The usual height of a result, kept without one so that typing does not move the form. */
 const MIN_RESULT_HEIGHT = 97;

@@ -6,6 +6,7 @@ import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { FieldError } from '@/components/ui/FieldError';
 import { Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
+import { formatRelativeDay } from '@/components/workout/workoutText';
 import { formatTime, formatWeekRange } from '@/domain/dateFormats';
 import { addCalendarDays, getDeviceDate, getLocalDate } from '@/domain/dates';
 import { getWeekStartDate, isDateInWeek } from '@/domain/weeks';
@@ -14,7 +15,6 @@ import { useAppContext, useProfile } from '@/store/selectors';
 
 import type { RegisterField } from './useFieldFocus';
 import type { UpdateForm } from './useWorkoutForm';
-import { formatRelativeDay } from './workoutText';
 
 interface StartCardProps {
   /** The start that a save would store. */

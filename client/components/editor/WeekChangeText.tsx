@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { formatWeekSubject } from '@/components/workout/workoutText';
 import { ZoneName } from '@/components/zone/ZoneName';
 import type { WeekChange } from '@/domain/weekChange';
 import { formatWeeklyTotal, getWeeklyZone } from '@/domain/zones';
 import { useToday } from '@/store/selectors';
-
-import { formatWeekSubject } from './workoutText';
 
 export function WeekChangeText({ weekStartDate, beforeMetH, afterMetH }: WeekChange): ReactNode {
   const subject = formatWeekSubject(weekStartDate, useToday());

@@ -5,15 +5,18 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
+import { DeleteWorkoutButton } from '@/components/workout/DeleteWorkoutButton';
+import { useWorkoutActions } from '@/components/workout/useWorkoutActions';
+import { formatOverlapMessage } from '@/components/workout/workoutText';
 import { SPACING } from '@/constants/spacing';
 import { getDeviceDate } from '@/domain/dates';
 import { hasOptionalValues, OPTIONAL_FIELDS } from '@/domain/workoutForm';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { EditorSetup } from '@/usecases/loadEditorSetup';
 
 import { ActivityChips } from './ActivityChips';
-import { DeleteWorkoutButton } from './DeleteWorkoutButton';
 import { DraftNotice } from './DraftNotice';
 import { DurationCard } from './DurationCard';
 import { EditorFooter } from './EditorFooter';
@@ -23,14 +26,11 @@ import { LiveResult } from './LiveResult';
 import { MoreDetailsCard } from './MoreDetailsCard';
 import { StartCard } from './StartCard';
 import { useCurrentMinute } from './useCurrentMinute';
-import { useDiscardGuard } from './useDiscardGuard';
 import { useEditorLayout } from './useEditorLayout';
 import { useFieldFocus } from './useFieldFocus';
 import { useVisibleErrors } from './useVisibleErrors';
-import { useWorkoutActions } from './useWorkoutActions';
 import { useWorkoutForm } from './useWorkoutForm';
 import { useWorkoutPreview } from './useWorkoutPreview';
-import { formatOverlapMessage } from './workoutText';
 
 interface WorkoutEditorProps extends Pick<RootScreenProps<'WorkoutEditor'>, 'navigation'> {
   setup: EditorSetup;
@@ -46,7 +46,7 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
   const layout = useEditorLayout();
   const { visibleHeight, isResultPinned, isHeaderPinned } = layout;
   const { scrollRef, contentRef, registerField, focusField } = useFieldFocus(visibleHeight);
-  const { discardDialog, confirmDiscard, exitEditor } = useDiscardGuard(
+  const { discardDialog, confirmDiscard, exitScreen } = useDiscardGuard(
     hasChanges,
     draft.discardOwnDraft,
   );
@@ -58,7 +58,7 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
   const saveAction = useAsyncAction(async () => {
     Keyboard.dismiss();
     const { weekChange } = await saveWithUndo({ workoutId, form, draftId: draft.draftId });
-    exitEditor(
+    exitScreen(
       storedWorkout
         ? StackActions.pop()
         : getActionAfterAdd(navigation.getState(), weekChange.weekStartDate, getDeviceDate(now)),
@@ -155,7 +155,7 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
         {storedWorkout && (
           <DeleteWorkoutButton
             workoutId={workoutId}
-            onDeleted={() => exitEditor(getActionAfterDelete(navigation.getState()))}
+            onDeleted={() => exitScreen(getActionAfterDelete(navigation.getState()))}
           />
         )}
       </View>

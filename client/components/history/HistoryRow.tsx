@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { TouchTarget } from '@/components/ui/TouchTarget';
-import { OverlapChip } from '@/components/week/OverlapChip';
+import { OverlapChip } from '@/components/workout/OverlapChip';
 import { ZoneChip } from '@/components/zone/ZoneChip';
 import { formatWeekRange } from '@/domain/dateFormats';
 import { IN_PROGRESS_LABEL } from '@/domain/history';

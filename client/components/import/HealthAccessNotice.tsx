@@ -5,8 +5,10 @@ import { useReportedAction } from '@/hooks/useReportedAction';
 import { useAppContext, useSettings } from '@/store/selectors';
 import { useImportStatus } from '@/store/useImportStatus';
 import { useStorageQuery } from '@/store/useStorageQuery';
-import { disconnectHealthSource, getConnectMessage } from '@/usecases/connectHealthSource';
+import { disconnectHealthSource } from '@/usecases/connectHealthSource';
 import { isHealthAccessUnconfirmed } from '@/usecases/importNotices';
+
+import { getConnectFailureMessage } from './connectionText';
 
 /** Offers the system settings when health access is denied, or may be. */
 export function HealthAccessNotice(): ReactNode {
@@ -29,7 +31,7 @@ export function HealthAccessNotice(): ReactNode {
       tone={isDenied ? 'warning' : 'info'}
       message={
         isDenied
-          ? getConnectMessage('denied', storeName)
+          ? getConnectFailureMessage('denied', storeName)
           : `No workouts have arrived from ${storeName} yet. If you expected some, check that Briskweek is allowed to read them.`
       }
       actions={[

@@ -5,7 +5,8 @@ import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useReportedAction } from '@/hooks/useReportedAction';
 import { useAppContext, useSettings } from '@/store/selectors';
 import { useNotificationAccess } from '@/store/useNotificationAccess';
-import { disconnectHealthSource, enableNotifications } from '@/usecases/connectHealthSource';
+import { disconnectHealthSource } from '@/usecases/connectHealthSource';
+import { enableNotifications } from '@/usecases/enableNotifications';
 import { updateSettings } from '@/usecases/updateSettings';
 
 import { HealthAccessNotice } from './HealthAccessNotice';

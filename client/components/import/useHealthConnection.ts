@@ -2,7 +2,9 @@ import { useState } from 'react';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppContext } from '@/store/selectors';
-import { connectHealthSource, getConnectMessage } from '@/usecases/connectHealthSource';
+import { connectHealthSource } from '@/usecases/connectHealthSource';
+
+import { getConnectFailureMessage } from './connectionText';
 
 interface HealthConnection {
   connect: () => Promise<void>;
@@ -21,7 +23,7 @@ export function useHealthConnection(
     const outcome = await connectHealthSource(context).catch(() => 'error' as const);
     // HealthAccessNotice reports a denial for as long as it lasts.
     if (outcome === 'connected' || outcome === 'denied') return onImportEnabled?.();
-    setErrorMessage(getConnectMessage(outcome, context.services.healthSource.displayName));
+    setErrorMessage(getConnectFailureMessage(outcome, context.services.healthSource.displayName));
   });
   return { connect: run, isPending, errorMessage };
 }

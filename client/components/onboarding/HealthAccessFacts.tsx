@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { FactList } from '@/components/safety/FactList';
+import { FactList } from '@/components/ui/FactList';
 import { BACKFILL_WEEK_COUNT } from '@/services/health/types';
 
 export function HealthAccessFacts({ storeName }: { storeName: string }): ReactNode {

@@ -1,8 +1,8 @@
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useDiscardGuard } from '@/components/editor/useDiscardGuard';
 import { useProfileDraft, type ProfileDraft } from '@/components/profile/useProfileDraft';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 /** The state that outlives a step, which unmounts on Back. */
 interface OnboardingState {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { FactList, type Fact } from './FactList';
+import { FactList, type Fact } from '@/components/ui/FactList';
 
 const DISCLAIMER_FACTS: Fact[] = [
   {

@@ -1,10 +1,10 @@
 import {
   getHeartRateProfile,
+  getZoneStartRates,
   ZONE_4_RESERVE_FRACTION,
   ZONE_5_RESERVE_FRACTION,
 } from '../heartRate';
 import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MIN } from '../met';
-import { getZoneStartRates } from '../protocol';
 import { formatDecimal } from '../rounding';
 import { TRIAL } from '../trial';
 import { OVERLAP_LABEL } from '../workoutLabels';

@@ -7,8 +7,8 @@ interface DiscardGuard {
   discardDialog: ReactNode;
   /** Calls `discardChanges` at once without changes, and otherwise after the user agrees. */
   confirmDiscard: (discardChanges: () => void) => void;
-  /** Leaves the editor without asking. Only the first call has an effect. */
-  exitEditor: (action: NavigationAction) => void;
+  /** Leaves the screen without asking. Only the first call has an effect. */
+  exitScreen: (action: NavigationAction) => void;
 }
 
 /** Asks before the Close button, the Android back button or the iOS swipe loses changes. */
@@ -22,14 +22,14 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard: () => void): Dis
     else discardChanges();
   }
 
-  function exitEditor(action: NavigationAction): void {
+  function exitScreen(action: NavigationAction): void {
     setExitAction((firstAction) => firstAction ?? action);
   }
 
   usePreventRemove(hasChanges && !exitAction, ({ data }) =>
     confirmDiscard(() => {
       onDiscard();
-      exitEditor(data.action);
+      exitScreen(data.action);
     }),
   );
 
@@ -52,5 +52,5 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard: () => void): Dis
       onCancel={() => setPendingDiscard(null)}
     />
   );
-  return { discardDialog, confirmDiscard, exitEditor };
+  return { discardDialog, confirmDiscard, exitScreen };
 }

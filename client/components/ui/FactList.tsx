@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { IconName } from '@/components/ui/AppIcon';
-import { AppText } from '@/components/ui/AppText';
-import { Column, Row } from '@/components/ui/FlexLayout';
-import { IconBadge } from '@/components/ui/IconBadge';
 import { useIsLargeText } from '@/hooks/useAppearance';
+
+import type { IconName } from './AppIcon';
+import { AppText } from './AppText';
+import { Column, Row } from './FlexLayout';
+import { IconBadge } from './IconBadge';
 
 export interface Fact {
   icon: IconName;
