@@ -2,8 +2,8 @@ import { DrizzleQueryError } from 'drizzle-orm/errors';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection } from '@/services/database/types';
+import { createTaskQueue } from '@/services/taskQueue';
 
-import { createTaskQueue } from './taskQueue';
 import { runTransaction } from './transaction';
 
 export type Orm = SqliteRemoteDatabase;

@@ -1,9 +1,9 @@
 import type { DatabaseDriver } from '@/services/database/types';
 import type { KeyStore } from '@/services/keyStore/types';
+import { createTaskQueue } from '@/services/taskQueue';
 
 import { createDatabase, type Database, type DatabaseAccess } from './database';
 import { openConnection } from './openConnection';
-import { createTaskQueue } from './taskQueue';
 
 /** Owns the single connection. `read` and `write` open it on demand. */
 export interface Storage extends DatabaseAccess {

@@ -1,3 +1,4 @@
+import { getYear } from './dates';
 import { getWeekEndDate } from './weeks';
 
 /**
@@ -31,7 +32,7 @@ export const formatDate = createFormatter({ day: 'numeric', month: 'short', year
  */
 export function formatWeekRange(weekStartDate: string, today: string): string {
   const endDate = getWeekEndDate(weekStartDate);
-  const isEarlierYear = endDate.slice(0, 4) < today.slice(0, 4);
+  const isEarlierYear = getYear(endDate) < getYear(today);
   const startText = formatDayAndMonth(weekStartDate);
   const endText = isEarlierYear ? formatDate(endDate) : formatDayAndMonth(endDate);
   const isSameMonth = weekStartDate.slice(0, 7) === endDate.slice(0, 7);

@@ -35,6 +35,10 @@ export function getDeviceDate(time: Date): string {
   return getLocalDate(formatDeviceStart(time));
 }
 
+export function getYear(date: string): number {
+  return Number(date.slice(0, 4));
+}
+
 /** Calendar arithmetic runs in UTC, where every day has 24 hours. */
 export function addCalendarDays(date: string, dayCount: number): string {
   return getLocalDate(new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString());

@@ -1,6 +1,11 @@
 import { clampToRange, DURATION_RANGE_MIN } from './limits';
 
-export const DURATION_STEP_MIN = 5;
+const DURATION_STEP_MIN = 5;
+
+export const DURATION_STEP_LABELS = {
+  decreaseLabel: `${DURATION_STEP_MIN} minutes less`,
+  increaseLabel: `${DURATION_STEP_MIN} minutes more`,
+};
 
 /** Returns the duration after one press of minus or plus. */
 export function stepDurationMinutes(durationMin: number, direction: -1 | 1): number {

@@ -2,6 +2,7 @@ import { MS_PER_MINUTE } from './dates';
 import { HEART_RATE_RANGE_BPM, isInRange } from './limits';
 import type { Profile } from './profile';
 import { quantizeValue, roundHalfUp, roundUp } from './rounding';
+import type { TimeInterval } from './timeInterval';
 
 export interface HeartRateSample {
   /** ISO timestamp. */
@@ -108,7 +109,7 @@ function sumZoneMinutes(samples: readonly ParsedSample[], profile: HeartRateProf
 export function summarizeHeartRate(
   samples: readonly HeartRateSample[],
   profile: HeartRateProfile,
-  interval: { startMs: number; endMs: number },
+  interval: TimeInterval,
 ): HeartRateSummary {
   const parsed = parseSamples(samples, interval.startMs, interval.endMs);
   const hrSampleCount = parsed.length;

@@ -5,7 +5,7 @@ import { formatMetHours } from './rounding';
 import { isDateInWeek } from './weeks';
 import type { WeekSummary } from './weekSummary';
 import type { Workout } from './workout';
-import { formatWeeklyTotal, ZONE_LABELS } from './zones';
+import { formatTotalWithZone } from './zones';
 
 interface NotificationText {
   title: string;
@@ -20,11 +20,11 @@ export function shouldSummarizeImport(workoutCount: number, isBackfill: boolean)
   return workoutCount > (isBackfill ? 1 : MAX_NOTIFICATIONS_PER_IMPORT);
 }
 
-function formatWeekLine({ weekStartDate, totalMetH, zone }: WeekSummary, today: string): string {
+function formatWeekLine({ weekStartDate, totalMetH }: WeekSummary, today: string): string {
   const weekName = isDateInWeek(today, weekStartDate)
     ? 'This week'
     : `Week of ${formatWeekRange(weekStartDate, today)}`;
-  return `${weekName}: ${formatWeeklyTotal(totalMetH)} MET-hours, ${ZONE_LABELS[zone]} zone.`;
+  return `${weekName}: ${formatTotalWithZone(totalMetH)}.`;
 }
 
 export function formatWorkoutNotification(

@@ -1,12 +1,8 @@
 import { MS_PER_MINUTE } from './dates';
+import { getLengthMs, getOverlapMs, type TimeInterval } from './timeInterval';
 import type { Workout } from './workout';
 
 type TimedWorkout = Pick<Workout, 'start' | 'durationMin'>;
-
-export interface TimeInterval {
-  startMs: number;
-  endMs: number;
-}
 
 export function getWorkoutInterval({ start, durationMin }: TimedWorkout): TimeInterval {
   const startMs = Date.parse(start);
@@ -15,8 +11,7 @@ export function getWorkoutInterval({ start, durationMin }: TimedWorkout): TimeIn
 
 /** True when the intervals share more than 50% of the shorter one. */
 export function isOverlapping(left: TimeInterval, right: TimeInterval): boolean {
-  const sharedMs = Math.min(left.endMs, right.endMs) - Math.max(left.startMs, right.startMs);
-  return sharedMs * 2 > Math.min(left.endMs - left.startMs, right.endMs - right.startMs);
+  return getOverlapMs(left, right) * 2 > Math.min(getLengthMs(left), getLengthMs(right));
 }
 
 /** Returns the ids of all workouts that overlap another. */

@@ -1,6 +1,7 @@
-import { addCalendarDays, getLocalDate } from './dates';
+import { addCalendarDays, getLocalDate, MS_PER_DAY } from './dates';
 
 export const DAYS_PER_WEEK = 7;
+export const MS_PER_WEEK = DAYS_PER_WEEK * MS_PER_DAY;
 
 /** Returns the first date of the week containing `start` (a start or a date). 0 is Sunday. */
 export function getWeekStartDate(start: string, weekStart: number): string {

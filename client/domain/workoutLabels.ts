@@ -5,3 +5,4 @@ export const SOURCE_LABELS: Record<Workout['source'], string> = {
   health: 'Watch',
 };
 export const OVERLAP_LABEL = 'Overlap';
+export const HIGH_INTENSITY_LABEL = 'High intensity';

@@ -5,7 +5,8 @@ import {
   isFutureStart,
   MS_PER_MINUTE,
 } from './dates';
-import { getWorkoutInterval, isOverlapping, type TimeInterval } from './overlap';
+import { getWorkoutInterval, isOverlapping } from './overlap';
+import { getOverlapMs, type TimeInterval } from './timeInterval';
 import type { Workout } from './workout';
 
 /** What the user has chosen so far. With both null, the workout ends now. */
@@ -25,7 +26,7 @@ function subtractDuration(endMs: number, durationMin: number): number {
 }
 
 function isIntersecting(left: TimeInterval, right: TimeInterval): boolean {
-  return left.startMs < right.endMs && right.startMs < left.endMs;
+  return getOverlapMs(left, right) > 0;
 }
 
 /** Returns the calendar date of the start. Other workouts never change it. */

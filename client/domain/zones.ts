@@ -46,6 +46,11 @@ export function formatZoneRange(zone: WeeklyZone): string {
   return start === 0 ? `below ${end}` : `${start} to below ${end}`;
 }
 
+/** Gives "Baseline below 9" and likewise for each higher zone. */
+export function listZoneRanges(): string[] {
+  return WEEKLY_ZONES.map((zone) => `${ZONE_LABELS[zone]} ${formatZoneRange(zone)}`);
+}
+
 /** True when `totalMetH` displays as a threshold that it has not reached, as 19.95 does. */
 export function isRoundedUpToThreshold(totalMetH: number): boolean {
   return getWeeklyZone(roundHalfUp(totalMetH, 1)) !== getWeeklyZone(totalMetH);
@@ -57,4 +62,9 @@ export const ROUNDED_UP_PREFIX = 'just under';
 export function formatWeeklyTotal(totalMetH: number): string {
   const total = formatMetHours(totalMetH);
   return isRoundedUpToThreshold(totalMetH) ? `${ROUNDED_UP_PREFIX} ${total}` : total;
+}
+
+/** Gives "18.5 MET-hours, Active zone". */
+export function formatTotalWithZone(totalMetH: number): string {
+  return `${formatWeeklyTotal(totalMetH)} MET-hours, ${ZONE_LABELS[getWeeklyZone(totalMetH)]} zone`;
 }

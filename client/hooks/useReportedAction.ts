@@ -1,6 +1,6 @@
 import { useSetSnackbar } from '@/components/ui/SnackbarProvider';
 
-const SAVE_FAILURE_MESSAGE = 'That change could not be saved. Please try again.';
+export const SAVE_FAILURE_MESSAGE = 'That change could not be saved. Please try again.';
 
 /** Wraps `action` so that a rejection displays `failureMessage` in the snackbar. */
 export function useReportedAction<Args extends unknown[]>(

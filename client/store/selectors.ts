@@ -2,7 +2,9 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand/react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { getYear } from '@/domain/dates';
 import type { Profile } from '@/domain/profile';
+import { requireValue } from '@/domain/requireValue';
 import type { Settings } from '@/domain/settings';
 import type { WeekOverview } from '@/domain/weekSummary';
 import type { AppContext } from '@/usecases/appContext';
@@ -10,11 +12,6 @@ import type { AppContext } from '@/usecases/appContext';
 import type { AppState, AppStore } from './appStore';
 
 export const AppStoreContext = createContext<AppStore | null>(null);
-
-function requireValue<T>(value: T | null | undefined, name: string): T {
-  if (value === null || value === undefined) throw new Error(`${name} is not available`);
-  return value;
-}
 
 export function useAppState<T>(selector: (state: AppState) => T): T {
   return useStore(requireValue(useContext(AppStoreContext), 'AppStoreContext'), selector);
@@ -45,7 +42,7 @@ export function useToday(): string {
 }
 
 export function useCurrentYear(): number {
-  return new Date(useToday()).getUTCFullYear();
+  return getYear(useToday());
 }
 
 export function useCurrentWeek(): WeekOverview {

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createTaskQueue } from '@/db/taskQueue';
 import type { QueryProgress } from '@/services/health/types';
+import { createTaskQueue } from '@/services/taskQueue';
 
 /** Only 'denied' needs the user; the next trigger retries the others. */
 export type ImportFailure = 'denied' | 'query-error' | 'storage-error';

@@ -1,4 +1,4 @@
-import { createTaskQueue } from '@/db/taskQueue';
+import { createTaskQueue } from '@/services/taskQueue';
 import type { AppServices } from '@/services/types';
 
 import { settlePlatformCall } from './platformCall';

@@ -8,6 +8,7 @@ import {
 import type { HealthRecord } from '@/domain/healthRecord';
 import type { Profile } from '@/domain/profile';
 import { scoreWorkout, type Workout } from '@/domain/workout';
+import { createBlankWorkout } from '@/domain/workoutEvaluation';
 
 export const SAMPLE_PROFILE: Profile = {
   weightKg: 70,
@@ -41,30 +42,12 @@ export type WorkoutFields = Pick<Workout, 'start'> & Partial<Workout>;
 
 /** Returns a scored manual 30-minute walk, with `fields` overriding the defaults. */
 export function createSampleWorkout(fields: WorkoutFields): Workout {
-  const createdAt = new Date(fields.start).toISOString();
-  return scoreWorkout({
-    id: crypto.randomUUID(),
-    source: 'manual' as const,
-    externalId: null,
-    sourceId: null,
-    sourceName: null,
-    activityType: 'walking',
-    durationMin: 30,
-    energyKcal: null,
-    activeEnergyKcal: null,
-    avgHr: null,
-    peakHr: null,
-    hrSampleCount: 0,
-    weightKg: SAMPLE_PROFILE.weightKg,
-    metOverride: null,
-    z4Min: 0,
-    z5Min: 0,
-    hasActiveDuration: false,
-    hidden: false,
-    createdAt,
-    updatedAt: createdAt,
-    ...fields,
-  });
+  const base = createBlankWorkout(
+    crypto.randomUUID(),
+    SAMPLE_PROFILE.weightKg,
+    new Date(fields.start),
+  );
+  return scoreWorkout({ ...base, ...fields });
 }
 
 /** Returns `workoutCount` workouts that start before `now`, newest first. `workoutsPerDay` is at most 3. */

@@ -1,7 +1,7 @@
-import { getDeviceDate, MS_PER_DAY } from '@/domain/dates';
+import { getDeviceDate } from '@/domain/dates';
 import type { HealthRecord } from '@/domain/healthRecord';
 import type { Profile } from '@/domain/profile';
-import { addCalendarWeeks, DAYS_PER_WEEK, getWeekStartDate } from '@/domain/weeks';
+import { addCalendarWeeks, getWeekStartDate, MS_PER_WEEK } from '@/domain/weeks';
 import type { Workout } from '@/domain/workout';
 
 import watchFixture from '../../test/fixtures/health-records.json';
@@ -13,7 +13,6 @@ export interface Scenario {
   healthRecords?: HealthRecord[];
 }
 
-const MS_PER_WEEK = DAYS_PER_WEEK * MS_PER_DAY;
 const LARGE_WORKOUT_COUNT = 10_000;
 const LARGE_WORKOUTS_PER_DAY = LARGE_WORKOUT_COUNT / 3652;
 

@@ -2,6 +2,7 @@ import { createContext, useContext, useMemo, useState, type ReactNode } from 're
 
 import { useActivityPicker } from '@/components/activity/useActivityPicker';
 import { BRISK_WALK_KEY, getActivity, type Activity } from '@/domain/activities';
+import { requireValue } from '@/domain/requireValue';
 
 interface CalculatorActivity {
   activity: Activity;
@@ -25,7 +26,5 @@ export function CalculatorActivityProvider({ children }: { children: ReactNode }
 }
 
 export function useCalculatorActivity(): CalculatorActivity {
-  const value = useContext(CalculatorActivityContext);
-  if (!value) throw new Error('CalculatorActivityContext is not available');
-  return value;
+  return requireValue(useContext(CalculatorActivityContext), 'CalculatorActivityContext');
 }

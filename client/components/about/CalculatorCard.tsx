@@ -10,7 +10,7 @@ import { ZoneName } from '@/components/zone/ZoneName';
 import { SPACING } from '@/constants/spacing';
 import { getActivity } from '@/domain/activities';
 import { formatWeeklyCalculation } from '@/domain/calculationSteps';
-import { DURATION_STEP_MIN, stepDurationMinutes } from '@/domain/durationStep';
+import { DURATION_STEP_LABELS, stepDurationMinutes } from '@/domain/durationStep';
 import { sumRoutineMetHours, type WeeklyRoutine } from '@/domain/exampleWeeks';
 import { DAY_COUNT_MESSAGE, getDurationMessage } from '@/domain/inputMessages';
 import { parseDayCount, parseDuration } from '@/domain/inputParsers';
@@ -71,8 +71,7 @@ function CalculatorForm(): ReactNode {
           duration.ok || duration.error === 'empty' ? null : getDurationMessage(duration.error)
         }
         stepper={{
-          decreaseLabel: `${DURATION_STEP_MIN} minutes less`,
-          increaseLabel: `${DURATION_STEP_MIN} minutes more`,
+          ...DURATION_STEP_LABELS,
           onStep: (direction) =>
             setDurationText(
               formatDecimal(stepDurationMinutes(duration.ok ? duration.value : 0, direction), 0),

@@ -4,6 +4,7 @@ import { TrialResults } from '@/components/trial/TrialResults';
 import { AppText } from '@/components/ui/AppText';
 import { FactList, type Fact } from '@/components/ui/FactList';
 import { BRISK_WALK_KEY, getActivity } from '@/domain/activities';
+import { TRIAL_DISCLAIMER } from '@/domain/disclaimers';
 import type { NumberRange } from '@/domain/limits';
 import { calculateRequiredMinutes } from '@/domain/met';
 import {
@@ -24,7 +25,7 @@ const TRIAL_LIMITATIONS: Fact[] = [
   {
     icon: 'account-outline',
     title: 'What happens to one person',
-    text: 'These are results for a group. They cannot predict yours. Cancer can come back in people who exercise, and that is no one’s fault.',
+    text: `${TRIAL_DISCLAIMER} Cancer can come back in people who exercise, and that is no one’s fault.`,
   },
   {
     icon: 'gauge',

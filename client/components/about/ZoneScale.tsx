@@ -5,16 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { getZoneColor } from '@/components/zone/zoneColors';
 import { RADIUS } from '@/constants/spacing';
-import {
-  formatZoneRange,
-  getZoneInterval,
-  SCALE_MAX_MET_H,
-  WEEKLY_ZONES,
-  ZONE_LABELS,
-} from '@/domain/zones';
+import { getZoneInterval, listZoneRanges, SCALE_MAX_MET_H, WEEKLY_ZONES } from '@/domain/zones';
 import { useColors } from '@/hooks/useAppearance';
-
-const ZONE_SUMMARIES = WEEKLY_ZONES.map((zone) => `${ZONE_LABELS[zone]} ${formatZoneRange(zone)}`);
 
 export function ZoneScale(): ReactNode {
   const colors = useColors();
@@ -22,7 +14,7 @@ export function ZoneScale(): ReactNode {
     <Row
       accessible
       role="img"
-      aria-label={`Scale of MET-hours a week: ${ZONE_SUMMARIES.join(', ')}`}
+      aria-label={`Scale of MET-hours a week: ${listZoneRanges().join(', ')}`}
       style={styles.scale}
     >
       {WEEKLY_ZONES.map((zone) => {

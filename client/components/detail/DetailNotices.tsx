@@ -6,6 +6,7 @@ import { useWorkoutActions } from '@/components/workout/useWorkoutActions';
 import { formatOverlapMessage } from '@/components/workout/workoutText';
 import { createEditForm } from '@/domain/workoutForm';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { SAVE_FAILURE_MESSAGE } from '@/hooks/useReportedAction';
 import type { WorkoutDetail } from '@/usecases/loadWorkoutDetail';
 
 export function DetailNotices({ workout, overlappingWorkout }: WorkoutDetail): ReactNode {
@@ -20,9 +21,7 @@ export function DetailNotices({ workout, overlappingWorkout }: WorkoutDetail): R
   return (
     <>
       <EnergyWarningNotice workout={workout} onOverride={overrideAction.run} />
-      {overrideAction.hasFailed && (
-        <InlineNotice tone="error" message="That change could not be saved. Please try again." />
-      )}
+      {overrideAction.hasFailed && <InlineNotice tone="error" message={SAVE_FAILURE_MESSAGE} />}
       {overlappingWorkout && (
         <InlineNotice tone="warning" message={formatOverlapMessage(overlappingWorkout)} />
       )}

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { SectionCard } from '@/components/ui/SectionCard';
+import { ValueRow } from '@/components/ui/ValueRow';
 import type { Workout } from '@/domain/workout';
+import { HIGH_INTENSITY_LABEL } from '@/domain/workoutLabels';
 import { useProfile } from '@/store/selectors';
 
-import { DetailRow } from './DetailRow';
 import { formatIntensityReason, formatZoneMinutes } from './intensityText';
 
 export function IntensityCard({ workout }: { workout: Workout }): ReactNode {
@@ -15,18 +16,18 @@ export function IntensityCard({ workout }: { workout: Workout }): ReactNode {
     <SectionCard title="Intensity">
       {hasSamples ? (
         <>
-          <DetailRow label="Heart-rate zone 4" value={formatZoneMinutes(workout.z4Min)} />
-          <DetailRow label="Heart-rate zone 5" value={formatZoneMinutes(workout.z5Min)} />
+          <ValueRow label="Heart-rate zone 4" value={formatZoneMinutes(workout.z4Min)} />
+          <ValueRow label="Heart-rate zone 5" value={formatZoneMinutes(workout.z5Min)} />
         </>
       ) : (
-        <DetailRow label="Heart-rate zones" value="No HR data" />
+        <ValueRow label="Heart-rate zones" value="No HR data" />
       )}
       {hasSamples && restingHrSource === 'default' && (
         <AppText variant="caption" color="textMuted">
           A resting heart rate of {restingHr} is assumed. You can enter yours in Settings.
         </AppText>
       )}
-      <DetailRow label="High intensity" value={workout.highIntensity ? 'Yes' : 'No'} />
+      <ValueRow label={HIGH_INTENSITY_LABEL} value={workout.highIntensity ? 'Yes' : 'No'} />
       <AppText variant="caption" color="textMuted">
         {formatIntensityReason(workout)}
       </AppText>

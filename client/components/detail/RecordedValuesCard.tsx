@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { SectionCard } from '@/components/ui/SectionCard';
+import { ValueRow } from '@/components/ui/ValueRow';
 import { getDisplayedFigures } from '@/domain/calculationFigures';
 import type { Workout } from '@/domain/workout';
 import { SOURCE_LABELS } from '@/domain/workoutLabels';
-
-import { DetailRow } from './DetailRow';
 
 function formatSource({ source, sourceName }: Workout): string {
   if (source === 'manual') return SOURCE_LABELS.manual;
@@ -24,10 +23,10 @@ export function RecordedValuesCard({ workout }: { workout: Workout }): ReactNode
   ];
   return (
     <SectionCard title="What was recorded">
-      <DetailRow label="Source" value={formatSource(workout)} />
+      <ValueRow label="Source" value={formatSource(workout)} />
       {measurements.map(
         ({ label, value, unit }) =>
-          value !== null && <DetailRow key={label} label={label} value={`${value} ${unit}`} />,
+          value !== null && <ValueRow key={label} label={label} value={`${value} ${unit}`} />,
       )}
     </SectionCard>
   );

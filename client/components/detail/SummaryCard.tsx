@@ -10,6 +10,7 @@ import { formatWorkoutStart, METHOD_LABELS } from '@/components/workout/workoutT
 import { getActivity } from '@/domain/activities';
 import { formatMetHours } from '@/domain/rounding';
 import type { Workout } from '@/domain/workout';
+import { HIGH_INTENSITY_LABEL } from '@/domain/workoutLabels';
 import { useIsLargeText } from '@/hooks/useAppearance';
 import { useToday } from '@/store/selectors';
 
@@ -36,7 +37,7 @@ export function SummaryCard({ workout }: { workout: Workout }): ReactNode {
       <Row wrap gap="xs">
         <TagChip label={METHOD_LABELS[workout.metMethod]} />
         {workout.highIntensity && (
-          <TagChip label="High intensity" icon="lightning-bolt" color="accentText" />
+          <TagChip label={HIGH_INTENSITY_LABEL} icon="lightning-bolt" color="accentText" />
         )}
       </Row>
     </SectionCard>

@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { DURATION_STEP_MIN } from '@/domain/durationStep';
+import { DURATION_STEP_LABELS } from '@/domain/durationStep';
 import { parseDuration } from '@/domain/inputParsers';
 import { DURATION_PRESETS_MIN, stepDuration } from '@/domain/workoutForm';
 import { useIsLargeText } from '@/hooks/useAppearance';
@@ -67,8 +67,7 @@ export const DurationCard = memo(function DurationCard({
         value={text}
         error={error}
         stepper={{
-          decreaseLabel: `${DURATION_STEP_MIN} minutes less`,
-          increaseLabel: `${DURATION_STEP_MIN} minutes more`,
+          ...DURATION_STEP_LABELS,
           onStep: (direction) => updateForm((form) => stepDuration(form, direction)),
         }}
         {...fieldHandlers}

@@ -15,12 +15,7 @@ import { formatMetHours } from '@/domain/rounding';
 import { isDateInWeek } from '@/domain/weeks';
 import type { WeekSummary } from '@/domain/weekSummary';
 import { OVERLAP_LABEL } from '@/domain/workoutLabels';
-import {
-  formatWeeklyTotal,
-  isRoundedUpToThreshold,
-  ROUNDED_UP_PREFIX,
-  ZONE_LABELS,
-} from '@/domain/zones';
+import { formatTotalWithZone, isRoundedUpToThreshold, ROUNDED_UP_PREFIX } from '@/domain/zones';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
 import { WeekBar } from './WeekBar';
@@ -57,7 +52,7 @@ export const HistoryRow = memo(function HistoryRow({ week, today }: HistoryRowPr
 
   return (
     <TouchTarget
-      aria-label={`${dates}, ${formatWeeklyTotal(totalMetH)} MET-hours, ${ZONE_LABELS[zone]} zone, ${caption}${hasOverlap ? `, ${OVERLAP_LABEL}` : ''}`}
+      aria-label={`${dates}, ${formatTotalWithZone(totalMetH)}, ${caption}${hasOverlap ? `, ${OVERLAP_LABEL}` : ''}`}
       onPress={() => navigation.navigate('Week', { weekStartDate })}
     >
       <SectionCard isTinted={isCurrentWeek}>

@@ -2,6 +2,7 @@ import { createContext, useContext, useMemo, useState, type ReactNode } from 're
 import { Keyboard } from 'react-native';
 
 import { useProfileDraft, type ProfileDraft } from '@/components/profile/useProfileDraft';
+import { requireValue } from '@/domain/requireValue';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 /** The state that outlives a step, which unmounts on Back. */
@@ -42,13 +43,9 @@ export function OnboardingProvider({ closeReplay, children }: OnboardingProvider
 }
 
 export function useOnboarding(): OnboardingState {
-  const state = useContext(OnboardingContext);
-  if (!state) throw new Error('useOnboarding requires an OnboardingProvider');
-  return state;
+  return requireValue(useContext(OnboardingContext), 'OnboardingContext');
 }
 
 export function useOnboardingDraft(): ProfileDraft {
-  const draft = useContext(DraftContext);
-  if (!draft) throw new Error('useOnboardingDraft requires an OnboardingProvider');
-  return draft;
+  return requireValue(useContext(DraftContext), 'DraftContext');
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { FactList, type Fact } from '@/components/ui/FactList';
+import { PRODUCT_DISCLAIMER } from '@/domain/disclaimers';
 
 const DISCLAIMER_FACTS: Fact[] = [
   {
     icon: 'school-outline',
     title: 'Not medical advice',
-    text: 'Briskweek is an educational tracking tool, not a medical device. Its figures are estimates.',
+    text: `${PRODUCT_DISCLAIMER} Its figures are estimates.`,
   },
   {
     icon: 'account-heart-outline',

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { SPACING } from '@/constants/spacing';
+import { TRIAL_DISCLAIMER } from '@/domain/disclaimers';
 import {
   getPersonCounts,
   getRiskReductionPercent,
@@ -126,8 +127,7 @@ export function TrialResults({ isCompact = false }: { isCompact?: boolean }): Re
       </OutcomeCard>
       {isCompact ? (
         <AppText variant="caption" color="textMuted">
-          {TRIAL.name} trial, {TRIAL.publicationYear}. These are results for a group. They cannot
-          predict yours.
+          {TRIAL.name} trial, {TRIAL.publicationYear}. {TRIAL_DISCLAIMER}
         </AppText>
       ) : (
         <OutcomeCard

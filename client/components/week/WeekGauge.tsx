@@ -6,11 +6,10 @@ import { ZoneName } from '@/components/zone/ZoneName';
 import { SPACING } from '@/constants/spacing';
 import { formatMetHours } from '@/domain/rounding';
 import {
-  formatWeeklyTotal,
+  formatTotalWithZone,
   getWeeklyZone,
   isRoundedUpToThreshold,
   ROUNDED_UP_PREFIX,
-  ZONE_LABELS,
 } from '@/domain/zones';
 import { useAppearance } from '@/hooks/useAppearance';
 
@@ -51,7 +50,7 @@ export const WeekGauge = memo(function WeekGauge({
     <View
       accessible
       role="img"
-      aria-label={`Weekly gauge: ${formatWeeklyTotal(totalMetH)} MET-hours, ${ZONE_LABELS[zone]} zone`}
+      aria-label={`Weekly gauge: ${formatTotalWithZone(totalMetH)}`}
       style={styles.gauge}
     >
       <View>

@@ -6,7 +6,7 @@ import {
   formatTime,
   formatWeekRange,
 } from '@/domain/dateFormats';
-import { addCalendarDays } from '@/domain/dates';
+import { addCalendarDays, getYear } from '@/domain/dates';
 import type { MetMethod } from '@/domain/met';
 import { formatMetHours } from '@/domain/rounding';
 import { getReachedZone } from '@/domain/weekChange';
@@ -23,7 +23,7 @@ export const METHOD_LABELS: Record<MetMethod, string> = {
 
 /** Gives "Mon 4 Jan", with the year when it is not that of `today`. */
 function formatCalendarDay(date: string, today: string): string {
-  const formatDay = date.slice(0, 4) === today.slice(0, 4) ? formatDayAndMonth : formatDate;
+  const formatDay = getYear(date) === getYear(today) ? formatDayAndMonth : formatDate;
   return `${formatShortWeekday(date)} ${formatDay(date)}`;
 }
 

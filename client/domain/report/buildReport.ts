@@ -1,5 +1,6 @@
 import { getActivity, WALKING_KEY } from '../activities';
 import { formatDate } from '../dateFormats';
+import { PRODUCT_DISCLAIMER } from '../disclaimers';
 import { isInRange, type NumberRange } from '../limits';
 import { calculateMetHours, MINUTES_PER_HOUR, RESTING_MET } from '../met';
 import { formatCount } from '../plurals';
@@ -16,8 +17,7 @@ export const REPORT_WEEK_RANGE: NumberRange = { min: 1, max: 12 };
 
 const WALKING_HOUR_MET_H = calculateMetHours(getActivity(WALKING_KEY).met, MINUTES_PER_HOUR);
 const UNIT_DEFINITION = `MET-hours are exercise intensity in metabolic equivalents (MET; sitting still is ${RESTING_MET}) multiplied by time in hours, so an hour of walking is ${formatMetHours(WALKING_HOUR_MET_H)} MET-hours.`;
-const DISCLAIMER =
-  'Briskweek is an educational tracking tool, not a medical device. Consult a clinician before changing exercise.';
+const DISCLAIMER = `${PRODUCT_DISCLAIMER} Consult a clinician before changing exercise.`;
 
 export function buildReport(
   data: ReportData,

@@ -1,3 +1,4 @@
+import { getYear } from '../dates';
 import {
   getHeartRateProfile,
   getZoneStartRates,
@@ -7,17 +8,15 @@ import {
 import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MIN } from '../met';
 import { formatDecimal } from '../rounding';
 import { TRIAL } from '../trial';
-import { OVERLAP_LABEL } from '../workoutLabels';
-import { formatZoneRange, WEEKLY_ZONES, ZONE_LABELS } from '../zones';
-import { HIGH_INTENSITY_LABEL, NOT_TRACKED_LABEL } from './reportTables';
+import { HIGH_INTENSITY_LABEL, OVERLAP_LABEL } from '../workoutLabels';
+import { listZoneRanges, ZONE_LABELS } from '../zones';
+import { NOT_TRACKED_LABEL } from './reportTables';
 import type { ReportWeek } from './reportWeeks';
 import type { ReportData, ReportNote } from './types';
 
-const ZONE_RANGES = WEEKLY_ZONES.map((zone) => `${ZONE_LABELS[zone]} ${formatZoneRange(zone)}`);
-
 const ZONES_NOTE: ReportNote = {
   term: 'Zones',
-  text: `In MET-hours a week: ${ZONE_RANGES.join('; ')}. The names are the app’s own. ${ZONE_LABELS.Shield} is the range that the ${TRIAL.name} colon cancer trial’s aerobic programme built up toward; its first goal was ${TRIAL.addedWeeklyMetH} above each person’s starting level (Courneya et al., N Engl J Med ${TRIAL.publicationYear}).`,
+  text: `In MET-hours a week: ${listZoneRanges().join('; ')}. The names are the app’s own. ${ZONE_LABELS.Shield} is the range that the ${TRIAL.name} colon cancer trial’s aerobic programme built up toward; its first goal was ${TRIAL.addedWeeklyMetH} above each person’s starting level (Courneya et al., N Engl J Med ${TRIAL.publicationYear}).`,
 };
 
 const METHOD_NOTE: ReportNote = {
@@ -45,7 +44,7 @@ function formatZoneStart(bpm: number, reserveFraction: number): string {
 }
 
 function createHeartRateNote({ profile, today }: ReportData): ReportNote {
-  const heartRate = getHeartRateProfile(profile, new Date(today).getUTCFullYear());
+  const heartRate = getHeartRateProfile(profile, getYear(today));
   const { z4Bpm, z5Bpm } = getZoneStartRates(heartRate);
   const resting = `${heartRate.restingHr}${profile.restingHrSource === 'default' ? ' (assumed)' : ''}`;
   const maximum = `${heartRate.maxHr}${profile.maxHrSource === 'age' ? ' (estimated from age)' : ''}`;

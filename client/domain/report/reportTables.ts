@@ -3,15 +3,14 @@ import { formatDayAndMonth, formatShortWeekday, formatTime, formatWeekRange } fr
 import { IN_PROGRESS_LABEL } from '../history';
 import type { MetMethod } from '../met';
 import { formatProtocolValue } from '../protocol';
-import { formatDecimal, formatFixed, formatMetHours } from '../rounding';
+import { formatDecimal, formatMet, formatMetHours } from '../rounding';
 import type { WeekOverview, WeekSummary } from '../weekSummary';
-import { OVERLAP_LABEL, SOURCE_LABELS } from '../workoutLabels';
+import { HIGH_INTENSITY_LABEL, OVERLAP_LABEL, SOURCE_LABELS } from '../workoutLabels';
 import { formatWeeklyTotal, ZONE_LABELS } from '../zones';
 import type { ReportWeek } from './reportWeeks';
 import type { ReportRow, ReportTable } from './types';
 
 export const NOT_TRACKED_LABEL = 'Not tracked';
-export const HIGH_INTENSITY_LABEL = 'High intensity';
 
 const WEEK_COLUMNS: ReportTable['columns'] = [
   { key: 'workouts', label: 'Workouts', isNumeric: true },
@@ -101,7 +100,7 @@ export function createWorkoutTable(
           start: `${formatShortWeekday(start)} ${formatDayAndMonth(start)}, ${formatTime(start)}`,
           source: SOURCE_LABELS[workout.source],
           minutes: formatDecimal(workout.durationMin, 0),
-          met: formatFixed(workout.met, 1),
+          met: formatMet(workout.met),
           method: METHOD_LABELS[workout.metMethod],
           metHours: formatMetHours(workout.metHours),
         },

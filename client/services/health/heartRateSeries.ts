@@ -1,5 +1,5 @@
 import type { HeartRateSample } from '@/domain/heartRate';
-import type { TimeInterval } from '@/domain/overlap';
+import type { TimeInterval } from '@/domain/timeInterval';
 
 export interface SourcedSample {
   sourceId: string | undefined;

@@ -1,4 +1,5 @@
-import { MS_PER_DAY, MS_PER_MINUTE } from '@/domain/dates';
+import { MS_PER_MINUTE } from '@/domain/dates';
+import { MS_PER_WEEK } from '@/domain/weeks';
 import { BACKFILL_WEEK_COUNT, REREAD_HOURS } from './types';
 
 /** The part of the store that one query reads. */
@@ -17,7 +18,7 @@ export interface QueryScope {
 export function createBackfillScope(now: Date): QueryScope {
   return {
     cursor: null,
-    historyStartMs: now.getTime() - BACKFILL_WEEK_COUNT * 7 * MS_PER_DAY,
+    historyStartMs: now.getTime() - BACKFILL_WEEK_COUNT * MS_PER_WEEK,
     rereadStartMs: now.getTime() - REREAD_HOURS * 60 * MS_PER_MINUTE,
   };
 }

@@ -1,6 +1,5 @@
 import { ZONE_LABELS } from '../../zones';
-import { OVERLAP_LABEL } from '../../workoutLabels';
-import { HIGH_INTENSITY_LABEL } from '../reportTables';
+import { HIGH_INTENSITY_LABEL, OVERLAP_LABEL } from '../../workoutLabels';
 import type { Report, ReportFigure, ReportRow, ReportTable } from '../types';
 import { renderMarkup, type Markup } from './markup';
 import { renderChart } from './renderChart';

@@ -1,5 +1,6 @@
 import { formatStartAtOffset, MS_PER_MINUTE } from '@/domain/dates';
 import type { HealthRecord } from '@/domain/healthRecord';
+import { getLengthMs } from '@/domain/timeInterval';
 import { mapHealthConnectType } from './activityTypes';
 import type { ExerciseSession } from './library';
 import { getActiveMs, parseInterval } from './sessionTime';
@@ -15,7 +16,7 @@ export function mapSession(session: ExerciseSession): HealthRecord {
       : new Date(timeMs).toISOString();
   const activeMs = getActiveMs(session, interval);
   // Many writers supply no segments, so their absence says nothing about pauses.
-  const hasPauses = activeMs < interval.endMs - interval.startMs;
+  const hasPauses = activeMs < getLengthMs(interval);
   return {
     uuid: metadata.id,
     activityType: mapHealthConnectType(session.exerciseType),

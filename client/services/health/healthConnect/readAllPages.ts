@@ -1,5 +1,7 @@
 import type { RecordResult, RecordType } from 'react-native-health-connect';
-import type { TimeInterval } from '@/domain/overlap';
+
+import type { TimeInterval } from '@/domain/timeInterval';
+
 import { withStoreTimeout } from '../storeTimeout';
 import type { HealthConnectLibrary } from './library';
 

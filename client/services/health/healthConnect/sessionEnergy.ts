@@ -1,6 +1,6 @@
 import type { RecordResult } from 'react-native-health-connect';
 import { MS_PER_MINUTE } from '@/domain/dates';
-import type { TimeInterval } from '@/domain/overlap';
+import { getLengthMs } from '@/domain/timeInterval';
 import type { ExerciseSession } from './library';
 import { getActiveMs, parseInterval } from './sessionTime';
 
@@ -10,10 +10,6 @@ type EnergyRecord = RecordResult<'TotalCaloriesBurned' | 'ActiveCaloriesBurned'>
 export const ENERGY_EDGE_TOLERANCE_MS = MS_PER_MINUTE;
 /** With less of the active time covered, the sum would understate the workout. */
 const MIN_COVERAGE_FRACTION = 0.9;
-
-function getLengthMs({ startMs, endMs }: TimeInterval): number {
-  return endMs - startMs;
-}
 
 /** Returns the kilocalories of `session`, or null unless `records` within it cover most of it. */
 export function sumSessionEnergy(

@@ -1,5 +1,7 @@
 import type { ExerciseSegmentType } from 'react-native-health-connect';
-import type { TimeInterval } from '@/domain/overlap';
+
+import { getOverlapMs, type TimeInterval } from '@/domain/timeInterval';
+
 import type { ExerciseSession } from './library';
 
 /** Rest between sets is another segment type and counts as exercise. */
@@ -7,10 +9,6 @@ const PAUSE_SEGMENT_TYPE: typeof ExerciseSegmentType.PAUSE = 39;
 
 export function parseInterval(record: { startTime: string; endTime: string }): TimeInterval {
   return { startMs: Date.parse(record.startTime), endMs: Date.parse(record.endTime) };
-}
-
-function getOverlapMs(left: TimeInterval, right: TimeInterval): number {
-  return Math.max(0, Math.min(left.endMs, right.endMs) - Math.max(left.startMs, right.startMs));
 }
 
 /**

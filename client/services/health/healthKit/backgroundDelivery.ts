@@ -1,4 +1,5 @@
 import type { UpdateFrequency } from '@kingstinct/react-native-healthkit';
+import { createTaskQueue } from '../../taskQueue';
 import { withStoreTimeout } from '../storeTimeout';
 import type { HealthSource } from '../types';
 import { WORKOUT_TYPE, type HealthKitLibrary } from './library';
@@ -9,13 +10,8 @@ export function createBackgroundDelivery(
   library: HealthKitLibrary,
 ): Pick<HealthSource, 'subscribeBackground' | 'unsubscribeBackground'> {
   let subscription: { remove(): unknown } | null = null;
-  let lastOperation = Promise.resolve();
-
-  /** The native calls run concurrently, so overlapping operations could finish in either order. */
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  // The native calls run concurrently, so overlapping operations could finish in either order.
+  const enqueueTask = createTaskQueue();
 
   function removeSubscription(): void {
     subscription?.remove();
@@ -24,7 +20,7 @@ export function createBackgroundDelivery(
 
   return {
     subscribeBackground: (onChange) =>
-      enqueueOperation(async () => {
+      enqueueTask(async () => {
         // The library holds one callback per type. Removal and configuration both delete it.
         removeSubscription();
         await withStoreTimeout(
@@ -37,7 +33,7 @@ export function createBackgroundDelivery(
       }),
 
     unsubscribeBackground: () =>
-      enqueueOperation(async () => {
+      enqueueTask(async () => {
         removeSubscription();
         // The first call stops the observers; without the second, iOS still wakes the app.
         await withStoreTimeout(library.clearBackgroundTypes());

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Column, Row } from '@/components/ui/FlexLayout';
 import { SPACING } from '@/constants/spacing';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
-export function DetailRow({ label, value }: { label: string; value: string }): ReactNode {
+import { AppText } from './AppText';
+import { Column, Row } from './FlexLayout';
+
+export function ValueRow({ label, value }: { label: string; value: string }): ReactNode {
   const content = (
     <>
       <AppText color="textMuted">{label} </AppText>
