@@ -25,7 +25,7 @@ interface OverlayState {
   settingsPage: 'healthAccess' | 'notificationAccess' | null;
 }
 
-const STORAGE_KEY = 'briskweek-preview-device';
+const DEVICE_STATE_KEY = 'briskweek-preview-device';
 
 export const useDeviceState = create<DeviceState>(() => ({
   clockOffsetMs: 0,
@@ -36,10 +36,10 @@ export const useDeviceState = create<DeviceState>(() => ({
   isKeychainLocked: false,
   databaseKey: null,
   hasDatabase: false,
-  ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),
+  ...JSON.parse(localStorage.getItem(DEVICE_STATE_KEY) ?? '{}'),
 }));
 
-useDeviceState.subscribe((state) => localStorage.setItem(STORAGE_KEY, JSON.stringify(state)));
+useDeviceState.subscribe((state) => localStorage.setItem(DEVICE_STATE_KEY, JSON.stringify(state)));
 
 export const useOverlayState = create<OverlayState>(() => ({
   notifications: [],

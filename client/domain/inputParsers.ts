@@ -64,7 +64,7 @@ function readInteger(text: string): number {
 }
 
 /** `readValue` receives normalized text and returns NaN when it is malformed. */
-function parseNumber(
+function parseNumberInRange(
   text: string,
   range: NumberRange,
   readValue: (normalized: string) => number | 'ambiguous',
@@ -93,19 +93,19 @@ function readDuration(text: string): number | 'ambiguous' {
 
 /** Returns minutes. Also accepts "1:15", "1h 15" and "1.5h". */
 export function parseDuration(text: string): ParseResult {
-  return parseNumber(text, DURATION_RANGE_MIN, readDuration);
+  return parseNumberInRange(text, DURATION_RANGE_MIN, readDuration);
 }
 
 /** Returns kilocalories. */
 export function parseEnergy(text: string): ParseResult {
-  return parseNumber(text, ENERGY_RANGE_KCAL, (normalized) =>
+  return parseNumberInRange(text, ENERGY_RANGE_KCAL, (normalized) =>
     readGroupedDecimal(normalized.replace(ENERGY_SUFFIX, '')),
   );
 }
 
 /** Returns kilograms. A unit in `text` takes precedence over `unit`. */
 export function parseWeight(text: string, unit: WeightUnit): ParseResult {
-  return parseNumber(text, WEIGHT_RANGE_KG, (normalized) => {
+  return parseNumberInRange(text, WEIGHT_RANGE_KG, (normalized) => {
     const isPounds = LB_SUFFIX.test(normalized) || (unit === 'lb' && !KG_SUFFIX.test(normalized));
     return isPounds
       ? readDecimal(normalized.replace(LB_SUFFIX, '')) * KG_PER_LB
@@ -114,14 +114,16 @@ export function parseWeight(text: string, unit: WeightUnit): ParseResult {
 }
 
 export function parseMet(text: string): ParseResult {
-  return parseNumber(text, MET_RANGE, (normalized) =>
+  return parseNumberInRange(text, MET_RANGE, (normalized) =>
     readDecimal(normalized.replace(MET_SUFFIX, '')),
   );
 }
 
 /** Parses an integer in `range`. `unitSuffix` matches an optional lower-case unit. */
 function parseInteger(text: string, range: NumberRange, unitSuffix: RegExp = /$/): ParseResult {
-  return parseNumber(text, range, (normalized) => readInteger(normalized.replace(unitSuffix, '')));
+  return parseNumberInRange(text, range, (normalized) =>
+    readInteger(normalized.replace(unitSuffix, '')),
+  );
 }
 
 /** Returns whole beats per minute. */

@@ -31,7 +31,7 @@ function isReadableDraft(draft: WorkoutDraft<unknown>): draft is WorkoutDraft {
 }
 
 /** Keeps the date that the editor displayed when the draft was written. */
-function fixDraftDate(draft: WorkoutDraft): WorkoutDraft {
+function resolveDraftDate(draft: WorkoutDraft): WorkoutDraft {
   return {
     ...draft,
     form: { ...draft.form, date: getFormDate(draft.form, new Date(draft.savedAt)) },
@@ -44,7 +44,7 @@ export function selectDraft(
   isPrefilled: boolean,
   now: Date,
 ): DraftSelection {
-  const [draft = null] = storedDrafts.filter(isReadableDraft).map(fixDraftDate);
+  const [draft = null] = storedDrafts.filter(isReadableDraft).map(resolveDraftDate);
   if (draft && !isPrefilled && getDeviceDate(new Date(draft.savedAt)) === getDeviceDate(now)) {
     return { draftId: draft.id, restoredForm: draft.form, offeredDraft: null };
   }

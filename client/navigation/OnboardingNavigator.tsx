@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { OnboardingProvider } from '@/components/onboarding/OnboardingProvider';
+import { OnboardingFlowProvider } from '@/components/onboarding/OnboardingFlowProvider';
 import { DataSafetyStepScreen } from '@/screens/onboarding/DataSafetyStepScreen';
 import { DisclaimerStepScreen } from '@/screens/onboarding/DisclaimerStepScreen';
 import { HealthAccessStepScreen } from '@/screens/onboarding/HealthAccessStepScreen';
@@ -20,7 +20,9 @@ export function OnboardingNavigator({
   route,
 }: RootScreenProps<'Onboarding' | 'OnboardingReplay'>): ReactNode {
   return (
-    <OnboardingProvider closeReplay={route.name === 'OnboardingReplay' ? navigation.goBack : null}>
+    <OnboardingFlowProvider
+      closeReplay={route.name === 'OnboardingReplay' ? navigation.goBack : null}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="TrialStep" component={TrialStepScreen} />
         <Stack.Screen name="SampleWeekStep" component={SampleWeekStepScreen} />
@@ -29,6 +31,6 @@ export function OnboardingNavigator({
         <Stack.Screen name="ProfileStep" component={ProfileStepScreen} />
         <Stack.Screen name="HealthAccessStep" component={HealthAccessStepScreen} />
       </Stack.Navigator>
-    </OnboardingProvider>
+    </OnboardingFlowProvider>
   );
 }

@@ -2,10 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AboutSection } from '@/components/about/AboutSection';
-import { CalculatorActivityProvider } from '@/components/about/CalculatorActivity';
+import { CalculatorActivityProvider } from '@/components/about/CalculatorActivityProvider';
 import { CalculatorCard } from '@/components/about/CalculatorCard';
 import { ContentsCard } from '@/components/about/ContentsCard';
-import { IdeaCard } from '@/components/about/IdeaCard';
+import { MetDefinitionCard } from '@/components/about/MetDefinitionCard';
 import { ABOUT_SECTIONS } from '@/components/about/sections';
 import {
   SectionNavigatorContext,
@@ -25,7 +25,7 @@ const FULL_TITLE_MIN_WIDTH = 360;
 const Introduction = memo(function Introduction(): ReactNode {
   return (
     <>
-      <IdeaCard />
+      <MetDefinitionCard />
       <CalculatorCard />
       <ContentsCard />
     </>

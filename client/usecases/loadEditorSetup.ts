@@ -31,7 +31,7 @@ export interface EditorSetup {
   draftSelection: DraftSelection | null;
 }
 
-async function loadSuggestions(orm: Orm, today: string): Promise<WorkoutSuggestions> {
+async function readSuggestions(orm: Orm, today: string): Promise<WorkoutSuggestions> {
   const firstDate = addCalendarDays(addCalendarWeeks(today, -SUGGESTION_WEEK_COUNT), 1);
   return createSuggestions(
     ...(await Promise.all([listRecentWorkouts(orm, firstDate), findLastManualWorkout(orm)])),
@@ -45,7 +45,7 @@ export function loadEditorSetup(
 ): Promise<EditorSetup> {
   const now = services.clock.getCurrentTime();
   return storage.read(async (orm) => {
-    const suggestions = await loadSuggestions(orm, getDeviceDate(now));
+    const suggestions = await readSuggestions(orm, getDeviceDate(now));
     if (workoutId === undefined) {
       return {
         workoutId: services.idGenerator.createId(),

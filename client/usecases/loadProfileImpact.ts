@@ -11,7 +11,7 @@ import { BACKFILL_WEEK_COUNT } from '@/services/health/types';
 
 import type { AppContext } from './appContext';
 
-/** The edits that bear on stored history. Each needs the user's confirmation before saving. */
+/** The edits that affect stored history. Each needs the user's confirmation before saving. */
 export interface ProfileImpact {
   weight: boolean;
   heartRate: boolean;

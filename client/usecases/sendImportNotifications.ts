@@ -20,12 +20,12 @@ interface CommittedImport {
   isBackfill: boolean;
 }
 
-async function loadWeekSummary(orm: Orm, date: string, weekStart: number): Promise<WeekSummary> {
+async function readWeekSummary(orm: Orm, date: string, weekStart: number): Promise<WeekSummary> {
   const weekStartDate = getWeekStartDate(date, weekStart);
   return summarizeWeek(weekStartDate, await listWorkoutsAroundWeeks(orm, weekStartDate, 1));
 }
 
-async function loadNotifications(
+async function readNotifications(
   orm: Orm,
   { newWorkoutIds, isBackfill }: CommittedImport,
   today: string,
@@ -33,14 +33,14 @@ async function loadNotifications(
   const profile = await findProfile(orm);
   if (!profile || !(await getSettings(orm)).notify) return [];
   if (shouldSummarizeImport(newWorkoutIds.length, isBackfill)) {
-    const week = await loadWeekSummary(orm, today, profile.weekStart);
+    const week = await readWeekSummary(orm, today, profile.weekStart);
     return [{ ...formatSummaryNotification(newWorkoutIds.length, week, today), workoutId: null }];
   }
   const notifications: LocalNotification[] = [];
   for (const workoutId of newWorkoutIds) {
     const workout = await findWorkout(orm, workoutId);
     if (!workout) continue;
-    const week = await loadWeekSummary(orm, workout.localDate, profile.weekStart);
+    const week = await readWeekSummary(orm, workout.localDate, profile.weekStart);
     notifications.push({ ...formatWorkoutNotification(workout, week, today), workoutId });
   }
   return notifications;
@@ -64,7 +64,7 @@ export async function sendImportNotifications(
   if (committedImport.newWorkoutIds.length === 0) return;
   const today = getDeviceDate(context.services.clock.getCurrentTime());
   const notifications = await context.database
-    .read((orm) => loadNotifications(orm, committedImport, today))
+    .read((orm) => readNotifications(orm, committedImport, today))
     .catch(() => []);
   for (const notification of notifications) {
     await settlePlatformCall(sendNotification(context, notification));

@@ -7,7 +7,7 @@ import { TouchTarget } from '@/components/ui/TouchTarget';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { useColors } from '@/hooks/useAppearance';
 
-import { useCalculatorActivity } from './CalculatorActivity';
+import { useCalculatorActivity } from './CalculatorActivityProvider';
 
 export function ActivitySelect(): ReactNode {
   const colors = useColors();

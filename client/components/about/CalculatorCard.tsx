@@ -26,7 +26,7 @@ import {
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { ActivitySelect } from './ActivitySelect';
-import { useCalculatorActivity } from './CalculatorActivity';
+import { useCalculatorActivity } from './CalculatorActivityProvider';
 import { LogWorkoutAction } from './LogWorkoutAction';
 
 function WeeklyResult({ routine }: { routine: WeeklyRoutine }): ReactNode {

@@ -20,7 +20,7 @@ import {
   type WeeklyZone,
 } from '@/domain/zones';
 
-import { useCalculatorActivity } from './CalculatorActivity';
+import { useCalculatorActivity } from './CalculatorActivityProvider';
 import { ExampleWeek } from './ExampleWeek';
 import { TopicCard } from './TopicCard';
 import { ZoneScale } from './ZoneScale';

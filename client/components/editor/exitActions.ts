@@ -14,7 +14,7 @@ export function getActionAfterAdd(
   today: string,
 ): NavigationAction {
   const callerName = routes.at(-2)?.name;
-  // On Home, the message gives the total of another week.
+  // The calling tab stays selected. For another week, the snackbar gives the total.
   if (callerName === 'Tabs') return StackActions.pop();
   return callerName !== 'Week' && isDateInWeek(today, weekStartDate)
     ? StackActions.popTo('Tabs', { screen: 'Home' })

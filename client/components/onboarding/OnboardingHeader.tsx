@@ -8,12 +8,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/spacing';
 import { useColors } from '@/hooks/useAppearance';
 
-import { useOnboarding } from './OnboardingProvider';
+import { useOnboardingFlow } from './OnboardingFlowProvider';
 
 export function OnboardingHeader(): ReactNode {
   const navigation = useNavigation();
   const colors = useColors();
-  const { closeReplay } = useOnboarding();
+  const { closeReplay } = useOnboardingFlow();
   const stepNames = useNavigationState((state) => state.routeNames);
   const stepIndex = stepNames.indexOf(useRoute().name);
   return (

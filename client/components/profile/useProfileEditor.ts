@@ -21,7 +21,7 @@ export interface ProfileEditor extends ProfileDraft {
   setErrorVisible: (field: ProfileTextField, isVisible: boolean) => void;
   /** A new object for each rejected submission, so that the same field can be focused again. */
   focusRequest: { field?: ProfileTextField };
-  /** Without `editKinds`, an edit that bears on stored history sets `impact` instead of saving. */
+  /** Without `editKinds`, an edit that affects stored history sets `impact` instead of saving. */
   submission: AsyncAction<[editKinds?: EditKinds]>;
   impact: ProfileImpact | null;
   /** No effect during a save, which cannot be cancelled. */

@@ -70,7 +70,7 @@ function OutcomeCard({ label, headingLevel, percentages, children }: OutcomeCard
   );
 }
 
-function describeDifference(percentages: GroupPercentages): string {
+function formatGroupDifference(percentages: GroupPercentages): string {
   const { exercise, control } = getPersonCounts(percentages);
   return `${exercise - control} more people in every ${POPULATION_SIZE}`;
 }
@@ -121,7 +121,7 @@ export function TrialResults({ isCompact = false }: { isCompact?: boolean }): Re
         ) : (
           <AppText>
             Each filled dot is a person alive and free of cancer. The orange dots are the gap
-            between the groups: about {describeDifference(diseaseFreeSurvival.percentages)}.
+            between the groups: about {formatGroupDifference(diseaseFreeSurvival.percentages)}.
           </AppText>
         )}
       </OutcomeCard>
@@ -137,7 +137,7 @@ export function TrialResults({ isCompact = false }: { isCompact?: boolean }): Re
         >
           <AppText>
             Most people in both groups were alive. The gap in favour of exercise was about{' '}
-            {describeDifference(overallSurvival.percentages)}.
+            {formatGroupDifference(overallSurvival.percentages)}.
           </AppText>
         </OutcomeCard>
       )}

@@ -15,7 +15,7 @@ import {
 import { formatWeeklyTotal, getWeeklyZone, ZONE_LABELS } from '@/domain/zones';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
-function describeGap({ zone, displayedMetH, walkingMin }: NextZoneGap): string {
+function formatZoneGap({ zone, displayedMetH, walkingMin }: NextZoneGap): string {
   const metHours = displayedMetH === 0 ? 'less than 0.1' : formatMetHours(displayedMetH);
   const gap = `${ZONE_LABELS[zone]} is ${metHours} MET-hours away, or ${formatCount(walkingMin, 'minute')} of walking.`;
   // The highest zone lies beyond the trial's range and must never read as a goal.
@@ -45,7 +45,7 @@ export function NextWalkHint({
         </AppText>
         {gap && (
           <AppText variant="caption" color="textMuted">
-            {describeGap(gap)}
+            {formatZoneGap(gap)}
           </AppText>
         )}
       </Column>

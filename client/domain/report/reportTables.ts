@@ -34,7 +34,7 @@ const WORKOUT_COLUMNS: ReportTable['columns'] = [
   { key: 'metHours', label: 'MET-hours', isNumeric: true },
 ];
 
-const METHOD_LABELS: Record<MetMethod, string> = {
+const SHORT_METHOD_LABELS: Record<MetMethod, string> = {
   table: 'Table',
   energy: 'Calories',
   override: 'Own value',
@@ -101,7 +101,7 @@ export function createWorkoutTable(
           source: SOURCE_LABELS[workout.source],
           minutes: formatDecimal(workout.durationMin, 0),
           met: formatMet(workout.met),
-          method: METHOD_LABELS[workout.metMethod],
+          method: SHORT_METHOD_LABELS[workout.metMethod],
           metHours: formatMetHours(workout.metHours),
         },
       }))

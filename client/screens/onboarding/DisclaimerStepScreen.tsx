@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { useOnboarding } from '@/components/onboarding/OnboardingProvider';
+import { useOnboardingFlow } from '@/components/onboarding/OnboardingFlowProvider';
 import { NEXT_BUTTON_PROPS, StepLayout } from '@/components/onboarding/StepLayout';
 import { MedicalDisclaimer } from '@/components/safety/MedicalDisclaimer';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -16,7 +16,7 @@ export function DisclaimerStepScreen({
   navigation,
 }: OnboardingScreenProps<'DisclaimerStep'>): ReactNode {
   const { clock } = useAppContext().services;
-  const { disclaimerAcceptedAt, setDisclaimerAcceptedAt } = useOnboarding();
+  const { disclaimerAcceptedAt, setDisclaimerAcceptedAt } = useOnboardingFlow();
   const [isErrorVisible, setIsErrorVisible] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
 

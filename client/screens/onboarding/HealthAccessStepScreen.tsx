@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useHealthConnection } from '@/components/import/useHealthConnection';
 import { HealthAccessFacts } from '@/components/onboarding/HealthAccessFacts';
-import { useOnboarding } from '@/components/onboarding/OnboardingProvider';
+import { useOnboardingFlow } from '@/components/onboarding/OnboardingFlowProvider';
 import { StepLayout } from '@/components/onboarding/StepLayout';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { FieldError } from '@/components/ui/FieldError';
@@ -17,7 +17,7 @@ export function HealthAccessStepScreen({
 }: OnboardingScreenProps<'HealthAccessStep'>): ReactNode {
   const context = useAppContext();
   const storeName = context.services.healthSource.displayName;
-  const { closeReplay } = useOnboarding();
+  const { closeReplay } = useOnboardingFlow();
 
   const completion = useAsyncAction(async () =>
     closeReplay ? closeReplay() : completeOnboarding(context),

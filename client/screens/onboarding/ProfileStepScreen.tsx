@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useOnboardingDraft } from '@/components/onboarding/OnboardingProvider';
+import { useOnboardingDraft } from '@/components/onboarding/OnboardingFlowProvider';
 import { NEXT_BUTTON_PROPS, StepLayout } from '@/components/onboarding/StepLayout';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { ProfileSaveButton } from '@/components/profile/ProfileSaveButton';

@@ -76,15 +76,15 @@ export function pauseNextCall(object, methodName) {
 export async function createInstrumentedContext(options = {}) {
   const driver = createSqlCipherFileDriver(':memory:');
   const onStatement = vi.fn();
-  const intercept = (execute) => async (sql, parameters) => {
+  const interceptStatements = (execute) => async (sql, parameters) => {
     onStatement(sql, parameters);
     return execute(sql, parameters);
   };
   async function openDatabase(key) {
     const { executeScript, executeQuery, close } = await driver.openDatabase(key);
     return {
-      executeScript: intercept(executeScript),
-      executeQuery: intercept(executeQuery),
+      executeScript: interceptStatements(executeScript),
+      executeQuery: interceptStatements(executeQuery),
       close,
     };
   }

@@ -67,10 +67,10 @@ it.each([
   const registration = pauseNextCall(backgroundScheduler, 'registerTask');
   await startTriggers(context);
 
-  const stopping = stopImport(context);
+  const pendingStop = stopImport(context);
   await flushMicrotasks();
   registration.resume();
-  await stopping;
+  await pendingStop;
   await flushMicrotasks();
   await backgroundScheduler.runTask();
 

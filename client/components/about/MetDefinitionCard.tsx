@@ -35,7 +35,7 @@ function MetBar({ label, met }: { label: string; met: number }): ReactNode {
   );
 }
 
-export function IdeaCard(): ReactNode {
+export function MetDefinitionCard(): ReactNode {
   return (
     <SectionCard isTinted gap="xs">
       <AppText variant="heading" headingLevel={2}>

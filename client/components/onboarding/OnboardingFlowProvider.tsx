@@ -6,22 +6,25 @@ import { requireValue } from '@/domain/requireValue';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 /** The state that outlives a step, which unmounts on Back. */
-interface OnboardingState {
+interface OnboardingFlow {
   disclaimerAcceptedAt: string | null;
   setDisclaimerAcceptedAt: (timestamp: string | null) => void;
   /** Null during the first onboarding, which cannot be left. */
   closeReplay: (() => void) | null;
 }
 
-interface OnboardingProviderProps extends Pick<OnboardingState, 'closeReplay'> {
+interface OnboardingFlowProviderProps extends Pick<OnboardingFlow, 'closeReplay'> {
   children: ReactNode;
 }
 
-const OnboardingContext = createContext<OnboardingState | null>(null);
+const OnboardingFlowContext = createContext<OnboardingFlow | null>(null);
 /** Separate, so that a keystroke does not render the earlier steps, which stay mounted. */
 const DraftContext = createContext<ProfileDraft | null>(null);
 
-export function OnboardingProvider({ closeReplay, children }: OnboardingProviderProps): ReactNode {
+export function OnboardingFlowProvider({
+  closeReplay,
+  children,
+}: OnboardingFlowProviderProps): ReactNode {
   const draft = useProfileDraft();
   const { discardDialog } = useDiscardGuard(
     closeReplay !== null && draft.isDirty,
@@ -35,15 +38,15 @@ export function OnboardingProvider({ closeReplay, children }: OnboardingProvider
     [disclaimerAcceptedAt, closeReplay],
   );
   return (
-    <OnboardingContext value={state}>
+    <OnboardingFlowContext value={state}>
       <DraftContext value={draft}>{children}</DraftContext>
       {discardDialog}
-    </OnboardingContext>
+    </OnboardingFlowContext>
   );
 }
 
-export function useOnboarding(): OnboardingState {
-  return requireValue(useContext(OnboardingContext), 'OnboardingContext');
+export function useOnboardingFlow(): OnboardingFlow {
+  return requireValue(useContext(OnboardingFlowContext), 'OnboardingFlowContext');
 }
 
 export function useOnboardingDraft(): ProfileDraft {
