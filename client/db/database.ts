@@ -9,9 +9,9 @@ import { runTransaction } from './transaction';
 export type Orm = SqliteRemoteDatabase;
 
 /** Must not call `read` or `write`: it would wait for itself. */
-export type DatabaseOperation<T> = (orm: Orm) => Promise<T>;
+type DatabaseOperation<T> = (orm: Orm) => Promise<T>;
 
-export interface WriteOptions {
+interface WriteOptions {
   /** Skips change listeners, for data that no other screen displays. */
   isSilent?: boolean;
 }

@@ -13,7 +13,7 @@ interface NotificationText {
 }
 
 /** Restored access or a new watch app can deliver as many workouts as a backfill. */
-export const MAX_NOTIFICATIONS_PER_IMPORT = 10;
+const MAX_NOTIFICATIONS_PER_IMPORT = 10;
 
 /** A single workout always has its own notification, which says more than a summary. */
 export function shouldSummarizeImport(workoutCount: number, isBackfill: boolean): boolean {

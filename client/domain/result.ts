@@ -1,6 +1,6 @@
 export type InputErrorCode = 'empty' | 'malformed' | 'ambiguous' | 'out-of-range';
 export type RecordErrorCode = 'malformed' | 'not-exercise' | 'future' | 'too-short' | 'too-long';
-export type ErrorCode = InputErrorCode | RecordErrorCode;
+type ErrorCode = InputErrorCode | RecordErrorCode;
 
 export type Result<T, E = ErrorCode> = { ok: true; value: T } | { ok: false; error: E };
 

@@ -1,7 +1,7 @@
 import { createFailure, createSuccess, type Result } from '../result';
 
 /** In Unicode code points. */
-export const MAX_NAME_LENGTH = 80;
+const MAX_NAME_LENGTH = 80;
 
 /** Returns the name on one line, possibly empty, or the message for a name that is too long. */
 export function parseReportName(text: string): Result<string, string> {

@@ -41,7 +41,7 @@ export interface ReportChart {
   bands: { zone: WeeklyZone; threshold: number; fraction: number }[];
 }
 
-export type ReportColumn =
+type ReportColumn =
   | 'start'
   | 'source'
   | 'workouts'
