@@ -46,12 +46,16 @@ export function useWorkoutForm(
     if (id !== null) discardDraft(context, id).catch(() => undefined);
   }
 
+  // Setting an equal value can still render the editor, once more for each keystroke.
+  const reportWriteResult = useEffectEvent((hasFailed: boolean) => {
+    if (hasFailed !== hasWriteFailed) setHasWriteFailed(hasFailed);
+  });
   const writeDraft = useEffectEvent(() => {
     if (draftId === null) return;
     if (!hasChanges) return deleteDraft(draftId);
     saveDraft(context, { workoutId, form, draftId }).then(
-      () => hasWriteFailed && setHasWriteFailed(false),
-      () => setHasWriteFailed(true),
+      () => reportWriteResult(false),
+      () => reportWriteResult(true),
     );
   });
 
