@@ -21,7 +21,7 @@ export function roundUp(value: number): number {
 }
 
 /** Formats with exactly `fractionDigits` decimal digits: (7, 1) gives "7.0". */
-export function formatFixed(value: number, fractionDigits: number): string {
+function formatFixed(value: number, fractionDigits: number): string {
   return roundHalfUp(value, fractionDigits).toFixed(fractionDigits);
 }
 
