@@ -4,6 +4,13 @@ function createAppProject(platform, otherPlatform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/native/app/**/*.test.{ts,tsx}', `!**/*.${otherPlatform}.test.*`],
+    // The caller is the preset's, with the React Compiler that app.json enables for builds.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/client/$1' },
   };
