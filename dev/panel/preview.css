@@ -18,6 +18,10 @@
   height: 100%;
   overflow: hidden;
 }
+/* As a flex container, a scroll view makes Chromium lay out all of its content for any text change. */
+[data-testid='screen-content'] {
+  display: block;
+}
 .system-card {
   box-sizing: border-box;
   padding: 16px;

@@ -13,7 +13,10 @@ import { Keyboard, ScrollView, type ScrollViewProps, type View } from 'react-nat
 
 import { SPACING } from '@/constants/spacing';
 
-interface FormScrollViewProps extends Pick<ScrollViewProps, 'contentContainerStyle' | 'children'> {
+interface FormScrollViewProps extends Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'children' | 'testID'
+> {
   ref?: Ref<ScrollView>;
 }
 

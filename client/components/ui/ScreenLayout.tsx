@@ -79,7 +79,11 @@ export function ScreenLayout({
         {hasOwnScrollView ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <FormScrollView ref={scrollRef} contentContainerStyle={SCREEN_CONTENT_STYLE}>
+          <FormScrollView
+            testID="screen-content"
+            ref={scrollRef}
+            contentContainerStyle={SCREEN_CONTENT_STYLE}
+          >
             {children}
           </FormScrollView>
         )}
