@@ -16,7 +16,7 @@ import type { ReportData, ReportNote } from './types';
 
 const ZONES_NOTE: ReportNote = {
   term: 'Zones',
-  text: `In MET-hours a week: ${listZoneRanges().join('; ')}. The names are the app’s own. ${ZONE_LABELS.Shield} is the range that the ${TRIAL.name} colon cancer trial’s aerobic programme built up toward; its first goal was ${TRIAL.addedWeeklyMetH} above each person’s starting level (Courneya et al., N Engl J Med ${TRIAL.publicationYear}).`,
+  text: `In MET-hours a week: ${listZoneRanges().join('; ')}. The names are the app’s own. ${ZONE_LABELS.Shield} is the range that the ${TRIAL.name} colon cancer trial’s aerobic programme built up towards; its first goal was ${TRIAL.addedWeeklyMetH} above each person’s starting level (Courneya et al., N Engl J Med ${TRIAL.publicationYear}).`,
 };
 
 const METHOD_NOTE: ReportNote = {
