@@ -28,6 +28,17 @@ module.exports = defineConfig([
       'import/resolver': {
         typescript: { extensions: ['.ts', '.tsx', '.ios.ts', '.ios.tsx', '.d.ts', '.js', '.json'] },
       },
+      'import/internal-regex': '^@/',
+    },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
     },
   },
   {
@@ -68,15 +79,22 @@ module.exports = defineConfig([
               'constants',
             ]),
             forbidLayers('db', [...UI_LAYERS, 'store', 'usecases']),
-            forbidLayers('services', ['screens', 'navigation', 'store', 'usecases', 'db']),
+            forbidLayers('constants', [...UI_LAYERS, 'store', 'usecases', 'db', 'services']),
+            forbidLayers('services', [...UI_LAYERS, 'store', 'usecases', 'db']),
             forbidLayers('usecases', [...UI_LAYERS, 'store']),
             forbidLayers('store', [...UI_LAYERS, 'db']),
             ...UI_LAYERS.map((layer) => forbidLayers(layer, ['db'])),
             forbidLayers('components', ['screens']),
-            forbidLayers('hooks', ['screens']),
+            forbidLayers('hooks', ['screens', 'components']),
+            {
+              target: ['client/screens', 'client/components', 'client/hooks'],
+              from: 'client/navigation',
+              except: ['routes.ts', 'onboardingRoutes.ts'],
+              message: 'Only route types are imported from client/navigation.',
+            },
             forbidLayers('components/ui', ['store', 'usecases', 'navigation', 'services']),
             {
-              target: ['client/components/ui', 'client/services'],
+              target: 'client/components/ui',
               from: 'client/components',
               except: ['ui'],
             },

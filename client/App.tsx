@@ -17,7 +17,7 @@ import { createAppStore } from '@/store/appStore';
 import { AppStoreContext } from '@/store/selectors';
 import { synchronizeStore } from '@/store/synchronizeStore';
 import { getAppContext } from '@/usecases/appContext';
-import { deleteResidualData } from '@/usecases/deleteResidualData';
+import { deleteResidualData } from '@/usecases/lifecycle/deleteResidualData';
 
 interface AppProps {
   services: AppServices;

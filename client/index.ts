@@ -14,7 +14,7 @@ import { createDeviceNotifier } from '@/services/notifier/deviceNotifier';
 import { deviceReportExporter } from '@/services/reportExporter/deviceReportExporter';
 import { deviceSystemSettings } from '@/services/systemSettings/deviceSystemSettings';
 import type { AppServices } from '@/services/types';
-import { startImportTriggers } from '@/usecases/importTriggers';
+import { startImportTriggers } from '@/usecases/import/importTriggers';
 
 const services: AppServices = {
   healthSource: createDeviceHealthSource(systemClock),

@@ -3,21 +3,21 @@ import { flushSync } from 'react-dom';
 import { MIGRATIONS } from '@/db/migrations';
 import { upsertProfile } from '@/db/profileRepository';
 import { insertWorkouts } from '@/db/workoutRepository';
-import type { HealthRecord } from '@/domain/healthRecord';
-import type { Settings } from '@/domain/settings';
-import type { Workout } from '@/domain/workout';
+import type { HealthRecord } from '@/domain/import/healthRecord';
+import type { Settings } from '@/domain/profile/settings';
+import type { Workout } from '@/domain/workout/workout';
 import type { HealthAvailability } from '@/services/health/types';
 import { getAppContext } from '@/usecases/appContext';
-import { deleteAllData } from '@/usecases/deleteAllData';
-import { synchronizeImportTriggers } from '@/usecases/importTriggers';
-import { updateSettings } from '@/usecases/updateSettings';
+import { synchronizeImportTriggers } from '@/usecases/import/importTriggers';
+import { deleteAllData } from '@/usecases/lifecycle/deleteAllData';
+import { updateSettings } from '@/usecases/profile/updateSettings';
 
 import { useDeviceState, useOverlayState, type AccessStatus } from './deviceState';
+import type { QueryMode } from './fakes/FakeHealthSource';
+import { failNextWrite } from './fakes/previewStorage';
 import { previewServices } from './previewServices';
 import { createSampleWorkout, SAMPLE_PROFILE, type WorkoutFields } from './scenarios/sampleData';
 import { SCENARIOS, type Scenario, type ScenarioName } from './scenarios/scenarios';
-import type { QueryMode } from './standIns/FakeHealthSource';
-import { failNextWrite } from './standIns/previewStorage';
 
 const INSERT_BATCH_SIZE = 250;
 

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
 
-import { startImportTriggers } from '@/usecases/importTriggers';
+import { startImportTriggers } from '@/usecases/import/importTriggers';
 
 import { devControls } from './devControls';
 import { PreviewPage, SecondTabPage } from './panel/PreviewPage';

@@ -2,12 +2,12 @@ import { uuidGenerator } from '@/services/idGenerator/uuidGenerator';
 import type { AppServices } from '@/services/types';
 
 import { useDeviceState, useOverlayState } from './deviceState';
-import { FakeHealthSource } from './standIns/FakeHealthSource';
-import { PreviewDateTimeDialog } from './standIns/PreviewDateTimeDialog';
-import { previewNotifier } from './standIns/previewNotifier';
-import { previewReportExporter } from './standIns/previewReportExporter';
-import { previewScheduler } from './standIns/previewScheduler';
-import { previewDatabaseDriver, previewKeyStore } from './standIns/previewStorage';
+import { FakeHealthSource } from './fakes/FakeHealthSource';
+import { PreviewDateTimeDialog } from './fakes/PreviewDateTimeDialog';
+import { previewNotifier } from './fakes/previewNotifier';
+import { previewReportExporter } from './fakes/previewReportExporter';
+import { previewScheduler } from './fakes/previewScheduler';
+import { previewDatabaseDriver, previewKeyStore } from './fakes/previewStorage';
 
 export const previewServices = {
   healthSource: new FakeHealthSource(),

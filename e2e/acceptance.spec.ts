@@ -1,8 +1,8 @@
-import { createSampleRecord } from '../dev/scenarios/sampleData';
 import { expect, test } from './support/EditorPage';
 import { expectStep, openHealthAccessStep } from './support/onboarding';
 import { readReportPdf, shareReport } from './support/reportPdf';
-import { visitEveryScreen } from './support/screenTour';
+import { visitEveryScreen } from './support/screenStates';
+import { createSampleRecord } from '../dev/scenarios/sampleData';
 
 const WATCH_WALK = createSampleRecord({ endTime: '2027-01-07T10:00:00Z', durationMin: 30 });
 /** The files of the exported preview, which a phone reads from the installed app. */

@@ -1,6 +1,6 @@
-import watchFixture from '../test/fixtures/health-records.json';
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import watchFixture from '../test/fixtures/health-records.json';
 
 const WEEK_OF_18_5 = [
   { start: '2027-01-04T09:00:00+00:00', activityType: 'walking', durationMin: 60 },

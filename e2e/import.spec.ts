@@ -1,6 +1,6 @@
-import { createSampleRecord } from '../dev/scenarios/sampleData';
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { createSampleRecord } from '../dev/scenarios/sampleData';
 
 const createWalk = (fields = {}) =>
   createSampleRecord({ endTime: '2027-01-07T10:00:00Z', durationMin: 60, ...fields });

@@ -1,4 +1,3 @@
-import { createSampleRecord } from '../dev/scenarios/sampleData';
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import {
@@ -7,6 +6,7 @@ import {
   openHealthAccessStep,
   openProfileStep,
 } from './support/onboarding';
+import { createSampleRecord } from '../dev/scenarios/sampleData';
 
 /** 7.0 MET and 3.5 MET-hours at 70 kg. */
 const RIDE_RECORD = createSampleRecord({

@@ -1,6 +1,6 @@
-import { createSampleRecord } from '../dev/scenarios/sampleData';
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { createSampleRecord } from '../dev/scenarios/sampleData';
 
 test.beforeEach(async ({ app }) => {
   await app.launchApp();

@@ -1,4 +1,5 @@
-import { addCalendarWeeks } from '../client/domain/weeks';
+import { addCalendarWeeks } from '@/domain/calendar/weeks';
+
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { readReportPdf, shareReport } from './support/reportPdf';

@@ -1,6 +1,6 @@
 import { forEachDisplayMode } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { visitEveryScreen } from './support/screenTour';
+import { visitEveryScreen } from './support/screenStates';
 
 /** Longer than the gauge and sample-week animations. */
 const ANIMATION_DELAY_MS = 1000;

@@ -1,7 +1,7 @@
-import { createSampleRecord } from '../dev/scenarios/sampleData';
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { expectStep, openProfileStep } from './support/onboarding';
+import { createSampleRecord } from '../dev/scenarios/sampleData';
 
 /** 3.5 MET-hours at 70 kg and 2.5 at 98 kg. */
 const RIDE = { start: '2027-01-05T09:00:00+00:00', activityType: 'cycling', energyKcal: 245 };

@@ -1,6 +1,6 @@
-import { createSampleRecord } from '../dev/scenarios/sampleData';
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/EditorPage';
+import { createSampleRecord } from '../dev/scenarios/sampleData';
 
 const MANUAL_RIDE = {
   start: '2027-01-05T17:05:00+00:00',

@@ -1,6 +1,6 @@
 import { desc, eq } from 'drizzle-orm/sql';
 
-import type { WorkoutDraft } from '@/domain/workoutDraft';
+import type { WorkoutDraft } from '@/domain/workout/workoutDraft';
 
 import type { Orm } from './database';
 import { workoutDraftTable } from './schema';

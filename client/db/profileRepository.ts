@@ -1,4 +1,4 @@
-import type { Profile } from '@/domain/profile';
+import type { Profile } from '@/domain/profile/profile';
 
 import type { Orm } from './database';
 import { profileTable, SINGLETON_ID } from './schema';

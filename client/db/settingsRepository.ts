@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/profile/settings';
 
 import type { Orm } from './database';
 import { settingsTable, SINGLETON_ID } from './schema';

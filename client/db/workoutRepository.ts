@@ -1,10 +1,27 @@
-import { and, between, eq, type SQL } from 'drizzle-orm/sql';
+import {
+  and,
+  between,
+  count,
+  desc,
+  eq,
+  gt,
+  gte,
+  isNotNull,
+  isNull,
+  min,
+  sql,
+  type SQL,
+} from 'drizzle-orm/sql';
 
-import { addCalendarDays } from '@/domain/dates';
-import { addCalendarWeeks } from '@/domain/weeks';
-import type { Workout } from '@/domain/workout';
+import { addCalendarDays } from '@/domain/calendar/dates';
+import { addCalendarWeeks } from '@/domain/calendar/weeks';
+import type { RecordHeader } from '@/domain/import/healthRecord';
+import type { SummaryWorkout } from '@/domain/week/weekSummary';
+import { scoreWorkout, type Workout } from '@/domain/workout/workout';
+import type { RecentWorkout } from '@/domain/workout/workoutSuggestions';
 
 import type { Orm } from './database';
+import { createRecordFilter } from './recordFilter';
 import { workoutTable } from './schema';
 
 /**
@@ -45,4 +62,120 @@ export async function upsertWorkout(orm: Orm, workout: Workout): Promise<void> {
 
 export async function deleteWorkoutRow(orm: Orm, id: string): Promise<void> {
   await orm.delete(workoutTable).where(eq(workoutTable.id, id));
+}
+
+export async function listSummaryWorkouts(
+  orm: Orm,
+  lastWeekStartDate: string,
+  weekCount: number,
+): Promise<SummaryWorkout[]> {
+  const { id, start, localDate, durationMin, metHours, highIntensity, z4Min, z5Min } = workoutTable;
+  return orm
+    .select({ id, start, localDate, durationMin, metHours, highIntensity, z4Min, z5Min })
+    .from(workoutTable)
+    .where(createWeeksFilter(lastWeekStartDate, weekCount));
+}
+
+/**
+ * Returns the date of the earliest visible workout, or null when there is none. `min` is an index
+ * lookup; `ORDER BY` with a bound `LIMIT` scans the table in expo-sqlite's web build.
+ */
+export async function findFirstWorkoutDate(orm: Orm): Promise<string | null> {
+  const [row] = await orm
+    .select({ firstDate: min(workoutTable.localDate) })
+    .from(workoutTable)
+    .where(eq(workoutTable.hidden, false));
+  return row?.firstDate ?? null;
+}
+
+/** Returns the visible workouts from `firstDate` on, the last entered first. */
+export async function listRecentWorkouts(orm: Orm, firstDate: string): Promise<RecentWorkout[]> {
+  const { source, activityType, durationMin, localDate, hidden, createdAt, start } = workoutTable;
+  return orm
+    .select({ source, activityType, durationMin })
+    .from(workoutTable)
+    .where(and(gte(localDate, firstDate), eq(hidden, false)))
+    .orderBy(desc(createdAt), desc(start));
+}
+
+/** Returns the manual workout that was entered last, whatever its date. */
+export async function findLastManualWorkout(orm: Orm): Promise<RecentWorkout | null> {
+  const { source, activityType, durationMin, createdAt } = workoutTable;
+  const [workout] = await orm
+    .select({ source, activityType, durationMin })
+    .from(workoutTable)
+    .where(eq(source, 'manual'))
+    .orderBy(desc(createdAt))
+    .limit(1);
+  return workout ?? null;
+}
+
+/** Includes hidden workouts. */
+export async function listWorkoutsMatchingRecords(
+  orm: Orm,
+  headers: readonly RecordHeader[],
+): Promise<Workout[]> {
+  return orm.select().from(workoutTable).where(createRecordFilter(workoutTable, headers));
+}
+
+/** Includes hidden workouts. */
+export async function hasImportedWorkout(orm: Orm): Promise<boolean> {
+  const { id, source } = workoutTable;
+  const rows = await orm.select({ id }).from(workoutTable).where(eq(source, 'health')).limit(1);
+  return rows.length > 0;
+}
+
+const WEIGHT_DEPENDENT_FIELDS: (keyof Workout)[] = [
+  'energyKcal',
+  'met',
+  'metHours',
+  'highIntensity',
+];
+
+async function countVisibleWorkouts(orm: Orm, ...filters: SQL[]): Promise<number> {
+  const [row] = await orm
+    .select({ workoutCount: count() })
+    .from(workoutTable)
+    .where(and(eq(workoutTable.hidden, false), ...filters));
+  return row?.workoutCount ?? 0;
+}
+
+export function countWorkoutsCreatedSince(orm: Orm, timestamp: string): Promise<number> {
+  return countVisibleWorkouts(orm, gte(workoutTable.createdAt, timestamp));
+}
+
+export function countWorkoutsWithSamplesSince(orm: Orm, date: string): Promise<number> {
+  return countVisibleWorkouts(
+    orm,
+    gte(workoutTable.localDate, date),
+    gt(workoutTable.hrSampleCount, 0),
+  );
+}
+
+/** Includes hidden workouts. Writes each row once, in three statements for any number of rows. */
+export async function correctWeightOfWorkoutsCreatedSince(
+  orm: Orm,
+  timestamp: string,
+  changes: Pick<Workout, 'weightKg' | 'updatedAt'>,
+): Promise<void> {
+  const createdFilter = gte(workoutTable.createdAt, timestamp);
+  // Weight affects a score only through energy.
+  await orm
+    .update(workoutTable)
+    .set(changes)
+    .where(and(createdFilter, isNull(workoutTable.energyKcal)));
+  const workouts = await orm
+    .select()
+    .from(workoutTable)
+    .where(and(createdFilter, isNotNull(workoutTable.energyKcal)));
+  const scoresJson = JSON.stringify(
+    workouts.map((workout) => scoreWorkout({ ...workout, ...changes })),
+    ['id', ...WEIGHT_DEPENDENT_FIELDS],
+  );
+  const scores = WEIGHT_DEPENDENT_FIELDS.map((field) => [field, sql`score.value ->> ${field}`]);
+  await orm
+    .update(workoutTable)
+    .set({ ...changes, ...Object.fromEntries(scores) })
+    .from(sql`json_each(${scoresJson}) as score`)
+    .where(eq(workoutTable.id, sql`score.value ->> 'id'`));
 }

@@ -1,4 +1,4 @@
-import { useSetSnackbar } from '@/components/ui/SnackbarProvider';
+import { useSetSnackbar } from '@/hooks/useSnackbar';
 
 export const SAVE_FAILURE_MESSAGE = 'That change could not be saved. Please try again.';
 

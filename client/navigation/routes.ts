@@ -1,9 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { MetMethod } from '@/domain/met';
-import type { CalculationInput } from '@/domain/workout';
-import type { WorkoutPrefill } from '@/domain/workoutForm';
+import type { MetMethod } from '@/domain/scoring/met';
+import type { CalculationInput } from '@/domain/workout/workout';
+import type { WorkoutPrefill } from '@/domain/workout/workoutForm';
 
 /** A heading that About can scroll to. Each `MetMethod` is a subsection of 'methods'. */
 export type AboutSectionId =

@@ -6,11 +6,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { getActivity } from '@/domain/activities';
-import { getDisplayedFigures } from '@/domain/calculationFigures';
-import type { MetMethod } from '@/domain/met';
+import { getActivity } from '@/domain/activity/activities';
 import { formatCount } from '@/domain/plurals';
-import { formatMetHours } from '@/domain/rounding';
+import { getDisplayedOperands } from '@/domain/scoring/calculationOperands';
+import type { MetMethod } from '@/domain/scoring/met';
+import { formatMetHours } from '@/domain/scoring/rounding';
 import type { RootScreenProps } from '@/navigation/routes';
 
 const METHOD_TEXT: Record<MetMethod, { reason: string; linkTitle: string }> = {
@@ -33,7 +33,7 @@ export function CalculationScreen({
   route,
 }: RootScreenProps<'Calculation'>): ReactNode {
   const { input } = route.params;
-  const { metHours, metMethod, durationMin } = getDisplayedFigures(input);
+  const { metHours, metMethod, durationMin } = getDisplayedOperands(input);
   const { reason, linkTitle } = METHOD_TEXT[metMethod];
   return (
     <ScreenLayout header={<ScreenHeader title="Why this number?" onBack={navigation.goBack} />}>

@@ -12,8 +12,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { CurrentWeekView } from '@/components/week/CurrentWeekView';
-import { formatWeekRange } from '@/domain/dateFormats';
-import { getWeekStartDate } from '@/domain/weeks';
+import { formatWeekRange } from '@/domain/calendar/dateFormats';
+import { getWeekStartDate } from '@/domain/calendar/weeks';
 import { useAppState, useProfile, useToday } from '@/store/selectors';
 
 export function HomeScreen(): ReactNode {

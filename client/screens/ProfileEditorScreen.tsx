@@ -2,14 +2,14 @@ import { CommonActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { ProfileSaveButton } from '@/components/profile/ProfileSaveButton';
 import { useProfileDraft } from '@/components/profile/useProfileDraft';
 import { useProfileEditor } from '@/components/profile/useProfileEditor';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { useSetSnackbar } from '@/components/ui/SnackbarProvider';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSetSnackbar } from '@/hooks/useSnackbar';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useProfile } from '@/store/selectors';
 

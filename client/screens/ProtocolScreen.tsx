@@ -10,8 +10,8 @@ import { InlineNotice } from '@/components/ui/InlineNotice';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { formatWeekRange } from '@/domain/dateFormats';
-import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MIN } from '@/domain/met';
+import { formatWeekRange } from '@/domain/calendar/dateFormats';
+import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MINUTES } from '@/domain/scoring/met';
 import { useCurrentWeek, useSettings, useToday } from '@/store/selectors';
 
 export function ProtocolScreen(): ReactNode {
@@ -30,7 +30,7 @@ export function ProtocolScreen(): ReactNode {
             />
             <AppText variant="caption" color="textMuted">
               A workout counts at {HIGH_INTENSITY_MET} MET or more, or with at least{' '}
-              {HIGH_INTENSITY_ZONE_MIN} minutes in heart-rate zones 4 and 5.
+              {HIGH_INTENSITY_ZONE_MINUTES} minutes in heart-rate zones 4 and 5.
             </AppText>
           </Column>
           <Column>

@@ -16,7 +16,7 @@ import { buildReport } from '@/domain/report/buildReport';
 import { parseReportName } from '@/domain/report/reportName';
 import { useProfile, useToday } from '@/store/selectors';
 import { useStorageQuery } from '@/store/useStorageQuery';
-import { loadReportData } from '@/usecases/loadReportData';
+import { loadReportData } from '@/usecases/report/loadReportData';
 
 const DEFAULT_WEEK_COUNT = 4;
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { ImportToggles } from '@/components/import/ImportToggles';
+import { ProtocolToggle } from '@/components/protocol/ProtocolToggle';
 import { DeleteAllDialog } from '@/components/settings/DeleteAllDialog';
 import { ProfileSummaryCard } from '@/components/settings/ProfileSummaryCard';
 import { AppText } from '@/components/ui/AppText';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
       <ProfileSummaryCard onEdit={() => navigation.navigate('ProfileEditor')} />
       <SectionCard title="Tracking" gap="md">
         <ImportToggles />
+        <ProtocolToggle />
       </SectionCard>
       <SectionCard title="Help" gap="md">
         <ListRow

@@ -10,7 +10,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { useAppState } from '@/store/selectors';
-import type { StorageFailure } from '@/usecases/loadSnapshot';
+import type { StorageFailure } from '@/usecases/lifecycle/loadSnapshot';
 
 const FAILURE_CONTENT: Record<StorageFailure, { icon: IconName; title: string; advice: string }> = {
   'key-unavailable': {

@@ -4,11 +4,11 @@ import { PendingContent } from '@/components/ui/PendingContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { WeekView } from '@/components/week/WeekView';
-import { formatWeekRange } from '@/domain/dateFormats';
+import { formatWeekRange } from '@/domain/calendar/dateFormats';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useToday } from '@/store/selectors';
 import { useStorageQuery } from '@/store/useStorageQuery';
-import { loadWeekOverview } from '@/usecases/loadWeekOverview';
+import { loadWeekOverview } from '@/usecases/week/loadWeekOverview';
 
 export function WeekScreen({ navigation, route }: RootScreenProps<'Week'>): ReactNode {
   const { weekStartDate } = route.params;

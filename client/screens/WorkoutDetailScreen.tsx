@@ -16,7 +16,7 @@ import { DeleteWorkoutButton } from '@/components/workout/DeleteWorkoutButton';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useStorageQuery } from '@/store/useStorageQuery';
 import type { AppContext } from '@/usecases/appContext';
-import { loadWorkoutDetail } from '@/usecases/loadWorkoutDetail';
+import { loadWorkoutDetail } from '@/usecases/workout/loadWorkoutDetail';
 
 export function WorkoutDetailScreen({
   navigation,

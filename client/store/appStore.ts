@@ -1,7 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppContext } from '@/usecases/appContext';
-import { loadSnapshot, type AppSnapshot, type StorageFailure } from '@/usecases/loadSnapshot';
+import {
+  loadSnapshot,
+  type AppSnapshot,
+  type StorageFailure,
+} from '@/usecases/lifecycle/loadSnapshot';
 
 export interface AppState {
   context: AppContext;

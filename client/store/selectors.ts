@@ -2,11 +2,11 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand/react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { getYear } from '@/domain/dates';
-import type { Profile } from '@/domain/profile';
+import { getYear } from '@/domain/calendar/dates';
+import type { Profile } from '@/domain/profile/profile';
+import type { Settings } from '@/domain/profile/settings';
 import { requireValue } from '@/domain/requireValue';
-import type { Settings } from '@/domain/settings';
-import type { WeekOverview } from '@/domain/weekSummary';
+import type { WeekOverview } from '@/domain/week/weekSummary';
 import type { AppContext } from '@/usecases/appContext';
 
 import type { AppState, AppStore } from './appStore';

@@ -1,7 +1,7 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { AppState } from 'react-native';
 
-import { importWorkouts } from '@/usecases/importWorkouts';
+import { importWorkouts } from '@/usecases/import/importWorkouts';
 
 import type { AppStore } from './appStore';
 

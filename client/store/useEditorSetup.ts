@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import type { WorkoutPrefill } from '@/domain/workoutForm';
-import { loadEditorSetup, type EditorSetup } from '@/usecases/loadEditorSetup';
+import type { WorkoutPrefill } from '@/domain/workout/workoutForm';
+import { loadEditorSetup, type EditorSetup } from '@/usecases/workout/loadEditorSetup';
 
 import { useAppContext } from './selectors';
 import type { QueryState } from './useStorageQuery';

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
-import { mergeHistoryPage, type HistoryPage } from '@/domain/history';
-import { loadHistoryPage } from '@/usecases/loadHistoryPage';
+import { mergeHistoryPage, type HistoryPage } from '@/domain/week/history';
+import { loadHistoryPage } from '@/usecases/week/loadHistoryPage';
 
 import { useStorageQuery, type QueryState } from './useStorageQuery';
 

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand/react';
 
-import type { ImportStatus } from '@/usecases/importQueue';
+import type { ImportStatus } from '@/usecases/import/importQueue';
 
 import { useAppContext } from './selectors';
 

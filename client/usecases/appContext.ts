@@ -1,8 +1,8 @@
 import { createStorage, type Storage } from '@/db/storage';
 import type { AppServices } from '@/services/types';
 
-import { createImportQueue, type ImportQueue } from './importQueue';
-import { createTriggerRegistry, type TriggerRegistry } from './triggerRegistry';
+import { createImportQueue, type ImportQueue } from './import/importQueue';
+import { createTriggerRegistry, type TriggerRegistry } from './import/triggerRegistry';
 
 /** The first argument of every use case. */
 export interface AppContext {

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { devControls, STARTUP_FAULTS, type StartupFault } from '../devControls';
 import { useDeviceState } from '../deviceState';
 import { previewServices } from '../previewServices';
+import { AccessCheckbox } from './AccessCheckbox';
 import { createSampleRecord } from '../scenarios/sampleData';
 import { SCENARIOS, type ScenarioName } from '../scenarios/scenarios';
-import { AccessCheckbox } from './AccessCheckbox';
 
 const WATCH_WORKOUTS = [
   { label: '40-minute walk', activityType: 'walking', durationMin: 40, bpm: 105 },

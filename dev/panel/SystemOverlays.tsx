@@ -2,8 +2,8 @@ import { useRef, type ReactNode } from 'react';
 
 import { devControls } from '../devControls';
 import { useOverlayState } from '../deviceState';
-import { dismissNotification, tapNotification } from '../standIns/previewNotifier';
 import { AccessCheckbox } from './AccessCheckbox';
+import { dismissNotification, tapNotification } from '../fakes/previewNotifier';
 
 export function NotificationBanners(): ReactNode {
   const notifications = useOverlayState((state) => state.notifications);

@@ -4,11 +4,11 @@ import {
   getDeviceDate,
   isFutureStart,
   MS_PER_MINUTE,
-} from '@/domain/dates';
-import type { HealthRecord } from '@/domain/healthRecord';
-import type { Profile } from '@/domain/profile';
-import { scoreWorkout, type Workout } from '@/domain/workout';
-import { createBlankWorkout } from '@/domain/workoutEvaluation';
+} from '@/domain/calendar/dates';
+import type { HealthRecord } from '@/domain/import/healthRecord';
+import type { Profile } from '@/domain/profile/profile';
+import { scoreWorkout, type Workout } from '@/domain/workout/workout';
+import { createBlankWorkout } from '@/domain/workout/workoutEvaluation';
 
 export const SAMPLE_PROFILE: Profile = {
   weightKg: 70,

@@ -1,11 +1,11 @@
-import { getDeviceDate } from '@/domain/dates';
-import type { HealthRecord } from '@/domain/healthRecord';
-import type { Profile } from '@/domain/profile';
-import { addCalendarWeeks, getWeekStartDate, MS_PER_WEEK } from '@/domain/weeks';
-import type { Workout } from '@/domain/workout';
+import { getDeviceDate } from '@/domain/calendar/dates';
+import { addCalendarWeeks, getWeekStartDate, MS_PER_WEEK } from '@/domain/calendar/weeks';
+import type { HealthRecord } from '@/domain/import/healthRecord';
+import type { Profile } from '@/domain/profile/profile';
+import type { Workout } from '@/domain/workout/workout';
 
-import watchFixture from '../../test/fixtures/health-records.json';
 import { createWorkoutHistory, SAMPLE_PROFILE } from './sampleData';
+import watchFixture from '../../test/fixtures/health-records.json';
 
 export interface Scenario {
   profile?: Partial<Profile>;

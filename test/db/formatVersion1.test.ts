@@ -4,13 +4,13 @@ import { copyFileSync, writeFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
 
 import { getAppContext } from '@/usecases/appContext';
-import { loadEditorSetup } from '@/usecases/loadEditorSetup';
-import { loadSnapshot } from '@/usecases/loadSnapshot';
+import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
+import { loadEditorSetup } from '@/usecases/workout/loadEditorSetup';
 
+import { readTables } from './readTables';
 import { createTemporaryDirectory } from '../support/testContext';
 import { createTestServices, getDatabasePath, getKeyPath } from '../support/testServices';
 import { setSuiteTimeZone } from '../support/timeZones';
-import { readTables } from './readTables';
 
 const FIXTURE_URL = new URL('../fixtures/format-version-1.db', import.meta.url);
 const FIXTURE_KEY = '0123456789abcdef'.repeat(4);

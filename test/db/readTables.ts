@@ -1,5 +1,5 @@
-import { getTableName } from 'drizzle-orm/table';
 import { sql } from 'drizzle-orm/sql';
+import { getTableName } from 'drizzle-orm/table';
 
 import * as schema from '@/db/schema';
 

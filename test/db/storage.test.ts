@@ -5,7 +5,7 @@ import { MIGRATIONS } from '@/db/migrations';
 import journal from '@/db/migrations/meta/_journal.json';
 import { insertWorkouts } from '@/db/workoutRepository';
 import { getAppContext } from '@/usecases/appContext';
-import { loadSnapshot } from '@/usecases/loadSnapshot';
+import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
 
 import { createSampleWorkout, createWorkoutHistory } from '../../dev/scenarios/sampleData';
 import { openUnkeyedConnection } from '../support/sqlCipherFileDriver';

@@ -1,18 +1,18 @@
 import { expect, it } from 'vitest';
 
-import { summarizeHeartRate } from '@/domain/heartRate';
+import { getWeekStartDate } from '@/domain/calendar/weeks';
 import {
   parseDuration,
   parseEnergy,
   parseHeartRate,
   parseMet,
   parseWeight,
-} from '@/domain/inputParsers';
-import { calculateMet, isHighIntensity } from '@/domain/met';
-import { formatMetHours } from '@/domain/rounding';
-import { getWeekStartDate } from '@/domain/weeks';
-import { sumMetHours } from '@/domain/weekSummary';
-import { getWeeklyZone, isRoundedUpToThreshold } from '@/domain/zones';
+} from '@/domain/input/inputParsers';
+import { summarizeHeartRate } from '@/domain/scoring/heartRate';
+import { calculateMet, isHighIntensity } from '@/domain/scoring/met';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import { getWeeklyZone, isRoundedUpToThreshold } from '@/domain/scoring/zones';
+import { sumMetHours } from '@/domain/week/weekSummary';
 
 import cases from '../fixtures/rule-cases.json';
 import { describeInTimeZones } from '../support/timeZones';

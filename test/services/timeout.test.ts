@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+
 import { TimeoutError, withTimeout } from '@/services/timeout';
 
 beforeEach(() => vi.useFakeTimers());

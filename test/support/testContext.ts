@@ -9,8 +9,8 @@ import { upsertSettings } from '@/db/settingsRepository';
 import { insertWorkouts } from '@/db/workoutRepository';
 import { getAppContext } from '@/usecases/appContext';
 
-import { createSampleWorkout, SAMPLE_PROFILE } from '../../dev/scenarios/sampleData';
 import { createTestServices } from './testServices';
+import { createSampleWorkout, SAMPLE_PROFILE } from '../../dev/scenarios/sampleData';
 
 export function createTemporaryDirectory() {
   const directory = mkdtempSync(join(tmpdir(), 'briskweek-'));

@@ -2,8 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { FakeHealthSource } from '../../dev/standIns/FakeHealthSource';
 import { createSqlCipherFileDriver } from './sqlCipherFileDriver';
+import { FakeHealthSource } from '../../dev/fakes/FakeHealthSource';
 
 /** A Thursday. */
 export const DEFAULT_TIME = '2027-01-07T12:00:00Z';

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { ACTIVITIES } from '@/domain/activities';
-import { EXAMPLE_DURATION_MIN } from '@/domain/workedExamples';
+import { ACTIVITIES } from '@/domain/activity/activities';
+import { EXAMPLE_DURATION_MINUTES } from '@/domain/education/workedExamples';
 
 export function ActivitiesSection(): ReactNode {
   const navigation = useNavigation();
@@ -13,7 +13,7 @@ export function ActivitiesSection(): ReactNode {
     <SectionCard gap="md">
       <AppText>
         The table has {ACTIVITIES.length} activities, from a slow stroll to a run. Each one shows
-        its MET, what {EXAMPLE_DURATION_MIN} minutes earns, and its source.
+        its MET, what {EXAMPLE_DURATION_MINUTES} minutes earns, and its source.
       </AppText>
       <AppText>
         The values come from a research list called the Compendium of Physical Activities. They are

@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 
 import { useActivityPicker } from '@/components/activity/useActivityPicker';
-import { BRISK_WALK_KEY, getActivity, type Activity } from '@/domain/activities';
+import { BRISK_WALK_KEY, getActivity, type Activity } from '@/domain/activity/activities';
 import { requireValue } from '@/domain/requireValue';
 
 interface CalculatorActivity {

@@ -8,21 +8,21 @@ import { NumberField } from '@/components/ui/NumberField';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { ZoneName } from '@/components/zone/ZoneName';
 import { SPACING } from '@/constants/spacing';
-import { getActivity } from '@/domain/activities';
-import { formatWeeklyCalculation } from '@/domain/calculationSteps';
-import { DURATION_STEP_LABELS, stepDurationMinutes } from '@/domain/durationStep';
-import { sumRoutineMetHours, type WeeklyRoutine } from '@/domain/exampleWeeks';
-import { DAY_COUNT_MESSAGE, getDurationMessage } from '@/domain/inputMessages';
-import { parseDayCount, parseDuration } from '@/domain/inputParsers';
-import { clampToRange, DAY_COUNT_RANGE } from '@/domain/limits';
-import { formatDecimal, formatMetHours } from '@/domain/rounding';
+import { getActivity } from '@/domain/activity/activities';
+import { sumRoutineMetHours, type WeeklyRoutine } from '@/domain/education/exampleWeeks';
+import { DURATION_STEP_LABELS, stepDurationMinutes } from '@/domain/input/durationStep';
+import { DAY_COUNT_MESSAGE, getDurationMessage } from '@/domain/input/inputMessages';
+import { parseDayCount, parseDuration } from '@/domain/input/inputParsers';
+import { clampToRange, DAY_COUNT_RANGE } from '@/domain/input/limits';
+import { formatWeeklyCalculation } from '@/domain/scoring/calculationSteps';
+import { formatDecimal, formatMetHours } from '@/domain/scoring/rounding';
 import {
   formatWeeklyTotal,
   getWeeklyZone,
   isRoundedUpToThreshold,
   ROUNDED_UP_PREFIX,
   ZONE_LABELS,
-} from '@/domain/zones';
+} from '@/domain/scoring/zones';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { ActivitySelect } from './ActivitySelect';

@@ -5,12 +5,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { ListRow } from '@/components/ui/ListRow';
 import { getZoneColor } from '@/components/zone/zoneColors';
-import { getActivity } from '@/domain/activities';
-import { EXAMPLE_WEEKS, sumRoutineMetHours } from '@/domain/exampleWeeks';
-import { formatCount } from '@/domain/plurals';
-import { formatMetHours } from '@/domain/rounding';
-import { formatWeeklyTotal, type WeeklyZone } from '@/domain/zones';
 import { ZoneName } from '@/components/zone/ZoneName';
+import { getActivity } from '@/domain/activity/activities';
+import { EXAMPLE_WEEKS, sumRoutineMetHours } from '@/domain/education/exampleWeeks';
+import { formatCount } from '@/domain/plurals';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import { formatWeeklyTotal, type WeeklyZone } from '@/domain/scoring/zones';
 
 import { Separator } from './Separator';
 

@@ -8,12 +8,12 @@ import {
   getHeartRateThresholds,
   getZoneStartRates,
   MAX_HR_AT_BIRTH,
-  MAX_SAMPLE_GAP_MIN,
+  MAX_SAMPLE_GAP_MINUTES,
   ZONE_4_RESERVE_FRACTION,
   ZONE_5_RESERVE_FRACTION,
-} from '@/domain/heartRate';
-import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MIN } from '@/domain/met';
-import { formatDecimal } from '@/domain/rounding';
+} from '@/domain/scoring/heartRate';
+import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MINUTES } from '@/domain/scoring/met';
+import { formatDecimal } from '@/domain/scoring/rounding';
 import { useCurrentYear, useProfile } from '@/store/selectors';
 
 import { TopicCard } from './TopicCard';
@@ -83,8 +83,9 @@ export function HeartRateSection(): ReactNode {
       <TopicCard title="High-intensity workouts">
         <AppText>
           A workout is high-intensity if its MET is {HIGH_INTENSITY_MET} or more. It also counts if
-          you spend at least {HIGH_INTENSITY_ZONE_MIN} minutes in zones 4 and 5. Those minutes come
-          from a watch. A gap of over {MAX_SAMPLE_GAP_MIN} minutes between its readings is left out.
+          you spend at least {HIGH_INTENSITY_ZONE_MINUTES} minutes in zones 4 and 5. Those minutes
+          come from a watch. A gap of over {MAX_SAMPLE_GAP_MINUTES} minutes between its readings is
+          left out.
         </AppText>
         <AppText>
           You can track these workouts with the visceral fat protocol in Settings. It is optional.

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
-import type { WorkoutPrefill } from '@/domain/workoutForm';
+import type { WorkoutPrefill } from '@/domain/workout/workoutForm';
 
 /** True when an editor is open below the current route. */
 function useIsAboveEditor(): boolean {

@@ -5,9 +5,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { RADIUS, SPACING } from '@/constants/spacing';
-import { getActivity, WALKING_KEY } from '@/domain/activities';
-import { calculateMetHours, MINUTES_PER_HOUR, RESTING_MET } from '@/domain/met';
-import { formatMet, formatMetHours } from '@/domain/rounding';
+import { getActivity, WALKING_KEY } from '@/domain/activity/activities';
+import { calculateMetHours, MINUTES_PER_HOUR, RESTING_MET } from '@/domain/scoring/met';
+import { formatMet, formatMetHours } from '@/domain/scoring/rounding';
 import { useColors, useIsLargeText } from '@/hooks/useAppearance';
 
 const WALKING_MET = getActivity(WALKING_KEY).met;

@@ -4,20 +4,20 @@ import { CalculationSteps } from '@/components/calculation/CalculationSteps';
 import { AppText } from '@/components/ui/AppText';
 import { FactList, type Fact } from '@/components/ui/FactList';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { getDisplayedFigures } from '@/domain/calculationFigures';
-import { MET_RANGE } from '@/domain/limits';
-import type { MetMethod } from '@/domain/met';
-import { formatMetHours } from '@/domain/rounding';
-import { createWorkedExamples, EXAMPLE_DURATION_MIN } from '@/domain/workedExamples';
-import { formatWeight } from '@/domain/weight';
-import type { CalculationInput } from '@/domain/workout';
+import { createWorkedExamples, EXAMPLE_DURATION_MINUTES } from '@/domain/education/workedExamples';
+import { MET_RANGE } from '@/domain/input/limits';
+import { formatWeight } from '@/domain/profile/weight';
+import { getDisplayedOperands } from '@/domain/scoring/calculationOperands';
+import type { MetMethod } from '@/domain/scoring/met';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import type { CalculationInput } from '@/domain/workout/workout';
 import { useProfile } from '@/store/selectors';
 
 import { TopicCard } from './TopicCard';
 
 function listMethodFacts(examples: Record<MetMethod, CalculationInput>): Fact[] {
   const formatResult = (method: MetMethod): string =>
-    formatMetHours(getDisplayedFigures(examples[method]).metHours);
+    formatMetHours(getDisplayedOperands(examples[method]).metHours);
   return [
     {
       icon: 'fire',
@@ -58,9 +58,9 @@ export function MethodsSection(): ReactNode {
           value, then calories, then the table.
         </AppText>
         <AppText>
-          Here is one {EXAMPLE_DURATION_MIN}-minute walk, worked out each way. To check a sum, type
-          it into a calculator from left to right. For any workout of your own, open it and tap “Why
-          this number?”
+          Here is one {EXAMPLE_DURATION_MINUTES}-minute walk, worked out each way. To check a sum,
+          type it into a calculator from left to right. For any workout of your own, open it and tap
+          “Why this number?”
         </AppText>
       </SectionCard>
       <TopicCard title="First: your own MET" sectionId="override">

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { OLDER_ADULT_CONVERSION } from '@/domain/activitySource';
-import { TRIAL } from '@/domain/trial';
+import { OLDER_ADULT_CONVERSION } from '@/domain/activity/activitySource';
+import { TRIAL } from '@/domain/education/trial';
 
 import { Separator } from './Separator';
 

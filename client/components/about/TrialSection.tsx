@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import { TrialResults } from '@/components/trial/TrialResults';
 import { AppText } from '@/components/ui/AppText';
 import { FactList, type Fact } from '@/components/ui/FactList';
-import { BRISK_WALK_KEY, getActivity } from '@/domain/activities';
-import { TRIAL_DISCLAIMER } from '@/domain/disclaimers';
-import type { NumberRange } from '@/domain/limits';
-import { calculateRequiredMinutes } from '@/domain/met';
+import { BRISK_WALK_KEY, getActivity } from '@/domain/activity/activities';
+import { TRIAL_DISCLAIMER } from '@/domain/education/disclaimers';
 import {
   getPersonCounts,
   getRiskReductionPercent,
   POPULATION_SIZE,
   TRIAL,
   TRIAL_PARTICIPANT_COUNT,
-} from '@/domain/trial';
+} from '@/domain/education/trial';
+import type { NumberRange } from '@/domain/input/limits';
+import { calculateRequiredMinutes } from '@/domain/scoring/met';
 
 import { TopicCard } from './TopicCard';
 

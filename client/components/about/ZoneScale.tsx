@@ -5,7 +5,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { getZoneColor } from '@/components/zone/zoneColors';
 import { RADIUS } from '@/constants/spacing';
-import { getZoneInterval, listZoneRanges, SCALE_MAX_MET_H, WEEKLY_ZONES } from '@/domain/zones';
+import {
+  getZoneInterval,
+  listZoneRanges,
+  SCALE_MAX_MET_H,
+  WEEKLY_ZONES,
+} from '@/domain/scoring/zones';
 import { useColors } from '@/hooks/useAppearance';
 
 export function ZoneScale(): ReactNode {

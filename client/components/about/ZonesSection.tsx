@@ -6,11 +6,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { TextButton } from '@/components/ui/TextButton';
 import { ZoneName } from '@/components/zone/ZoneName';
-import { BRISK_WALK_KEY, getActivity, WALKING_KEY } from '@/domain/activities';
-import { ACTIVITY_GUIDELINE, type WeeklyRoutine } from '@/domain/exampleWeeks';
-import { calculateMetHours, calculateRequiredMinutes } from '@/domain/met';
-import { formatDecimal } from '@/domain/rounding';
-import { TRIAL } from '@/domain/trial';
+import { BRISK_WALK_KEY, getActivity, WALKING_KEY } from '@/domain/activity/activities';
+import { ACTIVITY_GUIDELINE, type WeeklyRoutine } from '@/domain/education/exampleWeeks';
+import { TRIAL } from '@/domain/education/trial';
+import { calculateMetHours, calculateRequiredMinutes } from '@/domain/scoring/met';
+import { formatDecimal } from '@/domain/scoring/rounding';
 import {
   formatZoneRange,
   getWeeklyZone,
@@ -18,7 +18,7 @@ import {
   WEEKLY_ZONES,
   ZONE_LABELS,
   type WeeklyZone,
-} from '@/domain/zones';
+} from '@/domain/scoring/zones';
 
 import { useCalculatorActivity } from './CalculatorActivityProvider';
 import { ExampleWeek } from './ExampleWeek';

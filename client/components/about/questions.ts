@@ -1,20 +1,25 @@
-import { BRISK_WALK_KEY, getActivity, WALKING_KEY } from '@/domain/activities';
-import { formatWeekday } from '@/domain/dateFormats';
-import { ACTIVITY_GUIDELINE } from '@/domain/exampleWeeks';
-import { DURATION_RANGE_MIN } from '@/domain/limits';
-import { calculateMetHours } from '@/domain/met';
+import { BRISK_WALK_KEY, getActivity, WALKING_KEY } from '@/domain/activity/activities';
+import { formatWeekday } from '@/domain/calendar/dateFormats';
+import { ACTIVITY_GUIDELINE } from '@/domain/education/exampleWeeks';
+import { TRIAL } from '@/domain/education/trial';
+import { EXAMPLE_DURATION_MINUTES } from '@/domain/education/workedExamples';
+import { DURATION_RANGE_MINUTES } from '@/domain/input/limits';
 import { formatCount } from '@/domain/plurals';
-import { formatDecimal, formatMetHours, roundHalfUp } from '@/domain/rounding';
-import { TRIAL } from '@/domain/trial';
-import { EXAMPLE_DURATION_MIN } from '@/domain/workedExamples';
-import { formatWeeklyTotal, getWeeklyZone, ZONE_LABELS, ZONE_THRESHOLDS } from '@/domain/zones';
+import { calculateMetHours } from '@/domain/scoring/met';
+import { formatDecimal, formatMetHours, roundHalfUp } from '@/domain/scoring/rounding';
+import {
+  formatWeeklyTotal,
+  getWeeklyZone,
+  ZONE_LABELS,
+  ZONE_THRESHOLDS,
+} from '@/domain/scoring/zones';
 
 export interface Question {
   title: string;
   paragraphs: string[];
 }
 
-const SHORT_WALK_MIN = 10;
+const SHORT_WALK_MINUTES = 10;
 /** The lowest total that displays as the Shield threshold. */
 const NEAR_THRESHOLD_MET_H = ZONE_THRESHOLDS.Shield - 0.05;
 
@@ -23,15 +28,15 @@ function calculateTableMetHours(activityType: string, durationMin: number): numb
 }
 
 export function listQuestions(weekStartDate: string): Question[] {
-  const walkMetH = calculateTableMetHours(WALKING_KEY, EXAMPLE_DURATION_MIN);
-  const shortWalkMetH = calculateTableMetHours(WALKING_KEY, SHORT_WALK_MIN);
-  const gardeningMetH = calculateTableMetHours('gardening', EXAMPLE_DURATION_MIN);
+  const walkMetH = calculateTableMetHours(WALKING_KEY, EXAMPLE_DURATION_MINUTES);
+  const shortWalkMetH = calculateTableMetHours(WALKING_KEY, SHORT_WALK_MINUTES);
+  const gardeningMetH = calculateTableMetHours('gardening', EXAMPLE_DURATION_MINUTES);
   return [
     {
       title: 'Why do the rows not add up to the total?',
       paragraphs: [
         'Each row is rounded to make it easy to read. The total adds the exact figures, and is rounded last.',
-        `A ${EXAMPLE_DURATION_MIN}-minute walk is ${formatDecimal(walkMetH, 2)} MET-hours, shown as ${formatMetHours(walkMetH)}. Two of them make ${formatMetHours(2 * walkMetH)}, not ${formatMetHours(2 * roundHalfUp(walkMetH, 1))}. The total is the one to trust.`,
+        `A ${EXAMPLE_DURATION_MINUTES}-minute walk is ${formatDecimal(walkMetH, 2)} MET-hours, shown as ${formatMetHours(walkMetH)}. Two of them make ${formatMetHours(2 * walkMetH)}, not ${formatMetHours(2 * roundHalfUp(walkMetH, 1))}. The total is the one to trust.`,
       ],
     },
     {
@@ -50,7 +55,7 @@ export function listQuestions(weekStartDate: string): Question[] {
     {
       title: 'Do short walks or gardening count?',
       paragraphs: [
-        `Yes. You can log as little as ${formatCount(DURATION_RANGE_MIN.min, 'minute')}. A ${SHORT_WALK_MIN}-minute walk adds ${formatMetHours(shortWalkMetH)} MET-hours. Gardening for ${EXAMPLE_DURATION_MIN} minutes adds ${formatMetHours(gardeningMetH)}.`,
+        `Yes. You can log as little as ${formatCount(DURATION_RANGE_MINUTES.min, 'minute')}. A ${SHORT_WALK_MINUTES}-minute walk adds ${formatMetHours(shortWalkMetH)} MET-hours. Gardening for ${EXAMPLE_DURATION_MINUTES} minutes adds ${formatMetHours(gardeningMetH)}.`,
         'The app reads workouts from a watch, not steps. If a walk was not saved as a workout, add it by hand.',
       ],
     },

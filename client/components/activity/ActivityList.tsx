@@ -5,12 +5,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/FlexLayout';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/spacing';
-import { getActivity, OTHER_KEY } from '@/domain/activities';
+import { getActivity, OTHER_KEY } from '@/domain/activity/activities';
 import {
   ACTIVITY_CATEGORIES,
   searchActivities,
   type ActivityCategory,
-} from '@/domain/activitySearch';
+} from '@/domain/activity/activitySearch';
 import { formatCount } from '@/domain/plurals';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 

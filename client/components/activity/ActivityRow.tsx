@@ -5,8 +5,8 @@ import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { RADIUS, SPACING } from '@/constants/spacing';
-import type { Activity } from '@/domain/activities';
-import { formatMet } from '@/domain/rounding';
+import type { Activity } from '@/domain/activity/activities';
+import { formatMet } from '@/domain/scoring/rounding';
 import { useColors, useIsLargeText } from '@/hooks/useAppearance';
 
 import { getActivityIconName } from './activityIcons';

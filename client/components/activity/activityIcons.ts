@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/AppIcon';
-import { getActivity } from '@/domain/activities';
+import { getActivity } from '@/domain/activity/activities';
 
 const ICONS_BY_CATEGORY: Record<string, IconName> = {
   Walking: 'walk',

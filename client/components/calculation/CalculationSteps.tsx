@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { RADIUS, SPACING } from '@/constants/spacing';
-import { listCalculationSteps, type CalculationStep } from '@/domain/calculationSteps';
-import type { CalculationInput } from '@/domain/workout';
+import { listCalculationSteps, type CalculationStep } from '@/domain/scoring/calculationSteps';
+import type { CalculationInput } from '@/domain/workout/workout';
 import { useColors, useIsLargeText } from '@/hooks/useAppearance';
 import { useProfile } from '@/store/selectors';
 

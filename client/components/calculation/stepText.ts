@@ -1,10 +1,10 @@
-import { getActivity, OTHER_KEY } from '@/domain/activities';
-import type { CalculationStepKind } from '@/domain/calculationSteps';
-import { MET_RANGE } from '@/domain/limits';
-import { MINUTES_PER_HOUR, RESTING_MET } from '@/domain/met';
-import type { WeightUnit } from '@/domain/profile';
-import { formatWeightConversion } from '@/domain/weight';
-import type { CalculationInput } from '@/domain/workout';
+import { getActivity, OTHER_KEY } from '@/domain/activity/activities';
+import { MET_RANGE } from '@/domain/input/limits';
+import type { WeightUnit } from '@/domain/profile/profile';
+import { formatWeightConversion } from '@/domain/profile/weight';
+import type { CalculationStepKind } from '@/domain/scoring/calculationSteps';
+import { MINUTES_PER_HOUR, RESTING_MET } from '@/domain/scoring/met';
+import type { CalculationInput } from '@/domain/workout/workout';
 
 interface StepText {
   title: string;

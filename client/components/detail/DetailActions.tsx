@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Row } from '@/components/ui/FlexLayout';
-import type { Workout } from '@/domain/workout';
-import { getRepeatDuration } from '@/domain/workoutSuggestions';
+import type { Workout } from '@/domain/workout/workout';
+import { getRepeatDuration } from '@/domain/workout/workoutSuggestions';
 
 export function DetailActions({ workout }: { workout: Workout }): ReactNode {
   const navigation = useNavigation();

@@ -4,10 +4,10 @@ import { InlineNotice } from '@/components/ui/InlineNotice';
 import { EnergyWarningNotice } from '@/components/workout/EnergyWarningNotice';
 import { useWorkoutActions } from '@/components/workout/useWorkoutActions';
 import { formatOverlapMessage } from '@/components/workout/workoutText';
-import { createEditForm } from '@/domain/workoutForm';
+import { createEditForm } from '@/domain/workout/workoutForm';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { SAVE_FAILURE_MESSAGE } from '@/hooks/useReportedAction';
-import type { WorkoutDetail } from '@/usecases/loadWorkoutDetail';
+import type { WorkoutDetail } from '@/usecases/workout/loadWorkoutDetail';
 
 export function DetailNotices({ workout, overlappingWorkout }: WorkoutDetail): ReactNode {
   const { saveWithUndo } = useWorkoutActions();

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { ValueRow } from '@/components/ui/ValueRow';
-import type { Workout } from '@/domain/workout';
-import { HIGH_INTENSITY_LABEL } from '@/domain/workoutLabels';
+import type { Workout } from '@/domain/workout/workout';
+import { HIGH_INTENSITY_LABEL } from '@/domain/workout/workoutLabels';
 import { useProfile } from '@/store/selectors';
 
 import { formatIntensityReason, formatZoneMinutes } from './intensityText';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { SectionCard } from '@/components/ui/SectionCard';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { getDisplayedFigures } from '@/domain/calculationFigures';
-import type { Workout } from '@/domain/workout';
-import { SOURCE_LABELS } from '@/domain/workoutLabels';
+import { getDisplayedOperands } from '@/domain/scoring/calculationOperands';
+import type { Workout } from '@/domain/workout/workout';
+import { SOURCE_LABELS } from '@/domain/workout/workoutLabels';
 
 function formatSource({ source, sourceName }: Workout): string {
   if (source === 'manual') return SOURCE_LABELS.manual;
@@ -13,7 +13,7 @@ function formatSource({ source, sourceName }: Workout): string {
 
 /** Displays each value with the digits that the calculation steps use. */
 export function RecordedValuesCard({ workout }: { workout: Workout }): ReactNode {
-  const { durationMin, activeEnergyKcal, energyKcal } = getDisplayedFigures(workout);
+  const { durationMin, activeEnergyKcal, energyKcal } = getDisplayedOperands(workout);
   const measurements = [
     { label: 'Time', value: durationMin, unit: 'min' },
     { label: 'Active calories', value: activeEnergyKcal, unit: 'kcal' },

@@ -7,10 +7,10 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { TagChip } from '@/components/ui/TagChip';
 import { formatWorkoutStart, METHOD_LABELS } from '@/components/workout/workoutText';
-import { getActivity } from '@/domain/activities';
-import { formatMetHours } from '@/domain/rounding';
-import type { Workout } from '@/domain/workout';
-import { HIGH_INTENSITY_LABEL } from '@/domain/workoutLabels';
+import { getActivity } from '@/domain/activity/activities';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import type { Workout } from '@/domain/workout/workout';
+import { HIGH_INTENSITY_LABEL } from '@/domain/workout/workoutLabels';
 import { useIsLargeText } from '@/hooks/useAppearance';
 import { useToday } from '@/store/selectors';
 

@@ -5,9 +5,9 @@ import { useActivityPicker } from '@/components/activity/useActivityPicker';
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column, Row } from '@/components/ui/FlexLayout';
-import { getActivity } from '@/domain/activities';
-import { selectActivity } from '@/domain/workoutForm';
-import type { WorkoutSuggestions } from '@/domain/workoutSuggestions';
+import { getActivity } from '@/domain/activity/activities';
+import { selectActivity } from '@/domain/workout/workoutForm';
+import type { WorkoutSuggestions } from '@/domain/workout/workoutSuggestions';
 
 import type { UpdateForm } from './useWorkoutForm';
 

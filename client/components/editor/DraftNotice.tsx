@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { formatRelativeDay } from '@/components/workout/workoutText';
-import { getActivity } from '@/domain/activities';
-import { getDeviceDate } from '@/domain/dates';
-import { getFormDate } from '@/domain/workoutForm';
+import { getActivity } from '@/domain/activity/activities';
+import { getDeviceDate } from '@/domain/calendar/dates';
+import { getFormDate } from '@/domain/workout/workoutForm';
 
 import type { DraftState } from './useWorkoutForm';
 

@@ -4,9 +4,9 @@ import { Platform, StyleSheet } from 'react-native';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { DURATION_STEP_LABELS } from '@/domain/durationStep';
-import { parseDuration } from '@/domain/inputParsers';
-import { DURATION_PRESETS_MIN, stepDuration } from '@/domain/workoutForm';
+import { DURATION_STEP_LABELS } from '@/domain/input/durationStep';
+import { parseDuration } from '@/domain/input/inputParsers';
+import { DURATION_PRESETS_MINUTES, stepDuration } from '@/domain/workout/workoutForm';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
 import { EditorField, type FieldHandlers } from './EditorField';
@@ -73,7 +73,7 @@ export const DurationCard = memo(function DurationCard({
         {...fieldHandlers}
       />
       <Row wrap gap={isNarrow ? 'xs' : 'sm'} role="radiogroup" aria-label="Usual times">
-        {DURATION_PRESETS_MIN.map((presetMin) => (
+        {DURATION_PRESETS_MINUTES.map((presetMin) => (
           <DurationPreset
             key={presetMin}
             presetMin={presetMin}

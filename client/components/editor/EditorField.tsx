@@ -2,7 +2,7 @@ import { memo, useCallback, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
 import { NumberField, type NumberFieldProps } from '@/components/ui/NumberField';
-import type { TextFieldName } from '@/domain/workoutForm';
+import type { TextFieldName } from '@/domain/workout/workoutForm';
 
 import type { RegisterField } from './useFieldFocus';
 

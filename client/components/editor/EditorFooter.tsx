@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import { formatMetHours } from '@/domain/rounding';
+import { formatMetHours } from '@/domain/scoring/rounding';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useAppearance';
 

@@ -5,12 +5,12 @@ import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { EnergyWarningNotice } from '@/components/workout/EnergyWarningNotice';
-import { getActivity } from '@/domain/activities';
-import { getEnergyWarning, type EnergyKind } from '@/domain/met';
-import { formatMet } from '@/domain/rounding';
-import type { Workout } from '@/domain/workout';
-import type { FormErrors, FormEvaluation } from '@/domain/workoutEvaluation';
-import type { WorkoutForm } from '@/domain/workoutForm';
+import { getActivity } from '@/domain/activity/activities';
+import { getEnergyWarning, type EnergyKind } from '@/domain/scoring/met';
+import { formatMet } from '@/domain/scoring/rounding';
+import type { Workout } from '@/domain/workout/workout';
+import type { FormErrors, FormEvaluation } from '@/domain/workout/workoutEvaluation';
+import type { WorkoutForm } from '@/domain/workout/workoutForm';
 
 import { EditorField, type FieldHandlers } from './EditorField';
 import type { UpdateForm } from './useWorkoutForm';

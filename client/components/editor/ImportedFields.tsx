@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { EnergyWarningNotice } from '@/components/workout/EnergyWarningNotice';
 import { formatWorkoutStart } from '@/components/workout/workoutText';
-import { formatDecimal } from '@/domain/rounding';
+import { formatDecimal } from '@/domain/scoring/rounding';
 import { useToday } from '@/store/selectors';
 
 import type { FormSectionProps } from './EnergyFields';

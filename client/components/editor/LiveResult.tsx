@@ -7,10 +7,10 @@ import { Column } from '@/components/ui/FlexLayout';
 import { TextButton } from '@/components/ui/TextButton';
 import { METHOD_LABELS } from '@/components/workout/workoutText';
 import { SPACING } from '@/constants/spacing';
-import { formatCalculation } from '@/domain/calculationSteps';
-import { getEnergyWarning, type EnergyWarning } from '@/domain/met';
-import { formatMetHours } from '@/domain/rounding';
-import type { FormFieldName } from '@/domain/workoutForm';
+import { formatCalculation } from '@/domain/scoring/calculationSteps';
+import { getEnergyWarning, type EnergyWarning } from '@/domain/scoring/met';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import type { FormFieldName } from '@/domain/workout/workoutForm';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
 import { useIsNarrowWindow } from './useIsNarrowWindow';

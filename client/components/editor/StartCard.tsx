@@ -7,12 +7,13 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { formatRelativeDay } from '@/components/workout/workoutText';
-import { formatTime, formatWeekRange } from '@/domain/dateFormats';
-import { addCalendarDays, getDeviceDate, getLocalDate } from '@/domain/dates';
-import { getWeekStartDate, isDateInWeek } from '@/domain/weeks';
-import { chooseStartDate, chooseStartTime, getWallClockTime } from '@/domain/workoutStart';
+import { formatTime, formatWeekRange } from '@/domain/calendar/dateFormats';
+import { addCalendarDays, getDeviceDate, getLocalDate } from '@/domain/calendar/dates';
+import { getWeekStartDate, isDateInWeek } from '@/domain/calendar/weeks';
+import { chooseStartDate, chooseStartTime, getWallClockTime } from '@/domain/workout/workoutStart';
 import { useAppContext, useProfile } from '@/store/selectors';
 
+import { StartDialogFrame } from './StartDialogFrame';
 import type { RegisterField } from './useFieldFocus';
 import type { UpdateForm } from './useWorkoutForm';
 
@@ -89,6 +90,7 @@ export const StartCard = memo(function StartCard({
       )}
       {isPickerOpen && (
         <Dialog
+          Frame={StartDialogFrame}
           initialValue={getWallClockTime(start)}
           maximumDate={now}
           onConfirm={selectTime}

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { formatWeekSubject } from '@/components/workout/workoutText';
 import { ZoneName } from '@/components/zone/ZoneName';
-import type { WeekChange } from '@/domain/weekChange';
-import { formatWeeklyTotal, getWeeklyZone } from '@/domain/zones';
+import { formatWeeklyTotal, getWeeklyZone } from '@/domain/scoring/zones';
+import type { WeekChange } from '@/domain/week/weekChange';
 import { useToday } from '@/store/selectors';
 
 export function WeekChangeText({ weekStartDate, beforeMetH, afterMetH }: WeekChange): ReactNode {

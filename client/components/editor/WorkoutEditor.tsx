@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
@@ -9,12 +10,11 @@ import { DeleteWorkoutButton } from '@/components/workout/DeleteWorkoutButton';
 import { useWorkoutActions } from '@/components/workout/useWorkoutActions';
 import { formatOverlapMessage } from '@/components/workout/workoutText';
 import { SPACING } from '@/constants/spacing';
-import { getDeviceDate } from '@/domain/dates';
-import { hasOptionalValues, OPTIONAL_FIELDS } from '@/domain/workoutForm';
+import { getDeviceDate } from '@/domain/calendar/dates';
+import { hasOptionalValues, OPTIONAL_FIELDS } from '@/domain/workout/workoutForm';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { RootScreenProps } from '@/navigation/routes';
-import type { EditorSetup } from '@/usecases/loadEditorSetup';
+import type { EditorSetup } from '@/usecases/workout/loadEditorSetup';
 
 import { ActivityChips } from './ActivityChips';
 import { DraftNotice } from './DraftNotice';

@@ -4,7 +4,7 @@ import {
   type StackNavigationState,
 } from '@react-navigation/native';
 
-import { isDateInWeek } from '@/domain/weeks';
+import { isDateInWeek } from '@/domain/calendar/weeks';
 import type { RootParams } from '@/navigation/routes';
 
 /** Returns the action that leads from the editor to the total of a new workout's week. */

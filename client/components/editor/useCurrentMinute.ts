@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { MS_PER_MINUTE } from '@/domain/dates';
+import { MS_PER_MINUTE } from '@/domain/calendar/dates';
 import { useAppContext } from '@/store/selectors';
 
 /** Returns the clock's time, read again at each new minute and on returning to the foreground. */

@@ -3,7 +3,7 @@ import type { ScrollView, TextInput, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '@/constants/spacing';
-import type { FormFieldName } from '@/domain/workoutForm';
+import type { FormFieldName } from '@/domain/workout/workoutForm';
 import { useAppearance } from '@/hooks/useAppearance';
 
 type FocusTarget = FormFieldName | 'detailsToggle';

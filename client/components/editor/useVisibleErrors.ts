@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
-import type { FormErrors } from '@/domain/workoutEvaluation';
-import { setFieldText, type TextFieldName } from '@/domain/workoutForm';
+import type { FormErrors } from '@/domain/workout/workoutEvaluation';
+import { setFieldText, type TextFieldName } from '@/domain/workout/workoutForm';
 
 import type { UpdateForm } from './useWorkoutForm';
 

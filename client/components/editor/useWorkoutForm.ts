@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { WorkoutDraft } from '@/domain/workoutDraft';
-import { isFormChanged, type WorkoutForm } from '@/domain/workoutForm';
+import type { WorkoutDraft } from '@/domain/workout/workoutDraft';
+import { isFormChanged, type WorkoutForm } from '@/domain/workout/workoutForm';
 import { useAppContext } from '@/store/selectors';
-import type { EditorSetup } from '@/usecases/loadEditorSetup';
-import { discardDraft, saveDraft } from '@/usecases/workoutDrafts';
+import type { EditorSetup } from '@/usecases/workout/loadEditorSetup';
+import { discardDraft, saveDraft } from '@/usecases/workout/workoutDrafts';
 
 export type UpdateForm = (update: (form: WorkoutForm) => WorkoutForm) => void;
 

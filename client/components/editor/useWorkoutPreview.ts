@@ -1,12 +1,16 @@
-import { findOverlappingWorkout } from '@/domain/overlap';
-import { calculateWeekChange, type WeekChange } from '@/domain/weekChange';
-import { getWeekStartDate } from '@/domain/weeks';
-import type { Workout } from '@/domain/workout';
-import { createBlankWorkout, evaluateForm, type FormEvaluation } from '@/domain/workoutEvaluation';
-import { getFormDate, type WorkoutForm } from '@/domain/workoutForm';
+import { getWeekStartDate } from '@/domain/calendar/weeks';
+import { calculateWeekChange, type WeekChange } from '@/domain/week/weekChange';
+import { findOverlappingWorkout } from '@/domain/workout/overlap';
+import type { Workout } from '@/domain/workout/workout';
+import {
+  createBlankWorkout,
+  evaluateForm,
+  type FormEvaluation,
+} from '@/domain/workout/workoutEvaluation';
+import { getFormDate, type WorkoutForm } from '@/domain/workout/workoutForm';
 import { useProfile } from '@/store/selectors';
-import { useNearbyWorkouts } from '@/store/useNearbyWorkouts';
-import type { EditorSetup } from '@/usecases/loadEditorSetup';
+import { useWorkoutsAroundWeek } from '@/store/useWorkoutsAroundWeek';
+import type { EditorSetup } from '@/usecases/workout/loadEditorSetup';
 
 export interface WorkoutPreview extends FormEvaluation {
   /** Null while the workouts of the form's week are unavailable. */
@@ -22,17 +26,17 @@ export function useWorkoutPreview(
 ): WorkoutPreview {
   const { weightKg, weekStart } = useProfile();
   const weekStartDate = getWeekStartDate(getFormDate(form, now), weekStart);
-  const nearbyWorkouts = useNearbyWorkouts(weekStartDate);
+  const storedWorkouts = useWorkoutsAroundWeek(weekStartDate);
   const base = storedWorkout
-    ? (nearbyWorkouts?.find(({ id }) => id === workoutId) ?? storedWorkout)
+    ? (storedWorkouts?.find(({ id }) => id === workoutId) ?? storedWorkout)
     : createBlankWorkout(workoutId, weightKg, now);
-  const evaluation = evaluateForm(form, base, nearbyWorkouts ?? [], now);
+  const evaluation = evaluateForm(form, base, storedWorkouts ?? [], now);
   return {
     ...evaluation,
     weekChange:
-      nearbyWorkouts && calculateWeekChange(weekStartDate, nearbyWorkouts, evaluation.workout),
+      storedWorkouts && calculateWeekChange(weekStartDate, storedWorkouts, evaluation.workout),
     overlappingWorkout: evaluation.errors.duration
       ? undefined
-      : findOverlappingWorkout(evaluation.workout, nearbyWorkouts ?? []),
+      : findOverlappingWorkout(evaluation.workout, storedWorkouts ?? []),
   };
 }

@@ -13,7 +13,7 @@ import {
 import { PendingContent } from '@/components/ui/PendingContent';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/ScreenLayout';
 import { SPACING } from '@/constants/spacing';
-import type { WeekSummary } from '@/domain/weekSummary';
+import type { WeekSummary } from '@/domain/week/weekSummary';
 import { useToday } from '@/store/selectors';
 import { useHistory } from '@/store/useHistory';
 

@@ -8,14 +8,18 @@ import { SectionCard } from '@/components/ui/SectionCard';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { OverlapChip } from '@/components/workout/OverlapChip';
 import { ZoneChip } from '@/components/zone/ZoneChip';
-import { formatWeekRange } from '@/domain/dateFormats';
-import { IN_PROGRESS_LABEL } from '@/domain/history';
+import { formatWeekRange } from '@/domain/calendar/dateFormats';
+import { isDateInWeek } from '@/domain/calendar/weeks';
 import { formatCount } from '@/domain/plurals';
-import { formatMetHours } from '@/domain/rounding';
-import { isDateInWeek } from '@/domain/weeks';
-import type { WeekSummary } from '@/domain/weekSummary';
-import { OVERLAP_LABEL } from '@/domain/workoutLabels';
-import { formatTotalWithZone, isRoundedUpToThreshold, ROUNDED_UP_PREFIX } from '@/domain/zones';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import {
+  formatTotalWithZone,
+  isRoundedUpToThreshold,
+  ROUNDED_UP_PREFIX,
+} from '@/domain/scoring/zones';
+import { IN_PROGRESS_LABEL } from '@/domain/week/history';
+import type { WeekSummary } from '@/domain/week/weekSummary';
+import { OVERLAP_LABEL } from '@/domain/workout/workoutLabels';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
 import { WeekBar } from './WeekBar';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { getZoneColor } from '@/components/zone/zoneColors';
-import type { WeekSummary } from '@/domain/weekSummary';
-import { SCALE_MAX_MET_H, WEEKLY_ZONES, ZONE_THRESHOLDS } from '@/domain/zones';
+import { SCALE_MAX_MET_H, WEEKLY_ZONES, ZONE_THRESHOLDS } from '@/domain/scoring/zones';
+import type { WeekSummary } from '@/domain/week/weekSummary';
 import { useColors } from '@/hooks/useAppearance';
 
 /** The total on the gauge's scale, with a gap at each zone threshold. */

@@ -5,8 +5,8 @@ import { useReportedAction } from '@/hooks/useReportedAction';
 import { useAppContext, useSettings } from '@/store/selectors';
 import { useImportStatus } from '@/store/useImportStatus';
 import { useStorageQuery } from '@/store/useStorageQuery';
-import { disconnectHealthSource } from '@/usecases/connectHealthSource';
-import { isHealthAccessUnconfirmed } from '@/usecases/importNotices';
+import { disconnectHealthSource } from '@/usecases/import/connectHealthSource';
+import { isHealthAccessUnconfirmed } from '@/usecases/import/healthAccess';
 
 import { getConnectFailureMessage } from './connectionText';
 

@@ -5,13 +5,13 @@ import { InlineNotice } from '@/components/ui/InlineNotice';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { TextButton } from '@/components/ui/TextButton';
-import { formatDayAndMonth, formatTime } from '@/domain/dateFormats';
-import { formatDeviceStart, getLocalDate } from '@/domain/dates';
+import { formatDayAndMonth, formatTime } from '@/domain/calendar/dateFormats';
+import { formatDeviceStart, getLocalDate } from '@/domain/calendar/dates';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppContext, useSettings, useToday } from '@/store/selectors';
 import { useImportStatus } from '@/store/useImportStatus';
-import type { ImportFailure } from '@/usecases/importQueue';
-import { importWorkouts } from '@/usecases/importWorkouts';
+import type { ImportFailure } from '@/usecases/import/importQueue';
+import { importWorkouts } from '@/usecases/import/importWorkouts';
 
 const SUCCESS_MESSAGE = 'Check finished';
 const FAILURE_MESSAGES: Record<ImportFailure, string> = {

@@ -5,9 +5,9 @@ import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useReportedAction } from '@/hooks/useReportedAction';
 import { useAppContext, useSettings } from '@/store/selectors';
 import { useNotificationAccess } from '@/store/useNotificationAccess';
-import { disconnectHealthSource } from '@/usecases/connectHealthSource';
-import { enableNotifications } from '@/usecases/enableNotifications';
-import { updateSettings } from '@/usecases/updateSettings';
+import { disconnectHealthSource } from '@/usecases/import/connectHealthSource';
+import { enableNotifications } from '@/usecases/import/enableNotifications';
+import { updateSettings } from '@/usecases/profile/updateSettings';
 
 import { HealthAccessNotice } from './HealthAccessNotice';
 import { useHealthConnection } from './useHealthConnection';
@@ -63,30 +63,12 @@ function NotificationToggle(): ReactNode {
   );
 }
 
-function ProtocolToggle(): ReactNode {
-  const context = useAppContext();
-  const { protocolOn } = useSettings();
-  const setProtocolOn = useReportedAction((isOn: boolean) =>
-    updateSettings(context, { protocolOn: isOn }),
-  );
-  return (
-    <ToggleRow
-      icon="heart-pulse"
-      title="Visceral fat protocol"
-      subtitle="Adds a tab that tracks hard exercise. Not part of the trial."
-      isOn={protocolOn}
-      onChange={setProtocolOn}
-    />
-  );
-}
-
-/** The Settings rows for import, notifications and the protocol. Render it in a `SectionCard`. */
+/** The Settings rows for import and notifications. Render it in a `SectionCard`. */
 export function ImportToggles(): ReactNode {
   return (
     <>
       <HealthImportToggle />
       <NotificationToggle />
-      <ProtocolToggle />
     </>
   );
 }

@@ -3,18 +3,18 @@ import type { ReactNode } from 'react';
 
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { PendingContent } from '@/components/ui/PendingContent';
-import { getActivity } from '@/domain/activities';
-import { formatDayAndMonth } from '@/domain/dateFormats';
-import type { ImportNotice } from '@/domain/importEntry';
-import { DURATION_RANGE_MIN } from '@/domain/limits';
-import { MINUTES_PER_HOUR } from '@/domain/met';
+import { getActivity } from '@/domain/activity/activities';
+import { formatDayAndMonth } from '@/domain/calendar/dateFormats';
+import type { ImportNotice } from '@/domain/import/importEntry';
+import { DURATION_RANGE_MINUTES } from '@/domain/input/limits';
+import { MINUTES_PER_HOUR } from '@/domain/scoring/met';
 import { useReportedAction } from '@/hooks/useReportedAction';
 import { useAppContext } from '@/store/selectors';
 import { useStorageQuery } from '@/store/useStorageQuery';
-import { dismissImportNotice, loadImportNotices } from '@/usecases/importNotices';
+import { dismissImportNotice, loadImportNotices } from '@/usecases/import/importNotices';
 
 function formatNotice({ activityType, start }: ImportNotice): string {
-  const maxHours = DURATION_RANGE_MIN.max / MINUTES_PER_HOUR;
+  const maxHours = DURATION_RANGE_MINUTES.max / MINUTES_PER_HOUR;
   return `${getActivity(activityType).label} on ${formatDayAndMonth(start)} was not counted. The recording lasted over ${maxHours} hours, so it may have been left on.`;
 }
 

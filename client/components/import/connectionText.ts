@@ -1,4 +1,4 @@
-import type { ConnectOutcome } from '@/usecases/connectHealthSource';
+import type { ConnectOutcome } from '@/usecases/import/connectHealthSource';
 
 type ConnectFailure = Exclude<ConnectOutcome, 'connected'> | 'error';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppContext } from '@/store/selectors';
-import { connectHealthSource } from '@/usecases/connectHealthSource';
+import { connectHealthSource } from '@/usecases/import/connectHealthSource';
 
 import { getConnectFailureMessage } from './connectionText';
 

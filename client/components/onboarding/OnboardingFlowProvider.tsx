@@ -1,9 +1,9 @@
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { useProfileDraft, type ProfileDraft } from '@/components/profile/useProfileDraft';
 import { requireValue } from '@/domain/requireValue';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 /** The state that outlives a step, which unmounts on Back. */
 interface OnboardingFlow {

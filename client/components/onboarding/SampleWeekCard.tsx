@@ -5,8 +5,8 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { WeekGauge } from '@/components/week/WeekGauge';
-import { SAMPLE_WEEK } from '@/domain/sampleWeek';
-import { formatWeeklyTotal, getWeeklyZone, ZONE_LABELS } from '@/domain/zones';
+import { SAMPLE_WEEK } from '@/domain/education/sampleWeek';
+import { formatWeeklyTotal, getWeeklyZone, ZONE_LABELS } from '@/domain/scoring/zones';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { BAR_ANIMATION_MS, SampleWorkoutRow } from './SampleWorkoutRow';

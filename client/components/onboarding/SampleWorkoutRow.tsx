@@ -7,11 +7,11 @@ import { Column, Row } from '@/components/ui/FlexLayout';
 import { getZoneColor } from '@/components/zone/zoneColors';
 import { ZoneName } from '@/components/zone/ZoneName';
 import { RADIUS, SPACING } from '@/constants/spacing';
-import { getActivity } from '@/domain/activities';
-import { formatShortWeekday } from '@/domain/dateFormats';
-import { formatMetHours } from '@/domain/rounding';
-import { SAMPLE_WEEK_TOTAL_MET_H, type SampleWorkout } from '@/domain/sampleWeek';
-import { formatWeeklyTotal, ZONE_LABELS } from '@/domain/zones';
+import { getActivity } from '@/domain/activity/activities';
+import { formatShortWeekday } from '@/domain/calendar/dateFormats';
+import { SAMPLE_WEEK_TOTAL_MET_H, type SampleWorkout } from '@/domain/education/sampleWeek';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import { formatWeeklyTotal, ZONE_LABELS } from '@/domain/scoring/zones';
 import { useColors } from '@/hooks/useAppearance';
 
 export const BAR_ANIMATION_MS = 600;

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { TagChip } from '@/components/ui/TagChip';
-import { DEFAULT_RESTING_HR } from '@/domain/heartRate';
-import { getDefaultMaxHeartRate } from '@/domain/profileForm';
+import { getDefaultMaxHeartRate } from '@/domain/profile/profileForm';
+import { DEFAULT_RESTING_HR } from '@/domain/scoring/heartRate';
 import { useCurrentYear } from '@/store/selectors';
 
 import { ProfileField } from './ProfileField';

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
 import { NumberField, type NumberFieldProps } from '@/components/ui/NumberField';
-import { setProfileText, type ProfileTextField } from '@/domain/profileForm';
+import { setProfileText, type ProfileTextField } from '@/domain/profile/profileForm';
 
 import type { ProfileEditor } from './useProfileEditor';
 

@@ -6,10 +6,10 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Column } from '@/components/ui/FlexLayout';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { SelectionRow } from '@/components/ui/SelectionRow';
-import type { EditKind, EditKinds } from '@/domain/profileEdit';
-import { formatWeekStart } from '@/domain/weekStartName';
+import { formatWeekStart } from '@/domain/calendar/weekStartName';
+import type { EditKind, EditKinds } from '@/domain/profile/profileEdit';
 import { BACKFILL_WEEK_COUNT } from '@/services/health/types';
-import type { ProfileImpact } from '@/usecases/loadProfileImpact';
+import type { ProfileImpact } from '@/usecases/profile/loadProfileImpact';
 
 import type { ProfileEditor } from './useProfileEditor';
 

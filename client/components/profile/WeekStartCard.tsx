@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { formatWeekStart } from '@/domain/weekStartName';
+import { formatWeekStart } from '@/domain/calendar/weekStartName';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
 import type { ProfileDraft } from './useProfileDraft';

@@ -4,9 +4,13 @@ import { AppText } from '@/components/ui/AppText';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
-import type { WeightUnit } from '@/domain/profile';
-import { isWeightReinterpreted, parseFormWeight, setWeightUnit } from '@/domain/profileForm';
-import { formatWeight, formatWeightConversion } from '@/domain/weight';
+import type { WeightUnit } from '@/domain/profile/profile';
+import {
+  isWeightReinterpreted,
+  parseFormWeight,
+  setWeightUnit,
+} from '@/domain/profile/profileForm';
+import { formatWeight, formatWeightConversion } from '@/domain/profile/weight';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { ProfileField } from './ProfileField';

@@ -1,7 +1,11 @@
 import { useState, type Dispatch, type SetStateAction } from 'react';
 
-import type { Profile } from '@/domain/profile';
-import { createProfileForm, hasUnsavedChanges, type ProfileForm } from '@/domain/profileForm';
+import type { Profile } from '@/domain/profile/profile';
+import {
+  createProfileForm,
+  hasUnsavedChanges,
+  type ProfileForm,
+} from '@/domain/profile/profileForm';
 import { useCurrentYear, useOptionalProfile } from '@/store/selectors';
 
 export interface ProfileDraft {

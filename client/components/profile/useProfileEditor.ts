@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { EditKinds } from '@/domain/profileEdit';
+import type { EditKinds } from '@/domain/profile/profileEdit';
 import {
   PROFILE_TEXT_FIELDS,
   validateProfileForm,
   type ProfileErrors,
   type ProfileTextField,
-} from '@/domain/profileForm';
+} from '@/domain/profile/profileForm';
 import { useAsyncAction, type AsyncAction } from '@/hooks/useAsyncAction';
 import { useAppContext, useCurrentYear } from '@/store/selectors';
-import { loadProfileImpact, type ProfileImpact } from '@/usecases/loadProfileImpact';
-import { saveProfile } from '@/usecases/saveProfile';
+import { loadProfileImpact, type ProfileImpact } from '@/usecases/profile/loadProfileImpact';
+import { saveProfile } from '@/usecases/profile/saveProfile';
 
 import type { ProfileDraft } from './useProfileDraft';
 

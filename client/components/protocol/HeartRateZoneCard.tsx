@@ -5,8 +5,12 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { TextButton } from '@/components/ui/TextButton';
-import { getHeartRateProfile, getZoneStartRates, type ZoneMinutes } from '@/domain/heartRate';
-import { formatProtocolValue } from '@/domain/protocol';
+import {
+  getHeartRateProfile,
+  getZoneStartRates,
+  type ZoneMinutes,
+} from '@/domain/scoring/heartRate';
+import { formatProtocolValue } from '@/domain/week/protocol';
 import { useCurrentYear, useProfile } from '@/store/selectors';
 
 export function HeartRateZoneCard({ z4Min, z5Min }: ZoneMinutes): ReactNode {

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { TagChip } from '@/components/ui/TagChip';
-import { getTargetProgress } from '@/domain/protocol';
+import { getTargetProgress } from '@/domain/week/protocol';
 
 interface TargetMeterProps {
   label: string;

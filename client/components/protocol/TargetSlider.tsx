@@ -6,14 +6,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { IconButton } from '@/components/ui/IconButton';
 import { MIN_TARGET_SIZE } from '@/constants/spacing';
-import { clampToRange } from '@/domain/limits';
+import { clampToRange } from '@/domain/input/limits';
 import { formatCount } from '@/domain/plurals';
-import { PROTOCOL_TARGET_RANGES, type ProtocolTargetName } from '@/domain/protocol';
+import { PROTOCOL_TARGET_RANGES, type ProtocolTargetName } from '@/domain/week/protocol';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useAppearance';
 import { useReportedAction } from '@/hooks/useReportedAction';
 import { useAppContext, useSettings } from '@/store/selectors';
-import { updateSettings } from '@/usecases/updateSettings';
+import { updateSettings } from '@/usecases/profile/updateSettings';
 
 const THUMB_SIZE = 28;
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Report } from '@/domain/report/types';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppContext } from '@/store/selectors';
-import { createReport } from '@/usecases/createReport';
+import { createReport } from '@/usecases/report/createReport';
 
 interface ShareAttempt {
   report: Report;

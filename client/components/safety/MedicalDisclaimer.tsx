@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FactList, type Fact } from '@/components/ui/FactList';
-import { PRODUCT_DISCLAIMER } from '@/domain/disclaimers';
+import { PRODUCT_DISCLAIMER } from '@/domain/education/disclaimers';
 
 const DISCLAIMER_FACTS: Fact[] = [
   {

@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import { useSetSnackbar } from '@/components/ui/SnackbarProvider';
 import { TextField } from '@/components/ui/TextField';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useSetSnackbar } from '@/hooks/useSnackbar';
 import { useAppContext } from '@/store/selectors';
-import { deleteAllData } from '@/usecases/deleteAllData';
+import { deleteAllData } from '@/usecases/lifecycle/deleteAllData';
 
 const CONFIRMATION_WORD = 'DELETE';
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { getHeartRateProfile } from '@/domain/heartRate';
-import { formatWeekStart } from '@/domain/weekStartName';
-import { formatWeight } from '@/domain/weight';
+import { formatWeekStart } from '@/domain/calendar/weekStartName';
+import { formatWeight } from '@/domain/profile/weight';
+import { getHeartRateProfile } from '@/domain/scoring/heartRate';
 import { useCurrentYear, useProfile } from '@/store/selectors';
 
 export function ProfileSummaryCard({ onEdit }: { onEdit: () => void }): ReactNode {

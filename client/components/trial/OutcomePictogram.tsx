@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { SPACING } from '@/constants/spacing';
-import { getPersonCounts, POPULATION_SIZE, type GroupPercentages } from '@/domain/trial';
+import { getPersonCounts, POPULATION_SIZE, type GroupPercentages } from '@/domain/education/trial';
 import { useColors, useIsLargeText } from '@/hooks/useAppearance';
 
 const COLUMN_COUNT = 10;

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { SPACING } from '@/constants/spacing';
-import { TRIAL_DISCLAIMER } from '@/domain/disclaimers';
+import { TRIAL_DISCLAIMER } from '@/domain/education/disclaimers';
 import {
   getPersonCounts,
   getRiskReductionPercent,
@@ -13,7 +13,7 @@ import {
   TRIAL,
   TRIAL_PARTICIPANT_COUNT,
   type GroupPercentages,
-} from '@/domain/trial';
+} from '@/domain/education/trial';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
 import { OutcomePictogram } from './OutcomePictogram';

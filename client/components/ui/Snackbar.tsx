@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { useColors, useIsLargeText } from '@/hooks/useAppearance';
+import { useSetSnackbar, useSnackbarMessage, type SnackbarMessage } from '@/hooks/useSnackbar';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Row } from './FlexLayout';
-import { useSetSnackbar, useSnackbarMessage, type SnackbarMessage } from './SnackbarProvider';
 import { TextButton } from './TextButton';
 import { TouchTarget } from './TouchTarget';
 

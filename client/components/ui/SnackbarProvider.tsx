@@ -1,22 +1,13 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-
-import type { NoticeAction } from './InlineNotice';
-
-export interface SnackbarMessage {
-  text: string;
-  action?: NoticeAction;
-}
-
-type SnackbarSetter = (message: SnackbarMessage | null) => void;
+import {
+  SnackbarMessageContext,
+  SnackbarSetterContext,
+  type SnackbarMessage,
+} from '@/hooks/useSnackbar';
 
 const SNACKBAR_TIMEOUT_MS = 15_000;
-
-const MessageContext = createContext<SnackbarMessage | null>(null);
-const SetterContext = createContext<SnackbarSetter>(() => {
-  throw new Error('useSetSnackbar requires a SnackbarProvider');
-});
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
@@ -27,17 +18,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
     return () => clearTimeout(timer);
   }, [message]);
   return (
-    <SetterContext value={setMessage}>
-      <MessageContext value={message}>{children}</MessageContext>
-    </SetterContext>
+    <SnackbarSetterContext value={setMessage}>
+      <SnackbarMessageContext value={message}>{children}</SnackbarMessageContext>
+    </SnackbarSetterContext>
   );
-}
-
-export function useSnackbarMessage(): SnackbarMessage | null {
-  return useContext(MessageContext);
-}
-
-/** Returns a function that replaces the current message. Null dismisses it. */
-export function useSetSnackbar(): SnackbarSetter {
-  return useContext(SetterContext);
 }

@@ -5,9 +5,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { RADIUS, SPACING } from '@/constants/spacing';
-import { formatShortWeekday, formatWeekday } from '@/domain/dateFormats';
-import { formatMetHours } from '@/domain/rounding';
-import type { WeekOverview } from '@/domain/weekSummary';
+import { formatShortWeekday, formatWeekday } from '@/domain/calendar/dateFormats';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import type { WeekOverview } from '@/domain/week/weekSummary';
 import { useColors, useIsLargeText } from '@/hooks/useAppearance';
 
 const MAX_BAR_HEIGHT = 40;

@@ -3,7 +3,7 @@ import { Path, Text as SvgText } from 'react-native-svg';
 
 import { getZoneColor } from '@/components/zone/zoneColors';
 import { TEXT_VARIANTS } from '@/constants/typography';
-import { SCALE_MAX_MET_H, WEEKLY_ZONES, ZONE_THRESHOLDS } from '@/domain/zones';
+import { SCALE_MAX_MET_H, WEEKLY_ZONES, ZONE_THRESHOLDS } from '@/domain/scoring/zones';
 import { useColors } from '@/hooks/useAppearance';
 
 import { createArcPath, getGaugePoint, ZONE_BANDS, type GaugeGeometry } from './gaugeGeometry';

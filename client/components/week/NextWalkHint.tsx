@@ -5,14 +5,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { ZoneName } from '@/components/zone/ZoneName';
 import { formatCount } from '@/domain/plurals';
-import { formatMetHours } from '@/domain/rounding';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import { formatWeeklyTotal, getWeeklyZone, ZONE_LABELS } from '@/domain/scoring/zones';
 import {
   addNextWalk,
   getNextZoneGap,
-  NEXT_WALK_MIN,
+  NEXT_WALK_MINUTES,
   type NextZoneGap,
-} from '@/domain/weekProgress';
-import { formatWeeklyTotal, getWeeklyZone, ZONE_LABELS } from '@/domain/zones';
+} from '@/domain/week/weekProgress';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
 function formatZoneGap({ zone, displayedMetH, walkingMin }: NextZoneGap): string {
@@ -38,7 +38,7 @@ export function NextWalkHint({
       {!isLargeText && <AppIcon name="walk" size={28} color="accentText" />}
       <Column grow gap="xs">
         <AppText testID={testID}>
-          One more {NEXT_WALK_MIN}-minute walk makes{' '}
+          One more {NEXT_WALK_MINUTES}-minute walk makes{' '}
           <AppText variant="bodyStrong">{formatWeeklyTotal(nextTotalMetH)}</AppText> and{' '}
           {nextZone === getWeeklyZone(totalMetH) ? 'stays in' : 'reaches'}{' '}
           <ZoneName zone={nextZone} />.

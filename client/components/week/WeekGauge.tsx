@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ZoneName } from '@/components/zone/ZoneName';
 import { SPACING } from '@/constants/spacing';
-import { formatMetHours } from '@/domain/rounding';
+import { formatMetHours } from '@/domain/scoring/rounding';
 import {
   formatTotalWithZone,
   getWeeklyZone,
   isRoundedUpToThreshold,
   ROUNDED_UP_PREFIX,
-} from '@/domain/zones';
+} from '@/domain/scoring/zones';
 import { useAppearance } from '@/hooks/useAppearance';
 
 import { GaugeArc } from './GaugeArc';

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { formatMetHours } from '@/domain/rounding';
-import { getWeekEndDate, isDateInWeek } from '@/domain/weeks';
-import type { WeekOverview } from '@/domain/weekSummary';
+import { getWeekEndDate, isDateInWeek } from '@/domain/calendar/weeks';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import type { WeekOverview } from '@/domain/week/weekSummary';
 import { useIsLargeText } from '@/hooks/useAppearance';
 import { useToday } from '@/store/selectors';
 

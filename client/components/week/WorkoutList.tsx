@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { SectionCard } from '@/components/ui/SectionCard';
-import type { WeekOverview } from '@/domain/weekSummary';
+import type { WeekOverview } from '@/domain/week/weekSummary';
 import { useHasPainted } from '@/hooks/useHasPainted';
 
 import { WorkoutRow } from './WorkoutRow';

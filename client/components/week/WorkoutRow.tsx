@@ -7,11 +7,11 @@ import { Row } from '@/components/ui/FlexLayout';
 import { ListRow } from '@/components/ui/ListRow';
 import { TagChip } from '@/components/ui/TagChip';
 import { OverlapChip } from '@/components/workout/OverlapChip';
-import { getActivity } from '@/domain/activities';
-import { formatShortWeekday, formatTime } from '@/domain/dateFormats';
-import { formatDecimal, formatMetHours } from '@/domain/rounding';
-import type { Workout } from '@/domain/workout';
-import { OVERLAP_LABEL, SOURCE_LABELS } from '@/domain/workoutLabels';
+import { getActivity } from '@/domain/activity/activities';
+import { formatShortWeekday, formatTime } from '@/domain/calendar/dateFormats';
+import { formatDecimal, formatMetHours } from '@/domain/scoring/rounding';
+import type { Workout } from '@/domain/workout/workout';
+import { OVERLAP_LABEL, SOURCE_LABELS } from '@/domain/workout/workoutLabels';
 
 /** The workout's fields are separate props, so that a reloaded but equal row skips its render. */
 interface WorkoutRowProps extends Workout {

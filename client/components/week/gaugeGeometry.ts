@@ -1,4 +1,4 @@
-import { getZoneInterval, SCALE_MAX_MET_H, WEEKLY_ZONES } from '@/domain/zones';
+import { getZoneInterval, SCALE_MAX_MET_H, WEEKLY_ZONES } from '@/domain/scoring/zones';
 
 /** A semicircle, in points. */
 export interface GaugeGeometry {

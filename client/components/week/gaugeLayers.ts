@@ -2,7 +2,7 @@ import type { PathProps } from 'react-native-svg';
 
 import { getZoneColor } from '@/components/zone/zoneColors';
 import type { ThemeColors } from '@/constants/colors';
-import { addNextWalk } from '@/domain/weekProgress';
+import { addNextWalk } from '@/domain/week/weekProgress';
 
 import { createArcPath, createTickPath, ZONE_BANDS, type GaugeGeometry } from './gaugeGeometry';
 

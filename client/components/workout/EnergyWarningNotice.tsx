@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import { getActivity } from '@/domain/activities';
-import { MET_RANGE } from '@/domain/limits';
-import { getEnergyWarning, type EnergyWarning } from '@/domain/met';
-import { formatMet } from '@/domain/rounding';
-import type { Workout } from '@/domain/workout';
+import { getActivity } from '@/domain/activity/activities';
+import { MET_RANGE } from '@/domain/input/limits';
+import { getEnergyWarning, type EnergyWarning } from '@/domain/scoring/met';
+import { formatMet } from '@/domain/scoring/rounding';
+import type { Workout } from '@/domain/workout/workout';
 
 function getWarningMessage(warning: EnergyWarning, { met }: Workout): string {
   switch (warning) {

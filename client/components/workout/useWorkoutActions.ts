@@ -1,10 +1,10 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
-import { useSetSnackbar } from '@/components/ui/SnackbarProvider';
+import { useSetSnackbar } from '@/hooks/useSnackbar';
 import { useAppContext, useToday } from '@/store/selectors';
-import { deleteWorkout } from '@/usecases/deleteWorkout';
-import { saveWorkout, type SaveRequest, type SaveResult } from '@/usecases/saveWorkout';
-import { undoWorkoutChange, type WorkoutChange } from '@/usecases/undoWorkoutChange';
+import { deleteWorkout } from '@/usecases/workout/deleteWorkout';
+import { saveWorkout, type SaveRequest, type SaveResult } from '@/usecases/workout/saveWorkout';
+import { undoWorkoutChange, type WorkoutChange } from '@/usecases/workout/undoWorkoutChange';
 
 import { formatSaveMessage } from './workoutText';
 

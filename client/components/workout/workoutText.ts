@@ -1,19 +1,19 @@
-import { getActivity } from '@/domain/activities';
+import { getActivity } from '@/domain/activity/activities';
 import {
   formatDate,
   formatDayAndMonth,
   formatShortWeekday,
   formatTime,
   formatWeekRange,
-} from '@/domain/dateFormats';
-import { addCalendarDays, getYear } from '@/domain/dates';
-import type { MetMethod } from '@/domain/met';
-import { formatMetHours } from '@/domain/rounding';
-import { getReachedZone } from '@/domain/weekChange';
-import { isDateInWeek } from '@/domain/weeks';
-import type { Workout } from '@/domain/workout';
-import { formatWeeklyTotal, ZONE_LABELS } from '@/domain/zones';
-import type { SaveResult } from '@/usecases/saveWorkout';
+} from '@/domain/calendar/dateFormats';
+import { addCalendarDays, getYear } from '@/domain/calendar/dates';
+import { isDateInWeek } from '@/domain/calendar/weeks';
+import type { MetMethod } from '@/domain/scoring/met';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import { formatWeeklyTotal, ZONE_LABELS } from '@/domain/scoring/zones';
+import { getReachedZone } from '@/domain/week/weekChange';
+import type { Workout } from '@/domain/workout/workout';
+import type { SaveResult } from '@/usecases/workout/saveWorkout';
 
 export const METHOD_LABELS: Record<MetMethod, string> = {
   table: 'From the activity table',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { TagChip } from '@/components/ui/TagChip';
-import { ZONE_LABELS, type WeeklyZone } from '@/domain/zones';
+import { ZONE_LABELS, type WeeklyZone } from '@/domain/scoring/zones';
 
 import { getZoneColor } from './zoneColors';
 

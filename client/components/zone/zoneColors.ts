@@ -1,5 +1,5 @@
 import type { ColorName } from '@/constants/colors';
-import type { WeeklyZone } from '@/domain/zones';
+import type { WeeklyZone } from '@/domain/scoring/zones';
 
 export function getZoneColor(zone: WeeklyZone): ColorName {
   return `zone${zone}`;

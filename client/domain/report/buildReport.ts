@@ -1,11 +1,12 @@
-import { getActivity, WALKING_KEY } from '../activities';
-import { formatDate } from '../dateFormats';
-import { PRODUCT_DISCLAIMER } from '../disclaimers';
-import { isInRange, type NumberRange } from '../limits';
-import { calculateMetHours, MINUTES_PER_HOUR, RESTING_MET } from '../met';
+import { getActivity, WALKING_KEY } from '@/domain/activity/activities';
+import { formatDate } from '@/domain/calendar/dateFormats';
+import { addCalendarWeeks, getWeekEndDate } from '@/domain/calendar/weeks';
+import { PRODUCT_DISCLAIMER } from '@/domain/education/disclaimers';
+import { isInRange, type NumberRange } from '@/domain/input/limits';
+import { calculateMetHours, MINUTES_PER_HOUR, RESTING_MET } from '@/domain/scoring/met';
+import { formatMetHours } from '@/domain/scoring/rounding';
+
 import { formatCount } from '../plurals';
-import { formatMetHours } from '../rounding';
-import { addCalendarWeeks, getWeekEndDate } from '../weeks';
 import { createDaysChart, createWeeksChart } from './reportChart';
 import { createAverageFigure, createCurrentWeekFigure } from './reportFigures';
 import { listReportNotes } from './reportNotes';

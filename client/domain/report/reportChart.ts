@@ -1,12 +1,13 @@
-import { formatDayAndMonth, formatShortWeekday } from '../dateFormats';
-import { sumMetHours } from '../weekSummary';
+import { formatDayAndMonth, formatShortWeekday } from '@/domain/calendar/dateFormats';
 import {
   formatWeeklyTotal,
   getWeeklyZone,
   SCALE_MAX_MET_H,
   WEEKLY_ZONES,
   ZONE_THRESHOLDS,
-} from '../zones';
+} from '@/domain/scoring/zones';
+import { sumMetHours } from '@/domain/week/weekSummary';
+
 import type { ReportWeek } from './reportWeeks';
 import type { ReportChart, ReportData } from './types';
 

@@ -1,7 +1,8 @@
+import { roundHalfUp } from '@/domain/scoring/rounding';
+import { formatWeeklyTotal, getWeeklyZone } from '@/domain/scoring/zones';
+import type { WeekSummary } from '@/domain/week/weekSummary';
+
 import { formatCount } from '../plurals';
-import { roundHalfUp } from '../rounding';
-import type { WeekSummary } from '../weekSummary';
-import { formatWeeklyTotal, getWeeklyZone } from '../zones';
 import type { ReportWeek } from './reportWeeks';
 import type { ReportFigure } from './types';
 

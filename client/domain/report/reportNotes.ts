@@ -1,15 +1,16 @@
-import { getYear } from '../dates';
+import { getYear } from '@/domain/calendar/dates';
+import { TRIAL } from '@/domain/education/trial';
 import {
   getHeartRateProfile,
   getZoneStartRates,
   ZONE_4_RESERVE_FRACTION,
   ZONE_5_RESERVE_FRACTION,
-} from '../heartRate';
-import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MIN } from '../met';
-import { formatDecimal } from '../rounding';
-import { TRIAL } from '../trial';
-import { HIGH_INTENSITY_LABEL, OVERLAP_LABEL } from '../workoutLabels';
-import { listZoneRanges, ZONE_LABELS } from '../zones';
+} from '@/domain/scoring/heartRate';
+import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MINUTES } from '@/domain/scoring/met';
+import { formatDecimal } from '@/domain/scoring/rounding';
+import { listZoneRanges, ZONE_LABELS } from '@/domain/scoring/zones';
+import { HIGH_INTENSITY_LABEL, OVERLAP_LABEL } from '@/domain/workout/workoutLabels';
+
 import { NOT_TRACKED_LABEL } from './reportTables';
 import type { ReportWeek } from './reportWeeks';
 import type { ReportData, ReportNote } from './types';
@@ -36,7 +37,7 @@ const OVERLAP_NOTE: ReportNote = {
 
 const HIGH_INTENSITY_NOTE: ReportNote = {
   term: HIGH_INTENSITY_LABEL,
-  text: `A session of at least ${HIGH_INTENSITY_MET} MET, or with at least ${HIGH_INTENSITY_ZONE_MIN} minutes in heart-rate (HR) zones 4 and 5. It is tracked for the app’s optional visceral fat protocol, which measures no fat and was not part of the trial.`,
+  text: `A session of at least ${HIGH_INTENSITY_MET} MET, or with at least ${HIGH_INTENSITY_ZONE_MINUTES} minutes in heart-rate (HR) zones 4 and 5. It is tracked for the app’s optional visceral fat protocol, which measures no fat and was not part of the trial.`,
 };
 
 function formatZoneStart(bpm: number, reserveFraction: number): string {

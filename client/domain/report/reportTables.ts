@@ -1,12 +1,18 @@
-import { getActivity } from '../activities';
-import { formatDayAndMonth, formatShortWeekday, formatTime, formatWeekRange } from '../dateFormats';
-import { IN_PROGRESS_LABEL } from '../history';
-import type { MetMethod } from '../met';
-import { formatProtocolValue } from '../protocol';
-import { formatDecimal, formatMet, formatMetHours } from '../rounding';
-import type { WeekOverview, WeekSummary } from '../weekSummary';
-import { HIGH_INTENSITY_LABEL, OVERLAP_LABEL, SOURCE_LABELS } from '../workoutLabels';
-import { formatWeeklyTotal, ZONE_LABELS } from '../zones';
+import { getActivity } from '@/domain/activity/activities';
+import {
+  formatDayAndMonth,
+  formatShortWeekday,
+  formatTime,
+  formatWeekRange,
+} from '@/domain/calendar/dateFormats';
+import type { MetMethod } from '@/domain/scoring/met';
+import { formatDecimal, formatMet, formatMetHours } from '@/domain/scoring/rounding';
+import { formatWeeklyTotal, ZONE_LABELS } from '@/domain/scoring/zones';
+import { IN_PROGRESS_LABEL } from '@/domain/week/history';
+import { formatProtocolValue } from '@/domain/week/protocol';
+import type { WeekOverview, WeekSummary } from '@/domain/week/weekSummary';
+import { HIGH_INTENSITY_LABEL, OVERLAP_LABEL, SOURCE_LABELS } from '@/domain/workout/workoutLabels';
+
 import type { ReportWeek } from './reportWeeks';
 import type { ReportRow, ReportTable } from './types';
 

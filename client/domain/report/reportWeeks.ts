@@ -1,5 +1,6 @@
-import { addCalendarWeeks } from '../weeks';
-import type { WeekSummary } from '../weekSummary';
+import { addCalendarWeeks } from '@/domain/calendar/weeks';
+import type { WeekSummary } from '@/domain/week/weekSummary';
+
 import type { ReportData } from './types';
 
 export interface ReportWeek {

@@ -1,6 +1,6 @@
-import type { Profile } from '../profile';
-import type { WeekOverview, WeekSummary } from '../weekSummary';
-import type { WeeklyZone } from '../zones';
+import type { Profile } from '@/domain/profile/profile';
+import type { WeeklyZone } from '@/domain/scoring/zones';
+import type { WeekOverview, WeekSummary } from '@/domain/week/weekSummary';
 
 /** The stored data from which a report of any length is built. */
 export interface ReportData {

@@ -10,7 +10,7 @@ import { SectionCard } from '@/components/ui/SectionCard';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { OnboardingScreenProps } from '@/navigation/onboardingRoutes';
 import { useAppContext, useSettings } from '@/store/selectors';
-import { completeOnboarding } from '@/usecases/completeOnboarding';
+import { completeOnboarding } from '@/usecases/profile/completeOnboarding';
 
 export function HealthAccessStepScreen({
   navigation,

@@ -7,7 +7,7 @@ import type { BackgroundScheduler } from './types';
 /** The operating system stores this name, so it must not change between releases. */
 const TASK_NAME = 'import-workouts';
 /** A registered task keeps its interval until it is unregistered. */
-const MINIMUM_INTERVAL_MIN = 30;
+const MINIMUM_INTERVAL_MINUTES = 30;
 /** Android schedules the next run only after this one settles, and stops a job at 10 minutes. */
 const TASK_TIMEOUT_MS = 5 * 60_000;
 
@@ -23,6 +23,6 @@ export const deviceBackgroundScheduler: BackgroundScheduler = {
       }
     });
   },
-  registerTask: () => registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MIN }),
+  registerTask: () => registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES }),
   unregisterTask: () => unregisterTaskAsync(TASK_NAME),
 };

@@ -2,13 +2,13 @@ import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { SPACING } from '@/constants/spacing';
 
 import type { DateTimeDialogProps } from './types';
 
 /** The iOS picker is a plain view that reports every change, so the app supplies the dialog. */
 export function DateTimeDialog({
+  Frame,
   initialValue,
   maximumDate,
   onConfirm,
@@ -16,12 +16,7 @@ export function DateTimeDialog({
 }: DateTimeDialogProps): ReactNode {
   const [value, setValue] = useState(initialValue);
   return (
-    <ConfirmDialog
-      title="When did it start?"
-      confirmLabel="Done"
-      onConfirm={() => onConfirm(value)}
-      onCancel={onCancel}
-    >
+    <Frame onConfirm={() => onConfirm(value)} onCancel={onCancel}>
       <View style={styles.container}>
         <NativeDateTimePicker
           mode="datetime"
@@ -32,7 +27,7 @@ export function DateTimeDialog({
           style={styles.picker}
         />
       </View>
-    </ConfirmDialog>
+    </Frame>
   );
 }
 

@@ -1,6 +1,15 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
+
+export interface DateTimeFrameProps {
+  isConfirmDisabled?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children: ReactNode;
+}
 
 export interface DateTimeDialogProps {
+  /** Encloses a picker that has no system dialog of its own. */
+  Frame: ComponentType<DateTimeFrameProps>;
   /** The dialog displays and returns times in the device's time zone. */
   initialValue: Date;
   maximumDate: Date;

@@ -1,5 +1,6 @@
-import { parseRecordHeader, type HealthRecord } from '@/domain/healthRecord';
-import { DURATION_RANGE_MIN, isInRange } from '@/domain/limits';
+import { parseRecordHeader, type HealthRecord } from '@/domain/import/healthRecord';
+import { DURATION_RANGE_MINUTES, isInRange } from '@/domain/input/limits';
+
 import type { QueryProgress } from './types';
 
 /** The fields that need further store calls. */
@@ -29,7 +30,7 @@ function tryMapWorkout<StoreWorkout>(
 /** Details of other records are not read: days of samples could time out at every import. */
 function isCountable(record: HealthRecord, now: Date): boolean {
   const header = parseRecordHeader(record, now);
-  return header.ok && isInRange(header.value.durationMin, DURATION_RANGE_MIN);
+  return header.ok && isInRange(header.value.durationMin, DURATION_RANGE_MINUTES);
 }
 
 /**

@@ -1,4 +1,5 @@
 import * as healthConnect from 'react-native-health-connect';
+
 import type { Clock } from '../clock/types';
 import { createHealthConnectSource } from './healthConnect/healthConnectSource';
 import type { HealthSource } from './types';

@@ -1,4 +1,5 @@
 import * as healthKit from '@kingstinct/react-native-healthkit';
+
 import type { Clock } from '../clock/types';
 import { createHealthKitSource } from './healthKit/healthKitSource';
 import type { HealthSource } from './types';

@@ -1,5 +1,5 @@
-import type { HeartRateSample } from '@/domain/heartRate';
-import type { TimeInterval } from '@/domain/timeInterval';
+import type { TimeInterval } from '@/domain/calendar/timeInterval';
+import type { HeartRateSample } from '@/domain/scoring/heartRate';
 
 export interface SourcedSample {
   sourceId: string | undefined;

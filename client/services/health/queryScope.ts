@@ -1,5 +1,6 @@
-import { MS_PER_MINUTE } from '@/domain/dates';
-import { MS_PER_WEEK } from '@/domain/weeks';
+import { MS_PER_MINUTE } from '@/domain/calendar/dates';
+import { MS_PER_WEEK } from '@/domain/calendar/weeks';
+
 import { BACKFILL_WEEK_COUNT, REREAD_HOURS } from './types';
 
 /** The part of the store that one query reads. */

@@ -1,4 +1,4 @@
-import type { HealthRecord } from '@/domain/healthRecord';
+import type { HealthRecord } from '@/domain/import/healthRecord';
 
 /** History read when there is no usable anchor. Equals the longest report. */
 export const BACKFILL_WEEK_COUNT = 12;

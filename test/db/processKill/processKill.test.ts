@@ -5,10 +5,10 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { beforeAll, expect, it, onTestFinished } from 'vitest';
 
-import { deleteResidualData } from '@/usecases/deleteResidualData';
-import { synchronizeImportTriggers } from '@/usecases/importTriggers';
-import { importWorkouts } from '@/usecases/importWorkouts';
-import { loadSnapshot } from '@/usecases/loadSnapshot';
+import { synchronizeImportTriggers } from '@/usecases/import/importTriggers';
+import { importWorkouts } from '@/usecases/import/importWorkouts';
+import { deleteResidualData } from '@/usecases/lifecycle/deleteResidualData';
+import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
 
 import { createTemporaryDirectory, createTestContext } from '../../support/testContext';
 import { getDatabasePath, getKeyPath } from '../../support/testServices';

@@ -1,11 +1,11 @@
 import { MIGRATIONS } from '@/db/migrations';
 import { getAppContext } from '@/usecases/appContext';
-import { deleteAllData } from '@/usecases/deleteAllData';
-import { deleteWorkout } from '@/usecases/deleteWorkout';
-import { importWorkouts } from '@/usecases/importWorkouts';
-import { saveProfile } from '@/usecases/saveProfile';
-import { saveWorkout } from '@/usecases/saveWorkout';
-import { saveDraft } from '@/usecases/workoutDrafts';
+import { importWorkouts } from '@/usecases/import/importWorkouts';
+import { deleteAllData } from '@/usecases/lifecycle/deleteAllData';
+import { saveProfile } from '@/usecases/profile/saveProfile';
+import { deleteWorkout } from '@/usecases/workout/deleteWorkout';
+import { saveWorkout } from '@/usecases/workout/saveWorkout';
+import { saveDraft } from '@/usecases/workout/workoutDrafts';
 
 import { createSampleRecord, SAMPLE_PROFILE } from '../../../dev/scenarios/sampleData';
 import { createTestServices } from '../../support/testServices';

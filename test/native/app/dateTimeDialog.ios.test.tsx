@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { StartDialogFrame } from '@/components/editor/StartDialogFrame';
 import { DateTimeDialog } from '@/services/dateTimePicker/DateTimeDialog';
 
 const initialValue = new Date(2027, 0, 7, 18, 10);
@@ -20,7 +21,7 @@ function renderDialog() {
   const props = { initialValue, maximumDate, onConfirm: jest.fn(), onCancel: jest.fn() };
   render(
     <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
-      <DateTimeDialog {...props} />
+      <DateTimeDialog Frame={StartDialogFrame} {...props} />
     </SafeAreaInsetsContext>,
   );
   return props;

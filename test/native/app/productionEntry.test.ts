@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { formatShortWeekday, formatTime } from '@/domain/dateFormats';
+import { formatShortWeekday, formatTime } from '@/domain/calendar/dateFormats';
 
 import { launchApp, setUpDevice, startProcess } from './support/appProcess';
 import {

@@ -3,12 +3,12 @@ import { AndroidConfig, XML } from 'expo/config-plugins';
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import packageLock from '../../../package-lock.json';
-import { version } from '../../../package.json';
-import { DARK_COLORS, LIGHT_COLORS } from '../../../client/constants/colors';
-import { BACKFILL_WEEK_COUNT } from '../../../client/services/health/types';
 import { EXPO_TIMEOUT_MS, runExpo } from './expoCli';
 import { copyProject, PROJECT_ROOT } from './projectCopy';
+import { DARK_COLORS, LIGHT_COLORS } from '../../../client/constants/colors';
+import { BACKFILL_WEEK_COUNT } from '../../../client/services/health/types';
+import packageLock from '../../../package-lock.json';
+import { version } from '../../../package.json';
 
 const APP_ID = 'org.briskweek.app';
 const ANDROID_MAIN = 'android/app/src/main';

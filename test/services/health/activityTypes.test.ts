@@ -1,13 +1,15 @@
 // Both package roots load native modules, so the enums come from the files that define them.
 import { ExerciseType } from 'react-native-health-connect/lib/commonjs/constants';
 import { describe, expect, it } from 'vitest';
-import { isActivityKey } from '@/domain/activities';
-import { NON_EXERCISE_TYPES } from '@/domain/healthRecord';
+
+import { isActivityKey } from '@/domain/activity/activities';
+import { NON_EXERCISE_TYPES } from '@/domain/import/healthRecord';
 import {
   HEALTH_CONNECT_TYPES,
   mapHealthConnectType,
 } from '@/services/health/healthConnect/activityTypes';
 import { HEALTH_KIT_TYPES, mapHealthKitType } from '@/services/health/healthKit/activityTypes';
+
 import { WorkoutActivityType } from '../../../node_modules/@kingstinct/react-native-healthkit/lib/commonjs/generated/healthkit.generated';
 
 describe.each([

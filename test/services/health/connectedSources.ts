@@ -1,6 +1,7 @@
-import { parseRecordHeader } from '@/domain/healthRecord';
+import { parseRecordHeader } from '@/domain/import/healthRecord';
 import { createHealthConnectSource } from '@/services/health/healthConnect/healthConnectSource';
 import { createHealthKitSource } from '@/services/health/healthKit/healthKitSource';
+
 import { createFakeHealthConnect } from './fakes/fakeHealthConnect';
 import { createFakeHealthKit } from './fakes/fakeHealthKit';
 import { addMinutes } from './fakes/workoutInput';

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
+
 import { PermissionDenied } from '@/services/health/types';
+
 import {
   connectHealthConnect,
   getDurationMin,

@@ -1,7 +1,9 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
+
 import { STORE_TIMEOUT_MS } from '@/services/health/storeTimeout';
 import { PermissionDenied } from '@/services/health/types';
 import { TimeoutError } from '@/services/timeout';
+
 import { connectHealthKit, getRecordIds, getTimeDaysAgo, START } from './connectedSources';
 
 const createChangeCallback = () => vi.fn(async () => {});

@@ -1,10 +1,11 @@
 import { sql } from 'drizzle-orm/sql';
 import { describe, expect, it } from 'vitest';
+
 import { getSettings, upsertSettings } from '@/db/settingsRepository';
 import { upsertWorkout } from '@/db/workoutRepository';
-import { isHealthAccessUnconfirmed } from '@/usecases/importNotices';
-import { importWorkouts } from '@/usecases/importWorkouts';
-import { createTestContext, listStoredWorkouts } from '../../support/testContext';
+import { isHealthAccessUnconfirmed } from '@/usecases/import/healthAccess';
+import { importWorkouts } from '@/usecases/import/importWorkouts';
+
 import {
   connectHealthConnect,
   connectHealthKit,
@@ -15,6 +16,7 @@ import {
   traceCalls,
 } from './connectedSources';
 import { addMinutes, createSamples } from './fakes/workoutInput';
+import { createTestContext, listStoredWorkouts } from '../../support/testContext';
 
 /** The test profile's zone 4 is 148 to 159 bpm. */
 const ZONE_4_BPM = 155;

@@ -1,6 +1,8 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
+
 import { STORE_TIMEOUT_MS } from '@/services/health/storeTimeout';
 import { TimeoutError } from '@/services/timeout';
+
 import {
   getDurationMin,
   getRecordIds,

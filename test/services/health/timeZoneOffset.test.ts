@@ -1,4 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
+
 import { getTimeZoneOffsetMinutes } from '@/services/health/healthKit/timeZoneOffset';
 
 const { DateTimeFormat } = Intl;

@@ -1,9 +1,8 @@
 import { expect, it, vi } from 'vitest';
 
-import { connectHealthSource, disconnectHealthSource } from '@/usecases/connectHealthSource';
-import { isHealthAccessUnconfirmed } from '@/usecases/importNotices';
+import { connectHealthSource, disconnectHealthSource } from '@/usecases/import/connectHealthSource';
+import { isHealthAccessUnconfirmed } from '@/usecases/import/healthAccess';
 
-import { createTestContext, listStoredWorkouts } from '../../support/testContext';
 import {
   createConnectedContext,
   createRecord,
@@ -12,6 +11,7 @@ import {
   pauseNextCall,
   readSettings,
 } from './importHelpers';
+import { createTestContext, listStoredWorkouts } from '../../support/testContext';
 
 async function createUnconnectedContext() {
   const context = await createTestContext({ settings: { healthImport: false, notify: false } });

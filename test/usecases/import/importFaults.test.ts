@@ -3,19 +3,13 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { upsertProfile } from '@/db/profileRepository';
 import { insertWorkouts } from '@/db/workoutRepository';
-import { connectHealthSource, disconnectHealthSource } from '@/usecases/connectHealthSource';
-import { deleteAllData } from '@/usecases/deleteAllData';
-import { loadImportNotices } from '@/usecases/importNotices';
-import { importWorkouts } from '@/usecases/importWorkouts';
+import { connectHealthSource, disconnectHealthSource } from '@/usecases/import/connectHealthSource';
+import { loadImportNotices } from '@/usecases/import/importNotices';
+import { importWorkouts } from '@/usecases/import/importWorkouts';
+import { QUERY_IDLE_TIMEOUT_MS } from '@/usecases/import/queryHealthSource';
+import { deleteAllData } from '@/usecases/lifecycle/deleteAllData';
 import { PLATFORM_CALL_TIMEOUT_MS } from '@/usecases/platformCall';
-import { QUERY_IDLE_TIMEOUT_MS } from '@/usecases/queryHealthSource';
 
-import {
-  createSampleWorkout,
-  createWorkoutHistory,
-  SAMPLE_PROFILE,
-} from '../../../dev/scenarios/sampleData';
-import { listStoredWorkouts } from '../../support/testContext';
 import {
   createConnectedContext,
   createInstrumentedContext,
@@ -28,6 +22,12 @@ import {
   pauseNextCall,
   readSettings,
 } from './importHelpers';
+import {
+  createSampleWorkout,
+  createWorkoutHistory,
+  SAMPLE_PROFILE,
+} from '../../../dev/scenarios/sampleData';
+import { listStoredWorkouts } from '../../support/testContext';
 
 afterEach(() => vi.useRealTimers());
 

@@ -3,8 +3,8 @@ import { vi } from 'vitest';
 import { findProfile, upsertProfile } from '@/db/profileRepository';
 import { getSettings } from '@/db/settingsRepository';
 import { findWorkout, upsertWorkout } from '@/db/workoutRepository';
-import { scoreWorkout } from '@/domain/workout';
-import { importWorkouts } from '@/usecases/importWorkouts';
+import { scoreWorkout } from '@/domain/workout/workout';
+import { importWorkouts } from '@/usecases/import/importWorkouts';
 
 import { createSampleRecord } from '../../../dev/scenarios/sampleData';
 import { createSqlCipherFileDriver } from '../../support/sqlCipherFileDriver';

@@ -1,11 +1,10 @@
 import * as fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 
-import { formatStartAtOffset } from '@/domain/dates';
+import { formatStartAtOffset } from '@/domain/calendar/dates';
 import { PermissionDenied } from '@/services/health/types';
-import { importWorkouts } from '@/usecases/importWorkouts';
+import { importWorkouts } from '@/usecases/import/importWorkouts';
 
-import { listStoredWorkouts } from '../../support/testContext';
 import {
   createInstrumentedContext,
   createRecord,
@@ -14,6 +13,7 @@ import {
   pauseNextCall,
   readSettings,
 } from './importHelpers';
+import { listStoredWorkouts } from '../../support/testContext';
 
 const TABLE_METS = { walking: 3.5, cycling: 7, yoga: 2.5 };
 const WEIGHT_KG = 70;

@@ -1,9 +1,8 @@
 import { expect, it, vi } from 'vitest';
 
-import { connectHealthSource, disconnectHealthSource } from '@/usecases/connectHealthSource';
-import { importWorkouts } from '@/usecases/importWorkouts';
+import { connectHealthSource, disconnectHealthSource } from '@/usecases/import/connectHealthSource';
+import { importWorkouts } from '@/usecases/import/importWorkouts';
 
-import { createTestContext } from '../../support/testContext';
 import {
   createConnectedContext,
   createRecord,
@@ -13,6 +12,7 @@ import {
   IDLE_STATUS,
   importRecords,
 } from './importHelpers';
+import { createTestContext } from '../../support/testContext';
 
 const listTitles = (context) => getNotifications(context).map(({ title }) => title);
 

@@ -1,13 +1,11 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { formatMetHours } from '@/domain/rounding';
-import { dismissImportNotice, loadImportNotices } from '@/usecases/importNotices';
-import { importWorkouts } from '@/usecases/importWorkouts';
-import { loadWeekOverview } from '@/usecases/loadWeekOverview';
-import { updateSettings } from '@/usecases/updateSettings';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import { dismissImportNotice, loadImportNotices } from '@/usecases/import/importNotices';
+import { importWorkouts } from '@/usecases/import/importWorkouts';
+import { updateSettings } from '@/usecases/profile/updateSettings';
+import { loadWeekOverview } from '@/usecases/week/loadWeekOverview';
 
-import watchFixture from '../../fixtures/health-records.json';
-import { createTestContext } from '../../support/testContext';
 import {
   createConnectedContext,
   createInstrumentedContext,
@@ -20,6 +18,8 @@ import {
   pauseNextCall,
   readSettings,
 } from './importHelpers';
+import watchFixture from '../../fixtures/health-records.json';
+import { createTestContext } from '../../support/testContext';
 
 afterEach(() => vi.unstubAllEnvs());
 

@@ -1,15 +1,15 @@
 import { afterEach, expect, it, vi } from 'vitest';
 
 import { getAppContext } from '@/usecases/appContext';
-import { connectHealthSource, disconnectHealthSource } from '@/usecases/connectHealthSource';
-import { deleteAllData } from '@/usecases/deleteAllData';
-import { startImportTriggers } from '@/usecases/importTriggers';
-import { importWorkouts } from '@/usecases/importWorkouts';
+import { connectHealthSource, disconnectHealthSource } from '@/usecases/import/connectHealthSource';
+import { startImportTriggers } from '@/usecases/import/importTriggers';
+import { importWorkouts } from '@/usecases/import/importWorkouts';
+import { deleteAllData } from '@/usecases/lifecycle/deleteAllData';
 import { PLATFORM_CALL_TIMEOUT_MS } from '@/usecases/platformCall';
 
+import { createRecord, getNotifications, pauseNextCall } from './importHelpers';
 import { createTestContext, listStoredWorkouts } from '../../support/testContext';
 import { createTestServices } from '../../support/testServices';
-import { createRecord, getNotifications, pauseNextCall } from './importHelpers';
 
 /** The test services settle in microtasks, which all run before the next event-loop task. */
 const flushMicrotasks = () => new Promise((resolve) => setImmediate(resolve));

@@ -1,4 +1,5 @@
-import { ZONE_LABELS } from '../../zones';
+import { ZONE_LABELS } from '@/domain/scoring/zones';
+
 import type { ReportBar, ReportChart } from '../types';
 import { renderMarkup, type Markup } from './markup';
 

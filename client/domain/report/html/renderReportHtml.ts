@@ -1,5 +1,6 @@
-import { ZONE_LABELS } from '../../zones';
-import { HIGH_INTENSITY_LABEL, OVERLAP_LABEL } from '../../workoutLabels';
+import { ZONE_LABELS } from '@/domain/scoring/zones';
+import { HIGH_INTENSITY_LABEL, OVERLAP_LABEL } from '@/domain/workout/workoutLabels';
+
 import type { Report, ReportFigure, ReportRow, ReportTable } from '../types';
 import { renderMarkup, type Markup } from './markup';
 import { renderChart } from './renderChart';

@@ -1,5 +1,6 @@
 import type { ExerciseType } from 'react-native-health-connect';
-import { OTHER_KEY } from '@/domain/activities';
+
+import { OTHER_KEY } from '@/domain/activity/activities';
 
 type TypeNumbers = typeof ExerciseType;
 

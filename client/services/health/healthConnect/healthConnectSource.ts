@@ -1,4 +1,5 @@
 import type { SdkAvailabilityStatus } from 'react-native-health-connect';
+
 import type { Clock } from '../../clock/types';
 import { collectRecords } from '../collectRecords';
 import { withStoreTimeout } from '../storeTimeout';

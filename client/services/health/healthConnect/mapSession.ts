@@ -1,6 +1,7 @@
-import { formatStartAtOffset, MS_PER_MINUTE } from '@/domain/dates';
-import type { HealthRecord } from '@/domain/healthRecord';
-import { getLengthMs } from '@/domain/timeInterval';
+import { formatStartAtOffset, MS_PER_MINUTE } from '@/domain/calendar/dates';
+import { getLengthMs } from '@/domain/calendar/timeInterval';
+import type { HealthRecord } from '@/domain/import/healthRecord';
+
 import { mapHealthConnectType } from './activityTypes';
 import type { ExerciseSession } from './library';
 import { getActiveMs, parseInterval } from './sessionTime';

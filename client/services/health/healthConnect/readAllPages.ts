@@ -1,6 +1,6 @@
 import type { RecordResult, RecordType } from 'react-native-health-connect';
 
-import type { TimeInterval } from '@/domain/timeInterval';
+import type { TimeInterval } from '@/domain/calendar/timeInterval';
 
 import { withStoreTimeout } from '../storeTimeout';
 import type { HealthConnectLibrary } from './library';

@@ -1,6 +1,8 @@
 import type { RecordResult, RecordType } from 'react-native-health-connect';
-import { MS_PER_MINUTE } from '@/domain/dates';
-import type { HeartRateSample } from '@/domain/heartRate';
+
+import { MS_PER_MINUTE } from '@/domain/calendar/dates';
+import type { HeartRateSample } from '@/domain/scoring/heartRate';
+
 import type { RecordDetails } from '../collectRecords';
 import { selectHeartRateSeries } from '../heartRateSeries';
 import { hasErrorCode, type ExerciseSession, type HealthConnectLibrary } from './library';

@@ -1,4 +1,5 @@
 import type { GetChangesResults } from 'react-native-health-connect';
+
 import { createBackfillScope, formatAnchor, parseAnchor } from '../queryScope';
 import { withStoreTimeout } from '../storeTimeout';
 import { hasErrorCode, type ExerciseSession, type HealthConnectLibrary } from './library';

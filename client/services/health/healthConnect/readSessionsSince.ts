@@ -1,4 +1,5 @@
-import { MS_PER_DAY, MS_PER_MINUTE } from '@/domain/dates';
+import { MS_PER_DAY, MS_PER_MINUTE } from '@/domain/calendar/dates';
+
 import { hasErrorCode, type ExerciseSession, type HealthConnectLibrary } from './library';
 import { readAllPages } from './readAllPages';
 

@@ -1,6 +1,8 @@
 import type { RecordResult } from 'react-native-health-connect';
-import { MS_PER_MINUTE } from '@/domain/dates';
-import { getLengthMs } from '@/domain/timeInterval';
+
+import { MS_PER_MINUTE } from '@/domain/calendar/dates';
+import { getLengthMs } from '@/domain/calendar/timeInterval';
+
 import type { ExerciseSession } from './library';
 import { getActiveMs, parseInterval } from './sessionTime';
 

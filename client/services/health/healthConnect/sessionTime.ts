@@ -1,6 +1,6 @@
 import type { ExerciseSegmentType } from 'react-native-health-connect';
 
-import { getOverlapMs, type TimeInterval } from '@/domain/timeInterval';
+import { getOverlapMs, type TimeInterval } from '@/domain/calendar/timeInterval';
 
 import type { ExerciseSession } from './library';
 

@@ -1,5 +1,6 @@
 import type { WorkoutActivityType } from '@kingstinct/react-native-healthkit';
-import { OTHER_KEY } from '@/domain/activities';
+
+import { OTHER_KEY } from '@/domain/activity/activities';
 
 type TypeNumbers = typeof WorkoutActivityType;
 

@@ -1,4 +1,5 @@
 import type { AuthorizationRequestStatus } from '@kingstinct/react-native-healthkit';
+
 import { withStoreTimeout } from '../storeTimeout';
 import { PermissionDenied, type HealthAccess } from '../types';
 import {

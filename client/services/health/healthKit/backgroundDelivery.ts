@@ -1,4 +1,5 @@
 import type { UpdateFrequency } from '@kingstinct/react-native-healthkit';
+
 import { createTaskQueue } from '../../taskQueue';
 import { withStoreTimeout } from '../storeTimeout';
 import type { HealthSource } from '../types';

@@ -1,6 +1,8 @@
 import type { WorkoutSampleTyped } from '@kingstinct/react-native-healthkit';
-import { formatStartAtOffset } from '@/domain/dates';
-import type { HealthRecord } from '@/domain/healthRecord';
+
+import { formatStartAtOffset } from '@/domain/calendar/dates';
+import type { HealthRecord } from '@/domain/import/healthRecord';
+
 import { mapHealthKitType } from './activityTypes';
 import { getTimeZoneOffsetMinutes } from './timeZoneOffset';
 

@@ -1,5 +1,7 @@
 import type { WorkoutSampleTyped } from '@kingstinct/react-native-healthkit';
-import type { HeartRateSample } from '@/domain/heartRate';
+
+import type { HeartRateSample } from '@/domain/scoring/heartRate';
+
 import { selectHeartRateSeries } from '../heartRateSeries';
 import { withStoreTimeout } from '../storeTimeout';
 import { HEART_RATE_TYPE, NO_LIMIT, type HealthKitLibrary } from './library';

@@ -1,4 +1,5 @@
 import type { WorkoutProxyTyped, WorkoutQueryOptions } from '@kingstinct/react-native-healthkit';
+
 import { createBackfillScope, formatAnchor, parseAnchor, type QueryScope } from '../queryScope';
 import { withStoreTimeout } from '../storeTimeout';
 import { NO_LIMIT, type HealthKitLibrary } from './library';

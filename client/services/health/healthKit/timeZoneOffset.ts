@@ -1,4 +1,4 @@
-import { getOffsetMinutes, MS_PER_MINUTE } from '@/domain/dates';
+import { getOffsetMinutes, MS_PER_MINUTE } from '@/domain/calendar/dates';
 
 /** "1/4/2027, 6:10 PM", or "1/4/2027, 18:10" where the 24-hour setting of iOS overrides en-US. */
 const LOCAL_TIME_PATTERN = /^(\d+)\/(\d+)\/(\d{4})\D+(\d+):(\d+)\s*([AP]M)?$/;

@@ -4,10 +4,12 @@ import type {
   ReadRecordsResult,
   RecordType,
 } from 'react-native-health-connect';
+
 import type {
   ExerciseSession,
   HealthConnectLibrary,
 } from '@/services/health/healthConnect/library';
+
 import { createCallInterceptor } from './callInterceptor';
 import {
   addMinutes,

@@ -5,7 +5,9 @@ import type {
   WorkoutProxyTyped,
   WorkoutSampleTyped,
 } from '@kingstinct/react-native-healthkit';
+
 import type { HealthKitLibrary } from '@/services/health/healthKit/library';
+
 import { createCallInterceptor } from './callInterceptor';
 import {
   addMinutes,

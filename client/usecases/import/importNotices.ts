@@ -1,0 +1,11 @@
+import { listActiveNotices, markNoticeDismissed } from '@/db/importNoticeRepository';
+import type { ImportNotice } from '@/domain/import/importEntry';
+import type { AppContext } from '@/usecases/appContext';
+
+export function loadImportNotices({ storage }: AppContext): Promise<ImportNotice[]> {
+  return storage.read(listActiveNotices);
+}
+
+export function dismissImportNotice({ storage }: AppContext, externalId: string): Promise<void> {
+  return storage.write((orm) => markNoticeDismissed(orm, externalId));
+}

@@ -1,0 +1,17 @@
+import type { AppContext } from '@/usecases/appContext';
+import { settlePlatformCall } from '@/usecases/platformCall';
+
+/** Does not wait for a running import: it is cancelled, and it holds the closed database. */
+export async function deleteAllData({
+  services,
+  storage,
+  importQueue,
+  triggerRegistry,
+}: AppContext): Promise<void> {
+  await services.reportExporter.deletePdfs();
+  await triggerRegistry.unregisterTriggers();
+  // No await separates these calls, so an import that is not cancelled opens the new database.
+  importQueue.cancelImports();
+  await storage.destroy();
+  await settlePlatformCall(services.notifier.dismissAll());
+}

@@ -1,0 +1,46 @@
+import type { Database } from '@/db/database';
+import { DatabaseOpenError, type OpenFailure } from '@/db/openConnection';
+import { findProfile } from '@/db/profileRepository';
+import { getSettings } from '@/db/settingsRepository';
+import { getDeviceDate } from '@/domain/calendar/dates';
+import { getWeekStartDate } from '@/domain/calendar/weeks';
+import type { Profile } from '@/domain/profile/profile';
+import type { Settings } from '@/domain/profile/settings';
+import { createFailure, createSuccess, type Result } from '@/domain/result';
+import type { WeekOverview } from '@/domain/week/weekSummary';
+import type { Clock } from '@/services/clock/types';
+import type { AppContext } from '@/usecases/appContext';
+import { readWeekOverview } from '@/usecases/week/loadWeekOverview';
+
+/** The stored data that stays in memory while the app runs. */
+export interface AppSnapshot {
+  today: string;
+  settings: Settings;
+  /** Both are null until onboarding stores a profile. */
+  profile: Profile | null;
+  currentWeek: WeekOverview | null;
+}
+
+export type StorageFailure = OpenFailure | 'storage-error';
+
+/** One queued operation, so that no other query or commit comes between its statements. */
+function readSnapshot(database: Database, clock: Clock): Promise<AppSnapshot> {
+  return database.read(async (orm) => {
+    const [profile, settings] = await Promise.all([findProfile(orm), getSettings(orm)]);
+    const today = getDeviceDate(clock.getCurrentTime());
+    const currentWeek =
+      profile && (await readWeekOverview(orm, getWeekStartDate(today, profile.weekStart)));
+    return { today, settings, profile, currentWeek };
+  });
+}
+
+export function loadSnapshot(context: AppContext): Promise<Result<AppSnapshot, StorageFailure>> {
+  return context.storage.getDatabase().then(
+    (database) =>
+      readSnapshot(database, context.services.clock).then(createSuccess, () =>
+        createFailure('unreadable'),
+      ),
+    (error: unknown) =>
+      createFailure(error instanceof DatabaseOpenError ? error.reason : 'storage-error'),
+  );
+}

@@ -1,0 +1,34 @@
+import { findProfile, upsertProfile } from '@/db/profileRepository';
+import { upsertSettings } from '@/db/settingsRepository';
+import { correctWeightOfWorkoutsCreatedSince } from '@/db/workoutRepository';
+import type { Profile } from '@/domain/profile/profile';
+import type { EditKinds } from '@/domain/profile/profileEdit';
+import type { ProfileValues } from '@/domain/profile/profileForm';
+import type { AppContext } from '@/usecases/appContext';
+import { importWorkouts } from '@/usecases/import/importWorkouts';
+
+/** Commits the profile and its corrections in one transaction. A first save is not `onboarded`. */
+export async function saveProfile(
+  context: AppContext,
+  values: ProfileValues & Pick<Profile, 'disclaimerAcceptedAt'>,
+  editKinds: EditKinds = {},
+): Promise<void> {
+  const isWeightCorrection = editKinds.weight === 'correction';
+  const isHeartRateCorrection = editKinds.heartRate === 'correction';
+
+  await context.storage.write(async (orm) => {
+    const timestamp = context.services.clock.getCurrentTime().toISOString();
+    const stored = await findProfile(orm);
+    const keepsEntryTime = stored && (isWeightCorrection || stored.weightKg === values.weightKg);
+    const weightEnteredAt = keepsEntryTime ? stored.weightEnteredAt : timestamp;
+    await upsertProfile(orm, { ...values, weightEnteredAt, onboarded: stored?.onboarded ?? false });
+    if (isWeightCorrection) {
+      const changes = { weightKg: values.weightKg, updatedAt: timestamp };
+      await correctWeightOfWorkoutsCreatedSince(orm, weightEnteredAt, changes);
+    }
+    if (isHeartRateCorrection) await upsertSettings(orm, { hrCorrectionPending: true });
+  });
+
+  // Reading the health store can take minutes. `hrCorrectionPending` outlasts a failed import.
+  if (isHeartRateCorrection) void importWorkouts(context);
+}

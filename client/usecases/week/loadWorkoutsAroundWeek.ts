@@ -1,0 +1,11 @@
+import { listWorkoutsAroundWeeks } from '@/db/workoutRepository';
+import type { Workout } from '@/domain/workout/workout';
+import type { AppContext } from '@/usecases/appContext';
+
+/** Returns the visible workouts of one week and of the day on each side of it. */
+export function loadWorkoutsAroundWeek(
+  { storage }: AppContext,
+  weekStartDate: string,
+): Promise<Workout[]> {
+  return storage.read((orm) => listWorkoutsAroundWeeks(orm, weekStartDate, 1));
+}

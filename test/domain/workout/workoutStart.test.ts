@@ -1,0 +1,106 @@
+import * as fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import {
+  addCalendarDays,
+  getDeviceDate,
+  getLocalDate,
+  isFutureStart,
+} from '@/domain/calendar/dates';
+import {
+  chooseStartDate,
+  chooseStartTime,
+  resolveStart,
+  resolveStartDate,
+} from '@/domain/workout/workoutStart';
+
+import { describeInTimeZones, setSuiteTimeZone } from '../../support/timeZones';
+
+const NOW = new Date('2027-01-07T18:40:31Z');
+const NO_CHOICE = { date: null, start: null };
+const createWalk = (time, source = 'manual') => ({
+  source,
+  start: `2027-01-07T${time}:00+00:00`,
+  durationMin: 30,
+});
+
+describe('workout start', () => {
+  setSuiteTimeZone('Europe/London');
+
+  it.each([
+    ['2027-01-07T18:40:31Z', null, '2027-01-07T18:10:00+00:00'],
+    ['2027-01-07T00:10:00Z', null, '2027-01-06T23:40:00+00:00'],
+    ['2027-01-07T00:10:00Z', '2027-01-07', '2027-01-07T00:00:00+00:00'],
+    ['2027-01-07T18:40:00Z', '2027-01-06', '2027-01-06T11:30:00+00:00'],
+    ['2027-03-28T18:00:00Z', '2027-03-27', '2027-03-27T11:30:00+00:00'],
+    ['2027-03-29T18:00:00Z', '2027-03-28', '2027-03-28T11:30:00+01:00'],
+  ])('at %s with date %s starts at %s', (now, date, expectedStart) => {
+    expect(resolveStart({ date, start: null }, 30, [], new Date(now))).toBe(expectedStart);
+  });
+
+  it.each([
+    [
+      'moves before consecutive manual workouts',
+      [createWalk('18:10'), createWalk('17:40')],
+      '17:10',
+    ],
+    ['uses a gap that is long enough', [createWalk('18:10'), createWalk('17:10')], '17:40'],
+    ['skips a gap that is too short', [createWalk('18:10'), createWalk('17:20')], '16:50'],
+    ['ignores an import, which may be the same workout', [createWalk('18:10', 'health')], '18:10'],
+  ])('%s', (_, workouts, expectedTime) => {
+    expect(resolveStart(NO_CHOICE, 30, workouts, NOW)).toBe(createWalk(expectedTime).start);
+  });
+
+  it('stays within the day when no interval is free', () => {
+    const start = resolveStart(NO_CHOICE, 30, [createWalk('00:20')], new Date('2027-01-07T00:50Z'));
+    expect(start).toBe('2027-01-07T00:00:00+00:00');
+  });
+
+  it('returns to the stored start after a move to another day and back', () => {
+    const start = '2027-01-07T09:00:17+09:00';
+    const moved = chooseStartDate({ date: null, start }, '2027-01-06', start, NOW);
+    expect(moved.start).toBe('2027-01-06T09:00:00+00:00');
+    expect(chooseStartDate(moved, '2027-01-07', start, NOW).start).toBe(start);
+  });
+
+  it('returns to the stored start after a move that dropped its time of day', () => {
+    const start = '2027-01-06T21:00:00+01:00';
+    const moved = chooseStartDate({ date: null, start }, '2027-01-07', start, NOW);
+    expect(moved.start).toBeNull();
+    expect(chooseStartDate(moved, '2027-01-06', start, NOW).start).toBe(start);
+  });
+
+  it('drops a time of day that would be in the future', () => {
+    const choice = chooseStartTime(new Date('2027-01-06T21:00:45Z'), null);
+    expect(choice.start).toBe('2027-01-06T21:00:00+00:00');
+    expect(chooseStartDate(choice, '2027-01-07', null, NOW)).toEqual({
+      date: '2027-01-07',
+      start: null,
+    });
+  });
+});
+
+describeInTimeZones('automatic start', () => {
+  it('lies on its date and never in the future, around offset changes too', () => {
+    fc.assert(
+      fc.property(
+        fc.constantFrom('2027-04-03', '2027-09-04'),
+        fc.integer({ min: 0, max: 3 * 86_400 }),
+        fc.constantFrom(null, 0, -1),
+        fc.array(fc.integer({ min: 1, max: 600 }), { minLength: 1, maxLength: 4 }),
+        (firstDate, elapsedSeconds, dayOffset, durations) => {
+          const now = new Date(Date.parse(firstDate) + elapsedSeconds * 1000);
+          const date = dayOffset === null ? null : addCalendarDays(getDeviceDate(now), dayOffset);
+          const choice = { date, start: null };
+          const workouts = [];
+          for (const durationMin of durations) {
+            const start = resolveStart(choice, durationMin, workouts, now);
+            expect(getLocalDate(start)).toBe(resolveStartDate(choice, durationMin, now));
+            expect(isFutureStart(start, now)).toBe(false);
+            workouts.push({ source: 'manual', start, durationMin });
+          }
+        },
+      ),
+    );
+  });
+});
