@@ -32,10 +32,13 @@ async function migrateSchema(connection: SqlConnection): Promise<void> {
   });
   const storedVersion = Number(rows[0]?.[0]);
   if (storedVersion > MIGRATIONS.length) throw new DatabaseOpenError('newer-schema');
-  for (let version = storedVersion; version < MIGRATIONS.length; version++) {
-    await runTransaction(connection, () =>
-      connection.executeScript(`${MIGRATIONS[version]};\nPRAGMA user_version = ${version + 1};`),
-    );
+  for (const [version, { script, migrateRows }] of MIGRATIONS.entries()) {
+    if (version < storedVersion) continue;
+    await runTransaction(connection, async () => {
+      await connection.executeScript(script);
+      await migrateRows?.(connection);
+      await connection.executeScript(`PRAGMA user_version = ${version + 1}`);
+    });
   }
 }
 

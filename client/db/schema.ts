@@ -17,6 +17,7 @@ export const profileTable = sqliteTable('profile', {
   weekStart: integer().notNull(),
   disclaimerAcceptedAt: text().notNull(),
   onboarded: integer({ mode: 'boolean' }).notNull(),
+  trackingStartDate: text().notNull().default(''),
 });
 
 export const settingsTable = sqliteTable('settings', {
@@ -29,6 +30,14 @@ export const settingsTable = sqliteTable('settings', {
   lastImportAnchor: text(),
   lastImportAt: text(),
   hrCorrectionPending: integer({ mode: 'boolean' }).notNull(),
+  isNotifyChosen: integer({ mode: 'boolean' }).notNull().default(false),
+  isBackfillSummarized: integer({ mode: 'boolean' }).notNull().default(false),
+  lastReconciliationAt: text(),
+  importFailingSince: text(),
+  silenceHintDismissedAt: text(),
+  startingLevelMetH: real(),
+  lastBackupAt: text(),
+  backupReminderDismissedAt: text(),
 });
 
 export const workoutTable = sqliteTable(
@@ -60,6 +69,16 @@ export const workoutTable = sqliteTable(
     hidden: integer({ mode: 'boolean' }).notNull(),
     createdAt: text().notNull(),
     updatedAt: text().notNull(),
+    userEditedAt: text(),
+    weightEnteredAt: text(),
+    sourceActivityType: text(),
+    isVigorous: integer({ mode: 'boolean' }).notNull().default(false),
+    hasFutureEnd: integer({ mode: 'boolean' }).notNull().default(false),
+    isDeletedAtSource: integer({ mode: 'boolean' }).notNull().default(false),
+    energyChoice: text({ enum: ['use', 'ignore'] }),
+    countChoice: text({ enum: ['prefer', 'include', 'exclude'] }),
+    isEnergyIgnored: integer({ mode: 'boolean' }).notNull().default(false),
+    recordFault: text({ enum: ['deleted-at-source', 'long-recording', 'future-end'] }),
   },
   (table) => [
     index('workouts_localDate').on(table.localDate),
@@ -68,14 +87,16 @@ export const workoutTable = sqliteTable(
   ],
 );
 
-/** Unsaved new workouts, one row for each editor that was interrupted. */
+/** Unsaved workouts and edits, one row for each editor that was interrupted. */
 export const workoutDraftTable = sqliteTable('workout_draft', {
   id: integer().primaryKey(),
   form: text({ mode: 'json' }).notNull(),
   savedAt: text().notNull(),
+  /** The edited workout. Null for a new workout. */
+  workoutId: text(),
 });
 
-/** Health records that exceed the duration limit and are not counted. */
+/** Health records whose duration is outside the limits of a workout. */
 export const importNoticeTable = sqliteTable('import_notices', {
   externalId: text().primaryKey(),
   sourceId: text(),
@@ -83,9 +104,34 @@ export const importNoticeTable = sqliteTable('import_notices', {
   start: text().notNull(),
   durationMin: real().notNull(),
   dismissed: integer({ mode: 'boolean' }).notNull(),
+  /** End minus start. Null in rows of format version 1. */
+  elapsedMinutes: real(),
 });
 
 /** Ids of health records that their source has rewritten under a new id. */
 export const supersededRecordTable = sqliteTable('superseded_records', {
   externalId: text().primaryKey(),
+});
+
+/** Ids of deleted manual workouts, which a restored backup must not add again. */
+export const deletedWorkoutTable = sqliteTable('deleted_workouts', {
+  id: text().primaryKey(),
+  deletedAt: text().notNull(),
+});
+
+export const importGapTable = sqliteTable('import_gaps', {
+  startDate: text().primaryKey(),
+  endDate: text(),
+});
+
+export const weeklyTargetTable = sqliteTable('weekly_targets', {
+  midweekDate: text().primaryKey(),
+  metHours: real(),
+  userEditedAt: text().notNull(),
+});
+
+export const weekBreakTable = sqliteTable('week_breaks', {
+  midweekDate: text().primaryKey(),
+  reason: text({ enum: ['unwell', 'hospital', 'away'] }),
+  userEditedAt: text().notNull(),
 });

@@ -22,6 +22,7 @@ export const SAMPLE_PROFILE: Profile = {
   weekStart: 1,
   disclaimerAcceptedAt: '2016-01-01T00:00:00.000Z',
   onboarded: true,
+  trackingStartDate: '2016-01-01',
 };
 
 const WORKOUT_CYCLE: [activityType: string, durationMin: number][] = [
@@ -42,11 +43,7 @@ export type WorkoutFields = Pick<Workout, 'start'> & Partial<Workout>;
 
 /** Returns a scored manual 30-minute walk, with `fields` overriding the defaults. */
 export function createSampleWorkout(fields: WorkoutFields): Workout {
-  const base = createBlankWorkout(
-    crypto.randomUUID(),
-    SAMPLE_PROFILE.weightKg,
-    new Date(fields.start),
-  );
+  const base = createBlankWorkout(crypto.randomUUID(), SAMPLE_PROFILE, new Date(fields.start));
   return scoreWorkout({ ...base, ...fields });
 }
 

@@ -1,19 +1,16 @@
 // The use cases of release 1.0.0 wrote the fixture. It stands for the files on users' phones, so it
 // is never regenerated: a schema change must migrate it.
-import { copyFileSync, writeFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
 
+import { DEFAULT_SETTINGS } from '@/domain/profile/settings';
 import { getAppContext } from '@/usecases/appContext';
 import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
 import { loadEditorSetup } from '@/usecases/workout/loadEditorSetup';
 
+import { copyFormatFixture, FIXTURE_KEY } from './formatFixtures';
 import { readTables } from './readTables';
-import { createTemporaryDirectory } from '../support/testContext';
-import { createTestServices, getDatabasePath, getKeyPath } from '../support/testServices';
+import { createTestServices } from '../support/testServices';
 import { setSuiteTimeZone } from '../support/timeZones';
-
-const FIXTURE_URL = new URL('../fixtures/format-version-1.db', import.meta.url);
-const FIXTURE_KEY = '0123456789abcdef'.repeat(4);
 
 const EXPECTED_TABLES = {
   profile: [
@@ -227,10 +224,7 @@ const EXPECTED_TABLES = {
 };
 
 function createFixtureContext() {
-  const directory = createTemporaryDirectory();
-  copyFileSync(FIXTURE_URL, getDatabasePath(directory));
-  writeFileSync(getKeyPath(directory), FIXTURE_KEY);
-  return getAppContext(createTestServices(directory, '2027-01-07T12:00:00Z'));
+  return getAppContext(createTestServices(copyFormatFixture(1), '2027-01-07T12:00:00Z'));
 }
 
 setSuiteTimeZone('UTC');
@@ -241,8 +235,72 @@ it('has format version 1 before the app opens it', async () => {
   await connection.close();
 });
 
-it('reads every stored value', async () => {
-  expect(await readTables(createFixtureContext())).toEqual(EXPECTED_TABLES);
+it('keeps every stored value and adds those of format version 2', async () => {
+  const { profile, settings, workouts, workout_draft, import_notices } = EXPECTED_TABLES;
+  expect(await readTables(createFixtureContext())).toEqual({
+    ...EXPECTED_TABLES,
+    profile: [{ ...profile[0], trackingStartDate: '2027-01-03' }],
+    settings: [{ ...DEFAULT_SETTINGS, ...settings[0], isNotifyChosen: true }],
+    workouts: workouts.map((workout) => ({
+      ...workout,
+      userEditedAt: workout.activityType === 'running' ? null : workout.updatedAt,
+      weightEnteredAt: profile[0].weightEnteredAt,
+      sourceActivityType: null,
+      isVigorous: workout.activityType === 'running',
+      hasFutureEnd: false,
+      isDeletedAtSource: false,
+      energyChoice: null,
+      countChoice: null,
+      isEnergyIgnored: false,
+      recordFault: null,
+    })),
+    workout_draft: [{ ...workout_draft[0], workoutId: null }],
+    import_notices: import_notices.map((notice) => ({ ...notice, elapsedMinutes: null })),
+    deleted_workouts: [],
+    import_gaps: [],
+    weekly_targets: [],
+    week_breaks: [],
+  });
+});
+
+/** Changes a copy of the fixture with `script` before the app migrates it. */
+async function migrateChangedFixture(script: string) {
+  const context = createFixtureContext();
+  const connection = await context.services.databaseDriver.openDatabase(FIXTURE_KEY);
+  await connection.executeScript(script);
+  await connection.close();
+  return readTables(context);
+}
+
+it.each([
+  [
+    "activityType = 'strength', durationMin = 40, energyKcal = 900, met = 18, metHours = 12, z4Min = 0",
+    {
+      energyKcal: 900,
+      isEnergyIgnored: true,
+      met: 5,
+      metMethod: 'table',
+      metHours: 200 / 60,
+      highIntensity: false,
+      recordFault: null,
+    },
+  ],
+  [
+    "durationMin = 420, energyKcal = NULL, avgHr = NULL, met = 9.8, metMethod = 'table'",
+    { isEnergyIgnored: false, isVigorous: false, recordFault: 'long-recording' },
+  ],
+])('applies the counting rules to an import with %s', async (assignments, expected) => {
+  const { workouts } = await migrateChangedFixture(
+    `UPDATE workouts SET activeEnergyKcal = NULL, ${assignments} WHERE activityType = 'running'`,
+  );
+  expect(workouts[3]).toMatchObject(expected);
+});
+
+it('starts tracking at a row that is older than the accepted disclaimer', async () => {
+  const { profile } = await migrateChangedFixture(
+    "UPDATE profile SET disclaimerAcceptedAt = '2027-01-07T08:00:00.000Z'",
+  );
+  expect(profile[0].trackingStartDate).toBe('2027-01-04');
 });
 
 it('calculates the week from the visible workouts', async () => {

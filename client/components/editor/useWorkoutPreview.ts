@@ -24,12 +24,12 @@ export function useWorkoutPreview(
   form: WorkoutForm,
   now: Date,
 ): WorkoutPreview {
-  const { weightKg, weekStart } = useProfile();
-  const weekStartDate = getWeekStartDate(getFormDate(form, now), weekStart);
+  const profile = useProfile();
+  const weekStartDate = getWeekStartDate(getFormDate(form, now), profile.weekStart);
   const storedWorkouts = useWorkoutsAroundWeek(weekStartDate);
   const base = storedWorkout
     ? (storedWorkouts?.find(({ id }) => id === workoutId) ?? storedWorkout)
-    : createBlankWorkout(workoutId, weightKg, now);
+    : createBlankWorkout(workoutId, profile, now);
   const evaluation = evaluateForm(form, base, storedWorkouts ?? [], now);
   return {
     ...evaluation,

@@ -13,6 +13,7 @@ export interface Activity {
 export const ACTIVITIES: readonly Activity[] = activityTable;
 export const WALKING_KEY = 'walking';
 export const BRISK_WALK_KEY = 'brisk_walk';
+export const RUNNING_KEY = 'running';
 export const OTHER_KEY = 'other';
 
 const activitiesByKey = new Map(ACTIVITIES.map((activity) => [activity.key, activity]));

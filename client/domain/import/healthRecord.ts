@@ -11,12 +11,13 @@ import type { Profile } from '@/domain/profile/profile';
 import { createFailure, createSuccess, type RecordErrorCode, type Result } from '@/domain/result';
 import {
   getHeartRateProfile,
+  isVigorousHeartRate,
   summarizeHeartRate,
   type HeartRateFields,
   type HeartRateSample,
 } from '@/domain/scoring/heartRate';
 import type { EnergyKind } from '@/domain/scoring/met';
-import { scoreWorkout, type Workout } from '@/domain/workout/workout';
+import { INITIAL_WORKOUT_STATE, scoreWorkout, type Workout } from '@/domain/workout/workout';
 
 /** A workout as a health store reports it. */
 export interface HealthRecord {
@@ -90,7 +91,7 @@ function parseOptionalText(value: unknown): string | null {
 
 export function convertHealthRecord(
   record: HealthRecord,
-  profile: HeartRateFields & Pick<Profile, 'weightKg'>,
+  profile: HeartRateFields & Pick<Profile, 'weightKg' | 'weightEnteredAt'>,
   now: Date,
 ): Result<ImportedWorkout, RecordErrorCode> {
   const header = parseRecordHeader(record, now);
@@ -106,23 +107,26 @@ export function convertHealthRecord(
       ? recordedKcal
       : null;
   const interval = { startMs: Date.parse(record.startDate), endMs: Date.parse(record.endDate) };
+  const heartRateProfile = getHeartRateProfile(profile, now.getFullYear());
   const heartRate = summarizeHeartRate(
     Array.isArray(record.heartRateSamples) ? record.heartRateSamples : [],
-    getHeartRateProfile(profile, now.getFullYear()),
+    heartRateProfile,
     interval,
   );
   return createSuccess(
     scoreWorkout({
+      ...INITIAL_WORKOUT_STATE,
       ...header.value,
       ...heartRate,
+      isVigorous: isVigorousHeartRate(heartRate.avgHr, heartRateProfile),
+      sourceActivityType: header.value.activityType,
       source: 'health' as const,
       sourceName: parseOptionalText(record.sourceName),
       energyKcal,
       activeEnergyKcal: record.energyKind === 'active' ? energyKcal : null,
-      metOverride: null,
       weightKg: profile.weightKg,
+      weightEnteredAt: profile.weightEnteredAt,
       hasActiveDuration: isPositiveNumber(record.activeDurationMin),
-      hidden: false,
     }),
   );
 }

@@ -14,6 +14,8 @@ export type ImportEntry =
 /** Tells the user about a record that exceeds the duration limit. */
 export interface ImportNotice extends RecordHeader {
   dismissed: boolean;
+  /** End minus start. Null in rows of format version 1. */
+  elapsedMinutes?: number | null;
 }
 
 /** Returns null for a record that is skipped without a notice. */

@@ -51,7 +51,7 @@ export function mergeWorkout(
   options: MergeOptions,
 ): Workout {
   const heartRate = shouldReplaceHeartRate(stored, incoming, options) ? incoming : stored;
-  const { avgHr, peakHr, hrSampleCount, z4Min, z5Min } = heartRate;
+  const { avgHr, peakHr, hrSampleCount, z4Min, z5Min, isVigorous } = heartRate;
   return scoreWorkout({
     ...stored,
     ...(!options.isSuperseded && selectSourceValues(stored, incoming)),
@@ -60,5 +60,6 @@ export function mergeWorkout(
     hrSampleCount,
     z4Min,
     z5Min,
+    isVigorous,
   });
 }

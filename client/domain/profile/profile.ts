@@ -18,4 +18,6 @@ export interface Profile {
   weekStart: number;
   disclaimerAcceptedAt: string;
   onboarded: boolean;
+  /** The device's calendar date at the first onboarding. */
+  trackingStartDate: string;
 }

@@ -27,7 +27,10 @@ export interface ProfileForm extends Record<ProfileTextField, string> {
 }
 
 /** The part of a profile that the form sets. */
-export type ProfileValues = Omit<Profile, 'weightEnteredAt' | 'disclaimerAcceptedAt' | 'onboarded'>;
+export type ProfileValues = Omit<
+  Profile,
+  'weightEnteredAt' | 'disclaimerAcceptedAt' | 'onboarded' | 'trackingStartDate'
+>;
 
 export type ProfileErrors = Partial<Record<ProfileTextField, string>>;
 

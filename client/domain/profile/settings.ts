@@ -1,3 +1,4 @@
+/** Every time is a UTC ISO timestamp. */
 export interface Settings {
   healthImport: boolean;
   notify: boolean;
@@ -5,10 +6,22 @@ export interface Settings {
   protocolSessionTarget: number;
   protocolZoneMinTarget: number;
   lastImportAnchor: string | null;
-  /** UTC ISO timestamp of the last successful import. */
+  /** The last successful import. */
   lastImportAt: string | null;
   /** True from a heart-rate correction until an import has recalculated the zone minutes. */
   hrCorrectionPending: boolean;
+  /** True once `notify` has been set, so that connecting does not override it. */
+  isNotifyChosen: boolean;
+  /** True once an unfinished backfill has sent its summary notification. */
+  isBackfillSummarized: boolean;
+  lastReconciliationAt: string | null;
+  /** The first failed import since the last successful one. */
+  importFailingSince: string | null;
+  silenceHintDismissedAt: string | null;
+  /** The user's weekly total before they set a target. */
+  startingLevelMetH: number | null;
+  lastBackupAt: string | null;
+  backupReminderDismissedAt: string | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -20,4 +33,12 @@ export const DEFAULT_SETTINGS: Settings = {
   lastImportAnchor: null,
   lastImportAt: null,
   hrCorrectionPending: false,
+  isNotifyChosen: false,
+  isBackfillSummarized: false,
+  lastReconciliationAt: null,
+  importFailingSince: null,
+  silenceHintDismissedAt: null,
+  startingLevelMetH: null,
+  lastBackupAt: null,
+  backupReminderDismissedAt: null,
 };

@@ -41,6 +41,7 @@ interface ParsedSample {
 
 export const DEFAULT_RESTING_HR = 70;
 export const MAX_HR_AT_BIRTH = 220;
+export const VIGOROUS_RESERVE_FRACTION = 0.6;
 export const ZONE_4_RESERVE_FRACTION = 0.8;
 export const ZONE_5_RESERVE_FRACTION = 0.9;
 export const MAX_SAMPLE_GAP_MINUTES = 5;
@@ -58,16 +59,20 @@ export function getHeartRateProfile(
   return { restingHr: profile.restingHr, maxHr };
 }
 
+function calculateReserveBpm({ restingHr, maxHr }: HeartRateProfile, fraction: number): number {
+  return quantizeValue(restingHr + fraction * (maxHr - restingHr));
+}
+
 /** Returns the inclusive, unrounded lower bounds of zones 4 and 5 by heart-rate reserve. */
-export function getHeartRateThresholds({
-  restingHr,
-  maxHr,
-}: HeartRateProfile): HeartRateThresholds {
-  const reserve = maxHr - restingHr;
+export function getHeartRateThresholds(profile: HeartRateProfile): HeartRateThresholds {
   return {
-    z4Bpm: quantizeValue(restingHr + ZONE_4_RESERVE_FRACTION * reserve),
-    z5Bpm: quantizeValue(restingHr + ZONE_5_RESERVE_FRACTION * reserve),
+    z4Bpm: calculateReserveBpm(profile, ZONE_4_RESERVE_FRACTION),
+    z5Bpm: calculateReserveBpm(profile, ZONE_5_RESERVE_FRACTION),
   };
+}
+
+export function isVigorousHeartRate(avgHr: number | null, profile: HeartRateProfile): boolean {
+  return avgHr !== null && avgHr >= calculateReserveBpm(profile, VIGOROUS_RESERVE_FRACTION);
 }
 
 /** Returns the lowest whole heart rate of zones 4 and 5. */

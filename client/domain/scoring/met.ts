@@ -13,6 +13,8 @@ export interface MetInput {
   energyKcal: number | null;
   weightKg: number | null;
   metOverride: number | null;
+  /** Skips the energy method. */
+  isEnergyIgnored?: boolean;
 }
 
 export interface MetResult {
@@ -64,7 +66,7 @@ export function calculateUnclampedMet({
 
 function selectMet(input: MetInput): Omit<MetResult, 'metHours'> {
   if (input.metOverride !== null) return { met: input.metOverride, metMethod: 'override' };
-  const energyMet = calculateUnclampedMet(input);
+  const energyMet = input.isEnergyIgnored ? null : calculateUnclampedMet(input);
   if (energyMet !== null) return { met: clampToRange(energyMet, MET_RANGE), metMethod: 'energy' };
   return { met: getActivity(input.activityType).met, metMethod: 'table' };
 }
@@ -77,7 +79,7 @@ export function calculateMet(input: MetInput): MetResult {
 
 /** Reports an energy-method result that is clamped, or over twice or under half the table value. */
 export function getEnergyWarning(input: MetInput): EnergyWarning | null {
-  const met = input.metOverride === null ? calculateUnclampedMet(input) : null;
+  const met = selectMet(input).metMethod === 'energy' ? calculateUnclampedMet(input) : null;
   if (met === null) return null;
   if (!isInRange(met, MET_RANGE)) return met < MET_RANGE.min ? 'clamped-low' : 'clamped-high';
   const tableMet = getActivity(input.activityType).met;

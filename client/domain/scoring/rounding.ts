@@ -10,6 +10,14 @@ export function isAtLeast(value: number, threshold: number): boolean {
   return quantizeValue(value) >= threshold;
 }
 
+export function isAbove(value: number, threshold: number): boolean {
+  return quantizeValue(value) > threshold;
+}
+
+export function isBelow(value: number, threshold: number): boolean {
+  return quantizeValue(value) < threshold;
+}
+
 /** Rounds half up to `fractionDigits` (0 to 9) decimal digits. */
 export function roundHalfUp(value: number, fractionDigits: number): number {
   const step = 10 ** (QUANTUM_DIGITS - fractionDigits);

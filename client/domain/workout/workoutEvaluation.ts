@@ -13,9 +13,15 @@ import {
   parseMet,
   type ParseResult,
 } from '@/domain/input/inputParsers';
+import type { Profile } from '@/domain/profile/profile';
 import type { InputErrorCode } from '@/domain/result';
 
-import { scoreWorkout, type Workout, type WorkoutMeasurements } from './workout';
+import {
+  INITIAL_WORKOUT_STATE,
+  scoreWorkout,
+  type Workout,
+  type WorkoutMeasurements,
+} from './workout';
 import {
   createEditForm,
   DEFAULT_DURATION_MINUTES,
@@ -54,13 +60,19 @@ const FUTURE_START_MESSAGE = 'The start cannot be in the future. Choose an earli
 const AVERAGE_ABOVE_PEAK_MESSAGE = 'Average heart rate cannot be higher than peak heart rate.';
 
 /** Returns the base to which the form of a new workout is applied. */
-export function createBlankWorkout(id: string, weightKg: number, now: Date): Workout {
+export function createBlankWorkout(
+  id: string,
+  { weightKg, weightEnteredAt }: Pick<Profile, 'weightKg' | 'weightEnteredAt'>,
+  now: Date,
+): Workout {
   return scoreWorkout({
+    ...INITIAL_WORKOUT_STATE,
     id,
     source: 'manual' as const,
     externalId: null,
     sourceId: null,
     sourceName: null,
+    sourceActivityType: null,
     activityType: WALKING_KEY,
     start: formatDeviceStart(now),
     durationMin: DEFAULT_DURATION_MINUTES,
@@ -69,12 +81,12 @@ export function createBlankWorkout(id: string, weightKg: number, now: Date): Wor
     avgHr: null,
     peakHr: null,
     hrSampleCount: 0,
-    metOverride: null,
+    isVigorous: false,
     weightKg,
+    weightEnteredAt,
     z4Min: 0,
     z5Min: 0,
     hasActiveDuration: false,
-    hidden: false,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   });

@@ -1,6 +1,7 @@
 import { findProfile, upsertProfile } from '@/db/profileRepository';
 import { upsertSettings } from '@/db/settingsRepository';
 import { correctWeightOfWorkoutsCreatedSince } from '@/db/workoutRepository';
+import { getDeviceDate } from '@/domain/calendar/dates';
 import type { Profile } from '@/domain/profile/profile';
 import type { EditKinds } from '@/domain/profile/profileEdit';
 import type { ProfileValues } from '@/domain/profile/profileForm';
@@ -17,11 +18,17 @@ export async function saveProfile(
   const isHeartRateCorrection = editKinds.heartRate === 'correction';
 
   await context.storage.write(async (orm) => {
-    const timestamp = context.services.clock.getCurrentTime().toISOString();
+    const now = context.services.clock.getCurrentTime();
+    const timestamp = now.toISOString();
     const stored = await findProfile(orm);
     const keepsEntryTime = stored && (isWeightCorrection || stored.weightKg === values.weightKg);
     const weightEnteredAt = keepsEntryTime ? stored.weightEnteredAt : timestamp;
-    await upsertProfile(orm, { ...values, weightEnteredAt, onboarded: stored?.onboarded ?? false });
+    await upsertProfile(orm, {
+      ...values,
+      weightEnteredAt,
+      onboarded: stored?.onboarded ?? false,
+      trackingStartDate: stored?.trackingStartDate ?? getDeviceDate(now),
+    });
     if (isWeightCorrection) {
       const changes = { weightKg: values.weightKg, updatedAt: timestamp };
       await correctWeightOfWorkoutsCreatedSince(orm, weightEnteredAt, changes);

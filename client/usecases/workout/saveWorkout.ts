@@ -33,7 +33,7 @@ export function saveWorkout(
     const profile = await findProfile(orm);
     if (!profile) throw new Error('saveWorkout requires a stored profile');
     const base = isNew
-      ? createBlankWorkout(workoutId, profile.weightKg, now)
+      ? createBlankWorkout(workoutId, profile, now)
       : await findWorkout(orm, workoutId);
     if (!base) throw new Error('workoutId matches no stored workout');
 
@@ -44,7 +44,11 @@ export function saveWorkout(
       throw new RangeError(`form has invalid fields: ${evaluation.invalidFields.join(', ')}`);
     }
 
-    const workout = { ...evaluation.workout, updatedAt: now.toISOString() };
+    const workout = {
+      ...evaluation.workout,
+      updatedAt: now.toISOString(),
+      userEditedAt: now.toISOString(),
+    };
     if (isNew) await deleteDraftRow(orm, draftId);
     await upsertWorkout(orm, workout);
     return {

@@ -22,6 +22,7 @@ import {
   OPERATIONS_BY_SCENARIO,
   setPlatformState,
 } from './scenarios';
+import { copyFormatFixture } from '../formatFixtures';
 
 /** SQLite writes this header to a journal just before it modifies the database file. */
 const HOT_JOURNAL_HEADER = 'd9d505f920a163d7';
@@ -172,6 +173,12 @@ it('migrates stored rows exactly once after a kill during a migration', async ()
   expect(listDistinctValues(launches, ({ tables }) => tables.workouts[0].durationMin)).toEqual([
     41,
   ]);
+  expect(countRollbacks(launches)).toBeGreaterThan(0);
+});
+
+it('keeps every row of format version 1 after a kill during its migration', async () => {
+  const launches = await launchAfterEachKill(copyFormatFixture(1), 'open');
+  expect(listDistinctValues(launches, ({ tables }) => tables.workouts.length)).toEqual([5]);
   expect(countRollbacks(launches)).toBeGreaterThan(0);
 });
 

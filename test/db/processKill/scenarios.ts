@@ -47,7 +47,7 @@ const NEXT_MIGRATION = [
 
 /** Returns the function that removes the migration again. */
 export function appendNextMigration() {
-  MIGRATIONS.push(NEXT_MIGRATION);
+  MIGRATIONS.push({ script: NEXT_MIGRATION });
   return () => void MIGRATIONS.pop();
 }
 
@@ -95,6 +95,7 @@ export const OPERATIONS_BY_SCENARIO = {
   ],
   import: [importWorkouts],
   firstLaunch: [openDatabase, (context) => saveProfile(context, SAMPLE_PROFILE)],
+  open: [openDatabase],
   migration: [openDatabase],
   deleteAll: [openDatabase, deleteAllData],
 };

@@ -12,7 +12,7 @@ const NOW = new Date('2027-01-07T12:00:00Z');
 const SUGGESTIONS = createSuggestions([], null);
 const FORM = createNewForm(SUGGESTIONS);
 const evaluateChanges = (changes) =>
-  evaluateForm({ ...FORM, ...changes }, createBlankWorkout('id', 70, NOW), [], NOW);
+  evaluateForm({ ...FORM, ...changes }, createBlankWorkout('id', SAMPLE_PROFILE, NOW), [], NOW);
 
 const FIELD_LIMITS = [
   ['duration', 'durationMin', 1, 600],

@@ -196,8 +196,11 @@ async function createSimulation() {
       if (!rowIds.has(sessionIndex)) rowIds.set(sessionIndex, workout.id);
       const row = expectedRows.get(sessionIndex);
       const hours = row.durationMin / 60;
-      const energyMet =
-        row.energyKcal && Math.min(18, Math.max(1.5, row.energyKcal / WEIGHT_KG / hours));
+      const rawMet = row.energyKcal / WEIGHT_KG / hours;
+      const isOnFoot = ['walking', 'running'].includes(row.activityType);
+      const minMet = isOnFoot && row.durationMin <= 90 ? 1.5 : 0.5;
+      const maxMet = row.activityType === 'walking' && row.hrSampleCount === 0 ? 7 : 18;
+      const energyMet = rawMet >= minMet && rawMet <= maxMet ? Math.max(1.5, rawMet) : null;
       expect(workout).toMatchObject({
         ...row,
         id: rowIds.get(sessionIndex),

@@ -44,7 +44,11 @@ describe('the first profile', () => {
   it('is not onboarded until completeOnboarding', async () => {
     const context = createEmptyContext();
     await saveProfile(context, VALUES);
-    const expected = { ...VALUES, weightEnteredAt: CURRENT_TIMESTAMP };
+    const expected = {
+      ...VALUES,
+      weightEnteredAt: CURRENT_TIMESTAMP,
+      trackingStartDate: '2027-01-07',
+    };
     expect(await loadProfile(context)).toEqual({ ...expected, onboarded: false });
 
     await completeOnboarding(context);

@@ -81,7 +81,7 @@ describe('saveWorkout', () => {
           const form = { ...setup.initialForm, ...fields, ...start };
           const weekStartDate = getWeekStartDate(getFormDate(form, now), 1);
           const storedWorkouts = await loadWorkoutsAroundWeek(context, weekStartDate);
-          const base = storedWorkout ?? createBlankWorkout(workoutId, 70, now);
+          const base = storedWorkout ?? createBlankWorkout(workoutId, SAMPLE_PROFILE, now);
           const { workout } = evaluateForm(form, base, storedWorkouts, now);
           const { afterMetH } = calculateWeekChange(weekStartDate, storedWorkouts, workout);
           const expectedHomeTotal =
@@ -94,7 +94,9 @@ describe('saveWorkout', () => {
           });
 
           const week = await loadWeekOverview(context, weekStartDate);
-          expect(week.workouts.filter(({ id }) => id === workoutId)).toEqual([workout]);
+          expect(week.workouts.filter(({ id }) => id === workoutId)).toEqual([
+            { ...workout, userEditedAt: now.toISOString() },
+          ]);
           expect(formatWeeklyTotal(week.summary.totalMetH)).toBe(formatWeeklyTotal(afterMetH));
           expect(await readHomeTotal()).toBeCloseTo(expectedHomeTotal, 8);
           workoutIds.push(workoutId);
