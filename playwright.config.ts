@@ -7,6 +7,7 @@ export default defineConfig({
   testDir: 'e2e',
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'accessibility', testMatch: '*.spec.ts', grep: /@accessibility/, timeout: 180_000 },
     { name: 'screenshots', testMatch: 'screenshots.ts', timeout: 300_000 },
     { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 900_000, workers: 1 },
   ],

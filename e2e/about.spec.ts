@@ -200,28 +200,34 @@ test('reads at grade 8 or lower and promises no outcome', async ({ app, page }) 
   ).toEqual([]);
 });
 
-test('is accessible with every answer open', async ({ app, page }) => {
+test('is accessible with every answer open', { tag: '@accessibility' }, async ({ app, page }) => {
   await openAbout(app);
   await expandQuestions(page);
   await expectAccessibleScreen(app);
 });
 
-test('searches the activity table and cites each value', async ({ app }) => {
-  await openAbout(app);
-  await app.getButton('Search the table').click();
-  const rows = app
-    .getScreen()
-    .getByText(/MET-hours in 30 min$/)
-    .filter({ visible: true });
-  await expect(rows).toHaveCount(81);
-  await expectAccessibleScreen(app);
+test(
+  'searches the activity table and cites each value',
+  { tag: '@accessibility' },
+  async ({ app }) => {
+    await openAbout(app);
+    await app.getButton('Search the table').click();
+    const rows = app
+      .getScreen()
+      .getByText(/MET-hours in 30 min$/)
+      .filter({ visible: true });
+    await expect(rows).toHaveCount(81);
+    await expectAccessibleScreen(app);
 
-  await app.getField('Search activities').fill('cane');
-  await expect(rows).toHaveText(['2.7 MET · 1.4 MET-hours in 30 min']);
-  await expect(
-    app.getScreen().getByText('Compendium 2024 Older Adult (converted: × 2.7 ÷ 3.5), code 1733060'),
-  ).toBeVisible();
-});
+    await app.getField('Search activities').fill('cane');
+    await expect(rows).toHaveText(['2.7 MET · 1.4 MET-hours in 30 min']);
+    await expect(
+      app
+        .getScreen()
+        .getByText('Compendium 2024 Older Adult (converted: × 2.7 ÷ 3.5), code 1733060'),
+    ).toBeVisible();
+  },
+);
 
 test('opens the editor with the workout from the calculator', async ({ app, page }) => {
   await openAbout(app);

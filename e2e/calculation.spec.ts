@@ -3,29 +3,33 @@ import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ app }) => app.launchApp());
 
-test('explains an unsaved workout and loses nothing typed', async ({ app, page }) => {
-  await page.getByTestId('home-add').click();
-  await page.getByTestId('editor-duration').fill('1:15');
-  await app.getButton(/^More details/).click();
-  await app.getField('Calories').fill('2,450');
-  await app.getButton('Why this number?').click();
+test(
+  'explains an unsaved workout and loses nothing typed',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await page.getByTestId('home-add').click();
+    await page.getByTestId('editor-duration').fill('1:15');
+    await app.getButton(/^More details/).click();
+    await app.getField('Calories').fill('2,450');
+    await app.getButton('Why this number?').click();
 
-  await expect(page.getByRole('listitem')).toContainText([
-    '2450 kcal ÷ 70 kg ÷ 75 min × 60 = 28.0 MET',
-    'Lower it to the upper limit',
-    '18.0 MET × 75 min ÷ 60 = 22.5 MET-hours',
-  ]);
-  await expectAccessibleScreen(app);
+    await expect(page.getByRole('listitem')).toContainText([
+      '2450 kcal ÷ 70 kg ÷ 75 min × 60 = 28.0 MET',
+      'Lower it to the upper limit',
+      '18.0 MET × 75 min ÷ 60 = 22.5 MET-hours',
+    ]);
+    await expectAccessibleScreen(app);
 
-  await app.getButton(/^More about calories/).click();
-  await expect(page.getByRole('heading', { name: 'Next: calories' })).toBeFocused();
-  await expect(page.getByRole('heading', { name: 'Next: calories' })).toBeInViewport();
-  await expect(app.getButton('Log this workout')).toHaveCount(0);
-  await app.getButton('Back to your workout').click();
+    await app.getButton(/^More about calories/).click();
+    await expect(page.getByRole('heading', { name: 'Next: calories' })).toBeFocused();
+    await expect(page.getByRole('heading', { name: 'Next: calories' })).toBeInViewport();
+    await expect(app.getButton('Log this workout')).toHaveCount(0);
+    await app.getButton('Back to your workout').click();
 
-  await expect(app.getField('Duration in minutes')).toHaveValue('1:15');
-  await expect(app.getField('Calories')).toHaveValue('2,450');
-});
+    await expect(app.getField('Duration in minutes')).toHaveValue('1:15');
+    await expect(app.getField('Calories')).toHaveValue('2,450');
+  },
+);
 
 test('explains a saved workout with its own weight, and returns to its edit', async ({
   app,

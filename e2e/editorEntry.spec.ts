@@ -58,26 +58,30 @@ test('brings the last duration of a chip until the user sets one', async ({ app,
   await expect(editor.result).toContainText('7.0 MET × 80 min ÷ 60');
 });
 
-test('finds an activity by an everyday word, and offers Other', async ({ app, editor }) => {
-  await app.launchApp();
-  await editor.openNewWorkout();
-  await editor.duration.fill('40');
-  await app.getButton('All activities').click();
-  await app.getField('Search activities').fill('Píng pong');
-  await expect(app.getButton(/ MET/)).toHaveText([/Table tennis/]);
-  await app.getField('Search activities').fill('');
-  await expect(app.getButton(/^Snowshoeing/)).toBeVisible();
-  await expectAccessibleScreen(app);
-  await app.getButton('Table tennis, 4.0 MET').click();
-  await expect(app.getChip('Table tennis')).toBeChecked();
-
-  // The same choice applies a second time.
-  for (const chipName of ['Walking', 'Yoga']) {
-    await app.getChip(chipName).click();
+test(
+  'finds an activity by an everyday word, and offers Other',
+  { tag: '@accessibility' },
+  async ({ app, editor }) => {
+    await app.launchApp();
+    await editor.openNewWorkout();
+    await editor.duration.fill('40');
     await app.getButton('All activities').click();
-    await app.getField('Search activities').fill('quidditch');
-    await app.getButton(/ MET/).click();
-    await expect(app.getChip('Other')).toBeChecked();
-  }
-  await expect(editor.result).toContainText('4.0 MET × 40 min ÷ 60');
-});
+    await app.getField('Search activities').fill('Píng pong');
+    await expect(app.getButton(/ MET/)).toHaveText([/Table tennis/]);
+    await app.getField('Search activities').fill('');
+    await expect(app.getButton(/^Snowshoeing/)).toBeVisible();
+    await expectAccessibleScreen(app);
+    await app.getButton('Table tennis, 4.0 MET').click();
+    await expect(app.getChip('Table tennis')).toBeChecked();
+
+    // The same choice applies a second time.
+    for (const chipName of ['Walking', 'Yoga']) {
+      await app.getChip(chipName).click();
+      await app.getButton('All activities').click();
+      await app.getField('Search activities').fill('quidditch');
+      await app.getButton(/ MET/).click();
+      await expect(app.getChip('Other')).toBeChecked();
+    }
+    await expect(editor.result).toContainText('4.0 MET × 40 min ÷ 60');
+  },
+);

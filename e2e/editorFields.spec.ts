@@ -2,40 +2,41 @@ import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/EditorPage';
 
 test.describe('more details', () => {
-  test('explains energy that replaces the table, is unlikely or is clamped', async ({
-    app,
-    editor,
-  }) => {
-    await app.launchApp();
-    await editor.openNewWorkout();
-    await editor.detailsToggle.click();
-    await app.getField('Calories').fill('140');
-    await expect(app.getScreen()).toContainText('give 4.0 MET, which replaces the table’s 3.5');
-    await expect(editor.result).toContainText('From calories and weight');
-    await expect(app.getChip('Total calories')).toBeChecked();
-    await app.getChip('Active calories').click();
-    await expect(editor.result).toContainText('5.0 MET × 30 min');
+  test(
+    'explains energy that replaces the table, is unlikely or is clamped',
+    { tag: '@accessibility' },
+    async ({ app, editor }) => {
+      await app.launchApp();
+      await editor.openNewWorkout();
+      await editor.detailsToggle.click();
+      await app.getField('Calories').fill('140');
+      await expect(app.getScreen()).toContainText('give 4.0 MET, which replaces the table’s 3.5');
+      await expect(editor.result).toContainText('From calories and weight');
+      await expect(app.getChip('Total calories')).toBeChecked();
+      await app.getChip('Active calories').click();
+      await expect(editor.result).toContainText('5.0 MET × 30 min');
 
-    await app.getField('Calories').fill('280');
-    await expect(app.getScreen()).toContainText('give 9.0 MET, which is unusually high');
-    await app.getField('Calories').fill('1,200 kcal');
-    await expect(app.getScreen()).toContainText('the upper limit of 18 is used');
-    await expectAccessibleScreen(app);
+      await app.getField('Calories').fill('280');
+      await expect(app.getScreen()).toContainText('give 9.0 MET, which is unusually high');
+      await app.getField('Calories').fill('1,200 kcal');
+      await expect(app.getScreen()).toContainText('the upper limit of 18 is used');
+      await expectAccessibleScreen(app);
 
-    await app.getButton('Why this number?').click();
-    await expect(app.getScreen()).toContainText('= 1235 kcal');
-    await app.getButton('Back').click();
-    await expect(app.getField('Calories')).toHaveValue('1,200 kcal');
+      await app.getButton('Why this number?').click();
+      await expect(app.getScreen()).toContainText('= 1235 kcal');
+      await app.getButton('Back').click();
+      await expect(app.getField('Calories')).toHaveValue('1,200 kcal');
 
-    await app.getButton('Use the table’s 3.5 MET').click();
-    await expect(editor.result).toContainText('3.5 MET × 30 min ÷ 60From your own MET');
-    await app.getField('Your own MET').fill('');
-    await editor.saveWorkout();
-    await app.expectHomeWeek('9.0', 'Active');
+      await app.getButton('Use the table’s 3.5 MET').click();
+      await expect(editor.result).toContainText('3.5 MET × 30 min ÷ 60From your own MET');
+      await app.getField('Your own MET').fill('');
+      await editor.saveWorkout();
+      await app.expectHomeWeek('9.0', 'Active');
 
-    await editor.openNewWorkout();
-    await expect(editor.result).toContainText('3.5 MET × 30 min ÷ 60From the activity table');
-  });
+      await editor.openNewWorkout();
+      await expect(editor.result).toContainText('3.5 MET × 30 min ÷ 60From the activity table');
+    },
+  );
 
   test('reports an overlap and still saves', async ({ app, editor }) => {
     await app.launchApp();

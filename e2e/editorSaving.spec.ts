@@ -58,22 +58,26 @@ test('makes one workout and leaves no draft after a double tap', async ({ app, e
   await expect(app.getScreen()).not.toContainText('unsaved');
 });
 
-test('asks before closing, but only with changes', async ({ app, editor }) => {
-  await app.launchApp();
-  await editor.openNewWorkout();
-  await app.getChip('45 minutes').click();
-  await app.getButton('Close').click();
-  await expect(app.getButton('Keep editing')).toBeVisible();
-  await expectAccessibleScreen(app);
-  await app.getButton('Keep editing').click();
-  await expect(editor.duration).toHaveValue('45');
+test(
+  'asks before closing, but only with changes',
+  { tag: '@accessibility' },
+  async ({ app, editor }) => {
+    await app.launchApp();
+    await editor.openNewWorkout();
+    await app.getChip('45 minutes').click();
+    await app.getButton('Close').click();
+    await expect(app.getButton('Keep editing')).toBeVisible();
+    await expectAccessibleScreen(app);
+    await app.getButton('Keep editing').click();
+    await expect(editor.duration).toHaveValue('45');
 
-  await app.getButton('Close').click();
-  await app.getButton('Discard changes').click();
-  await editor.openNewWorkout();
-  await expect(editor.duration).toHaveValue('30');
-  await app.getChip('Yesterday').click();
-  await app.getChip('Today').click();
-  await app.getButton('Close').click();
-  await app.expectHomeWeek('0.0', 'Baseline');
-});
+    await app.getButton('Close').click();
+    await app.getButton('Discard changes').click();
+    await editor.openNewWorkout();
+    await expect(editor.duration).toHaveValue('30');
+    await app.getChip('Yesterday').click();
+    await app.getChip('Today').click();
+    await app.getButton('Close').click();
+    await app.expectHomeWeek('0.0', 'Baseline');
+  },
+);

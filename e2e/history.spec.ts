@@ -15,38 +15,42 @@ function scrollUntilRendered(page, text) {
   }, text);
 }
 
-test('shows the empty state, then every week since the first workout', async ({ app, page }) => {
-  await app.launchApp();
-  await app.openTab('History');
-  await expect(app.getScreen()).toContainText('No weeks yet');
-  await expectAccessibleScreen(app);
+test(
+  'shows the empty state, then every week since the first workout',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.launchApp();
+    await app.openTab('History');
+    await expect(app.getScreen()).toContainText('No weeks yet');
+    await expectAccessibleScreen(app);
 
-  await app.controls.addWorkouts([
-    ...[10, 11, 12, 13, 14, 15].map((hour) => ({
-      start: `2026-12-29T${hour}:00:00+00:00`,
-      durationMin: 57,
-    })),
-    { start: '2026-12-20T09:00:00+00:00', activityType: 'cycling', durationMin: 120 },
-    { start: '2026-12-20T09:10:00+00:00', activityType: 'cycling', durationMin: 120 },
-  ]);
-
-  await expect
-    .poll(() => listRowLabels(app))
-    .toEqual([
-      '4 – 10 Jan, 0.0 MET-hours, Baseline zone, In progress',
-      '28 Dec – 3 Jan, just under 20.0 MET-hours, Active zone, 6 workouts',
-      '21 – 27 Dec 2026, 0.0 MET-hours, Baseline zone, No workouts',
-      '14 – 20 Dec 2026, 28.0 MET-hours, Peak Resilience zone, 2 workouts, Overlap',
+    await app.controls.addWorkouts([
+      ...[10, 11, 12, 13, 14, 15].map((hour) => ({
+        start: `2026-12-29T${hour}:00:00+00:00`,
+        durationMin: 57,
+      })),
+      { start: '2026-12-20T09:00:00+00:00', activityType: 'cycling', durationMin: 120 },
+      { start: '2026-12-20T09:10:00+00:00', activityType: 'cycling', durationMin: 120 },
     ]);
-  await expect(getWeekRows(app).nth(1)).toContainText('just under');
-  await expectAccessibleScreen(app);
 
-  await getWeekRows(app).last().click();
-  await expect(page.getByTestId('week-total')).toHaveText('28.0');
-  await expect(page.getByTestId('week-zone')).toHaveText('Peak Resilience');
-  await expect(page.getByTestId('week-hint')).toHaveCount(0);
-  await expectAccessibleScreen(app);
-});
+    await expect
+      .poll(() => listRowLabels(app))
+      .toEqual([
+        '4 – 10 Jan, 0.0 MET-hours, Baseline zone, In progress',
+        '28 Dec – 3 Jan, just under 20.0 MET-hours, Active zone, 6 workouts',
+        '21 – 27 Dec 2026, 0.0 MET-hours, Baseline zone, No workouts',
+        '14 – 20 Dec 2026, 28.0 MET-hours, Peak Resilience zone, 2 workouts, Overlap',
+      ]);
+    await expect(getWeekRows(app).nth(1)).toContainText('just under');
+    await expectAccessibleScreen(app);
+
+    await getWeekRows(app).last().click();
+    await expect(page.getByTestId('week-total')).toHaveText('28.0');
+    await expect(page.getByTestId('week-zone')).toHaveText('Peak Resilience');
+    await expect(page.getByTestId('week-hint')).toHaveCount(0);
+    await expectAccessibleScreen(app);
+  },
+);
 
 test('starts a new row when the week changes', async ({ app }) => {
   await app.launchApp('four-weeks');

@@ -8,31 +8,36 @@ const WEEK_OF_18_5 = [
   { start: '2027-01-07T07:40:00+00:00', activityType: 'swimming', durationMin: 80 },
 ];
 
-test('shows the total, the next walk, the gap and the days of the current week', async ({
-  app,
-  page,
-}) => {
-  await app.launchApp();
-  await app.controls.addWorkouts([
-    ...WEEK_OF_18_5,
-    { start: '2027-01-03T23:50:00+00:00', durationMin: 120 },
-  ]);
+test(
+  'shows the total, the next walk, the gap and the days of the current week',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.launchApp();
+    await app.controls.addWorkouts([
+      ...WEEK_OF_18_5,
+      { start: '2027-01-03T23:50:00+00:00', durationMin: 120 },
+    ]);
 
-  await app.expectHomeWeek('18.5', 'Active');
-  await expect(page.getByTestId('home-hint')).toHaveText(
-    'One more 30-minute walk makes 20.3 and reaches Shield.',
-  );
-  await expect(app.getScreen()).toContainText(
-    'Shield is 1.5 MET-hours away, or 26 minutes of walking.',
-  );
-  await expect(app.getScreen()).toContainText('4 – 10 Jan');
-  await expect(app.getScreen()).toContainText('Last week 7.0');
-  await expect(
-    page.getByRole('img', { name: 'Monday 3.5, Tuesday 7.0, Wednesday 0.0, Thursday 8.0' }),
-  ).toBeVisible();
-  await expect(app.getButton(/MET-hours, By hand$/)).toHaveText([/Swimming/, /Cycling/, /Walking/]);
-  await expectAccessibleScreen(app);
-});
+    await app.expectHomeWeek('18.5', 'Active');
+    await expect(page.getByTestId('home-hint')).toHaveText(
+      'One more 30-minute walk makes 20.3 and reaches Shield.',
+    );
+    await expect(app.getScreen()).toContainText(
+      'Shield is 1.5 MET-hours away, or 26 minutes of walking.',
+    );
+    await expect(app.getScreen()).toContainText('4 – 10 Jan');
+    await expect(app.getScreen()).toContainText('Last week 7.0');
+    await expect(
+      page.getByRole('img', { name: 'Monday 3.5, Tuesday 7.0, Wednesday 0.0, Thursday 8.0' }),
+    ).toBeVisible();
+    await expect(app.getButton(/MET-hours, By hand$/)).toHaveText([
+      /Swimming/,
+      /Cycling/,
+      /Walking/,
+    ]);
+    await expectAccessibleScreen(app);
+  },
+);
 
 test('says "just under" for a total that rounds up to a threshold', async ({ app, page }) => {
   await app.launchApp();

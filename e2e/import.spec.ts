@@ -7,60 +7,62 @@ const createWalk = (fields = {}) =>
 const getNotifications = (page) =>
   page.getByRole('region', { name: 'System notifications' }).getByRole('article');
 
-test('connects from the empty state, displays progress and sends one summary', async ({
-  app,
-  page,
-}) => {
-  await app.launchApp();
-  await app.controls.updateSettings({ healthImport: false });
-  await app.controls.addHealthRecords(
-    Array.from({ length: 40 }, (_, index) =>
-      createWalk({ endTime: new Date(Date.UTC(2027, 0, 7 - index, 10)).toISOString() }),
-    ),
-  );
-  await app.controls.setHealthAvailability('update-required');
-  await app.getButton('Connect your watch').click();
-  await expect(page.getByRole('alert')).toContainText('Install or update Health Connect');
-  await expect(page.getByRole('alert')).toBeInViewport();
+test(
+  'connects from the empty state, displays progress and sends one summary',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.launchApp();
+    await app.controls.updateSettings({ healthImport: false });
+    await app.controls.addHealthRecords(
+      Array.from({ length: 40 }, (_, index) =>
+        createWalk({ endTime: new Date(Date.UTC(2027, 0, 7 - index, 10)).toISOString() }),
+      ),
+    );
+    await app.controls.setHealthAvailability('update-required');
+    await app.getButton('Connect your watch').click();
+    await expect(page.getByRole('alert')).toContainText('Install or update Health Connect');
+    await expect(page.getByRole('alert')).toBeInViewport();
 
-  await app.controls.setHealthAvailability('available');
-  await app.controls.setHealthQueryMode('paused');
-  await app.getButton('Connect your watch').click();
-  const progress = page.getByRole('progressbar', { name: 'Reading your workouts' });
-  await expect(progress).toContainText('20 of 40');
-  await expect(progress).toBeInViewport();
-  await app.expectHomeWeek('0.0', 'Baseline');
-  await expectAccessibleScreen(app);
+    await app.controls.setHealthAvailability('available');
+    await app.controls.setHealthQueryMode('paused');
+    await app.getButton('Connect your watch').click();
+    const progress = page.getByRole('progressbar', { name: 'Reading your workouts' });
+    await expect(progress).toContainText('20 of 40');
+    await expect(progress).toBeInViewport();
+    await app.expectHomeWeek('0.0', 'Baseline');
+    await expectAccessibleScreen(app);
 
-  await app.controls.setHealthQueryMode('normal');
-  await app.expectHomeWeek('14.0', 'Active');
-  await expect(progress).toBeHidden();
-  await expect(getNotifications(page)).toHaveText([/^40 workouts imported This week: 14.0 /]);
+    await app.controls.setHealthQueryMode('normal');
+    await app.expectHomeWeek('14.0', 'Active');
+    await expect(progress).toBeHidden();
+    await expect(getNotifications(page)).toHaveText([/^40 workouts imported This week: 14.0 /]);
 
-  await app.openTab('History');
-  await app.getButton(/^40 workouts imported/).click();
-  await app.expectHomeWeek('14.0', 'Active');
-});
+    await app.openTab('History');
+    await app.getButton(/^40 workouts imported/).click();
+    await app.expectHomeWeek('14.0', 'Active');
+  },
+);
 
-test('offers the system settings while access is denied, and imports on return', async ({
-  app,
-  page,
-}) => {
-  await app.launchApp();
-  await app.controls.setHealthAccess('denied');
-  await app.restartApp();
-  await expect(app.getScreen()).toContainText('Briskweek is not allowed to read your workouts');
-  await app.controls.addHealthRecords([createWalk()]);
-  await expect(page.getByTestId('home-add')).toBeInViewport();
-  await expectAccessibleScreen(app);
+test(
+  'offers the system settings while access is denied, and imports on return',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.launchApp();
+    await app.controls.setHealthAccess('denied');
+    await app.restartApp();
+    await expect(app.getScreen()).toContainText('Briskweek is not allowed to read your workouts');
+    await app.controls.addHealthRecords([createWalk()]);
+    await expect(page.getByTestId('home-add')).toBeInViewport();
+    await expectAccessibleScreen(app);
 
-  await app.getButton('Open settings').click();
-  await page.getByRole('dialog', { name: 'System settings' }).getByRole('checkbox').check();
-  await app.getButton('Return to Briskweek').click();
+    await app.getButton('Open settings').click();
+    await page.getByRole('dialog', { name: 'System settings' }).getByRole('checkbox').check();
+    await app.getButton('Return to Briskweek').click();
 
-  await app.expectHomeWeek('3.5', 'Baseline');
-  await expect(app.getButton('Open settings')).toBeHidden();
-});
+    await app.expectHomeWeek('3.5', 'Baseline');
+    await expect(app.getButton('Open settings')).toBeHidden();
+  },
+);
 
 test('turns import off from the denied banner', async ({ app }) => {
   await app.launchApp();
@@ -110,32 +112,33 @@ test('keeps the last successful check through failures, and retries with Check n
   await expect(app.getScreen()).not.toContainText('The latest check');
 });
 
-test('offers to add an over-long recording by hand until it is added or dismissed', async ({
-  app,
-  page,
-}) => {
-  await app.launchApp();
-  const record = createWalk({
-    activityType: 'cycling',
-    endTime: '2027-01-05T21:00:00Z',
-    durationMin: 660,
-  });
-  await app.controls.addHealthRecords([record]);
-  await app.restartApp();
-  await expect(app.getScreen()).toContainText('Cycling on 5 Jan was not counted.');
-  await expectAccessibleScreen(app);
+test(
+  'offers to add an over-long recording by hand until it is added or dismissed',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.launchApp();
+    const record = createWalk({
+      activityType: 'cycling',
+      endTime: '2027-01-05T21:00:00Z',
+      durationMin: 660,
+    });
+    await app.controls.addHealthRecords([record]);
+    await app.restartApp();
+    await expect(app.getScreen()).toContainText('Cycling on 5 Jan was not counted.');
+    await expectAccessibleScreen(app);
 
-  await app.getButton('Add it by hand').click();
-  await page.getByTestId('editor-duration').fill('60');
-  await page.getByTestId('editor-save').click();
-  await expect(app.getButton(/^Cycling, Tue 10:00 .* 7.0 MET-hours, By hand$/)).toBeVisible();
-  await expect(app.getButton('Add it by hand')).toBeHidden();
+    await app.getButton('Add it by hand').click();
+    await page.getByTestId('editor-duration').fill('60');
+    await page.getByTestId('editor-save').click();
+    await expect(app.getButton(/^Cycling, Tue 10:00 .* 7.0 MET-hours, By hand$/)).toBeVisible();
+    await expect(app.getButton('Add it by hand')).toBeHidden();
 
-  await app.getButton('Undo').click();
-  await app.getButton('Dismiss').click();
-  await app.controls.addHealthRecords([record]);
-  await expect(app.getScreen()).not.toContainText('was not counted');
-});
+    await app.getButton('Undo').click();
+    await app.getButton('Dismiss').click();
+    await app.controls.addHealthRecords([record]);
+    await expect(app.getScreen()).not.toContainText('was not counted');
+  },
+);
 
 test('opens a tapped notification above an open editor, which keeps its input', async ({
   app,
@@ -180,28 +183,29 @@ test('turns import and the protocol on and off in Settings', async ({ app, page 
   await expect(page.getByRole('tab', { name: 'Protocol' })).toBeHidden();
 });
 
-test('displays notifications as off, with the reason, while the phone denies them', async ({
-  app,
-  page,
-}) => {
-  await app.launchApp();
-  await app.openTab('Settings');
-  const notificationSwitch = page.getByRole('switch', { name: /^Notifications/ });
-  await expect(notificationSwitch).toBeChecked();
+test(
+  'displays notifications as off, with the reason, while the phone denies them',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.launchApp();
+    await app.openTab('Settings');
+    const notificationSwitch = page.getByRole('switch', { name: /^Notifications/ });
+    await expect(notificationSwitch).toBeChecked();
 
-  await app.controls.setNotificationAccess('denied');
-  await expect(app.getScreen()).toContainText('your phone does not allow them');
-  await notificationSwitch.click();
-  await expectAccessibleScreen(app);
-  await expect(notificationSwitch).not.toBeChecked();
+    await app.controls.setNotificationAccess('denied');
+    await expect(app.getScreen()).toContainText('your phone does not allow them');
+    await notificationSwitch.click();
+    await expectAccessibleScreen(app);
+    await expect(notificationSwitch).not.toBeChecked();
 
-  await app.getButton('Open phone settings').click();
-  await page.getByRole('dialog', { name: 'System settings' }).getByRole('checkbox').check();
-  await app.getButton('Return to Briskweek').click();
-  await expect(notificationSwitch).toBeChecked();
+    await app.getButton('Open phone settings').click();
+    await page.getByRole('dialog', { name: 'System settings' }).getByRole('checkbox').check();
+    await app.getButton('Return to Briskweek').click();
+    await expect(notificationSwitch).toBeChecked();
 
-  await notificationSwitch.click();
-  await expect(notificationSwitch).not.toBeChecked();
-  await app.controls.addHealthRecords([createWalk()]);
-  await expect(getNotifications(page)).toHaveCount(0);
-});
+    await notificationSwitch.click();
+    await expect(notificationSwitch).not.toBeChecked();
+    await app.controls.addHealthRecords([createWalk()]);
+    await expect(getNotifications(page)).toHaveCount(0);
+  },
+);

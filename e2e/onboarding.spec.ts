@@ -28,58 +28,59 @@ async function openReplay(app) {
   await expectStep(app, 1);
 }
 
-test('every step is accessible, and a weight and a birth year are enough', async ({
-  app,
-  page,
-}) => {
-  await app.launchApp(null);
-  await expect(app.getScreen()).toContainText('28%');
-  await expectAccessibleScreen(app);
+test(
+  'every step is accessible, and a weight and a birth year are enough',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.launchApp(null);
+    await expect(app.getScreen()).toContainText('28%');
+    await expectAccessibleScreen(app);
 
-  await advanceToStep(app, 2);
-  await expect(page.getByTestId('sample-total')).toHaveText('0.0');
-  await app.getButton('Play a sample week').click();
-  await expect(page.getByTestId('sample-total')).toHaveText('21.3');
-  await expect(page.getByTestId('sample-bar').last()).toHaveCSS(
-    'transform',
-    'matrix(1, 0, 0, 1, 0, 0)',
-  );
-  const [baseline, active, shield] = ['rgb(87, 97, 109)', 'rgb(31, 99, 181)', 'rgb(13, 112, 86)'];
-  expect(
-    await page
-      .getByTestId('sample-bar')
-      .evaluateAll((bars) => bars.map((bar) => getComputedStyle(bar).backgroundColor)),
-  ).toEqual([baseline, baseline, active, active, shield]);
-  await expectAccessibleScreen(app);
+    await advanceToStep(app, 2);
+    await expect(page.getByTestId('sample-total')).toHaveText('0.0');
+    await app.getButton('Play a sample week').click();
+    await expect(page.getByTestId('sample-total')).toHaveText('21.3');
+    await expect(page.getByTestId('sample-bar').last()).toHaveCSS(
+      'transform',
+      'matrix(1, 0, 0, 1, 0, 0)',
+    );
+    const [baseline, active, shield] = ['rgb(87, 97, 109)', 'rgb(31, 99, 181)', 'rgb(13, 112, 86)'];
+    expect(
+      await page
+        .getByTestId('sample-bar')
+        .evaluateAll((bars) => bars.map((bar) => getComputedStyle(bar).backgroundColor)),
+    ).toEqual([baseline, baseline, active, active, shield]);
+    await expectAccessibleScreen(app);
 
-  await advanceToStep(app, 3);
-  await expect(app.getScreen()).toContainText('There is no backup');
-  await expectAccessibleScreen(app);
+    await advanceToStep(app, 3);
+    await expect(app.getScreen()).toContainText('There is no backup');
+    await expectAccessibleScreen(app);
 
-  await advanceToStep(app, 4);
-  await app.getButton('Next').click();
-  await expect(page.getByRole('alert')).toHaveText('Tick the box to continue.');
-  await expectAccessibleScreen(app);
-  await app.getScreen().getByRole('checkbox').check();
+    await advanceToStep(app, 4);
+    await app.getButton('Next').click();
+    await expect(page.getByRole('alert')).toHaveText('Tick the box to continue.');
+    await expectAccessibleScreen(app);
+    await app.getScreen().getByRole('checkbox').check();
 
-  await advanceToStep(app, 5);
-  await app.getField('Weight').fill('70');
-  await app.getField('Birth year').fill('1960');
-  await expectAccessibleScreen(app);
+    await advanceToStep(app, 5);
+    await app.getField('Weight').fill('70');
+    await app.getField('Birth year').fill('1960');
+    await expectAccessibleScreen(app);
 
-  await advanceToStep(app, 6);
-  await expectAccessibleScreen(app);
-  await app.getButton('Skip for now').click();
+    await advanceToStep(app, 6);
+    await expectAccessibleScreen(app);
+    await app.getButton('Skip for now').click();
 
-  await app.expectHomeWeek('0.0', 'Baseline');
-  expect(await getNotificationAccess(page)).toBe('undetermined');
-  await app.restartApp();
-  await app.openTab('Settings');
-  await expect(app.getScreen()).toContainText('70 (assumed)');
-  await expect(app.getScreen()).toContainText('153 (from age)');
-  await app.controls.setCurrentTime('2028-01-07T12:00:00Z');
-  await expect(app.getScreen()).toContainText('152 (from age)');
-});
+    await app.expectHomeWeek('0.0', 'Baseline');
+    expect(await getNotificationAccess(page)).toBe('undetermined');
+    await app.restartApp();
+    await app.openTab('Settings');
+    await expect(app.getScreen()).toContainText('70 (assumed)');
+    await expect(app.getScreen()).toContainText('153 (from age)');
+    await app.controls.setCurrentTime('2028-01-07T12:00:00Z');
+    await expect(app.getScreen()).toContainText('152 (from age)');
+  },
+);
 
 test('the sample week scrolls into view, and is complete at once with reduced motion', async ({
   app,

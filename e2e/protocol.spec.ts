@@ -8,25 +8,31 @@ test.beforeEach(async ({ app }) => {
   await app.openTab('Protocol');
 });
 
-test("displays this week's sessions and zone minutes against the targets", async ({ app }) => {
-  const screen = app.getScreen();
-  await expect(screen).toContainText(/sessions0 of 2.*zones 4 and 50 of 20/);
-  await expect(screen).toContainText('was not part of the trial, and it measures no fat');
-  await expect(screen).toContainText('Zone minutes need a watch');
+test(
+  "displays this week's sessions and zone minutes against the targets",
+  { tag: '@accessibility' },
+  async ({ app }) => {
+    const screen = app.getScreen();
+    await expect(screen).toContainText(/sessions0 of 2.*zones 4 and 50 of 20/);
+    await expect(screen).toContainText('was not part of the trial, and it measures no fat');
+    await expect(screen).toContainText('Zone minutes need a watch');
 
-  await app.controls.addHealthRecords([
-    createSampleRecord({ endTime: '2027-01-03T10:00:00Z', durationMin: 30, bpm: 165 }),
-    createSampleRecord({ endTime: '2027-01-05T10:00:00Z', durationMin: 15, bpm: 155 }),
-    createSampleRecord({ endTime: '2027-01-06T10:00:00Z', durationMin: 3, bpm: 159 }),
-  ]);
-  await app.controls.addWorkouts([{ start: '2027-01-07T09:00:00+00:00', activityType: 'running' }]);
+    await app.controls.addHealthRecords([
+      createSampleRecord({ endTime: '2027-01-03T10:00:00Z', durationMin: 30, bpm: 165 }),
+      createSampleRecord({ endTime: '2027-01-05T10:00:00Z', durationMin: 15, bpm: 155 }),
+      createSampleRecord({ endTime: '2027-01-06T10:00:00Z', durationMin: 3, bpm: 159 }),
+    ]);
+    await app.controls.addWorkouts([
+      { start: '2027-01-07T09:00:00+00:00', activityType: 'running' },
+    ]);
 
-  await expect(screen).toContainText(/sessions2 of 2.*Target reached.*zones 4 and 518 of 20/);
-  await expect(screen.getByText('Target reached')).toHaveCount(1);
-  await expect(screen).toContainText('Zone 4From 148 beats a minute15 min');
-  await expect(screen).toContainText('Zone 5From 159 beats a minute3 min');
-  await expectAccessibleScreen(app);
-});
+    await expect(screen).toContainText(/sessions2 of 2.*Target reached.*zones 4 and 518 of 20/);
+    await expect(screen.getByText('Target reached')).toHaveCount(1);
+    await expect(screen).toContainText('Zone 4From 148 beats a minute15 min');
+    await expect(screen).toContainText('Zone 5From 159 beats a minute3 min');
+    await expectAccessibleScreen(app);
+  },
+);
 
 test('stores targets set with the buttons, the keyboard and the slider', async ({ app, page }) => {
   const sessionSlider = page.getByRole('slider', { name: 'Weekly target in sessions' });

@@ -32,35 +32,39 @@ test('offers 1 to 12 weeks and explains an empty period', async ({ app, page }) 
   await expect(app.getButton('One week more')).toBeDisabled();
 });
 
-test('previews and prints the same figures, with the name as typed', async ({ app, page }) => {
-  await app.launchApp('four-weeks');
-  await app.openTab('Reports');
-  await app.getField('Name').fill(MARKUP_NAME);
-  await getProtocolSwitch(page).click();
-  await expect(page.getByTestId('report-preview')).toContainText(MARKUP_NAME);
-  await expect(getPreviewRows(page, 'Week by week')).toHaveText([
-    /20\.7Shield/,
-    /17\.8Active/,
-    /19\.5Active/,
-    /12\.2ActiveIn progress/,
-  ]);
-  await expectAccessibleScreen(app);
+test(
+  'previews and prints the same figures, with the name as typed',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.launchApp('four-weeks');
+    await app.openTab('Reports');
+    await app.getField('Name').fill(MARKUP_NAME);
+    await getProtocolSwitch(page).click();
+    await expect(page.getByTestId('report-preview')).toContainText(MARKUP_NAME);
+    await expect(getPreviewRows(page, 'Week by week')).toHaveText([
+      /20\.7Shield/,
+      /17\.8Active/,
+      /19\.5Active/,
+      /12\.2ActiveIn progress/,
+    ]);
+    await expectAccessibleScreen(app);
 
-  await shareReport(app);
+    await shareReport(app);
 
-  const { text } = await readReportPdf(app);
-  expect(text).toContain(MARKUP_NAME);
-  expect(text).toContain('14 Dec 2026 – 10 Jan 2027 (4 weeks) Made on 7 Jan 2027');
-  expect(text).toContain('Average of 3 completed weeks 19.3 MET-hours a week');
-  expect(text).toContain('14 – 20 Dec 2026 9 275 20.7 Shield 2 0 0');
-  expect(text).toContain('4 – 10 Jan In progress 5 160 12.2 Active 1 0 0');
-  expect(text).toContain('Active 9 to below 20; Shield 20 to below 27');
-  expect(text).toContain('not a medical device');
+    const { text } = await readReportPdf(app);
+    expect(text).toContain(MARKUP_NAME);
+    expect(text).toContain('14 Dec 2026 – 10 Jan 2027 (4 weeks) Made on 7 Jan 2027');
+    expect(text).toContain('Average of 3 completed weeks 19.3 MET-hours a week');
+    expect(text).toContain('14 – 20 Dec 2026 9 275 20.7 Shield 2 0 0');
+    expect(text).toContain('4 – 10 Jan In progress 5 160 12.2 Active 1 0 0');
+    expect(text).toContain('Active 9 to below 20; Shield 20 to below 27');
+    expect(text).toContain('not a medical device');
 
-  await app.restartApp();
-  await app.openTab('Reports');
-  await expect(app.getField('Name')).toHaveValue('');
-});
+    await app.restartApp();
+    await app.openTab('Reports');
+    await expect(app.getField('Name')).toHaveValue('');
+  },
+);
 
 test('refuses a name of 81 characters without shortening it', async ({ app, page }) => {
   await app.launchApp('four-weeks');

@@ -14,22 +14,26 @@ async function openProfileEditor(app, workouts = []) {
 
 test.beforeEach(({ app }) => app.launchApp());
 
-test('a changed weight needs an answer and alters no past total', async ({ app, page }) => {
-  await openProfileEditor(app, [RIDE]);
-  await expectAccessibleScreen(app);
-  await app.getField('Weight').fill('98');
-  await app.getButton('Save profile').click();
-  await app.getButton('Confirm and save').click();
-  await expect(page.getByRole('alert')).toContainText('Choose an answer');
-  await app.getChip(/^My weight has changed/).click();
-  await app.getButton('Confirm and save').click();
+test(
+  'a changed weight needs an answer and alters no past total',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await openProfileEditor(app, [RIDE]);
+    await expectAccessibleScreen(app);
+    await app.getField('Weight').fill('98');
+    await app.getButton('Save profile').click();
+    await app.getButton('Confirm and save').click();
+    await expect(page.getByRole('alert')).toContainText('Choose an answer');
+    await app.getChip(/^My weight has changed/).click();
+    await app.getButton('Confirm and save').click();
 
-  await expect(app.getScreen().getByRole('status')).toHaveText('Profile saved.');
-  await expect(app.getScreen()).toContainText('98 kg');
-  await expectAccessibleScreen(app);
-  await app.openTab('Home');
-  await app.expectHomeWeek('3.5', 'Baseline');
-});
+    await expect(app.getScreen().getByRole('status')).toHaveText('Profile saved.');
+    await expect(app.getScreen()).toContainText('98 kg');
+    await expectAccessibleScreen(app);
+    await app.openTab('Home');
+    await app.expectHomeWeek('3.5', 'Baseline');
+  },
+);
 
 test('a corrected weight repairs past totals, also after a failed save', async ({ app, page }) => {
   await openProfileEditor(app, [RIDE]);
@@ -46,33 +50,39 @@ test('a corrected weight repairs past totals, also after a failed save', async (
   await app.expectHomeWeek('2.5', 'Baseline');
 });
 
-test('weight and heart rate are answered separately', async ({ app, page }) => {
-  await app.controls.setNotificationAccess('denied');
-  await app.controls.addHealthRecords([
-    createSampleRecord({
-      endTime: '2027-01-05T10:00:00Z',
-      durationMin: 30,
-      totalEnergyBurned: 140,
-      bpm: 140,
-    }),
-  ]);
-  await openProfileEditor(app);
-  await expect(app.getScreen()).toContainText('A change applies to workouts imported from now on.');
-  await app.getField('Weight').fill('98');
-  await app.getField('Maximum heart rate').fill('');
-  await app.getChip('Sunday').click();
-  await app.getButton('Save profile').click();
-  await app.getChip(/^My weight has changed/).click();
-  await app.getChip(/^The old figures were wrong/).click();
-  await expectAccessibleScreen(app);
-  await app.getButton('Confirm and save').click();
+test(
+  'weight and heart rate are answered separately',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.controls.setNotificationAccess('denied');
+    await app.controls.addHealthRecords([
+      createSampleRecord({
+        endTime: '2027-01-05T10:00:00Z',
+        durationMin: 30,
+        totalEnergyBurned: 140,
+        bpm: 140,
+      }),
+    ]);
+    await openProfileEditor(app);
+    await expect(app.getScreen()).toContainText(
+      'A change applies to workouts imported from now on.',
+    );
+    await app.getField('Weight').fill('98');
+    await app.getField('Maximum heart rate').fill('');
+    await app.getChip('Sunday').click();
+    await app.getButton('Save profile').click();
+    await app.getChip(/^My weight has changed/).click();
+    await app.getChip(/^The old figures were wrong/).click();
+    await expectAccessibleScreen(app);
+    await app.getButton('Confirm and save').click();
 
-  await page.getByRole('switch', { name: /protocol/ }).click();
-  await app.openTab('Protocol');
-  await expect(app.getScreen()).toContainText(/30\s*of 20/);
-  await app.openTab('Home');
-  await app.expectHomeWeek('2.0', 'Baseline');
-});
+    await page.getByRole('switch', { name: /protocol/ }).click();
+    await app.openTab('Protocol');
+    await expect(app.getScreen()).toContainText(/30\s*of 20/);
+    await app.openTab('Home');
+    await app.expectHomeWeek('2.0', 'Baseline');
+  },
+);
 
 test('a new unit converts the stored weight and asks nothing', async ({ app }) => {
   await openProfileEditor(app, [RIDE]);
@@ -104,21 +114,25 @@ test('a new week start warns, then regroups the workouts', async ({ app, page })
   ]);
 });
 
-test('leaving the form asks only when it has changes', async ({ app }) => {
-  await openProfileEditor(app);
-  await app.getButton('Back').click();
-  await app.getButton('Edit profile').click();
-  await app.getField('Resting heart rate').fill('55');
-  await app.getButton('Back').click();
-  await expectAccessibleScreen(app);
-  await app.getButton('Keep editing').click();
-  await expect(app.getField('Resting heart rate')).toHaveValue('55');
+test(
+  'leaving the form asks only when it has changes',
+  { tag: '@accessibility' },
+  async ({ app }) => {
+    await openProfileEditor(app);
+    await app.getButton('Back').click();
+    await app.getButton('Edit profile').click();
+    await app.getField('Resting heart rate').fill('55');
+    await app.getButton('Back').click();
+    await expectAccessibleScreen(app);
+    await app.getButton('Keep editing').click();
+    await expect(app.getField('Resting heart rate')).toHaveValue('55');
 
-  await app.getButton('Back').click();
-  await app.getButton('Discard changes').click();
+    await app.getButton('Back').click();
+    await app.getButton('Discard changes').click();
 
-  await expect(app.getScreen()).toContainText('60 bpm');
-});
+    await expect(app.getScreen()).toContainText('60 bpm');
+  },
+);
 
 test('deleting all data needs the word and returns to an empty onboarding', async ({
   app,

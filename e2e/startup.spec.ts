@@ -19,20 +19,24 @@ test('a keychain failure offers a retry that finds the data intact', async ({ ap
   await app.expectHomeWeek('10.3', 'Active');
 });
 
-test('a lost key offers a reset that needs the typed word', async ({ app, page }) => {
-  await restartWithFault(app, 'lost-key');
-  await expect(app.getScreen()).toContainText('Your data cannot be opened');
-  await expectAccessibleScreen(app);
+test(
+  'a lost key offers a reset that needs the typed word',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await restartWithFault(app, 'lost-key');
+    await expect(app.getScreen()).toContainText('Your data cannot be opened');
+    await expectAccessibleScreen(app);
 
-  await app.getButton('Delete and start again').click();
-  await app.getButton('Delete everything').click();
-  await expect(page.getByRole('alert')).toHaveText('Type the word DELETE first.');
-  await expectAccessibleScreen(app);
-  await app.getField('Type DELETE to confirm').fill(' delete ');
-  await app.getButton('Delete everything').click();
+    await app.getButton('Delete and start again').click();
+    await app.getButton('Delete everything').click();
+    await expect(page.getByRole('alert')).toHaveText('Type the word DELETE first.');
+    await expectAccessibleScreen(app);
+    await app.getField('Type DELETE to confirm').fill(' delete ');
+    await app.getButton('Delete everything').click();
 
-  await expect(app.getButton('Next')).toBeVisible();
-});
+    await expect(app.getButton('Next')).toBeVisible();
+  },
+);
 
 test('a newer format version asks for an update and offers no reset', async ({ app }) => {
   await restartWithFault(app, 'newer-schema');

@@ -65,33 +65,37 @@ test('saves nothing on a double tap of Log again', async ({ app, editor, page })
   await app.expectHomeWeek('6.0', 'Baseline');
 });
 
-test('shows an import and edits only its activity and override', async ({ app, editor, page }) => {
-  await app.launchApp();
-  await app.controls.updateSettings({ notify: false });
-  await app.controls.addHealthRecords([WATCH_WALK]);
-  await editor.rows.click();
-  await expectScreenTexts(app, [
-    'Imported from Sample watch',
-    'Active calories 105 kcal',
-    'Total calories 140 kcal',
-    'Heart-rate zone 4 30 min',
-    'Heart-rate zone 5 0 min',
-    'High intensity YesIt has 10 minutes or more in heart-rate zones 4 and 5.',
-  ]);
-  await expectAccessibleScreen(app);
+test(
+  'shows an import and edits only its activity and override',
+  { tag: '@accessibility' },
+  async ({ app, editor, page }) => {
+    await app.launchApp();
+    await app.controls.updateSettings({ notify: false });
+    await app.controls.addHealthRecords([WATCH_WALK]);
+    await editor.rows.click();
+    await expectScreenTexts(app, [
+      'Imported from Sample watch',
+      'Active calories 105 kcal',
+      'Total calories 140 kcal',
+      'Heart-rate zone 4 30 min',
+      'Heart-rate zone 5 0 min',
+      'High intensity YesIt has 10 minutes or more in heart-rate zones 4 and 5.',
+    ]);
+    await expectAccessibleScreen(app);
 
-  await app.getButton('Edit').click();
-  await expect(page.getByRole('textbox')).toHaveAccessibleName('Your own MET');
-  await expect(editor.startButton).toHaveCount(0);
-  await expectAccessibleScreen(app);
-  await app.getChip('Brisk walk').click();
-  await expectScreenTexts(app, ['another activity gives the same result', '4.0 MET × 30 min']);
-  await app.getField('Your own MET').fill('4,5');
-  await app.controls.addHealthRecords([{ ...WATCH_WALK, endDate: '2027-01-07T10:40:00Z' }]);
-  await expect(editor.result).toContainText('4.5 MET × 40 min');
-  await editor.saveWorkout();
-  await expectScreenTexts(app, ['Brisk walk', '4.5 MET × 40 min ÷ 60 = 3.0 MET-hours']);
-});
+    await app.getButton('Edit').click();
+    await expect(page.getByRole('textbox')).toHaveAccessibleName('Your own MET');
+    await expect(editor.startButton).toHaveCount(0);
+    await expectAccessibleScreen(app);
+    await app.getChip('Brisk walk').click();
+    await expectScreenTexts(app, ['another activity gives the same result', '4.0 MET × 30 min']);
+    await app.getField('Your own MET').fill('4,5');
+    await app.controls.addHealthRecords([{ ...WATCH_WALK, endDate: '2027-01-07T10:40:00Z' }]);
+    await expect(editor.result).toContainText('4.5 MET × 40 min');
+    await editor.saveWorkout();
+    await expectScreenTexts(app, ['Brisk walk', '4.5 MET × 40 min ÷ 60 = 3.0 MET-hours']);
+  },
+);
 
 test('displays no figure that contradicts the high-intensity flag', async ({ app, editor }) => {
   await app.launchApp();

@@ -13,8 +13,10 @@ export class AppPage {
 
   constructor(readonly page: Page) {
     this.controls = new Proxy({} as DevControls, {
-      get: (_, method) => (argument) =>
-        page.evaluate(([name, value]) => window.devControls[name](value), [method, argument]),
+      get:
+        (_, method) =>
+        (...args) =>
+          page.evaluate(([name, values]) => window.devControls[name](...values), [method, args]),
     });
   }
 

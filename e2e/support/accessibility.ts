@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import type { AppPage } from './AppPage';
 
@@ -55,10 +55,10 @@ const DISPLAY_MODES = [
   { name: 'large-text', colorScheme: 'light', fontScale: 2, viewport: SMALL_VIEWPORT },
 ] as const;
 
-/** Calls `inspect` once in each display mode, then restores the default display. */
+/** Calls `inspectMode` once in each display mode, then restores the default display. */
 export async function forEachDisplayMode(
   app: AppPage,
-  inspect: (modeName: string) => Promise<unknown>,
+  inspectMode: (modeName: string) => Promise<unknown>,
 ) {
   const defaultViewport = app.page.viewportSize();
   async function applyMode(mode) {
@@ -69,13 +69,19 @@ export async function forEachDisplayMode(
   }
   for (const mode of DISPLAY_MODES) {
     await applyMode(mode);
-    await inspect(mode.name);
+    await inspectMode(mode.name);
   }
   await applyMode(DISPLAY_MODES[0]);
 }
 
-/** Checks the current screen with axe in both themes, and its layout in every display mode. */
+/**
+ * Checks the current screen with axe in both themes, and its layout in every display mode. The
+ * checks run in the `accessibility` project, which selects tests by their tag.
+ */
 export async function expectAccessibleScreen(app: AppPage) {
+  const { tags, project } = test.info();
+  expect(tags).toContain('@accessibility');
+  if (project.name !== 'accessibility') return;
   await forEachDisplayMode(app, async (modeName) => {
     expect(await app.page.evaluate(findLayoutFaults), modeName).toEqual([]);
     if (modeName !== 'light' && modeName !== 'dark') return;
