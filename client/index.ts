@@ -7,6 +7,7 @@ import { deviceBackgroundScheduler } from '@/services/backgroundScheduler/device
 import { systemClock } from '@/services/clock/systemClock';
 import { createSqlCipherDriver } from '@/services/database/sqlCipherDriver';
 import { DateTimeDialog } from '@/services/dateTimePicker/DateTimeDialog';
+import { createDiagnostics } from '@/services/diagnostics/createDiagnostics';
 import { createDeviceHealthSource } from '@/services/health/deviceHealthSource';
 import { uuidGenerator } from '@/services/idGenerator/uuidGenerator';
 import { secureKeyStore } from '@/services/keyStore/secureKeyStore';
@@ -27,6 +28,7 @@ const services: AppServices = {
   dateTimePicker: { Dialog: DateTimeDialog },
   clock: systemClock,
   idGenerator: uuidGenerator,
+  diagnostics: createDiagnostics(systemClock),
 };
 
 // App hides the splash screen when its first screen is ready.

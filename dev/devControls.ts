@@ -3,6 +3,8 @@ import { flushSync } from 'react-dom';
 import { MIGRATIONS } from '@/db/migrations';
 import { upsertProfile } from '@/db/profileRepository';
 import { insertWorkouts } from '@/db/workoutRepository';
+import { getDeviceDate } from '@/domain/calendar/dates';
+import { getWeekStartDate } from '@/domain/calendar/weeks';
 import type { HealthRecord } from '@/domain/import/healthRecord';
 import type { Settings } from '@/domain/profile/settings';
 import type { Workout } from '@/domain/workout/workout';
@@ -59,7 +61,17 @@ async function replaceData({
   healthRecords = [],
 }: Scenario): Promise<void> {
   await resetDevice();
-  await context.storage.write((orm) => upsertProfile(orm, { ...SAMPLE_PROFILE, ...profile }));
+  const { weekStart } = { ...SAMPLE_PROFILE, ...profile };
+  const [firstStart] = [
+    ...workouts.map(({ start }) => start),
+    ...healthRecords.map(({ startDate }) => startDate),
+  ].sort();
+  const trackingStartDate = firstStart
+    ? getWeekStartDate(firstStart, weekStart)
+    : getDeviceDate(clock.getCurrentTime());
+  await context.storage.write((orm) =>
+    upsertProfile(orm, { ...SAMPLE_PROFILE, trackingStartDate, ...profile }),
+  );
   await storeWorkouts(workouts);
   await updateSettings(context, { healthImport: true });
   await synchronizeImportTriggers(context);

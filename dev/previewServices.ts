@@ -1,3 +1,5 @@
+import type { Clock } from '@/services/clock/types';
+import { createDiagnostics } from '@/services/diagnostics/createDiagnostics';
 import { uuidGenerator } from '@/services/idGenerator/uuidGenerator';
 import type { AppServices } from '@/services/types';
 
@@ -8,6 +10,10 @@ import { previewNotifier } from './fakes/previewNotifier';
 import { previewReportExporter } from './fakes/previewReportExporter';
 import { previewScheduler } from './fakes/previewScheduler';
 import { previewDatabaseDriver, previewKeyStore } from './fakes/previewStorage';
+
+const clock: Clock = {
+  getCurrentTime: () => new Date(Date.now() + useDeviceState.getState().clockOffsetMs),
+};
 
 export const previewServices = {
   healthSource: new FakeHealthSource(),
@@ -23,7 +29,8 @@ export const previewServices = {
     useFontScale: () => useDeviceState((state) => state.fontScale),
   },
   dateTimePicker: { Dialog: PreviewDateTimeDialog },
-  clock: { getCurrentTime: () => new Date(Date.now() + useDeviceState.getState().clockOffsetMs) },
+  clock,
+  diagnostics: createDiagnostics(clock),
   idGenerator: uuidGenerator,
 } satisfies AppServices;
 

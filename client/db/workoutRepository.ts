@@ -14,7 +14,7 @@ import {
 } from 'drizzle-orm/sql';
 
 import { addCalendarDays } from '@/domain/calendar/dates';
-import { addCalendarWeeks } from '@/domain/calendar/weeks';
+import { addCalendarWeeks, getWeekEndDate } from '@/domain/calendar/weeks';
 import type { RecordHeader } from '@/domain/import/healthRecord';
 import type { SummaryWorkout } from '@/domain/week/weekSummary';
 import { scoreWorkout, type Workout } from '@/domain/workout/workout';
@@ -26,11 +26,11 @@ import { workoutTable } from './schema';
 
 /**
  * Matches the visible workouts of the `weekCount` weeks that end with `lastWeekStartDate`, and of
- * one day on each side, because an overlap can cross a week boundary.
+ * two days on each side: an overlap can cross a week boundary, also between different UTC offsets.
  */
-export function createWeeksFilter(lastWeekStartDate: string, weekCount: number): SQL | undefined {
-  const firstDate = addCalendarDays(addCalendarWeeks(lastWeekStartDate, 1 - weekCount), -1);
-  const lastDate = addCalendarWeeks(lastWeekStartDate, 1);
+function createWeeksFilter(lastWeekStartDate: string, weekCount: number): SQL | undefined {
+  const firstDate = addCalendarDays(addCalendarWeeks(lastWeekStartDate, 1 - weekCount), -2);
+  const lastDate = addCalendarDays(getWeekEndDate(lastWeekStartDate), 2);
   return and(between(workoutTable.localDate, firstDate, lastDate), eq(workoutTable.hidden, false));
 }
 
@@ -69,9 +69,24 @@ export async function listSummaryWorkouts(
   lastWeekStartDate: string,
   weekCount: number,
 ): Promise<SummaryWorkout[]> {
-  const { id, start, localDate, durationMin, metHours, highIntensity, z4Min, z5Min } = workoutTable;
   return orm
-    .select({ id, start, localDate, durationMin, metHours, highIntensity, z4Min, z5Min })
+    .select({
+      id: workoutTable.id,
+      source: workoutTable.source,
+      externalId: workoutTable.externalId,
+      start: workoutTable.start,
+      localDate: workoutTable.localDate,
+      durationMin: workoutTable.durationMin,
+      energyKcal: workoutTable.energyKcal,
+      isEnergyIgnored: workoutTable.isEnergyIgnored,
+      recordFault: workoutTable.recordFault,
+      countChoice: workoutTable.countChoice,
+      metHours: workoutTable.metHours,
+      highIntensity: workoutTable.highIntensity,
+      z4Min: workoutTable.z4Min,
+      z5Min: workoutTable.z5Min,
+      hrSampleCount: workoutTable.hrSampleCount,
+    })
     .from(workoutTable)
     .where(createWeeksFilter(lastWeekStartDate, weekCount));
 }

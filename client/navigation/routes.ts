@@ -44,6 +44,9 @@ export type RootParams = {
   About: { section?: AboutSectionId };
   ActivityTable: undefined;
   ProfileEditor: undefined;
+  WorkoutQuestions: undefined;
+  WeeklyTarget: undefined;
+  TechnicalDetails: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<

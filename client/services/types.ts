@@ -2,6 +2,7 @@ import type { BackgroundScheduler } from './backgroundScheduler/types';
 import type { Clock } from './clock/types';
 import type { DatabaseDriver } from './database/types';
 import type { DateTimePicker } from './dateTimePicker/types';
+import type { Diagnostics } from './diagnostics/types';
 import type { HealthSource } from './health/types';
 import type { IdGenerator } from './idGenerator/types';
 import type { KeyStore } from './keyStore/types';
@@ -21,4 +22,5 @@ export interface AppServices {
   dateTimePicker: DateTimePicker;
   clock: Clock;
   idGenerator: IdGenerator;
+  diagnostics: Diagnostics;
 }

@@ -25,7 +25,10 @@ export function useStorageQuery<T>(query: QueryFunction<T>): QueryState<T> {
         const requestId = ++latestRequestId;
         const state = await query(context).then(
           (data): QueryState<T> => ({ status: 'ready', data }),
-          (): QueryState<T> => ({ status: 'error', retry: runQuery }),
+          (error: unknown): QueryState<T> => {
+            context.services.diagnostics.recordEvent({ operation: 'readStorage', error });
+            return { status: 'error', retry: runQuery };
+          },
         );
         if (requestId === latestRequestId) setResult({ query, state });
       }

@@ -2,6 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { createDiagnostics } from '@/services/diagnostics/createDiagnostics';
+
 import { createSqlCipherFileDriver } from './sqlCipherFileDriver';
 import { FakeHealthSource } from '../../dev/fakes/FakeHealthSource';
 
@@ -53,6 +55,7 @@ export function createTestServices(directory: string, currentTime = DEFAULT_TIME
   };
   return {
     clock,
+    diagnostics: createDiagnostics(clock),
     notifier,
     backgroundScheduler,
     reportExporter,

@@ -11,7 +11,7 @@ import type { WorkoutDetail } from '@/usecases/workout/loadWorkoutDetail';
 
 export function DetailNotices({ workout, overlappingWorkout }: WorkoutDetail): ReactNode {
   const { saveWithUndo } = useWorkoutActions();
-  const overrideAction = useAsyncAction((metOverride: string) =>
+  const overrideAction = useAsyncAction('saveWorkout', (metOverride: string) =>
     saveWithUndo({
       workoutId: workout.id,
       form: { ...createEditForm(workout), metOverride },
@@ -20,7 +20,7 @@ export function DetailNotices({ workout, overlappingWorkout }: WorkoutDetail): R
   );
   return (
     <>
-      <EnergyWarningNotice workout={workout} onOverride={overrideAction.run} />
+      <EnergyWarningNotice workout={workout} onOverride={overrideAction.runAction} />
       {overrideAction.hasFailed && <InlineNotice tone="error" message={SAVE_FAILURE_MESSAGE} />}
       {overlappingWorkout && (
         <InlineNotice tone="warning" message={formatOverlapMessage(overlappingWorkout)} />

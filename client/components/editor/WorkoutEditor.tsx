@@ -55,7 +55,7 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
   if (isExpanded === undefined && hasOptionalValues(form)) setIsExpanded(true);
 
   const { saveWithUndo } = useWorkoutActions();
-  const saveAction = useAsyncAction(async () => {
+  const saveAction = useAsyncAction('saveWorkout', async () => {
     Keyboard.dismiss();
     const { weekChange } = await saveWithUndo({ workoutId, form, draftId: draft.draftId });
     exitScreen(
@@ -67,7 +67,7 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
 
   function submitForm(): void {
     const [invalidField] = preview.invalidFields;
-    if (!invalidField) return void saveAction.run();
+    if (!invalidField) return void saveAction.runAction();
     revealErrors();
     if (OPTIONAL_FIELDS.some((field) => preview.errors[field])) setIsExpanded(true);
     focusField(invalidField);

@@ -19,8 +19,11 @@ export function HealthAccessNotice(): ReactNode {
   const isDenied = useImportStatus((status) => status.failure === 'denied');
   const query = useStorageQuery(isHealthAccessUnconfirmed);
   const isUnconfirmed = lastImportAt !== null && query.status === 'ready' && query.data;
-  const turnOffImport = useReportedAction(() => disconnectHealthSource(context));
+  const turnOffImport = useReportedAction('disconnectHealthSource', () =>
+    disconnectHealthSource(context),
+  );
   const openSettings = useReportedAction(
+    'openHealthSettings',
     () => systemSettings.openHealthSettings(),
     `The settings could not be opened. Look for ${storeName} in your phone’s settings.`,
   );

@@ -16,7 +16,9 @@ function HealthImportToggle(): ReactNode {
   const context = useAppContext();
   const { healthImport } = useSettings();
   const { connect, errorMessage } = useHealthConnection();
-  const disconnect = useReportedAction(() => disconnectHealthSource(context));
+  const disconnect = useReportedAction('disconnectHealthSource', () =>
+    disconnectHealthSource(context),
+  );
   return (
     <>
       <ToggleRow
@@ -37,10 +39,11 @@ function NotificationToggle(): ReactNode {
   const { notify } = useSettings();
   const access = useNotificationAccess();
   const isBlocked = access === 'denied' || (notify && access === 'undetermined');
-  const setNotify = useReportedAction((isOn: boolean) =>
+  const setNotify = useReportedAction('setNotifications', (isOn: boolean) =>
     isOn ? enableNotifications(context) : updateSettings(context, { notify: false }),
   );
   const openSettings = useReportedAction(
+    'openNotificationSettings',
     () => context.services.systemSettings.openNotificationSettings(),
     'The settings could not be opened. Look for Briskweek in your phone’s settings.',
   );

@@ -22,7 +22,9 @@ export function LongRecordNotices(): ReactNode {
   const context = useAppContext();
   const navigation = useNavigation();
   const query = useStorageQuery(loadImportNotices);
-  const dismissNotice = useReportedAction((id: string) => dismissImportNotice(context, id));
+  const dismissNotice = useReportedAction('dismissImportNotice', (id: string) =>
+    dismissImportNotice(context, id),
+  );
 
   function openEditor({ activityType, start }: ImportNotice): void {
     navigation.navigate('WorkoutEditor', { prefill: { activityType, start } });

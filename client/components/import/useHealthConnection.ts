@@ -18,12 +18,12 @@ export function useHealthConnection(
 ): HealthConnection {
   const context = useAppContext();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const { run, isPending } = useAsyncAction(async () => {
+  const { runAction, isPending } = useAsyncAction('connectHealthSource', async () => {
     setErrorMessage(null);
     const outcome = await connectHealthSource(context).catch(() => 'error' as const);
     // HealthAccessNotice reports a denial for as long as it lasts.
     if (outcome === 'connected' || outcome === 'denied') return onImportEnabled?.();
     setErrorMessage(getConnectFailureMessage(outcome, context.services.healthSource.displayName));
   });
-  return { connect: run, isPending, errorMessage };
+  return { connect: runAction, isPending, errorMessage };
 }

@@ -77,7 +77,7 @@ export function ProfileImpactDialog({
       title="Before you save"
       confirmLabel={editor.submission.isPending ? 'Saving…' : 'Confirm and save'}
       isConfirmDisabled={editor.submission.isPending}
-      onConfirm={() => (isComplete ? editor.submission.run(editKinds) : setIsSubmitted(true))}
+      onConfirm={() => (isComplete ? editor.submission.runAction(editKinds) : setIsSubmitted(true))}
       onCancel={editor.dismissImpact}
     >
       {questions.map(({ subject, text, options }) => (

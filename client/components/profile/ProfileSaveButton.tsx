@@ -25,7 +25,11 @@ export function ProfileSaveButton({ editor, ...buttonProps }: ProfileSaveButtonP
       ) : (
         failure
       )}
-      <ActionButton aria-busy={submission.isPending} onPress={submission.run} {...buttonProps} />
+      <ActionButton
+        aria-busy={submission.isPending}
+        onPress={submission.runAction}
+        {...buttonProps}
+      />
     </>
   );
 }

@@ -41,7 +41,7 @@ export function useProfileEditor(
   const result = validateProfileForm(draft.form, draft.stored, useCurrentYear());
   const errors: ProfileErrors = result.ok ? {} : result.error;
 
-  const submission = useAsyncAction(async (editKinds?: EditKinds) => {
+  const submission = useAsyncAction('saveProfile', async (editKinds?: EditKinds) => {
     if (!result.ok) {
       setVisibleFields(PROFILE_TEXT_FIELDS);
       setFocusRequest({ field: PROFILE_TEXT_FIELDS.find((field) => errors[field]) });

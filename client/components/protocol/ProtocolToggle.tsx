@@ -8,7 +8,7 @@ import { updateSettings } from '@/usecases/profile/updateSettings';
 export function ProtocolToggle(): ReactNode {
   const context = useAppContext();
   const { protocolOn } = useSettings();
-  const setProtocolOn = useReportedAction((isOn: boolean) =>
+  const setProtocolOn = useReportedAction('updateSettings', (isOn: boolean) =>
     updateSettings(context, { protocolOn: isOn }),
   );
   return (

@@ -36,7 +36,7 @@ export function TargetSlider({ name, label, unit }: TargetSliderProps): ReactNod
   const sliderLabel = `Weekly target in ${unit}s`;
   useAnnouncement(enteredValue === null ? null : valueText);
 
-  const saveTarget = useReportedAction(async (requestedValue: number) => {
+  const saveTarget = useReportedAction('updateSettings', async (requestedValue: number) => {
     const target = clampToRange(Math.round(requestedValue), range);
     setEnteredValue(target);
     try {

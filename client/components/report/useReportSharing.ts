@@ -24,19 +24,22 @@ interface ReportSharing {
 export function useReportSharing(report: Report | null, name: string | null): ReportSharing {
   const context = useAppContext();
   const [lastAttempt, setLastAttempt] = useState<ShareAttempt>();
-  const { run, isPending, hasFailed } = useAsyncAction(async (attempt: ShareAttempt) => {
-    setLastAttempt(attempt);
-    const uri = attempt.uri ?? (await createReport(context, attempt.report, attempt.name));
-    setLastAttempt({ ...attempt, uri });
-    await context.services.reportExporter.sharePdf(uri);
-  });
+  const { runAction, isPending, hasFailed } = useAsyncAction(
+    'shareReport',
+    async (attempt: ShareAttempt) => {
+      setLastAttempt(attempt);
+      const uri = attempt.uri ?? (await createReport(context, attempt.report, attempt.name));
+      setLastAttempt({ ...attempt, uri });
+      await context.services.reportExporter.sharePdf(uri);
+    },
+  );
 
   function shareReport(): void {
-    if (report && name !== null) void run({ report, name });
+    if (report && name !== null) void runAction({ report, name });
   }
 
   function retrySharing(): void {
-    if (lastAttempt?.report === report && lastAttempt.name === name) void run(lastAttempt);
+    if (lastAttempt?.report === report && lastAttempt.name === name) void runAction(lastAttempt);
     else shareReport();
   }
 

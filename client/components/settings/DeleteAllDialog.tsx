@@ -16,7 +16,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isConfirmed = text.trim().toUpperCase() === CONFIRMATION_WORD;
-  const deletion = useAsyncAction(async () => {
+  const deletion = useAsyncAction('deleteAllData', async () => {
     setIsSubmitted(true);
     if (!isConfirmed) return;
     // A pending Undo would write its workout into the new database.
@@ -32,7 +32,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode
       message="This removes your workouts, profile, settings and reports from Briskweek. There is no backup, so it cannot be undone."
       confirmLabel="Delete everything"
       isConfirmDisabled={deletion.isPending}
-      onConfirm={deletion.run}
+      onConfirm={deletion.runAction}
       onCancel={onClose}
     >
       <TextField

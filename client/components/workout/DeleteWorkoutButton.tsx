@@ -13,7 +13,7 @@ interface DeleteWorkoutButtonProps {
 
 export function DeleteWorkoutButton({ workoutId, onDeleted }: DeleteWorkoutButtonProps): ReactNode {
   const { deleteWithUndo } = useWorkoutActions();
-  const deletion = useAsyncAction(() => deleteWithUndo(workoutId).then(onDeleted));
+  const deletion = useAsyncAction('deleteWorkout', () => deleteWithUndo(workoutId).then(onDeleted));
   return (
     <>
       {deletion.hasFailed && (
@@ -23,7 +23,7 @@ export function DeleteWorkoutButton({ workoutId, onDeleted }: DeleteWorkoutButto
         variant="danger"
         icon="trash-can-outline"
         label="Delete workout"
-        onPress={deletion.run}
+        onPress={deletion.runAction}
       />
     </>
   );

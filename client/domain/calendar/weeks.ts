@@ -28,3 +28,8 @@ export function listWeekDates(weekStartDate: string): string[] {
 export function isDateInWeek(date: string, weekStartDate: string): boolean {
   return date >= weekStartDate && date <= getWeekEndDate(weekStartDate);
 }
+
+/** Returns the fourth day of a week, which identifies it when the first day of the week changes. */
+export function getMidweekDate(weekStartDate: string): string {
+  return addCalendarDays(weekStartDate, 3);
+}

@@ -6,7 +6,6 @@ import {
   WEEKLY_ZONES,
   ZONE_THRESHOLDS,
 } from '@/domain/scoring/zones';
-import { sumMetHours } from '@/domain/week/weekSummary';
 
 import type { ReportWeek } from './reportWeeks';
 import type { ReportChart, ReportData } from './types';
@@ -73,7 +72,7 @@ export function createDaysChart({ currentWeek, today }: ReportData): ReportChart
       totalMetH:
         date > lastDate
           ? null
-          : sumMetHours(currentWeek.workouts.filter(({ localDate }) => localDate <= date)),
+          : currentWeek.days.reduce((sum, day) => sum + (day.date <= date ? day.totalMetH : 0), 0),
       isInProgress: date === lastDate,
     })),
   );

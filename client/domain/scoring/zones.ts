@@ -51,20 +51,27 @@ export function listZoneRanges(): string[] {
   return WEEKLY_ZONES.map((zone) => `${ZONE_LABELS[zone]} ${formatZoneRange(zone)}`);
 }
 
-/** True when `totalMetH` displays as a threshold that it has not reached, as 19.95 does. */
-export function isRoundedUpToThreshold(totalMetH: number): boolean {
-  return getWeeklyZone(roundHalfUp(totalMetH, 1)) !== getWeeklyZone(totalMetH);
+/** True when `totalMetH` displays as a threshold or target that it has not reached, as 19.95 does. */
+export function isRoundedUpToThreshold(
+  totalMetH: number,
+  targetMetH: number | null = null,
+): boolean {
+  const displayedMetH = roundHalfUp(totalMetH, 1);
+  return [...Object.values(ZONE_THRESHOLDS), targetMetH].some(
+    (threshold) =>
+      threshold !== null && isAtLeast(displayedMetH, threshold) && !isAtLeast(totalMetH, threshold),
+  );
 }
 
 export const ROUNDED_UP_PREFIX = 'just under';
 
 /** Formats a total that is displayed with its zone: "18.5" or "just under 20.0". */
-export function formatWeeklyTotal(totalMetH: number): string {
+export function formatWeeklyTotal(totalMetH: number, targetMetH: number | null = null): string {
   const total = formatMetHours(totalMetH);
-  return isRoundedUpToThreshold(totalMetH) ? `${ROUNDED_UP_PREFIX} ${total}` : total;
+  return isRoundedUpToThreshold(totalMetH, targetMetH) ? `${ROUNDED_UP_PREFIX} ${total}` : total;
 }
 
 /** Gives "18.5 MET-hours, Active zone". */
-export function formatTotalWithZone(totalMetH: number): string {
-  return `${formatWeeklyTotal(totalMetH)} MET-hours, ${ZONE_LABELS[getWeeklyZone(totalMetH)]} zone`;
+export function formatTotalWithZone(totalMetH: number, targetMetH: number | null = null): string {
+  return `${formatWeeklyTotal(totalMetH, targetMetH)} MET-hours, ${ZONE_LABELS[getWeeklyZone(totalMetH)]} zone`;
 }

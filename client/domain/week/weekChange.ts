@@ -1,7 +1,7 @@
 import { getWeeklyZone, type WeeklyZone } from '@/domain/scoring/zones';
 import type { Workout } from '@/domain/workout/workout';
 
-import { filterByWeek, sumMetHours } from './weekSummary';
+import { summarizeWeek } from './weekSummary';
 
 /** The unrounded totals of a week before and after a workout is saved into it. */
 export interface WeekChange {
@@ -19,8 +19,8 @@ export function calculateWeekChange(
   const savedWorkouts = [...storedWorkouts.filter(({ id }) => id !== workout.id), workout];
   return {
     weekStartDate,
-    beforeMetH: sumMetHours(filterByWeek(storedWorkouts, weekStartDate)),
-    afterMetH: sumMetHours(filterByWeek(savedWorkouts, weekStartDate)),
+    beforeMetH: summarizeWeek(weekStartDate, storedWorkouts).totalMetH,
+    afterMetH: summarizeWeek(weekStartDate, savedWorkouts).totalMetH,
   };
 }
 

@@ -1,14 +1,14 @@
 import { addCalendarWeeks, getWeekEndDate, listWeekDates } from '@/domain/calendar/weeks';
+import { selectCountedWorkouts, type CountableWorkout } from '@/domain/scoring/counting';
 import { getWeeklyZone, type WeeklyZone } from '@/domain/scoring/zones';
 import { findOverlappingIds } from '@/domain/workout/overlap';
 import type { Workout } from '@/domain/workout/workout';
 
-/** The fields of a workout that a week summary reads. Callers pass no hidden workouts. */
-export type SummaryWorkout = Pick<
-  Workout,
-  'id' | 'start' | 'localDate' | 'durationMin' | 'metHours' | 'highIntensity' | 'z4Min' | 'z5Min'
->;
+/** The fields of a workout that a week summary reads. */
+export type SummaryWorkout = CountableWorkout &
+  Pick<Workout, 'id' | 'localDate' | 'metHours' | 'z4Min' | 'z5Min' | 'hrSampleCount'>;
 
+/** The figures of a week's counted workouts. */
 export interface WeekSummary {
   weekStartDate: string;
   /** Unrounded. */
@@ -19,6 +19,8 @@ export interface WeekSummary {
   hiSessions: number;
   z4Min: number;
   z5Min: number;
+  hasHeartRateSamples: boolean;
+  /** True when two workouts overlap and both count. */
   hasOverlap: boolean;
 }
 
@@ -26,8 +28,9 @@ export interface WeekOverview {
   summary: WeekSummary;
   previousSummary: WeekSummary;
   days: { date: string; totalMetH: number }[];
-  /** Newest first. */
+  /** Newest first, excluded ones included. */
   workouts: Workout[];
+  excludedIds: ReadonlySet<string>;
   overlappingIds: ReadonlySet<string>;
 }
 
@@ -47,13 +50,11 @@ export function filterByWeek<T extends Pick<Workout, 'localDate'>>(
   return workouts.filter(({ localDate }) => localDate >= weekStartDate && localDate <= endDate);
 }
 
-/** Summarizes one week. Elements of `workouts` outside the week count only for overlap. */
-export function summarizeWeek(
+function createSummary(
   weekStartDate: string,
-  workouts: readonly SummaryWorkout[],
-  overlappingIds: ReadonlySet<string> = findOverlappingIds(workouts),
+  weekWorkouts: readonly SummaryWorkout[],
+  overlappingIds: ReadonlySet<string>,
 ): WeekSummary {
-  const weekWorkouts = filterByWeek(workouts, weekStartDate);
   const totalMetH = sumMetHours(weekWorkouts);
   return {
     weekStartDate,
@@ -64,8 +65,25 @@ export function summarizeWeek(
     hiSessions: weekWorkouts.filter((workout) => workout.highIntensity).length,
     z4Min: sumField(weekWorkouts, 'z4Min'),
     z5Min: sumField(weekWorkouts, 'z5Min'),
+    hasHeartRateSamples: weekWorkouts.some(({ hrSampleCount }) => hrSampleCount > 0),
     hasOverlap: weekWorkouts.some(({ id }) => overlappingIds.has(id)),
   };
+}
+
+function createWeekSummarizer(
+  countedWorkouts: readonly SummaryWorkout[],
+): (weekStartDate: string) => WeekSummary {
+  const overlappingIds = findOverlappingIds(countedWorkouts);
+  return (weekStartDate) =>
+    createSummary(weekStartDate, filterByWeek(countedWorkouts, weekStartDate), overlappingIds);
+}
+
+/** Summarizes one week. Elements of `workouts` outside the week matter only when they overlap. */
+export function summarizeWeek(
+  weekStartDate: string,
+  workouts: readonly SummaryWorkout[],
+): WeekSummary {
+  return createWeekSummarizer(selectCountedWorkouts(workouts))(weekStartDate);
 }
 
 /** Summarizes the `weekCount` weeks that end with `lastWeekStartDate`, newest first. */
@@ -74,27 +92,31 @@ export function summarizeWeeks(
   weekCount: number,
   workouts: readonly SummaryWorkout[],
 ): WeekSummary[] {
-  const overlappingIds = findOverlappingIds(workouts);
+  const getSummary = createWeekSummarizer(selectCountedWorkouts(workouts));
   return Array.from({ length: weekCount }, (_, index) =>
-    summarizeWeek(addCalendarWeeks(lastWeekStartDate, -index), workouts, overlappingIds),
+    getSummary(addCalendarWeeks(lastWeekStartDate, -index)),
   );
 }
 
-/** `workouts` must cover the week and the week before it. */
+/** `workouts` must cover the week and the week before it, and hold no hidden workout. */
 export function createWeekOverview(
   weekStartDate: string,
   workouts: readonly Workout[],
 ): WeekOverview {
-  const overlappingIds = findOverlappingIds(workouts);
+  const countedWorkouts = selectCountedWorkouts(workouts);
+  const getSummary = createWeekSummarizer(countedWorkouts);
   const weekWorkouts = filterByWeek(workouts, weekStartDate);
+  const excludedIds = new Set(weekWorkouts.map(({ id }) => id));
+  countedWorkouts.forEach(({ id }) => excludedIds.delete(id));
   return {
-    summary: summarizeWeek(weekStartDate, workouts, overlappingIds),
-    previousSummary: summarizeWeek(addCalendarWeeks(weekStartDate, -1), workouts, overlappingIds),
+    summary: getSummary(weekStartDate),
+    previousSummary: getSummary(addCalendarWeeks(weekStartDate, -1)),
     days: listWeekDates(weekStartDate).map((date) => ({
       date,
-      totalMetH: sumMetHours(weekWorkouts.filter(({ localDate }) => localDate === date)),
+      totalMetH: sumMetHours(countedWorkouts.filter(({ localDate }) => localDate === date)),
     })),
     workouts: weekWorkouts.sort((left, right) => Date.parse(right.start) - Date.parse(left.start)),
-    overlappingIds,
+    excludedIds,
+    overlappingIds: findOverlappingIds(workouts),
   };
 }

@@ -6,3 +6,4 @@ export const SOURCE_LABELS: Record<Workout['source'], string> = {
 };
 export const OVERLAP_LABEL = 'Overlap';
 export const HIGH_INTENSITY_LABEL = 'High intensity';
+export const NOT_COUNTED_LABEL = 'Not counted';

@@ -19,11 +19,11 @@ export function HealthAccessStepScreen({
   const storeName = context.services.healthSource.displayName;
   const { closeReplay } = useOnboardingFlow();
 
-  const completion = useAsyncAction(async () =>
+  const completion = useAsyncAction('completeOnboarding', async () =>
     closeReplay ? closeReplay() : completeOnboarding(context),
   );
   const connection = useHealthConnection(async () => {
-    if (navigation.isFocused()) await completion.run();
+    if (navigation.isFocused()) await completion.runAction();
   });
   const isConnected = useSettings().healthImport && !connection.isPending;
 
@@ -54,7 +54,7 @@ export function HealthAccessStepScreen({
           <ActionButton
             variant={isConnected ? 'primary' : 'secondary'}
             label={isConnected ? 'Finish' : 'Skip for now'}
-            onPress={completion.run}
+            onPress={completion.runAction}
           />
         </>
       }

@@ -2,7 +2,7 @@ import { listWorkoutsAroundWeeks } from '@/db/workoutRepository';
 import type { Workout } from '@/domain/workout/workout';
 import type { AppContext } from '@/usecases/appContext';
 
-/** Returns the visible workouts of one week and of the day on each side of it. */
+/** Returns the visible workouts of one week and of two days on each side of it. */
 export function loadWorkoutsAroundWeek(
   { storage }: AppContext,
   weekStartDate: string,
