@@ -46,10 +46,14 @@ export async function listActiveNotices(orm: Orm): Promise<ImportNotice[]> {
     .orderBy(desc(importNoticeTable.start));
 }
 
-export async function markNoticeDismissed(orm: Orm, externalId: string): Promise<void> {
+export async function setNoticeDismissed(
+  orm: Orm,
+  externalId: string,
+  dismissed: boolean,
+): Promise<void> {
   await orm
     .update(importNoticeTable)
-    .set({ dismissed: true })
+    .set({ dismissed })
     .where(eq(importNoticeTable.externalId, externalId));
 }
 

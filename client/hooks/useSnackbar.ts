@@ -2,6 +2,8 @@ import { createContext, useContext } from 'react';
 
 export interface SnackbarMessage {
   text: string;
+  /** The workouts that the message is about. The screens of other workouts do not display it. */
+  workoutIds?: readonly string[];
   action?: { label: string; onPress: () => void };
 }
 

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAppContext } from '@/store/selectors';
+import { deleteWorkouts } from '@/usecases/workout/deleteWorkouts';
 
-import { useWorkoutActions } from './useWorkoutActions';
+import { useUndoMessage } from './useUndoMessage';
 
 interface DeleteWorkoutButtonProps {
   workoutId: string;
@@ -12,8 +14,12 @@ interface DeleteWorkoutButtonProps {
 }
 
 export function DeleteWorkoutButton({ workoutId, onDeleted }: DeleteWorkoutButtonProps): ReactNode {
-  const { deleteWithUndo } = useWorkoutActions();
-  const deletion = useAsyncAction('deleteWorkout', () => deleteWithUndo(workoutId).then(onDeleted));
+  const context = useAppContext();
+  const offerUndo = useUndoMessage();
+  const deletion = useAsyncAction('deleteWorkout', async () => {
+    offerUndo('Workout deleted.', await deleteWorkouts(context, [workoutId]));
+    onDeleted();
+  });
   return (
     <>
       {deletion.hasFailed && (

@@ -3,6 +3,7 @@ import { parseDuration } from '@/domain/input/inputParsers';
 import type { EnergyKind } from '@/domain/scoring/met';
 import { formatDecimal } from '@/domain/scoring/rounding';
 
+import type { RecordReference } from './recordQuestion';
 import type { Workout } from './workout';
 import { resolveStartDate, type StartChoice } from './workoutStart';
 import type { WorkoutSuggestions } from './workoutSuggestions';
@@ -29,6 +30,8 @@ export interface WorkoutPrefill {
   /** A calendar date; the editor chooses the time. */
   date?: string;
   start?: string;
+  /** The faulty record that this workout replaces. Saving leaves that record out. */
+  replacedRecord?: RecordReference;
 }
 
 export const DEFAULT_DURATION_MINUTES = 30;

@@ -1,4 +1,4 @@
-import { listActiveNotices, markNoticeDismissed } from '@/db/importNoticeRepository';
+import { listActiveNotices, setNoticeDismissed } from '@/db/importNoticeRepository';
 import type { ImportNotice } from '@/domain/import/importEntry';
 import type { AppContext } from '@/usecases/appContext';
 
@@ -7,5 +7,5 @@ export function loadImportNotices({ storage }: AppContext): Promise<ImportNotice
 }
 
 export function dismissImportNotice({ storage }: AppContext, externalId: string): Promise<void> {
-  return storage.write((orm) => markNoticeDismissed(orm, externalId));
+  return storage.write((orm) => setNoticeDismissed(orm, externalId, true));
 }

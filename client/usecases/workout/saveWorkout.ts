@@ -8,7 +8,7 @@ import { createBlankWorkout, evaluateForm } from '@/domain/workout/workoutEvalua
 import { getFormDate, type WorkoutForm } from '@/domain/workout/workoutForm';
 import type { AppContext } from '@/usecases/appContext';
 
-import type { WorkoutChange } from './undoWorkoutChange';
+import type { WorkoutChange } from './writeUserEdit';
 
 export interface SaveRequest {
   workoutId: string;

@@ -3,7 +3,7 @@ import { getAppContext } from '@/usecases/appContext';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
 import { deleteAllData } from '@/usecases/lifecycle/deleteAllData';
 import { saveProfile } from '@/usecases/profile/saveProfile';
-import { deleteWorkout } from '@/usecases/workout/deleteWorkout';
+import { deleteWorkouts } from '@/usecases/workout/deleteWorkouts';
 import { saveWorkout } from '@/usecases/workout/saveWorkout';
 import { saveDraft } from '@/usecases/workout/workoutDrafts';
 
@@ -91,7 +91,7 @@ export const OPERATIONS_BY_SCENARIO = {
   save: [
     (context) => saveDraft(context, SAVE_REQUEST),
     (context) => saveWorkout(context, SAVE_REQUEST),
-    (context) => deleteWorkout(context, 'stored'),
+    (context) => deleteWorkouts(context, ['stored']),
   ],
   import: [importWorkouts],
   firstLaunch: [openDatabase, (context) => saveProfile(context, SAMPLE_PROFILE)],

@@ -14,10 +14,10 @@ import { getFormDate } from '@/domain/workout/workoutForm';
 import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
 import { loadWeekOverview } from '@/usecases/week/loadWeekOverview';
 import { loadWorkoutsAroundWeek } from '@/usecases/week/loadWorkoutsAroundWeek';
-import { deleteWorkout } from '@/usecases/workout/deleteWorkout';
+import { deleteWorkouts } from '@/usecases/workout/deleteWorkouts';
 import { loadEditorSetup } from '@/usecases/workout/loadEditorSetup';
 import { saveWorkout } from '@/usecases/workout/saveWorkout';
-import { undoWorkoutChange } from '@/usecases/workout/undoWorkoutChange';
+import { undoChanges } from '@/usecases/workout/undoChanges';
 
 import { createSaveRequest } from './saveRequest';
 import { SAMPLE_PROFILE } from '../../../dev/scenarios/sampleData';
@@ -118,7 +118,7 @@ describe('saveWorkout', () => {
     ]);
     expect(await listStoredWorkouts(context)).toEqual([first.workout]);
 
-    await undoWorkoutChange(context, second);
+    await undoChanges(context, [second].flat());
     expect(await listStoredWorkouts(context)).toEqual([]);
   });
 
@@ -159,9 +159,9 @@ describe('saveWorkout', () => {
   });
 });
 
-describe('undoWorkoutChange', () => {
+describe('undoChanges', () => {
   it.each([
-    ['deletion', (context) => deleteWorkout(context, 'walk')],
+    ['deletion', (context) => deleteWorkouts(context, ['walk'])],
     [
       'edit',
       async (context) =>
@@ -178,7 +178,7 @@ describe('undoWorkoutChange', () => {
     const context = await createTestContext({ workouts: [IMPORTED_WALK] });
     const change = await changeWorkout(context);
     await deliverLateValues(context);
-    await undoWorkoutChange(context, change);
+    await undoChanges(context, [change].flat());
     expect(await listStoredWorkouts(context)).toMatchObject([
       { ...LATE_VALUES, activityType: 'walking', metMethod: 'energy', hidden: false },
     ]);
@@ -189,11 +189,11 @@ describe('undoWorkoutChange', () => {
       workouts: [{ id: 'walk', start: START, energyKcal: 140 }],
     });
     const [original] = await listStoredWorkouts(context);
-    const change = await deleteWorkout(context, 'walk');
+    const change = await deleteWorkouts(context, ['walk']);
     expect(await listStoredWorkouts(context)).toEqual([]);
 
     await context.storage.write((orm) => upsertProfile(orm, { ...SAMPLE_PROFILE, weightKg: 64 }));
-    await undoWorkoutChange(context, change);
+    await undoChanges(context, [change].flat());
     expect(await listStoredWorkouts(context)).toEqual([
       { ...original, updatedAt: '2027-01-07T12:00:00.000Z' },
     ]);

@@ -1,0 +1,32 @@
+import { useSetSnackbar } from '@/hooks/useSnackbar';
+import { useAppContext } from '@/store/selectors';
+import { undoChanges } from '@/usecases/workout/undoChanges';
+import type { UndoableChange } from '@/usecases/workout/writeUserEdit';
+
+/** Returns a function that displays `text` with an Undo, which outlives the calling screen. */
+export function useUndoMessage(): (text: string, changes: readonly UndoableChange[]) => void {
+  const context = useAppContext();
+  const setSnackbar = useSetSnackbar();
+  return (text, changes) => {
+    const workoutIds = changes.flatMap((change) => ('workoutId' in change ? change.workoutId : []));
+    function reportFailure(error: unknown): void {
+      context.services.diagnostics.recordEvent({
+        operation: 'undoChanges',
+        trigger: 'user',
+        error,
+      });
+      setSnackbar({
+        text: 'That could not be undone.',
+        workoutIds,
+        action: { label: 'Try again', onPress: requestUndo },
+      });
+    }
+    function requestUndo(): void {
+      undoChanges(context, changes).then(
+        () => setSnackbar({ text: 'Undone.', workoutIds }),
+        reportFailure,
+      );
+    }
+    setSnackbar({ text, workoutIds, action: { label: 'Undo', onPress: requestUndo } });
+  };
+}
