@@ -3,10 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { ConnectButton } from '@/components/import/ConnectButton';
-import { HealthAccessNotice } from '@/components/import/HealthAccessNotice';
-import { ImportProgress } from '@/components/import/ImportProgress';
 import { ImportStatusCard } from '@/components/import/ImportStatusCard';
-import { LongRecordNotices } from '@/components/import/LongRecordNotices';
 import { SnapshotBoundary } from '@/components/startup/SnapshotBoundary';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -43,9 +40,6 @@ export function HomeScreen(): ReactNode {
       }
     >
       <SnapshotBoundary>
-        {isImportOn && <HealthAccessNotice />}
-        <ImportProgress />
-        <LongRecordNotices />
         <CurrentWeekView
           emptyAction={!isImportOn && <ConnectButton onImportEnabled={scrollToTop} />}
         />

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 
+import { HomeNotices } from '@/components/home/HomeNotices';
 import { useCurrentWeek } from '@/store/selectors';
 
 import { WeekView } from './WeekView';
@@ -8,7 +9,14 @@ import { WeekView } from './WeekView';
 export function CurrentWeekView({ emptyAction }: { emptyAction: ReactNode }): ReactNode {
   const week = useDeferredValue(useCurrentWeek());
   return useMemo(
-    () => <WeekView week={week} testIdPrefix="home" emptyAction={emptyAction} />,
+    () => (
+      <WeekView
+        week={week}
+        testIdPrefix="home"
+        notices={<HomeNotices />}
+        emptyAction={emptyAction}
+      />
+    ),
     [week, emptyAction],
   );
 }

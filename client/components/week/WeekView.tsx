@@ -18,12 +18,14 @@ import { WorkoutList } from './WorkoutList';
 interface WeekViewProps {
   week: WeekOverview;
   testIdPrefix: string;
+  /** Displayed below the gauge card. */
+  notices?: ReactNode;
   /** A second action for the empty state. */
   emptyAction?: ReactNode;
 }
 
 /** The cards of one week, current or past. Render it inside a `ScreenLayout`. */
-export function WeekView({ week, testIdPrefix, emptyAction }: WeekViewProps): ReactNode {
+export function WeekView({ week, testIdPrefix, notices, emptyAction }: WeekViewProps): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const isLargeText = useIsLargeText();
@@ -59,6 +61,7 @@ export function WeekView({ week, testIdPrefix, emptyAction }: WeekViewProps): Re
         />
         {isLargeText && hint}
       </SectionCard>
+      {notices}
       {!hasWorkouts && (
         <SectionCard>
           <AppText variant="heading" headingLevel={2}>
