@@ -1,3 +1,5 @@
+import { isNull } from 'drizzle-orm/sql';
+
 import type { ImportGap } from '@/domain/import/importGap';
 
 import type { Orm } from './database';
@@ -12,4 +14,8 @@ export async function upsertImportGap(orm: Orm, gap: ImportGap): Promise<void> {
     .insert(importGapTable)
     .values(gap)
     .onConflictDoUpdate({ target: importGapTable.startDate, set: gap });
+}
+
+export async function endOpenImportGap(orm: Orm, endDate: string): Promise<void> {
+  await orm.update(importGapTable).set({ endDate }).where(isNull(importGapTable.endDate));
 }

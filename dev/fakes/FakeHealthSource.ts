@@ -17,6 +17,7 @@ export class FakeHealthSource implements HealthSource {
   reportsDenial = true;
   availability: HealthAvailability = 'available';
   access: 'granted' | 'denied' = 'granted';
+  isBackgroundAccessGranted = true;
   private changeLog: HealthRecord[] = [];
   private changeLogId = crypto.randomUUID();
   private queryMode: QueryMode = 'normal';
@@ -29,6 +30,10 @@ export class FakeHealthSource implements HealthSource {
 
   async requestPermission(): Promise<HealthAccess> {
     return this.reportsDenial ? this.access : 'unknown';
+  }
+
+  async hasBackgroundAccess(): Promise<boolean> {
+    return this.isBackgroundAccessGranted;
   }
 
   async queryWorkouts(

@@ -34,6 +34,8 @@ export interface HealthSource {
   getAvailability(): Promise<HealthAvailability>;
   /** Shows the system prompt. Call it only from a user action. */
   requestPermission(): Promise<HealthAccess>;
+  /** False when the store can be read only while the app is in the foreground. Shows no prompt. */
+  hasBackgroundAccess(): Promise<boolean>;
   /**
    * Returns the records changed since `anchor` and those of the last `REREAD_HOURS`. With a null
    * or invalid `anchor` it returns the last `BACKFILL_WEEK_COUNT` weeks. `onProgress` is called

@@ -3,8 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { QueryProgress } from '@/services/health/types';
 import { createTaskQueue } from '@/services/taskQueue';
 
-/** Only 'denied' needs the user; the next trigger retries the others. */
-export type ImportFailure = 'denied' | 'query-error' | 'storage-error';
+/**
+ * 'denied', 'unavailable' and 'update-required' need the user; the next trigger retries the others.
+ * 'deferred' is no fault: the phone is locked, or the store allows no read in the background.
+ */
+export type ImportFailure =
+  'denied' | 'unavailable' | 'update-required' | 'deferred' | 'query-error' | 'storage-error';
 
 export interface ImportStatus {
   isRunning: boolean;

@@ -1,4 +1,5 @@
 import { getSettings } from '@/db/settingsRepository';
+import type { DiagnosticTrigger } from '@/services/diagnostics/types';
 import type { AppContext } from '@/usecases/appContext';
 
 import { commitImport } from './commitImport';
@@ -31,8 +32,14 @@ async function runImport(
 }
 
 /** Imports from the health store if import is on. Resolves with the failure; never rejects. */
-export function importWorkouts(context: AppContext): Promise<ImportFailure | null> {
+export function importWorkouts(
+  context: AppContext,
+  trigger?: DiagnosticTrigger,
+): Promise<ImportFailure | null> {
   return context.importQueue.enqueueImport((run) =>
-    runImport(context, run).catch(() => 'storage-error'),
+    runImport(context, run).catch((error: unknown) => {
+      context.services.diagnostics.recordEvent({ operation: 'importWorkouts', trigger, error });
+      return 'storage-error';
+    }),
   );
 }

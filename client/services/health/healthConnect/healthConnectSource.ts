@@ -6,7 +6,7 @@ import { withStoreTimeout } from '../storeTimeout';
 import type { HealthSource } from '../types';
 import { hasErrorCode, type HealthConnectLibrary } from './library';
 import { mapSession } from './mapSession';
-import { requestReadAccess, requireReadAccess } from './permissions';
+import { getReadableTypes, requestReadAccess, requireReadAccess } from './permissions';
 import { canReadDetails, readSessionDetails } from './readSessionDetails';
 import { readSessions } from './readSessions';
 
@@ -32,6 +32,11 @@ export function createHealthConnectSource(
     async requestPermission() {
       await withStoreTimeout(library.initialize());
       return requestReadAccess(library);
+    },
+
+    async hasBackgroundAccess() {
+      await withStoreTimeout(library.initialize());
+      return (await getReadableTypes(library)).has('BackgroundAccessPermission');
     },
 
     async queryWorkouts(anchor, onProgress) {

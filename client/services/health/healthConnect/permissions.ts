@@ -15,7 +15,7 @@ const READ_REQUEST: PermissionRequest = [
   { accessType: 'read', recordType: 'ReadHealthDataHistory' },
 ];
 
-async function getReadableTypes(library: HealthConnectLibrary): Promise<ReadableTypes> {
+export async function getReadableTypes(library: HealthConnectLibrary): Promise<ReadableTypes> {
   const permissions = await withStoreTimeout(library.getGrantedPermissions());
   return new Set(
     permissions

@@ -14,6 +14,8 @@ export function createHealthKitSource(library: HealthKitLibrary, clock: Clock): 
     reportsDenial: false,
     getAvailability: async () => (library.isHealthDataAvailable() ? 'available' : 'unavailable'),
     requestPermission: () => requestReadAccess(library),
+    // HealthKit has no separate permission for background reads.
+    hasBackgroundAccess: async () => true,
 
     async queryWorkouts(anchor, onProgress) {
       await assertAccessRequested(library);
