@@ -1,6 +1,7 @@
-import { endOfDay } from 'date-fns/endOfDay';
 import { AppState } from 'react-native';
 
+import { addCalendarDays, getDeviceDate, parseDeviceTime } from '@/domain/calendar/dates';
+import { refreshDeviceTimeZone } from '@/domain/calendar/timeZone';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
 
 import type { AppStore } from './appStore';
@@ -15,8 +16,9 @@ export function synchronizeStore(store: AppStore): () => void {
 
   function refreshStore(): Promise<void> {
     const now = context.services.clock.getCurrentTime();
+    const midnight = parseDeviceTime(`${addCalendarDays(getDeviceDate(now), 1)}T00:00`);
     clearTimeout(midnightTimer);
-    midnightTimer = setTimeout(refreshStore, endOfDay(now).getTime() + 1 - now.getTime());
+    midnightTimer = setTimeout(refreshStore, midnight.getTime() - now.getTime());
     return refreshSnapshot();
   }
 
@@ -29,7 +31,9 @@ export function synchronizeStore(store: AppStore): () => void {
   void refreshAndImport();
   const unsubscribeStorage = context.storage.subscribe(refreshStore);
   const appStateSubscription = AppState.addEventListener('change', (status) => {
-    if (status === 'active') void refreshAndImport();
+    if (status !== 'active') return;
+    refreshDeviceTimeZone();
+    void refreshAndImport();
   });
   return () => {
     clearTimeout(midnightTimer);

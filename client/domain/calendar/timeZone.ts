@@ -1,0 +1,48 @@
+/** "1/4/2027, 6:10 PM", or "1/4/2027, 18:10" where the 24-hour setting of iOS overrides en-US. */
+const LOCAL_TIME_PATTERN = /^(\d+)\/(\d+)\/(\d{4})\D+(\d+):(\d+)\s*([AP]M)?$/;
+
+/** Returns the UTC offset at `time` in minutes, or null when the platform's format is unknown. */
+type OffsetReader = (time: Date) => number | null;
+
+/**
+ * `timeZone` defaults to the device's zone at the time of this call; an unknown one throws. The
+ * reader parses text, because `formatToParts` and offset names are unreliable in Hermes on iOS.
+ */
+export function createOffsetReader(timeZone?: string): OffsetReader {
+  const format = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  return (time) => {
+    const match = LOCAL_TIME_PATTERN.exec(format.format(time));
+    if (!match) return null;
+    const [, month, day, year, hour, minute, dayPeriod] = match;
+    const hourOfDay = dayPeriod
+      ? (Number(hour) % 12) + (dayPeriod === 'PM' ? 12 : 0)
+      : Number(hour) % 24;
+    const localTime = new Date(time);
+    localTime.setUTCFullYear(Number(year), Number(month) - 1, Number(day));
+    localTime.setUTCHours(hourOfDay, Number(minute));
+    return (localTime.getTime() - time.getTime()) / 60_000;
+  };
+}
+
+/** Null until the first refresh, so that launch creates no formatter: `Date` is still correct. */
+let readDeviceOffset: OffsetReader | null = null;
+
+/**
+ * Call it whenever the process resumes. Hermes keeps the time zone of its launch for every
+ * local-time method of `Date`, but a new `Intl.DateTimeFormat` takes the current one.
+ */
+export function refreshDeviceTimeZone(): void {
+  readDeviceOffset = createOffsetReader();
+}
+
+/** Returns the device's UTC offset at `time`, in minutes east of UTC. */
+export function getDeviceOffsetMinutes(time: Date): number {
+  return readDeviceOffset?.(time) ?? -Math.round(time.getTimezoneOffset());
+}
