@@ -4,9 +4,12 @@ import { getWeeklyZone, type WeeklyZone } from '@/domain/scoring/zones';
 import { findOverlappingIds } from '@/domain/workout/overlap';
 import type { Workout } from '@/domain/workout/workout';
 
+/** The fields of a workout that a weekly total reads. */
+export type TotalWorkout = CountableWorkout & Pick<Workout, 'localDate' | 'metHours'>;
+
 /** The fields of a workout that a week summary reads. */
-export type SummaryWorkout = CountableWorkout &
-  Pick<Workout, 'id' | 'localDate' | 'metHours' | 'z4Min' | 'z5Min' | 'hrSampleCount'>;
+export type SummaryWorkout = TotalWorkout &
+  Pick<Workout, 'id' | 'activityType' | 'z4Min' | 'z5Min' | 'hrSampleCount'>;
 
 /** The figures of a week's counted workouts. */
 export interface WeekSummary {
@@ -48,6 +51,31 @@ export function filterByWeek<T extends Pick<Workout, 'localDate'>>(
 ): T[] {
   const endDate = getWeekEndDate(weekStartDate);
   return workouts.filter(({ localDate }) => localDate >= weekStartDate && localDate <= endDate);
+}
+
+/** Groups `workouts` in one pass, and drops those outside the weeks of `weekStartDates`. */
+function groupByWeek<T extends Pick<Workout, 'localDate'>>(
+  weekStartDates: readonly string[],
+  workouts: readonly T[],
+): { weekStartDate: string; weekWorkouts: T[] }[] {
+  const workoutsByDate = new Map<string, T[]>();
+  const groups = weekStartDates.map((weekStartDate) => {
+    const weekWorkouts: T[] = [];
+    listWeekDates(weekStartDate).forEach((date) => workoutsByDate.set(date, weekWorkouts));
+    return { weekStartDate, weekWorkouts };
+  });
+  workouts.forEach((workout) => workoutsByDate.get(workout.localDate)?.push(workout));
+  return groups;
+}
+
+/** Returns the `totalMetH` of each week's summary, without the cost of its other figures. */
+export function calculateWeekTotals(
+  weekStartDates: readonly string[],
+  workouts: readonly TotalWorkout[],
+): Pick<WeekSummary, 'weekStartDate' | 'totalMetH'>[] {
+  return groupByWeek(weekStartDates, selectCountedWorkouts(workouts)).map(
+    ({ weekStartDate, weekWorkouts }) => ({ weekStartDate, totalMetH: sumMetHours(weekWorkouts) }),
+  );
 }
 
 function createSummary(
