@@ -19,6 +19,9 @@ export const TRIAL = {
   exerciseGroupSize: 445,
   controlGroupSize: 444,
   stage3Percent: 90,
+  monthsAfterChemotherapy: { min: 2, max: 6 },
+  /** Participants exercised for fewer minutes a week than this when they joined. */
+  entryLimitMinutes: 150,
   programmeYears: 3,
   medianFollowUpYears: 7.9,
   /** An event is recurrence, a new primary cancer or death. */
@@ -35,11 +38,17 @@ export const TRIAL = {
     percentages: { exercise: 90.3, control: 83.2 },
   },
   musculoskeletalEvents: { percentages: { exercise: 18.5, control: 11.5 } },
-  /** The first goal, added to each participant's own starting level. */
+  /** Adverse events of grade 3 or higher. */
+  severeEvents: { percentages: { exercise: 15.4, control: 9.1 } },
+  /** The goal, added to each participant's own starting level. */
   addedWeeklyMetH: 10,
+  /** The time allowed for reaching the goal. */
+  adoptionMonths: 6,
+  /** The mean weekly difference between the groups. */
+  sustainedDifferenceMetH: { min: 5.2, max: 7.4 },
   /** The MET that the trial assigned to brisk walking. */
   briskWalkMet: 4,
-  /** The weekly totals that later phases built up towards. */
+  /** Individual upper limits of the weekly total in the later phases. They were not goals. */
   laterWeeklyMetH: { min: 20, max: 27 },
 } as const;
 

@@ -1,12 +1,15 @@
-export type WeightUnit = 'kg' | 'lb';
+/** 'st' is stones and pounds. */
+export const WEIGHT_UNITS = ['kg', 'lb', 'st'] as const;
+export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 
 export const KG_PER_LB = 0.45359237;
+export const LB_PER_STONE = 14;
 
 export interface Profile {
   weightKg: number;
   /** The unit in which the weight is entered and displayed. */
   weightUnit: WeightUnit;
-  /** UTC ISO timestamp. A weight correction applies to workouts created at or after it. */
+  /** UTC ISO timestamp that identifies this weight entry. It is compared only for equality. */
   weightEnteredAt: string;
   birthYear: number;
   restingHr: number;

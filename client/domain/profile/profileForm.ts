@@ -13,7 +13,7 @@ import { createFailure, createSuccess, type Result } from '@/domain/result';
 import { DEFAULT_RESTING_HR, estimateMaxHeartRate } from '@/domain/scoring/heartRate';
 
 import type { Profile, WeightUnit } from './profile';
-import { formatWeightValue } from './weight';
+import { formatWeightParts } from './weight';
 
 /** In display order. */
 export const PROFILE_TEXT_FIELDS = ['weight', 'birthYear', 'restingHr', 'maxHr'] as const;
@@ -48,7 +48,7 @@ const EMPTY_FORM: ProfileForm = {
 export function createProfileForm(stored: ProfileValues | null): ProfileForm {
   if (!stored) return EMPTY_FORM;
   return {
-    weight: formatWeightValue(stored.weightKg, stored.weightUnit),
+    weight: formatWeightParts(stored.weightKg, stored.weightUnit)[0],
     weightUnit: stored.weightUnit,
     typedWeightUnit: null,
     birthYear: String(stored.birthYear),
@@ -74,13 +74,13 @@ export function setWeightUnit(
   stored: ProfileValues | null,
 ): ProfileForm {
   const isUnedited = stored !== null && form.typedWeightUnit === null;
-  const weight = isUnedited ? formatWeightValue(stored.weightKg, weightUnit) : form.weight;
+  const weight = isUnedited ? formatWeightParts(stored.weightKg, weightUnit)[0] : form.weight;
   return { ...form, weight, weightUnit };
 }
 
 /** Returns kilograms. The rounded text of the stored weight gives the exact stored value. */
 export function parseFormWeight(form: ProfileForm, stored: ProfileValues | null): ParseResult {
-  return stored && form.weight === formatWeightValue(stored.weightKg, form.weightUnit)
+  return stored && form.weight === formatWeightParts(stored.weightKg, form.weightUnit)[0]
     ? createSuccess(stored.weightKg)
     : parseWeight(form.weight, form.weightUnit);
 }
