@@ -1,11 +1,11 @@
-import { and, between, desc, eq, ne, notExists, sql } from 'drizzle-orm/sql';
+import { and, eq, gte } from 'drizzle-orm/sql';
 
 import type { RecordHeader } from '@/domain/import/healthRecord';
 import type { ImportNotice } from '@/domain/import/importEntry';
 
 import type { Orm } from './database';
 import { createRecordFilter } from './recordFilter';
-import { importNoticeTable, workoutTable } from './schema';
+import { importNoticeTable } from './schema';
 
 /** Includes dismissed notices. */
 export async function listNoticesMatchingRecords(
@@ -22,28 +22,12 @@ export async function upsertNotice(orm: Orm, notice: ImportNotice): Promise<void
     .onConflictDoUpdate({ target: importNoticeTable.externalId, set: notice });
 }
 
-/** Newest first. Omits a notice while a manual workout starts within a minute of its record. */
-export async function listActiveNotices(orm: Orm): Promise<ImportNotice[]> {
-  const noticeSeconds = sql`unixepoch(${importNoticeTable.start})`;
-  const manualReplacements = orm
-    .select({ id: workoutTable.id })
-    .from(workoutTable)
-    .where(
-      and(
-        // An equality would select the source index instead of the start index.
-        ne(workoutTable.source, 'health'),
-        between(
-          sql`unixepoch(${workoutTable.start})`,
-          sql`${noticeSeconds} - 60`,
-          sql`${noticeSeconds} + 60`,
-        ),
-      ),
-    );
+export async function listActiveNotices(orm: Orm, firstDate: string): Promise<ImportNotice[]> {
+  const { dismissed, start } = importNoticeTable;
   return orm
     .select()
     .from(importNoticeTable)
-    .where(and(eq(importNoticeTable.dismissed, false), notExists(manualReplacements)))
-    .orderBy(desc(importNoticeTable.start));
+    .where(and(eq(dismissed, false), gte(start, firstDate)));
 }
 
 export async function setNoticeDismissed(

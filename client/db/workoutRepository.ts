@@ -42,6 +42,15 @@ export async function listWorkoutsAroundWeeks(
   return orm.select().from(workoutTable).where(createWeeksFilter(lastWeekStartDate, weekCount));
 }
 
+/** Returns the visible workouts from `firstDate` on that have a `recordFault`. */
+export async function listFaultyWorkouts(orm: Orm, firstDate: string): Promise<Workout[]> {
+  const { localDate, hidden, recordFault } = workoutTable;
+  return orm
+    .select()
+    .from(workoutTable)
+    .where(and(gte(localDate, firstDate), eq(hidden, false), isNotNull(recordFault)));
+}
+
 /** Also finds a hidden workout. */
 export async function findWorkout(orm: Orm, id: string): Promise<Workout | null> {
   const [workout] = await orm.select().from(workoutTable).where(eq(workoutTable.id, id));

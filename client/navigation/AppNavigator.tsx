@@ -11,6 +11,7 @@ import { ProfileEditorScreen } from '@/screens/ProfileEditorScreen';
 import { WeekScreen } from '@/screens/WeekScreen';
 import { WorkoutDetailScreen } from '@/screens/WorkoutDetailScreen';
 import { WorkoutEditorScreen } from '@/screens/WorkoutEditorScreen';
+import { WorkoutQuestionsScreen } from '@/screens/WorkoutQuestionsScreen';
 import { useAppState } from '@/store/selectors';
 
 import { AppTabs } from './AppTabs';
@@ -49,6 +50,7 @@ export function AppNavigator(): ReactNode {
             <Stack.Screen name="Tabs" component={AppTabs} />
             <Stack.Screen name="Week" getComponent={() => WeekScreen} />
             <Stack.Screen name="WorkoutDetail" getComponent={() => WorkoutDetailScreen} />
+            <Stack.Screen name="WorkoutQuestions" getComponent={() => WorkoutQuestionsScreen} />
             <Stack.Screen name="Calculation" getComponent={() => CalculationScreen} />
             <Stack.Screen name="About" getComponent={() => AboutScreen} />
             <Stack.Screen name="ActivityTable" getComponent={() => ActivityTableScreen} />

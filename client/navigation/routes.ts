@@ -37,7 +37,7 @@ export type RootParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Week: { weekStartDate: string };
   /** Edits `workoutId`, or adds a workout when it is absent. */
-  WorkoutEditor: { workoutId?: string; prefill?: WorkoutPrefill };
+  WorkoutEditor: { workoutId?: string; prefill?: WorkoutPrefill; draftId?: number };
   WorkoutDetail: { workoutId: string };
   ActivityPicker: { selectedKey: string; callerRouteKey: string; callerNavigatorKey?: string };
   Calculation: { input: CalculationInput };

@@ -1,18 +1,19 @@
 import { useCallback, type ReactNode } from 'react';
 
-import { CalculationSteps } from '@/components/calculation/CalculationSteps';
+import { CalculationCard } from '@/components/detail/CalculationCard';
+import { CountingNotices } from '@/components/detail/CountingNotices';
 import { DetailActions } from '@/components/detail/DetailActions';
 import { DetailNotices } from '@/components/detail/DetailNotices';
 import { IntensityCard } from '@/components/detail/IntensityCard';
+import { OverlapNotice } from '@/components/detail/OverlapNotice';
 import { RecordedValuesCard } from '@/components/detail/RecordedValuesCard';
 import { SummaryCard } from '@/components/detail/SummaryCard';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { PendingContent } from '@/components/ui/PendingContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { SectionCard } from '@/components/ui/SectionCard';
-import { TextButton } from '@/components/ui/TextButton';
 import { DeleteWorkoutButton } from '@/components/workout/DeleteWorkoutButton';
+import { useSnackbarMessage } from '@/hooks/useSnackbar';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useStorageQuery } from '@/store/useStorageQuery';
 import type { AppContext } from '@/usecases/appContext';
@@ -26,11 +27,12 @@ export function WorkoutDetailScreen({
   const state = useStorageQuery(
     useCallback((context: AppContext) => loadWorkoutDetail(context, workoutId), [workoutId]),
   );
+  const hidesSnackbar = useSnackbarMessage()?.workoutIds?.includes(workoutId) === false;
   const header = <ScreenHeader title="Workout" onBack={navigation.goBack} />;
 
   if (state.status !== 'ready' || !state.data) {
     return (
-      <ScreenLayout header={header}>
+      <ScreenLayout header={header} hidesSnackbar={hidesSnackbar}>
         {state.status === 'ready' ? (
           <InlineNotice
             message="This workout has been removed."
@@ -43,22 +45,23 @@ export function WorkoutDetailScreen({
     );
   }
 
-  const { workout } = state.data;
+  const { workout, exclusion, duplicates, overlappingWorkout } = state.data;
   return (
-    <ScreenLayout header={header}>
-      <SummaryCard workout={workout} />
-      {/* Not a footer: the second tap of a double tap there would press the editor's Save. */}
+    <ScreenLayout header={header} hidesSnackbar={hidesSnackbar}>
+      <SummaryCard workout={workout} isCounted={!exclusion} />
+      <CountingNotices {...state.data} />
       <DetailActions workout={workout} />
       <DetailNotices {...state.data} />
-      <RecordedValuesCard workout={workout} />
-      <SectionCard title="How it is worked out" gap="md">
-        <CalculationSteps input={workout} />
-        <TextButton
-          label="Why this number?"
-          onPress={() => navigation.navigate('Calculation', { input: workout })}
+      {overlappingWorkout && (
+        <OverlapNotice
+          workout={workout}
+          overlappingWorkout={overlappingWorkout}
+          onDeleted={navigation.goBack}
         />
-      </SectionCard>
-      <IntensityCard workout={workout} />
+      )}
+      <RecordedValuesCard workout={workout} />
+      <CalculationCard workout={workout} />
+      <IntensityCard workout={workout} duplicates={duplicates} />
       <DeleteWorkoutButton workoutId={workoutId} onDeleted={navigation.goBack} />
     </ScreenLayout>
   );

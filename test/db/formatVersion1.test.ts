@@ -317,3 +317,10 @@ it('restores the draft in the editor', async () => {
   const { draftSelection } = await loadEditorSetup(createFixtureContext(), {});
   expect(draftSelection.restoredForm).toEqual(EXPECTED_TABLES.workout_draft[0].form);
 });
+
+it('dismisses a notice whose workout was added by hand', async () => {
+  const tables = await migrateChangedFixture(
+    "UPDATE workouts SET start = '2027-01-02T07:00:30+00:00' WHERE activityType = 'walking'",
+  );
+  expect(tables.import_notices[0]).toMatchObject({ externalId: 'long-hike', dismissed: true });
+});

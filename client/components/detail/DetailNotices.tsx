@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { EnergyWarningNotice } from '@/components/workout/EnergyWarningNotice';
 import { useWorkoutActions } from '@/components/workout/useWorkoutActions';
-import { formatOverlapMessage } from '@/components/workout/workoutText';
 import { createEditForm } from '@/domain/workout/workoutForm';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { SAVE_FAILURE_MESSAGE } from '@/hooks/useReportedAction';
 import type { WorkoutDetail } from '@/usecases/workout/loadWorkoutDetail';
 
-export function DetailNotices({ workout, overlappingWorkout }: WorkoutDetail): ReactNode {
+export function DetailNotices({ workout }: WorkoutDetail): ReactNode {
   const { saveWithUndo } = useWorkoutActions();
   const overrideAction = useAsyncAction('saveWorkout', (metOverride: string) =>
     saveWithUndo({
@@ -22,9 +21,6 @@ export function DetailNotices({ workout, overlappingWorkout }: WorkoutDetail): R
     <>
       <EnergyWarningNotice workout={workout} onOverride={overrideAction.runAction} />
       {overrideAction.hasFailed && <InlineNotice tone="error" message={SAVE_FAILURE_MESSAGE} />}
-      {overlappingWorkout && (
-        <InlineNotice tone="warning" message={formatOverlapMessage(overlappingWorkout)} />
-      )}
     </>
   );
 }

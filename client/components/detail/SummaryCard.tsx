@@ -10,11 +10,16 @@ import { formatWorkoutStart, METHOD_LABELS } from '@/components/workout/workoutT
 import { getActivity } from '@/domain/activity/activities';
 import { formatMetHours } from '@/domain/scoring/rounding';
 import type { Workout } from '@/domain/workout/workout';
-import { HIGH_INTENSITY_LABEL } from '@/domain/workout/workoutLabels';
+import { HIGH_INTENSITY_LABEL, NOT_COUNTED_LABEL } from '@/domain/workout/workoutLabels';
 import { useIsLargeText } from '@/hooks/useAppearance';
 import { useToday } from '@/store/selectors';
 
-export function SummaryCard({ workout }: { workout: Workout }): ReactNode {
+interface SummaryCardProps {
+  workout: Workout;
+  isCounted: boolean;
+}
+
+export function SummaryCard({ workout, isCounted }: SummaryCardProps): ReactNode {
   const today = useToday();
   const isLargeText = useIsLargeText();
   return (
@@ -30,13 +35,16 @@ export function SummaryCard({ workout }: { workout: Workout }): ReactNode {
           </AppText>
         </Column>
       </Row>
-      <AppText variant="figureLarge">
+      <AppText variant="figureLarge" color={isCounted ? 'text' : 'textMuted'}>
         {formatMetHours(workout.metHours)}
         <AppText color="textMuted"> MET-hours</AppText>
       </AppText>
       <Row wrap gap="xs">
+        {!isCounted && (
+          <TagChip label={NOT_COUNTED_LABEL} icon="minus-circle-outline" color="accentText" />
+        )}
         <TagChip label={METHOD_LABELS[workout.metMethod]} />
-        {workout.highIntensity && (
+        {isCounted && workout.highIntensity && (
           <TagChip label={HIGH_INTENSITY_LABEL} icon="lightning-bolt" color="accentText" />
         )}
       </Row>

@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { InlineNotice } from '@/components/ui/InlineNotice';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useAppContext } from '@/store/selectors';
-import { deleteWorkouts } from '@/usecases/workout/deleteWorkouts';
 
-import { useUndoMessage } from './useUndoMessage';
+import { useWorkoutDeletion } from './useWorkoutDeletion';
 
 interface DeleteWorkoutButtonProps {
   workoutId: string;
@@ -14,22 +10,15 @@ interface DeleteWorkoutButtonProps {
 }
 
 export function DeleteWorkoutButton({ workoutId, onDeleted }: DeleteWorkoutButtonProps): ReactNode {
-  const context = useAppContext();
-  const offerUndo = useUndoMessage();
-  const deletion = useAsyncAction('deleteWorkout', async () => {
-    offerUndo('Workout deleted.', await deleteWorkouts(context, [workoutId]));
-    onDeleted();
-  });
+  const { requestDeletion, deletionFeedback } = useWorkoutDeletion(workoutId, onDeleted);
   return (
     <>
-      {deletion.hasFailed && (
-        <InlineNotice tone="error" message="This workout could not be deleted. Please try again." />
-      )}
+      {deletionFeedback}
       <ActionButton
         variant="danger"
         icon="trash-can-outline"
         label="Delete workout"
-        onPress={deletion.runAction}
+        onPress={() => requestDeletion(workoutId)}
       />
     </>
   );

@@ -41,6 +41,7 @@ ALTER TABLE `workouts` ADD `energyChoice` text;--> statement-breakpoint
 ALTER TABLE `workouts` ADD `countChoice` text;--> statement-breakpoint
 ALTER TABLE `workouts` ADD `isEnergyIgnored` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `workouts` ADD `recordFault` text;--> statement-breakpoint
+UPDATE `import_notices` SET `dismissed` = true WHERE EXISTS (SELECT 1 FROM `workouts` WHERE `source` = 'manual' AND abs(unixepoch(`workouts`.`start`) - unixepoch(`import_notices`.`start`)) <= 60);--> statement-breakpoint
 UPDATE `settings` SET `isNotifyChosen` = `notify` OR `lastImportAt` IS NOT NULL OR `lastImportAnchor` IS NOT NULL;--> statement-breakpoint
 UPDATE `workouts` SET `userEditedAt` = `updatedAt` WHERE `source` = 'manual' OR `hidden` OR `metOverride` IS NOT NULL;--> statement-breakpoint
 UPDATE `workouts` SET `weightEnteredAt` = (SELECT `profile`.`weightEnteredAt` FROM `profile` WHERE `profile`.`weightKg` = `workouts`.`weightKg` AND `profile`.`weightEnteredAt` <= `workouts`.`createdAt`);

@@ -34,13 +34,17 @@ export function findOverlappingIds(
   return overlappingIds;
 }
 
-/** Returns the first of `workouts`, other than `workout` itself, that overlaps it. */
+/** Returns those of `workouts`, other than `workout` itself, that overlap it. */
+export function listOverlappingWorkouts(workout: Workout, workouts: readonly Workout[]): Workout[] {
+  const interval = getWorkoutInterval(workout);
+  return workouts.filter(
+    (other) => other.id !== workout.id && isOverlapping(interval, getWorkoutInterval(other)),
+  );
+}
+
 export function findOverlappingWorkout(
   workout: Workout,
   workouts: readonly Workout[],
 ): Workout | undefined {
-  const interval = getWorkoutInterval(workout);
-  return workouts.find(
-    (other) => other.id !== workout.id && isOverlapping(interval, getWorkoutInterval(other)),
-  );
+  return listOverlappingWorkouts(workout, workouts)[0];
 }

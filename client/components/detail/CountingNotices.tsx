@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { InlineNotice } from '@/components/ui/InlineNotice';
+import { useWorkoutChoices } from '@/components/workout/useWorkoutChoices';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import { formatExclusion, formatWorkoutWithSource } from '@/domain/workout/exclusionText';
+import type { WorkoutDetail } from '@/usecases/workout/loadWorkoutDetail';
+
+/** Explains which recordings count, and offers the opposite choice. */
+export function CountingNotices({ workout, exclusion, duplicates }: WorkoutDetail): ReactNode {
+  const { chooseCount } = useWorkoutChoices(workout.id);
+  if (exclusion) {
+    const preferWorkout = (): void => chooseCount(workout, 'prefer');
+    return (
+      <InlineNotice
+        tone="warning"
+        message={formatExclusion(workout, exclusion)}
+        actions={
+          exclusion.reason === 'duplicate'
+            ? [
+                { label: 'Count this one instead', onPress: preferWorkout },
+                { label: 'Count both', onPress: () => chooseCount(workout, 'include') },
+              ]
+            : [{ label: 'Count it', onPress: preferWorkout }]
+        }
+      />
+    );
+  }
+  return (
+    <>
+      {workout.recordFault && (
+        <InlineNotice
+          message={`${formatExclusion(workout, { reason: workout.recordFault })} You chose to count it.`}
+          actions={[{ label: 'Leave it out', onPress: () => chooseCount(workout, 'exclude') }]}
+        />
+      )}
+      {duplicates.map((duplicate) => (
+        <InlineNotice
+          key={duplicate.id}
+          message={`${formatWorkoutWithSource(duplicate)} covers the same time, so its ${formatMetHours(duplicate.metHours)} MET-hours are not counted.`}
+          actions={[
+            { label: 'Count that one instead', onPress: () => chooseCount(duplicate, 'prefer') },
+          ]}
+        />
+      ))}
+    </>
+  );
+}
