@@ -12,9 +12,18 @@ import { useAppearance } from './useAppearance';
 
 const styleCache: Record<string, TextStyle> = {};
 
+function clampFontScale(fontScale: number, maxScale = MAX_FONT_SCALE): number {
+  return Math.max(1, Math.min(fontScale, maxScale));
+}
+
+export function getFontSize(variant: TextVariant, fontScale: number): number {
+  const { fontSize, maxScale }: TextVariantSpec = TEXT_VARIANTS[variant];
+  return fontSize * clampFontScale(fontScale, maxScale);
+}
+
 function createTextStyle(spec: TextVariantSpec, color: string, fontScale: number): TextStyle {
-  const { maxScale = MAX_FONT_SCALE, fontSize, lineHeight, ...font } = spec;
-  const scale = Math.max(1, Math.min(fontScale, maxScale));
+  const { maxScale, fontSize, lineHeight, ...font } = spec;
+  const scale = clampFontScale(fontScale, maxScale);
   return StyleSheet.create({
     text: { ...font, color, fontSize: fontSize * scale, lineHeight: lineHeight * scale },
   }).text;

@@ -1,7 +1,29 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
+import { SPACING } from '@/constants/spacing';
+import type { TextVariant } from '@/constants/typography';
+import { MAX_INPUT_LENGTH } from '@/domain/input/limits';
+import type { InputReading } from '@/domain/input/numberText';
+import { useAppearance } from '@/hooks/useAppearance';
+import { getFontSize } from '@/hooks/useTextStyle';
+
+import { AppText } from './AppText';
+import { ChoiceChip } from './ChoiceChip';
+import { Row } from './FlexLayout';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
+
+/** No number pad has a colon or a space. These layouts display digits and offer punctuation. */
+export const PUNCTUATION_KEYBOARD =
+  Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';
+
+/** In descending size. */
+const NUMBER_VARIANTS = ['monoLarge', 'monoValue', 'mono', 'monoSmall'] as const;
+/** The advance width of IBM Plex Mono, in em. */
+const CHARACTER_WIDTH_EM = 0.6;
+/** Text with its own unit or in clock notation, which the field's unit would contradict. */
+const SELF_DESCRIBING_TEXT = /[a-z:]/i;
 
 interface Stepper {
   decreaseLabel: string;
@@ -9,39 +31,71 @@ interface Stepper {
   onStep: (direction: -1 | 1) => void;
 }
 
-export interface NumberFieldProps extends Omit<TextFieldProps, 'leading' | 'trailing'> {
+export interface NumberFieldProps extends Omit<
+  TextFieldProps,
+  'leading' | 'trailing' | 'children'
+> {
   /** Adds minus and plus buttons. */
   stepper?: Stepper;
+  /** The meanings of ambiguous text. They are offered as buttons while `error` is displayed. */
+  readings?: readonly InputReading[];
 }
 
-/** Holds the raw text; the caller parses it with `domain/inputParsers`. */
-export function NumberField({ stepper, ...fieldProps }: NumberFieldProps): ReactNode {
+/** Holds the raw text; the caller parses it with `domain/input/inputParsers`. */
+export function NumberField({
+  stepper,
+  readings = [],
+  unit,
+  ...fieldProps
+}: NumberFieldProps): ReactNode {
+  const { value = '', error, onChangeText } = fieldProps;
+  const { fontScale } = useAppearance();
+  const [inputWidth, setInputWidth] = useState(Infinity);
+  const getTextWidth = (variant: TextVariant): number =>
+    value.length * CHARACTER_WIDTH_EM * getFontSize(variant, fontScale);
+  const fittingVariant = NUMBER_VARIANTS.find(
+    (variant) => getTextWidth(variant) <= inputWidth - 2 * SPACING.md - SPACING.xs,
+  );
+
+  function renderStepButton(direction: -1 | 1): ReactNode {
+    return (
+      stepper && (
+        <IconButton
+          isOutlined
+          icon={direction < 0 ? 'minus' : 'plus'}
+          label={direction < 0 ? stepper.decreaseLabel : stepper.increaseLabel}
+          onPress={() => stepper.onStep(direction)}
+        />
+      )
+    );
+  }
+
   return (
     <TextField
-      variant="monoLarge"
+      variant={fittingVariant ?? 'monoSmall'}
       keyboardType="decimal-pad"
       selectTextOnFocus
-      leading={
-        stepper && (
-          <IconButton
-            isOutlined
-            icon="minus"
-            label={stepper.decreaseLabel}
-            onPress={() => stepper.onStep(-1)}
-          />
-        )
-      }
-      trailing={
-        stepper && (
-          <IconButton
-            isOutlined
-            icon="plus"
-            label={stepper.increaseLabel}
-            onPress={() => stepper.onStep(1)}
-          />
-        )
-      }
+      maxLength={MAX_INPUT_LENGTH}
+      unit={SELF_DESCRIBING_TEXT.test(value) ? undefined : unit}
+      isUnitBelow={getTextWidth('monoLarge') > inputWidth / 2 - SPACING.md}
+      leading={renderStepButton(-1)}
+      trailing={renderStepButton(1)}
+      // A field on a hidden screen has a width of 0.
+      onLayout={({ nativeEvent }) => setInputWidth(nativeEvent.layout.width || Infinity)}
       {...fieldProps}
-    />
+    >
+      {error && readings.length > 0 ? (
+        <Row wrap>
+          {readings.map(({ label, text }) => (
+            <ChoiceChip key={text} label={label} onPress={() => onChangeText?.(text)} />
+          ))}
+        </Row>
+      ) : null}
+      {!fittingVariant && (
+        <AppText aria-hidden variant="caption">
+          You typed “{value}”
+        </AppText>
+      )}
+    </TextField>
   );
 }

@@ -21,10 +21,14 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string | null;
   /** Displayed inside the field, or below it with large text. */
   unit?: string;
+  /** Set when the text needs the full width of the field. */
+  isUnitBelow?: boolean;
   variant?: TextVariant;
   /** Controls on each side of the field. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Displayed below the error. */
+  children?: ReactNode;
 }
 
 export function TextField({
@@ -34,6 +38,8 @@ export function TextField({
   hint,
   error,
   unit,
+  isUnitBelow,
+  children,
   variant = 'body',
   leading,
   trailing,
@@ -45,7 +51,7 @@ export function TextField({
   const colors = useColors();
   // A line height misaligns the text of a single-line input on iOS.
   const { fontFamily, fontSize, color } = StyleSheet.flatten(useTextStyle(variant, 'text'));
-  const isUnitInside = !useIsLargeText() && unit !== undefined;
+  const isUnitInside = !useIsLargeText() && !isUnitBelow && unit !== undefined;
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
@@ -110,6 +116,7 @@ export function TextField({
           </AppText>
         )}
         <FieldError message={error} />
+        {children}
       </Column>
       {hint !== undefined && (
         <AppText variant="caption" color="textMuted">

@@ -1,14 +1,30 @@
 import { getYear } from './dates';
+import { getDeviceRegion, isRegionIn } from './region';
 import { getWeekEndDate } from './weeks';
 
+const MONTH_FIRST_REGIONS = 'AS CA CN GU HU JP KP KR LT MH MN MP PH PR TW UM US VI';
+
+/** Both locales use Latin digits and the Gregorian calendar, whatever the device's language. */
+function getDateLocale(): string {
+  return isRegionIn(getDeviceRegion(), MONTH_FIRST_REGIONS) ? 'en-US' : 'en-GB';
+}
+
+function getTimeLocale(): string {
+  const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+  return hour12 ? 'en-US' : 'en-GB';
+}
+
 /**
- * Returns a device-locale formatter for the wall-clock value of a date or a start. The value is
+ * Returns an English formatter for the wall-clock value of a date or a start. The value is
  * formatted as UTC, so the device's current time zone does not shift it.
  */
-function createFormatter(options: Intl.DateTimeFormatOptions): (dateOrStart: string) => string {
+function createFormatter(
+  options: Intl.DateTimeFormatOptions,
+  getLocale: () => string = getDateLocale,
+): (dateOrStart: string) => string {
   let format: Intl.DateTimeFormat | undefined;
   return (dateOrStart) => {
-    format ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+    format ??= new Intl.DateTimeFormat(getLocale(), { ...options, timeZone: 'UTC' });
     const time = dateOrStart.slice(11, 19) || '00:00:00';
     return format.format(new Date(`${dateOrStart.slice(0, 10)}T${time}Z`));
   };
@@ -16,7 +32,7 @@ function createFormatter(options: Intl.DateTimeFormatOptions): (dateOrStart: str
 
 // The examples are en-GB.
 /** "18:10" */
-export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
+export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' }, getTimeLocale);
 /** "Mon" */
 export const formatShortWeekday = createFormatter({ weekday: 'short' });
 /** "Monday" */

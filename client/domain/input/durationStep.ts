@@ -1,4 +1,7 @@
-import { clampToRange, DURATION_RANGE_MINUTES } from './limits';
+import { formatDurationText } from './durationText';
+import { parseDayCount, parseDuration, type ParseResult } from './inputParsers';
+import { clampToRange, DAY_COUNT_RANGE, DURATION_RANGE_MINUTES } from './limits';
+import { normalizeText, readDecimal } from './numberText';
 
 const DURATION_STEP_MINUTES = 5;
 
@@ -10,6 +13,24 @@ export const DURATION_STEP_LABELS = {
 /** Returns the duration after one press of minus or plus. */
 export function stepDurationMinutes(durationMin: number, direction: -1 | 1): number {
   // The minimum counts as 0, so that plus leads from 1 back to a multiple of the step.
-  const originMin = durationMin === DURATION_RANGE_MINUTES.min ? 0 : durationMin;
-  return clampToRange(originMin + direction * DURATION_STEP_MINUTES, DURATION_RANGE_MINUTES);
+  const baseMin = durationMin === DURATION_RANGE_MINUTES.min ? 0 : durationMin;
+  return clampToRange(baseMin + direction * DURATION_STEP_MINUTES, DURATION_RANGE_MINUTES);
+}
+
+/** Returns the value that a step starts from, or null for text that a step must not replace. */
+function getStepBase(text: string, result: ParseResult, blankValue: number): number | null {
+  if (result.ok) return result.value;
+  if (result.error === 'empty') return blankValue;
+  return readDecimal(normalizeText(text)) === 0 ? 0 : null;
+}
+
+/** Returns the field's text after one press of minus or plus. Invalid text is returned unchanged. */
+export function stepDurationText(text: string, direction: -1 | 1, blankMinutes = 0): string {
+  const baseMin = getStepBase(text, parseDuration(text), blankMinutes);
+  return baseMin === null ? text : formatDurationText(stepDurationMinutes(baseMin, direction));
+}
+
+export function stepDayCountText(text: string, direction: -1 | 1): string {
+  const dayCount = getStepBase(text, parseDayCount(text), 0);
+  return dayCount === null ? text : String(clampToRange(dayCount + direction, DAY_COUNT_RANGE));
 }

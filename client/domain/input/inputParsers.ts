@@ -1,8 +1,8 @@
-import { KG_PER_LB, type WeightUnit } from '@/domain/profile/profile';
+import type { WeightUnit } from '@/domain/profile/profile';
 import { createFailure, createSuccess, type InputErrorCode, type Result } from '@/domain/result';
-import { MINUTES_PER_HOUR } from '@/domain/scoring/met';
 import { quantizeValue } from '@/domain/scoring/rounding';
 
+import { interpretDuration } from './durationText';
 import {
   AGE_RANGE_YEARS,
   DAY_COUNT_RANGE,
@@ -10,108 +10,82 @@ import {
   ENERGY_RANGE_KCAL,
   HEART_RATE_RANGE_BPM,
   isInRange,
+  MAX_INPUT_LENGTH,
   MET_RANGE,
   WEIGHT_RANGE_KG,
   type NumberRange,
 } from './limits';
+import {
+  normalizeText,
+  readDecimal,
+  readGroupedDecimal,
+  type InputReading,
+  type Interpretation,
+} from './numberText';
+import { KCAL_PER_UNIT, type EnergyUnit } from './units';
+import { interpretWeight } from './weightText';
 
 export type ParseResult = Result<number, InputErrorCode>;
 
-const MINUTE_SUFFIX = / ?(m|mins?|minutes?)\.?$/;
-const ENERGY_SUFFIX = / ?(k?cals?|(kilo)?calories?)\.?$/;
-const KG_SUFFIX = / ?(kgs?|kilos?|kilograms?)\.?$/;
-const LB_SUFFIX = / ?(lbs?|pounds?)\.?$/;
-const HEART_RATE_SUFFIX = / ?(bpm|beats( (a|per) minute)?)\.?$/;
+const ENERGY_QUANTITY = /^(.+?)(?: ?(?:(k?cals?|(?:kilo)?calories?)|(kjs?|kilojoules?))\.?)?$/;
+const HEART_RATE_SUFFIX = / ?(bpm|\/min|beats( (a|per) minute)?)\.?$/;
 const DAY_SUFFIX = / ?days?( (a|per) week)?$/;
 const MET_SUFFIX = / ?mets?\.?$/;
 
-const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
-/** "1,200", "1.200" or "1 200", with an optional fraction after a different separator. */
-const GROUPED_DECIMAL = /^([1-9]\d{0,2})([., ])(\d{3})((?!\2)[.,]\d*)?$/;
-const COLON_DURATION = /^(\d+) ?: ?([0-5]\d)(?: ?(?:h|hrs?|hours?))?$/;
-const HOURS_AND_MINUTES = /^(\d+) ?(?:h|hrs?|hours?)[.,]? ?(?:and )?([0-5]?\d)$/;
-const DECIMAL_HOURS = /^([\d.,]+) ?(?:h|hrs?|hours?)\.?$/;
-/** The fraction of "1.30h" can be minutes or hundredths. ".00", ".25" and ".50" are hundredths. */
-const MINUTE_LIKE_FRACTION = /[.,](?!00|25|50)[0-5]\d$/;
-/** A unitless decimal below this value can be hours or minutes. */
-const AMBIGUOUS_DURATION_LIMIT = 10;
-
-/** Converts full-width and Arabic-Indic characters to ASCII, folds case and collapses whitespace. */
-function normalizeText(text: string): string {
-  return text
-    .replace(/[\uFF01-\uFF5E]/g, (character) =>
-      String.fromCharCode(character.charCodeAt(0) - 0xfee0),
-    )
-    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/\u066B/g, '.')
-    .replace(/[\u200B\u200E\u200F]/g, '')
-    .replace(/[\s\u066C]+/g, ' ')
-    .trim()
-    .toLowerCase();
+/** Returns the distinct readings in `range`, or none for unambiguous text. */
+function listValidReadings(interpretation: Interpretation, range: NumberRange): InputReading[] {
+  if (typeof interpretation === 'number') return [];
+  return interpretation.filter(
+    ({ text, value }, index) =>
+      isInRange(value, range) &&
+      interpretation.findIndex((reading) => reading.text === text) === index,
+  );
 }
 
-/** Returns NaN unless all of `text` is an unsigned decimal. */
-function readDecimal(text: string): number {
-  return DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN;
-}
-
-function readGroupedDecimal(text: string): number {
-  return readDecimal(text.replace(GROUPED_DECIMAL, '$1$3$4'));
-}
-
-function readInteger(text: string): number {
-  const value = readGroupedDecimal(text);
-  return Number.isInteger(value) ? value : NaN;
-}
-
-/** `readValue` receives normalized text and returns NaN when it is malformed. */
 function parseNumberInRange(
   text: string,
   range: NumberRange,
-  readValue: (normalized: string) => number | 'ambiguous',
+  interpretText: (normalized: string) => Interpretation,
 ): ParseResult {
+  if (text.length > MAX_INPUT_LENGTH) return createFailure('malformed');
   const normalized = normalizeText(text);
   if (normalized === '') return createFailure('empty');
-  const value = readValue(normalized);
-  if (value === 'ambiguous') return createFailure(value);
+  const value = interpretText(normalized);
+  if (typeof value !== 'number') {
+    return createFailure(listValidReadings(value, range).length > 0 ? 'ambiguous' : 'out-of-range');
+  }
   if (Number.isNaN(value)) return createFailure('malformed');
   return isInRange(value, range)
     ? createSuccess(quantizeValue(value))
     : createFailure('out-of-range');
 }
 
-function readDuration(text: string): number | 'ambiguous' {
-  const unitless = text.replace(MINUTE_SUFFIX, '');
-  const parts = COLON_DURATION.exec(text) ?? HOURS_AND_MINUTES.exec(unitless);
-  if (parts) return Number(parts[1]) * MINUTES_PER_HOUR + Number(parts[2]);
-  const hours = DECIMAL_HOURS.exec(text)?.[1];
-  if (hours)
-    return MINUTE_LIKE_FRACTION.test(hours) ? 'ambiguous' : readDecimal(hours) * MINUTES_PER_HOUR;
-  const minutes = readGroupedDecimal(unitless);
-  const isUnitlessDecimal = unitless === text && /[.,]\d/.test(text);
-  return isUnitlessDecimal && minutes < AMBIGUOUS_DURATION_LIMIT ? 'ambiguous' : minutes;
-}
-
-/** Returns minutes. Also accepts "1:15", "1h 15" and "1.5h". */
+/** Returns minutes. Also accepts "1:15", "32:15", "0:32:15", "1h 15", "1.5h" and "1 1/2 hours". */
 export function parseDuration(text: string): ParseResult {
-  return parseNumberInRange(text, DURATION_RANGE_MINUTES, readDuration);
+  return parseNumberInRange(text, DURATION_RANGE_MINUTES, interpretDuration);
 }
 
-/** Returns kilocalories. */
-export function parseEnergy(text: string): ParseResult {
-  return parseNumberInRange(text, ENERGY_RANGE_KCAL, (normalized) =>
-    readGroupedDecimal(normalized.replace(ENERGY_SUFFIX, '')),
+export function listDurationReadings(text: string): InputReading[] {
+  return listValidReadings(interpretDuration(normalizeText(text)), DURATION_RANGE_MINUTES);
+}
+
+/** Returns kilocalories. A unit in `text` takes precedence over `unit`. */
+export function parseEnergy(text: string, unit: EnergyUnit = 'kcal'): ParseResult {
+  return parseNumberInRange(text, ENERGY_RANGE_KCAL, (normalized) => {
+    const [, numberText = '', kcalUnit, kjUnit] = ENERGY_QUANTITY.exec(normalized) ?? [];
+    return readGroupedDecimal(numberText) * KCAL_PER_UNIT[kcalUnit ? 'kcal' : kjUnit ? 'kJ' : unit];
+  });
+}
+
+/** Returns kilograms. A unit in `text`, as in "11 st 4", takes precedence over `unit`. */
+export function parseWeight(text: string, unit: WeightUnit): ParseResult {
+  return parseNumberInRange(text, WEIGHT_RANGE_KG, (normalized) =>
+    interpretWeight(normalized, unit),
   );
 }
 
-/** Returns kilograms. A unit in `text` takes precedence over `unit`. */
-export function parseWeight(text: string, unit: WeightUnit): ParseResult {
-  return parseNumberInRange(text, WEIGHT_RANGE_KG, (normalized) => {
-    const isPounds = LB_SUFFIX.test(normalized) || (unit === 'lb' && !KG_SUFFIX.test(normalized));
-    return isPounds
-      ? readDecimal(normalized.replace(LB_SUFFIX, '')) * KG_PER_LB
-      : readDecimal(normalized.replace(KG_SUFFIX, ''));
-  });
+export function listWeightReadings(text: string, unit: WeightUnit): InputReading[] {
+  return listValidReadings(interpretWeight(normalizeText(text), unit), WEIGHT_RANGE_KG);
 }
 
 export function parseMet(text: string): ParseResult {
@@ -121,10 +95,15 @@ export function parseMet(text: string): ParseResult {
 }
 
 /** Parses an integer in `range`. `unitSuffix` matches an optional lower-case unit. */
-function parseInteger(text: string, range: NumberRange, unitSuffix: RegExp = /$/): ParseResult {
-  return parseNumberInRange(text, range, (normalized) =>
-    readInteger(normalized.replace(unitSuffix, '')),
-  );
+export function parseInteger(
+  text: string,
+  range: NumberRange,
+  unitSuffix: RegExp = /$/,
+): ParseResult {
+  return parseNumberInRange(text, range, (normalized) => {
+    const value = readGroupedDecimal(normalized.replace(unitSuffix, ''));
+    return Number.isInteger(value) ? value : NaN;
+  });
 }
 
 /** Returns whole beats per minute. */

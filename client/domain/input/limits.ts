@@ -15,6 +15,9 @@ export const MET_RANGE: NumberRange = { min: 1.5, max: 18 };
 export const DAY_COUNT_RANGE: NumberRange = { min: 1, max: DAYS_PER_WEEK };
 export const AGE_RANGE_YEARS: NumberRange = { min: 18, max: 120 };
 
+/** The maximum length of the text in a number field. */
+export const MAX_INPUT_LENGTH = 40;
+
 export function isInRange(value: number, range: NumberRange): boolean {
   const quantized = quantizeValue(value);
   return quantized >= range.min && quantized <= range.max;

@@ -13,7 +13,19 @@ import {
 const FRAGMENTS = fc.oneof(
   fc.nat({ max: 20 }).map(String),
   fc.nat({ max: 2100 }).map(String),
-  fc.constantFrom(...'.,: -+eh٣５', 'min', 'kcal', 'bpm', 'kg', 'lb', '0x', 'Infinity', 'NaN'),
+  fc.constantFrom(
+    ...'.,: -+/½eh٣５',
+    'min',
+    'kcal',
+    'kJ',
+    'st',
+    'bpm',
+    'kg',
+    'lb',
+    '0x',
+    'Infinity',
+    'NaN',
+  ),
 );
 const TEXTS = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: FRAGMENTS, maxLength: 4 }));
 
@@ -24,6 +36,7 @@ it.each([
   ['MET', parseMet, 1.5, 18],
   ['weight in kg', (text) => parseWeight(text, 'kg'), 25, 300],
   ['weight in lb', (text) => parseWeight(text, 'lb'), 25, 300],
+  ['weight in st', (text) => parseWeight(text, 'st'), 25, 300],
   ['birth year', (text) => parseBirthYear(text, 2027), 1907, 2009],
 ])('the %s parser never throws and accepts only values in its range', (_, parseText, min, max) => {
   let acceptedCount = 0;
