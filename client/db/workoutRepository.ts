@@ -8,15 +8,17 @@ import {
   gte,
   isNotNull,
   isNull,
+  lt,
   min,
   sql,
   type SQL,
 } from 'drizzle-orm/sql';
 
-import { addCalendarDays } from '@/domain/calendar/dates';
+import { addCalendarDays, getLocalDate } from '@/domain/calendar/dates';
 import { addCalendarWeeks, getWeekEndDate } from '@/domain/calendar/weeks';
 import type { RecordHeader } from '@/domain/import/healthRecord';
-import type { SummaryWorkout } from '@/domain/week/weekSummary';
+import type { WorkoutDate } from '@/domain/week/tracking';
+import type { SummaryWorkout, TotalWorkout } from '@/domain/week/weekSummary';
 import { scoreWorkout, type Workout } from '@/domain/workout/workout';
 import type { RecentWorkout } from '@/domain/workout/workoutSuggestions';
 
@@ -83,6 +85,7 @@ export async function listSummaryWorkouts(
       id: workoutTable.id,
       source: workoutTable.source,
       externalId: workoutTable.externalId,
+      activityType: workoutTable.activityType,
       start: workoutTable.start,
       localDate: workoutTable.localDate,
       durationMin: workoutTable.durationMin,
@@ -98,6 +101,62 @@ export async function listSummaryWorkouts(
     })
     .from(workoutTable)
     .where(createWeeksFilter(lastWeekStartDate, weekCount));
+}
+
+/** Maps raw rows, because Drizzle's generic row mapping dominates a read of ten years. */
+export async function listCountableWorkouts(
+  orm: Orm,
+  lastWeekStartDate: string,
+  weekCount: number,
+): Promise<TotalWorkout[]> {
+  const rows = await orm
+    .select({
+      source: workoutTable.source,
+      externalId: workoutTable.externalId,
+      start: workoutTable.start,
+      durationMin: workoutTable.durationMin,
+      energyKcal: workoutTable.energyKcal,
+      isEnergyIgnored: workoutTable.isEnergyIgnored,
+      recordFault: workoutTable.recordFault,
+      countChoice: workoutTable.countChoice,
+      highIntensity: workoutTable.highIntensity,
+      metHours: workoutTable.metHours,
+    })
+    .from(workoutTable)
+    .where(createWeeksFilter(lastWeekStartDate, weekCount))
+    .values();
+  return rows.map((row) => ({
+    source: row[0],
+    externalId: row[1],
+    start: row[2],
+    localDate: getLocalDate(row[2]),
+    durationMin: row[3],
+    energyKcal: row[4],
+    isEnergyIgnored: row[5] === 1,
+    recordFault: row[6],
+    countChoice: row[7],
+    highIntensity: row[8] === 1,
+    metHours: row[9],
+  }));
+}
+
+/** Returns each date and source of a visible workout before `firstDate` or after `lastDate`. */
+export async function listWorkoutDatesOutside(
+  orm: Orm,
+  firstDate: string,
+  lastDate: string,
+): Promise<WorkoutDate[]> {
+  const { localDate, source, hidden } = workoutTable;
+  // Each range is its own index lookup.
+  const rowsByRange = await Promise.all(
+    [lt(localDate, firstDate), gt(localDate, lastDate)].map((rangeFilter) =>
+      orm
+        .selectDistinct({ localDate, source })
+        .from(workoutTable)
+        .where(and(rangeFilter, eq(hidden, false))),
+    ),
+  );
+  return rowsByRange.flat();
 }
 
 /**
