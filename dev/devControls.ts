@@ -7,12 +7,15 @@ import { getDeviceDate } from '@/domain/calendar/dates';
 import { getWeekStartDate } from '@/domain/calendar/weeks';
 import type { HealthRecord } from '@/domain/import/healthRecord';
 import type { Settings } from '@/domain/profile/settings';
+import type { BreakReason } from '@/domain/week/weekBreak';
 import type { Workout } from '@/domain/workout/workout';
 import type { HealthAvailability } from '@/services/health/types';
 import { getAppContext } from '@/usecases/appContext';
 import { synchronizeImportTriggers } from '@/usecases/import/importTriggers';
 import { deleteAllData } from '@/usecases/lifecycle/deleteAllData';
 import { updateSettings } from '@/usecases/profile/updateSettings';
+import { setWeekBreak } from '@/usecases/week/setWeekBreak';
+import { setWeeklyTarget } from '@/usecases/week/setWeeklyTarget';
 
 import { useDeviceState, useOverlayState, type AccessStatus } from './deviceState';
 import type { QueryMode } from './fakes/FakeHealthSource';
@@ -99,6 +102,9 @@ export interface DevControls {
   addWorkouts(workouts: WorkoutFields[]): Promise<void>;
   /** Resolves when the import that the background callback starts has finished. */
   addHealthRecords(records: HealthRecord[]): Promise<void>;
+  /** Applies from the current week on. Null removes the target. */
+  setWeeklyTarget(metHours: number | null): Promise<void>;
+  setWeekBreak(weekStartDate: string, reason: BreakReason | null): Promise<void>;
   /** Access changes in the system settings, so both setters end with a return to the foreground. */
   setHealthAccess(status: AccessStatus): Promise<void>;
   setNotificationAccess(status: AccessStatus): Promise<void>;
@@ -126,6 +132,8 @@ export const devControls: DevControls = {
   resetApp: () => runWhileUnmounted(resetDevice),
   addWorkouts: (workouts) => storeWorkouts(workouts.map(createSampleWorkout)),
   addHealthRecords: (records) => healthSource.addRecords(records),
+  setWeeklyTarget: (metHours) => setWeeklyTarget(context, metHours),
+  setWeekBreak: (weekStartDate, reason) => setWeekBreak(context, weekStartDate, reason),
   async setHealthAccess(healthAccess) {
     useDeviceState.setState({ healthAccess });
     await devControls.enterForeground();
