@@ -7,7 +7,7 @@ export const SINGLETON_ID = 1;
 export const profileTable = sqliteTable('profile', {
   id: integer().primaryKey(),
   weightKg: real().notNull(),
-  weightUnit: text({ enum: ['kg', 'lb'] }).notNull(),
+  weightUnit: text({ enum: ['kg', 'lb', 'st'] }).notNull(),
   weightEnteredAt: text().notNull(),
   birthYear: integer().notNull(),
   restingHr: integer().notNull(),

@@ -9,6 +9,7 @@ import {
   isNotNull,
   isNull,
   lt,
+  max,
   min,
   sql,
   type SQL,
@@ -19,6 +20,7 @@ import { addCalendarWeeks, getWeekEndDate } from '@/domain/calendar/weeks';
 import type { RecordHeader } from '@/domain/import/healthRecord';
 import type { WorkoutDate } from '@/domain/week/tracking';
 import type { SummaryWorkout, TotalWorkout } from '@/domain/week/weekSummary';
+import type { WeightEntry, WeightUsage } from '@/domain/profile/weightEntry';
 import { scoreWorkout, type Workout } from '@/domain/workout/workout';
 import type { RecentWorkout } from '@/domain/workout/workoutSuggestions';
 
@@ -210,47 +212,61 @@ export async function hasImportedWorkout(orm: Orm): Promise<boolean> {
 
 const WEIGHT_DEPENDENT_FIELDS: (keyof Workout)[] = [
   'energyKcal',
+  'isEnergyIgnored',
   'met',
+  'metMethod',
   'metHours',
+  'recordFault',
   'highIntensity',
 ];
 
-async function countVisibleWorkouts(orm: Orm, ...filters: SQL[]): Promise<number> {
+export async function countWorkoutsWithSamplesSince(orm: Orm, date: string): Promise<number> {
+  const { hidden, localDate, hrSampleCount } = workoutTable;
   const [row] = await orm
     .select({ workoutCount: count() })
     .from(workoutTable)
-    .where(and(eq(workoutTable.hidden, false), ...filters));
+    .where(and(eq(hidden, false), gte(localDate, date), gt(hrSampleCount, 0)));
   return row?.workoutCount ?? 0;
 }
 
-export function countWorkoutsCreatedSince(orm: Orm, timestamp: string): Promise<number> {
-  return countVisibleWorkouts(orm, gte(workoutTable.createdAt, timestamp));
-}
-
-export function countWorkoutsWithSamplesSince(orm: Orm, date: string): Promise<number> {
-  return countVisibleWorkouts(
-    orm,
-    gte(workoutTable.localDate, date),
-    gt(workoutTable.hrSampleCount, 0),
-  );
+/** Returns each weight entry that has a visible workout, the one with the latest workout first. */
+export async function listWeightUsages(orm: Orm): Promise<WeightUsage[]> {
+  const { weightKg, weightEnteredAt, localDate, hidden } = workoutTable;
+  return orm
+    .select({
+      weightKg,
+      weightEnteredAt,
+      workoutCount: count(),
+      firstDate: min(localDate).mapWith(String),
+      lastDate: max(localDate).mapWith(String),
+    })
+    .from(workoutTable)
+    .where(eq(hidden, false))
+    .groupBy(weightEnteredAt, weightKg)
+    .orderBy(desc(max(localDate)), desc(min(localDate)));
 }
 
 /** Includes hidden workouts. Writes each row once, in three statements for any number of rows. */
-export async function correctWeightOfWorkoutsCreatedSince(
+export async function correctWeightOfWorkouts(
   orm: Orm,
+  entry: WeightEntry,
+  weightKg: number,
   timestamp: string,
-  changes: Pick<Workout, 'weightKg' | 'updatedAt'>,
 ): Promise<void> {
-  const createdFilter = gte(workoutTable.createdAt, timestamp);
+  const changes = { weightKg, updatedAt: timestamp, userEditedAt: timestamp };
+  const entryFilter = and(
+    eq(workoutTable.weightKg, entry.weightKg),
+    sql`${workoutTable.weightEnteredAt} is ${entry.weightEnteredAt}`,
+  );
   // Weight affects a score only through energy.
   await orm
     .update(workoutTable)
     .set(changes)
-    .where(and(createdFilter, isNull(workoutTable.energyKcal)));
+    .where(and(entryFilter, isNull(workoutTable.energyKcal)));
   const workouts = await orm
     .select()
     .from(workoutTable)
-    .where(and(createdFilter, isNotNull(workoutTable.energyKcal)));
+    .where(and(entryFilter, isNotNull(workoutTable.energyKcal)));
   const scoresJson = JSON.stringify(
     workouts.map((workout) => scoreWorkout({ ...workout, ...changes })),
     ['id', ...WEIGHT_DEPENDENT_FIELDS],

@@ -7,15 +7,18 @@ import type { WorkoutPrefill } from '@/domain/workout/workoutForm';
 
 /** A heading that About can scroll to. Each `MetMethod` is a subsection of 'methods'. */
 export type AboutSectionId =
+  | 'calculator'
   | 'contents'
   | 'zones'
   | 'methods'
   | MetMethod
   | 'activities'
+  | 'counting'
   | 'trial'
   | 'heartRate'
   | 'questions'
   | 'safety'
+  | 'privacy'
   | 'sources';
 
 /** The params that the activity picker merges into its caller's route. */
@@ -41,7 +44,7 @@ export type RootParams = {
   WorkoutDetail: { workoutId: string };
   ActivityPicker: { selectedKey: string; callerRouteKey: string; callerNavigatorKey?: string };
   Calculation: { input: CalculationInput };
-  About: { section?: AboutSectionId };
+  About: { section?: AboutSectionId } & ActivityPickerResult;
   ActivityTable: undefined;
   ProfileEditor: undefined;
   WorkoutQuestions: undefined;

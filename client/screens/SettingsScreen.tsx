@@ -25,8 +25,14 @@ export function SettingsScreen(): ReactNode {
         <ListRow
           icon="information-outline"
           title="About Briskweek"
-          subtitle="MET-hours, the trial and safety"
+          subtitle="MET-hours, zones and the trial"
           onPress={() => navigation.navigate('About', {})}
+        />
+        <ListRow
+          icon="account-heart-outline"
+          title="Safety advice"
+          subtitle="When to stop, and who to call"
+          onPress={() => navigation.navigate('About', { section: 'safety' })}
         />
         <ListRow
           icon="replay"

@@ -1,6 +1,6 @@
 import { RUNNING_KEY, WALKING_KEY } from '@/domain/activity/activities';
 import { MET_RANGE } from '@/domain/input/limits';
-import type { WorkoutMeasurements } from '@/domain/workout/workout';
+import type { CalculationInput } from '@/domain/workout/workout';
 
 import { calculateUnclampedMet } from './met';
 import { isAbove, isBelow } from './rounding';
@@ -14,7 +14,7 @@ export const ENERGY_FAULT_LIMITS = {
 } as const;
 
 /** Returns why an import's energy is implausible, or null. `energyKcal` must be total energy. */
-export function getEnergyFault(workout: WorkoutMeasurements): EnergyFault | null {
+export function getEnergyFault(workout: CalculationInput): EnergyFault | null {
   const met = workout.source === 'health' ? calculateUnclampedMet(workout) : null;
   if (met === null) return null;
   if (isAbove(met, MET_RANGE.max)) return 'above-limit';

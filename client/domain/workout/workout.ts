@@ -46,7 +46,10 @@ export interface WorkoutMeasurements {
 
 /** The measurements that decide MET and MET-hours. */
 export type CalculationInput = MetInput &
-  Pick<WorkoutMeasurements, 'weightKg' | 'activeEnergyKcal'>;
+  Pick<
+    WorkoutMeasurements,
+    'weightKg' | 'activeEnergyKcal' | 'source' | 'isVigorous' | 'energyChoice'
+  >;
 
 export interface WorkoutScore extends MetResult {
   isEnergyIgnored: boolean;
