@@ -203,6 +203,18 @@ export async function listWorkoutsMatchingRecords(
   return orm.select().from(workoutTable).where(createRecordFilter(workoutTable, headers));
 }
 
+/** Includes hidden workouts. Binds one parameter for any number of `externalIds`. */
+export async function listWorkoutsByExternalIds(
+  orm: Orm,
+  externalIds: readonly string[],
+): Promise<Workout[]> {
+  const idsJson = JSON.stringify(externalIds);
+  return orm
+    .select()
+    .from(workoutTable)
+    .where(sql`${workoutTable.externalId} in (select value from json_each(${idsJson}))`);
+}
+
 /** Includes hidden workouts. */
 export async function hasImportedWorkout(orm: Orm): Promise<boolean> {
   const { id, source } = workoutTable;
