@@ -13,7 +13,7 @@ export async function listDrafts(orm: Orm): Promise<WorkoutDraft<unknown>[]> {
     .orderBy(desc(workoutDraftTable.savedAt), desc(workoutDraftTable.id));
 }
 
-export async function upsertDraft(orm: Orm, draft: WorkoutDraft): Promise<void> {
+export async function upsertDraft(orm: Orm, draft: WorkoutDraft<unknown>): Promise<void> {
   await orm
     .insert(workoutDraftTable)
     .values(draft)
@@ -22,4 +22,8 @@ export async function upsertDraft(orm: Orm, draft: WorkoutDraft): Promise<void> 
 
 export async function deleteDraftRow(orm: Orm, id: number): Promise<void> {
   await orm.delete(workoutDraftTable).where(eq(workoutDraftTable.id, id));
+}
+
+export async function deleteEditDrafts(orm: Orm, workoutId: string): Promise<void> {
+  await orm.delete(workoutDraftTable).where(eq(workoutDraftTable.workoutId, workoutId));
 }
