@@ -7,7 +7,7 @@ import { getWeekStartDate } from '@/domain/calendar/weeks';
 import type { Profile } from '@/domain/profile/profile';
 import type { Settings } from '@/domain/profile/settings';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
-import type { WeekOverview } from '@/domain/week/weekSummary';
+import type { PlannedWeek } from '@/domain/week/weekPlan';
 import type { Clock } from '@/services/clock/types';
 import type { AppContext } from '@/usecases/appContext';
 import { readWeekOverview } from '@/usecases/week/loadWeekOverview';
@@ -18,7 +18,7 @@ export interface AppSnapshot {
   settings: Settings;
   /** Both are null until onboarding stores a profile. */
   profile: Profile | null;
-  currentWeek: WeekOverview | null;
+  currentWeek: PlannedWeek | null;
 }
 
 export type StorageFailure = OpenFailure | 'storage-error';
