@@ -17,13 +17,16 @@ function estimateActiveEnergy(weightKg: number): number {
 
 /** Returns the same walk once for each MET method. */
 export function createWorkedExamples(weightKg: number): Record<MetMethod, CalculationInput> {
-  const table = {
+  const table: CalculationInput = {
+    source: 'manual',
     activityType: WALKING_KEY,
     durationMin: EXAMPLE_DURATION_MINUTES,
     weightKg,
     energyKcal: null,
     activeEnergyKcal: null,
+    energyChoice: null,
     metOverride: null,
+    isVigorous: false,
   };
   return {
     override: { ...table, metOverride: EXAMPLE_MET_OVERRIDE },

@@ -1,9 +1,10 @@
 import { findProfile } from '@/db/profileRepository';
-import { countWorkoutsCreatedSince, countWorkoutsWithSamplesSince } from '@/db/workoutRepository';
+import { countWorkoutsWithSamplesSince, listWeightUsages } from '@/db/workoutRepository';
 import { getDeviceDate } from '@/domain/calendar/dates';
 import { addCalendarWeeks } from '@/domain/calendar/weeks';
 import { hasHeartRateChanged } from '@/domain/profile/profileEdit';
 import type { ProfileValues } from '@/domain/profile/profileForm';
+import { isSameWeightEntry } from '@/domain/profile/weightEntry';
 import { BACKFILL_WEEK_COUNT } from '@/services/health/types';
 import type { AppContext } from '@/usecases/appContext';
 
@@ -27,7 +28,7 @@ export function loadProfileImpact(
     const impact = {
       weight:
         values.weightKg !== stored.weightKg &&
-        (await countWorkoutsCreatedSince(orm, stored.weightEnteredAt)) > 0,
+        (await listWeightUsages(orm)).some((usage) => isSameWeightEntry(usage, stored)),
       heartRate:
         hasHeartRateChanged(stored, values, now.getFullYear()) &&
         (await countWorkoutsWithSamplesSince(orm, backfillStartDate)) > 0,

@@ -1,6 +1,6 @@
 import { findProfile, upsertProfile } from '@/db/profileRepository';
 import { upsertSettings } from '@/db/settingsRepository';
-import { correctWeightOfWorkoutsCreatedSince } from '@/db/workoutRepository';
+import { correctWeightOfWorkouts } from '@/db/workoutRepository';
 import { getDeviceDate } from '@/domain/calendar/dates';
 import type { Profile } from '@/domain/profile/profile';
 import type { EditKinds } from '@/domain/profile/profileEdit';
@@ -29,9 +29,8 @@ export async function saveProfile(
       onboarded: stored?.onboarded ?? false,
       trackingStartDate: stored?.trackingStartDate ?? getDeviceDate(now),
     });
-    if (isWeightCorrection) {
-      const changes = { weightKg: values.weightKg, updatedAt: timestamp };
-      await correctWeightOfWorkoutsCreatedSince(orm, weightEnteredAt, changes);
+    if (stored && isWeightCorrection) {
+      await correctWeightOfWorkouts(orm, stored, values.weightKg, timestamp);
     }
     if (isHeartRateCorrection) await upsertSettings(orm, { hrCorrectionPending: true });
   });
