@@ -1,10 +1,13 @@
 import { getActivity, OTHER_KEY } from '@/domain/activity/activities';
 import { MET_RANGE } from '@/domain/input/limits';
 import type { WeightUnit } from '@/domain/profile/profile';
-import { formatWeightConversion } from '@/domain/profile/weight';
+import { formatWeight } from '@/domain/profile/weight';
+import { getDisplayedOperands } from '@/domain/scoring/calculationOperands';
 import type { CalculationStepKind } from '@/domain/scoring/calculationSteps';
 import { MINUTES_PER_HOUR, RESTING_MET } from '@/domain/scoring/met';
 import type { CalculationInput } from '@/domain/workout/workout';
+
+import { getIgnoredEnergyReason } from './ignoredEnergyText';
 
 interface StepText {
   title: string;
@@ -13,12 +16,15 @@ interface StepText {
 
 export function getStepText(
   kind: CalculationStepKind,
-  { activityType, weightKg, activeEnergyKcal }: CalculationInput,
+  input: CalculationInput,
   weightUnit: WeightUnit,
 ): StepText {
+  const { activityType, weightKg, activeEnergyKcal } = input;
   // Appended to the first step that uses the weight.
   const weightNote =
-    weightUnit === 'kg' ? '' : ` A weight of ${formatWeightConversion(weightKg, weightUnit)}.`;
+    weightUnit === 'kg' || (activeEnergyKcal !== null && kind !== 'total-energy')
+      ? ''
+      : ` A weight of ${formatWeight(weightKg, weightUnit)} is ${getDisplayedOperands(input).weightKg}\u00A0kg.`;
   switch (kind) {
     case 'override':
       return {
@@ -38,10 +44,20 @@ export function getStepText(
         title: 'Find the total calories',
         explanation: `Active calories leave out what you burn at rest. That is ${RESTING_MET} kcal an hour for each kg you weigh, so add it back.${weightNote}`,
       };
-    case 'energy':
+    case 'energy-met':
       return {
-        title: 'Turn calories into a MET',
-        explanation: `The MET is the calories burned for each kg of weight in an hour.${activeEnergyKcal === null ? weightNote : ''}`,
+        title: 'Check the MET',
+        explanation: `The MET is the calories burned in an hour for each kg. It must be from ${MET_RANGE.min} to ${MET_RANGE.max}.${weightNote}`,
+      };
+    case 'ignored-energy':
+      return {
+        title: 'Ignore the calories',
+        explanation: `${getIgnoredEnergyReason(input)}${weightNote}`,
+      };
+    case 'energy-met-hours':
+      return {
+        title: 'Divide the calories by your weight',
+        explanation: `One MET-hour burns ${RESTING_MET} kcal for each kg. This is the same as MET × hours, with no rounding on the way.`,
       };
     case 'clamped-low':
       return {

@@ -1,17 +1,17 @@
-import { MET_RANGE } from '@/domain/input/limits';
+import { isInRange, MET_RANGE } from '@/domain/input/limits';
 import { formatCount } from '@/domain/plurals';
-import { getTotalEnergy, type CalculationInput } from '@/domain/workout/workout';
+import type { CalculationInput } from '@/domain/workout/workout';
 
-import { getDisplayedOperands, type CalculationOperands } from './calculationOperands';
-import { calculateUnclampedMet, MINUTES_PER_HOUR } from './met';
+import { calculateEnergyResults, getDisplayedOperands, type CalculationOperands, type EnergyResults } from './calculationOperands';
+import { MINUTES_PER_HOUR } from './met';
 import { formatMetHours, quantizeValue } from './rounding';
 
 export type CalculationStepKind =
-  'override' | 'table' | 'total-energy' | 'energy' | 'clamped-low' | 'clamped-high' | 'met-hours';
+  'override' | 'table' | 'total-energy' | 'energy-met' | 'ignored-energy' | 'clamped-low' | 'clamped-high' | 'energy-met-hours' | 'met-hours';
 
 export interface CalculationStep {
   kind: CalculationStepKind;
-  /** Evaluates from left to right, as on a pocket calculator. Null when there is no arithmetic. */
+  /** Evaluates from left to right. Null when there is no arithmetic. */
   expression: string | null;
   result: string;
   unit: 'kcal' | 'MET' | 'MET-hours';
@@ -23,12 +23,12 @@ export interface CalculationStep {
 const UNROUNDED_EXTRA_DIGITS = 2;
 
 /** Keeps every digit of `met`, and at least one decimal digit. */
-function formatMetOperand(met: number): string {
+export function formatMetOperand(met: number): string {
   return Number.isInteger(met) ? met.toFixed(1) : String(met);
 }
 
 /**
- * Truncates as a calculator's display does, keeping a non-zero digit beyond `resultDigits`:
+ * Truncates `value`, keeping a non-zero digit beyond `resultDigits`:
  * (1.79166, 1) gives "1.791…" and (2.70083, 1) gives "2.7008…".
  */
 function formatTruncated(value: number, resultDigits: number): string {
@@ -58,40 +58,6 @@ function createArithmeticStep(
   return { ...step, rounding: getRounding(unroundedValue, step.result) };
 }
 
-function createConstantStep(kind: CalculationStepKind, met: number): CalculationStep {
-  return { kind, expression: null, result: formatMetOperand(met), unit: 'MET', rounding: null };
-}
-
-function listMetSteps(operands: CalculationOperands): CalculationStep[] {
-  const { durationMin, weightKg, activeEnergyKcal, energyKcal, energyMet, met } = operands;
-  const unroundedKcal = getTotalEnergy(operands);
-  const unroundedMet = calculateUnclampedMet(operands);
-  if (energyMet === null || unroundedKcal === null || unroundedMet === null) {
-    return [createConstantStep(operands.metMethod, met)];
-  }
-  const steps: CalculationStep[] = [];
-  if (activeEnergyKcal !== null) {
-    const expression = `${weightKg} kg × ${durationMin} min ÷ ${MINUTES_PER_HOUR} + ${activeEnergyKcal} kcal`;
-    steps.push(
-      createArithmeticStep(
-        { kind: 'total-energy', expression, result: String(energyKcal), unit: 'kcal' },
-        unroundedKcal,
-      ),
-    );
-  }
-  const expression = `${energyKcal} kcal ÷ ${weightKg} kg ÷ ${durationMin} min × ${MINUTES_PER_HOUR}`;
-  steps.push(
-    createArithmeticStep(
-      { kind: 'energy', expression, result: formatMetOperand(energyMet), unit: 'MET' },
-      unroundedMet,
-    ),
-  );
-  if (operands.isClamped) {
-    steps.push(createConstantStep(met === MET_RANGE.min ? 'clamped-low' : 'clamped-high', met));
-  }
-  return steps;
-}
-
 function formatMetHoursExpression(met: number, durationMin: number): string {
   return `${formatMetOperand(met)} MET × ${durationMin} min ÷ ${MINUTES_PER_HOUR}`;
 }
@@ -102,18 +68,75 @@ export function formatCalculation(input: CalculationInput): string {
   return formatMetHoursExpression(met, durationMin);
 }
 
-/** Returns the steps from a workout's measurements to its MET-hours. */
+/** Total energy is not rounded: an ellipsis stands for the digits that are not displayed. */
+function formatTotalEnergy({ totalKcal }: EnergyResults): string {
+  return formatTruncated(quantizeValue(totalKcal), 0);
+}
+
+function formatEnergyPerWeight({ weightKg }: CalculationOperands, energy: EnergyResults): string {
+  return `${formatTotalEnergy(energy)} kcal ÷ ${weightKg} kg`;
+}
+
+/** Returns the steps from the recorded energy to its unclamped MET. */
+function listEnergySteps(operands: CalculationOperands, energy: EnergyResults): CalculationStep[] {
+  const { durationMin, weightKg, activeEnergyKcal, isEnergyIgnored } = operands;
+  const metStep = createArithmeticStep(
+    {
+      kind: isEnergyIgnored ? 'ignored-energy' : 'energy-met',
+      expression: `${formatEnergyPerWeight(operands, energy)} ÷ ${durationMin} min × ${MINUTES_PER_HOUR}`,
+      result: formatMetOperand(energy.displayedMet),
+      unit: 'MET',
+    },
+    energy.met,
+  );
+  if (activeEnergyKcal === null) return [metStep];
+  const totalStep: CalculationStep = {
+    kind: 'total-energy',
+    expression: `${weightKg} kg × ${durationMin} min ÷ ${MINUTES_PER_HOUR} + ${activeEnergyKcal} kcal`,
+    result: formatTotalEnergy(energy),
+    unit: 'kcal',
+    rounding: null,
+  };
+  return [totalStep, metStep];
+}
+
+function createResultStep(
+  kind: CalculationStepKind,
+  expression: string,
+  metHours: number,
+): CalculationStep {
+  return createArithmeticStep(
+    { kind, expression, result: formatMetHours(metHours), unit: 'MET-hours' },
+    metHours,
+  );
+}
+
+/** Returns the step that states the MET, and the step that multiplies it by the duration. */
+function listConstantMetSteps(
+  kind: CalculationStepKind,
+  { met, durationMin, metHours }: CalculationOperands,
+): CalculationStep[] {
+  return [
+    { kind, expression: null, result: formatMetOperand(met), unit: 'MET', rounding: null },
+    createResultStep('met-hours', formatMetHoursExpression(met, durationMin), metHours),
+  ];
+}
+
+/** Returns the steps from a workout's measurements to its MET-hours. None uses a rounded result. */
 export function listCalculationSteps(input: CalculationInput): CalculationStep[] {
   const operands = getDisplayedOperands(input);
-  const expression = formatMetHoursExpression(operands.met, operands.durationMin);
-  const result = formatMetHours(operands.metHours);
-  return [
-    ...listMetSteps(operands),
-    createArithmeticStep(
-      { kind: 'met-hours', expression, result, unit: 'MET-hours' },
-      operands.metHours,
-    ),
-  ];
+  if (operands.metMethod === 'override') return listConstantMetSteps('override', operands);
+  const energy = calculateEnergyResults(operands);
+  if (!energy) return listConstantMetSteps('table', operands);
+
+  const steps = listEnergySteps(operands, energy);
+  if (operands.metMethod === 'table') return [...steps, ...listConstantMetSteps('table', operands)];
+  if (!isInRange(energy.met, MET_RANGE)) {
+    const kind = energy.met < MET_RANGE.min ? 'clamped-low' : 'clamped-high';
+    return [...steps, ...listConstantMetSteps(kind, operands)];
+  }
+  const expression = formatEnergyPerWeight(operands, energy);
+  return [...steps, createResultStep('energy-met-hours', expression, energy.metHours)];
 }
 
 /** Gives "4.3 MET × 1 hour × 5", or "3.5 MET × 20 min ÷ 60 × 5" for a fraction of an hour. */
