@@ -14,9 +14,10 @@
     \nTo work out your MET-hours for each week, and your time in heart-rate zones.
     \n\n<b>Where it is kept</b>
     \nOnly on this phone, encrypted. Briskweek has no account, adverts or tracking, and it cannot
-    connect to the internet. There is no backup, so your data does not move to a new phone.
+    connect to the internet. Nothing leaves your phone unless you send it.
     \n\n<b>Who can see it</b>
-    \nNobody else, unless you choose to share a report.
+    \nNobody else, unless you choose to share a report. A backup that you save is locked with your
+    own password.
     \n\n<b>Your choices</b>
     \nYou can turn off access in Health Connect at any time and still add workouts by hand.
     Briskweek keeps what it has read until you choose “Delete all data” in its Settings or remove
