@@ -19,7 +19,17 @@ export interface DiagnosticEvent extends Omit<DiagnosticInput, 'error'> {
 export interface Diagnostics {
   /** Never throws. */
   recordEvent(input: DiagnosticInput): void;
-  /** Oldest first. */
+  /** Oldest first. Never throws. */
   listEvents(): DiagnosticEvent[];
   deleteEvents(): void;
+  /** Opens the share sheet. Call it only from a user action. */
+  shareText(text: string): Promise<void>;
+}
+
+/** The log file, which is outside the database and system backups, and the share sheet. */
+export interface DiagnosticsPlatform extends Pick<Diagnostics, 'shareText'> {
+  /** Returns an empty string when there is no file. */
+  readLog(): string;
+  writeLog(text: string): void;
+  deleteLog(): void;
 }

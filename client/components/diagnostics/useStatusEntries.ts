@@ -1,0 +1,63 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { useAppContext, useSettings } from '@/store/selectors';
+import { useImportStatus } from '@/store/useImportStatus';
+import { usePermissionStates } from '@/store/usePermissionStates';
+
+import { formatTimestamp, type StatusEntry } from './diagnosticsText';
+
+const STATE_LABELS = {
+  available: 'Available',
+  unavailable: 'Not available',
+  'update-required': 'Missing or out of date',
+  granted: 'Allowed',
+  denied: 'Not allowed',
+  undetermined: 'Not asked yet',
+  hidden: 'Not shown to apps',
+  unknown: 'Not known',
+};
+
+type AccessState = keyof typeof STATE_LABELS;
+
+/** Only the outcome of an import tells whether the store can be read. */
+function useReadAccess(): AccessState {
+  const { reportsDenial } = useAppContext().services.healthSource;
+  const { healthImport, lastImportAt } = useSettings();
+  const failure = useImportStatus((status) => status.failure);
+  if (failure === 'denied') return 'denied';
+  if (!reportsDenial) return 'hidden';
+  return healthImport && lastImportAt && !failure ? 'granted' : 'unknown';
+}
+
+export function useStatusEntries(): StatusEntry[] {
+  const storeName = useAppContext().services.healthSource.displayName;
+  const { healthImport, lastImportAt, notify } = useSettings();
+  const readAccess = useReadAccess();
+  const { healthAvailability, hasBackgroundAccess, notificationAccess } = usePermissionStates();
+  const backgroundAccess = hasBackgroundAccess ? 'granted' : 'denied';
+  const system = Platform.select({
+    ios: `iOS ${Platform.Version}`,
+    android: `Android API ${Platform.Version}`,
+    default: Platform.OS,
+  });
+  return [
+    { label: 'Version', value: Constants.expoConfig?.version ?? STATE_LABELS.unknown },
+    { label: 'System', value: system },
+    { label: storeName, value: STATE_LABELS[healthAvailability ?? 'unknown'] },
+    { label: 'Import', value: healthImport ? 'On' : 'Off' },
+    { label: 'Reading workouts', value: STATE_LABELS[readAccess] },
+    {
+      label: 'Background access',
+      value: STATE_LABELS[hasBackgroundAccess === undefined ? 'unknown' : backgroundAccess],
+    },
+    {
+      label: 'Notifications',
+      value:
+        notificationAccess === 'granted' && !notify
+          ? 'Turned off'
+          : STATE_LABELS[notificationAccess ?? 'unknown'],
+    },
+    { label: 'Last check', value: lastImportAt ? formatTimestamp(lastImportAt) : 'None yet' },
+  ];
+}
