@@ -3,8 +3,11 @@ import { AppState } from 'react-native';
 import { addCalendarDays, getDeviceDate, parseDeviceTime } from '@/domain/calendar/dates';
 import { refreshDeviceTimeZone } from '@/domain/calendar/timeZone';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
+import { offerNotifications } from '@/usecases/import/notificationChoice';
 
 import type { AppStore } from './appStore';
+
+type ForegroundTrigger = 'launch' | 'foreground';
 
 /**
  * Loads the snapshot now, after each commit, on foreground and at midnight. Imports now and on
@@ -13,30 +16,43 @@ import type { AppStore } from './appStore';
 export function synchronizeStore(store: AppStore): () => void {
   const { context, refreshSnapshot } = store.getState();
   let midnightTimer: ReturnType<typeof setTimeout> | undefined;
+  /**
+   * The import waits for a loaded snapshot, so that its queries do not delay Home, and so that it
+   * follows the retry that opens the storage after a locked keychain.
+   */
+  let pendingTrigger: ForegroundTrigger | null = 'launch';
 
-  function refreshStore(): Promise<void> {
+  function refreshStore(): void {
     const now = context.services.clock.getCurrentTime();
     const midnight = parseDeviceTime(`${addCalendarDays(getDeviceDate(now), 1)}T00:00`);
     clearTimeout(midnightTimer);
     midnightTimer = setTimeout(refreshStore, midnight.getTime() - now.getTime());
-    return refreshSnapshot();
+    void refreshSnapshot();
   }
 
-  /** The snapshot loads first, so that the import's queries do not delay Home. */
-  async function refreshAndImport(): Promise<void> {
-    await refreshStore();
-    await importWorkouts(context);
+  async function runImport(trigger: ForegroundTrigger): Promise<void> {
+    pendingTrigger = null;
+    if (!store.getState().snapshot?.settings.healthImport) return;
+    const failure = await importWorkouts(context, trigger);
+    // Health access can have been granted in the system settings, after a refusal in the app.
+    if (!failure && AppState.currentState !== 'background') await offerNotifications(context);
   }
 
-  void refreshAndImport();
+  const unsubscribeStore = store.subscribe(({ snapshot, failure }, previousState) => {
+    const hasLoaded = !failure && snapshot !== previousState.snapshot;
+    if (pendingTrigger && hasLoaded) void runImport(pendingTrigger);
+  });
   const unsubscribeStorage = context.storage.subscribe(refreshStore);
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     if (status !== 'active') return;
+    pendingTrigger = 'foreground';
     refreshDeviceTimeZone();
-    void refreshAndImport();
+    refreshStore();
   });
+  refreshStore();
   return () => {
     clearTimeout(midnightTimer);
+    unsubscribeStore();
     unsubscribeStorage();
     appStateSubscription.remove();
   };

@@ -2,7 +2,7 @@ import type { BackgroundScheduler } from '@/services/backgroundScheduler/types';
 
 const TASK_INTERVAL_MS = 15 * 60_000;
 
-let task: (() => Promise<void>) | undefined;
+let task: (() => Promise<boolean>) | undefined;
 let timer: ReturnType<typeof setInterval> | undefined;
 
 export const previewScheduler: BackgroundScheduler = {

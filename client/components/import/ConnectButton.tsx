@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { InlineNotice } from '@/components/ui/InlineNotice';
 
+import { RemedyNotice } from './RemedyNotice';
 import { useHealthConnection } from './useHealthConnection';
 
 export function ConnectButton({ onImportEnabled }: { onImportEnabled: () => void }): ReactNode {
-  const { connect, isPending, errorMessage } = useHealthConnection(onImportEnabled);
+  const { startConnection, isPending, failure } = useHealthConnection(onImportEnabled);
   return (
     <>
-      {errorMessage && <InlineNotice tone="error" message={errorMessage} />}
+      {failure && <RemedyNotice tone="error" condition={failure} />}
       <ActionButton
         variant="secondary"
         icon="watch"
         label="Connect your watch"
         disabled={isPending}
-        onPress={connect}
+        onPress={startConnection}
       />
     </>
   );

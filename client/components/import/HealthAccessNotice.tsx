@@ -1,46 +1,26 @@
 import type { ReactNode } from 'react';
 
-import { InlineNotice } from '@/components/ui/InlineNotice';
 import { useReportedAction } from '@/hooks/useReportedAction';
-import { useAppContext, useSettings } from '@/store/selectors';
-import { useImportStatus } from '@/store/useImportStatus';
-import { useStorageQuery } from '@/store/useStorageQuery';
+import { useAppContext } from '@/store/selectors';
 import { disconnectHealthSource } from '@/usecases/import/connectHealthSource';
-import { isHealthAccessUnconfirmed } from '@/usecases/import/healthAccess';
 
-import { getConnectFailureMessage } from './connectionText';
+import { RemedyNotice } from './RemedyNotice';
+import { useAccessProblem } from './useAccessProblem';
 
-/** Offers the system settings when health access is denied, or may be. */
+/** Offers the remedy while import is on and the health store cannot be read, or may not be. */
 export function HealthAccessNotice(): ReactNode {
   const context = useAppContext();
-  const { healthSource, systemSettings } = context.services;
-  const storeName = healthSource.displayName;
-  const { healthImport, lastImportAt } = useSettings();
-  const isDenied = useImportStatus((status) => status.failure === 'denied');
-  const query = useStorageQuery(isHealthAccessUnconfirmed);
-  const isUnconfirmed = lastImportAt !== null && query.status === 'ready' && query.data;
+  const problem = useAccessProblem();
   const turnOffImport = useReportedAction('disconnectHealthSource', () =>
     disconnectHealthSource(context),
   );
-  const openSettings = useReportedAction(
-    'openHealthSettings',
-    () => systemSettings.openHealthSettings(),
-    `The settings could not be opened. Look for ${storeName} in your phone’s settings.`,
-  );
 
-  if (!healthImport || !(isDenied || isUnconfirmed)) return null;
+  if (!problem) return null;
   return (
-    <InlineNotice
-      tone={isDenied ? 'warning' : 'info'}
-      message={
-        isDenied
-          ? getConnectFailureMessage('denied', storeName)
-          : `No workouts have arrived from ${storeName} yet. If you expected some, check that Briskweek is allowed to read them.`
-      }
-      actions={[
-        { label: 'Open settings', onPress: openSettings },
-        { label: 'Turn off import', onPress: turnOffImport },
-      ]}
+    <RemedyNotice
+      condition={problem}
+      tone={problem === 'unconfirmed' ? 'info' : 'warning'}
+      actions={[{ label: 'Turn off import', onPress: turnOffImport }]}
     />
   );
 }

@@ -13,13 +13,7 @@ import { useImportStatus } from '@/store/useImportStatus';
 import type { ImportFailure } from '@/usecases/import/importQueue';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
 
-const SUCCESS_MESSAGE = 'Check finished';
-const FAILURE_MESSAGES: Record<ImportFailure, string> = {
-  denied: 'Checks will start again when you allow access.',
-  'query-error': 'The latest check did not finish. Nothing is lost, and Briskweek will try again.',
-  'storage-error':
-    'The latest check could not be saved. Your phone may be short of space. Briskweek will try again.',
-};
+import { getCheckResultMessage } from './importText';
 
 function formatLastCheck(lastImportAt: string | null, today: string): string {
   if (lastImportAt === null) return 'Not checked yet';
@@ -30,28 +24,29 @@ function formatLastCheck(lastImportAt: string | null, today: string): string {
 
 export function ImportStatusCard(): ReactNode {
   const context = useAppContext();
+  const storeName = context.services.healthSource.displayName;
   const lastCheckText = formatLastCheck(useSettings().lastImportAt, useToday());
   const isRunning = useImportStatus((status) => status.isRunning);
   const failure = useImportStatus((status) => status.failure);
   // A requested check that finds nothing would otherwise have no visible or spoken result.
-  const [resultText, setResultText] = useState<string | null>(null);
+  const [lastCheck, setLastCheck] = useState<{ failure: ImportFailure | null } | null>(null);
+  const resultText = lastCheck && getCheckResultMessage(lastCheck.failure, storeName);
   useAnnouncement(resultText);
 
   async function runCheck(): Promise<void> {
-    setResultText(null);
-    const result = await importWorkouts(context);
-    setResultText(result ? FAILURE_MESSAGES[result] : SUCCESS_MESSAGE);
+    setLastCheck(null);
+    setLastCheck({ failure: await importWorkouts(context, 'user') });
   }
 
   return (
     <SectionCard>
-      {failure && <InlineNotice message={FAILURE_MESSAGES[failure]} />}
+      {failure && <InlineNotice message={getCheckResultMessage(failure, storeName)} />}
       <ListRow
-        title={context.services.healthSource.displayName}
+        title={storeName}
         subtitle={isRunning ? 'Checking for workouts…' : lastCheckText}
         value={<TextButton label="Check now" onPress={runCheck} />}
       >
-        {resultText === SUCCESS_MESSAGE && !failure && !isRunning && (
+        {lastCheck?.failure === null && !failure && !isRunning && (
           <AppText aria-live="polite" variant="captionStrong">
             {resultText}
           </AppText>

@@ -4,19 +4,26 @@ import { InlineNotice } from '@/components/ui/InlineNotice';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useReportedAction } from '@/hooks/useReportedAction';
 import { useAppContext, useSettings } from '@/store/selectors';
-import { useNotificationAccess } from '@/store/useNotificationAccess';
+import { usePermissionStates } from '@/store/usePermissionStates';
 import { disconnectHealthSource } from '@/usecases/import/connectHealthSource';
-import { enableNotifications } from '@/usecases/import/enableNotifications';
-import { updateSettings } from '@/usecases/profile/updateSettings';
+import {
+  openNotificationSettings,
+  setNotificationsEnabled,
+} from '@/usecases/import/notificationChoice';
+import type { PermissionStates } from '@/usecases/import/permissionStates';
 
 import { HealthAccessNotice } from './HealthAccessNotice';
+import { RemedyNotice } from './RemedyNotice';
+import { useAccessProblem } from './useAccessProblem';
 import { useHealthConnection } from './useHealthConnection';
 
-function HealthImportToggle(): ReactNode {
+function HealthImportToggle({ hasBackgroundAccess }: PermissionStates): ReactNode {
   const context = useAppContext();
+  const storeName = context.services.healthSource.displayName;
   const { healthImport } = useSettings();
-  const { connect, errorMessage } = useHealthConnection();
-  const disconnect = useReportedAction('disconnectHealthSource', () =>
+  const accessProblem = useAccessProblem();
+  const { startConnection, failure } = useHealthConnection();
+  const turnOffImport = useReportedAction('disconnectHealthSource', () =>
     disconnectHealthSource(context),
   );
   return (
@@ -24,27 +31,30 @@ function HealthImportToggle(): ReactNode {
       <ToggleRow
         icon="watch"
         title="Import workouts"
-        subtitle={`From your watch, through ${context.services.healthSource.displayName}`}
+        subtitle={`From your watch, through ${storeName}`}
         isOn={healthImport}
-        onChange={(isOn) => (isOn ? connect() : disconnect())}
+        onChange={(isOn) => (isOn ? startConnection() : turnOffImport())}
       />
-      {errorMessage && !healthImport && <InlineNotice tone="error" message={errorMessage} />}
+      {failure && !healthImport && <RemedyNotice tone="error" condition={failure} />}
       <HealthAccessNotice />
+      {healthImport && !accessProblem && hasBackgroundAccess === false && (
+        <RemedyNotice condition="foreground-only" />
+      )}
     </>
   );
 }
 
-function NotificationToggle(): ReactNode {
+function NotificationToggle({ notificationAccess }: PermissionStates): ReactNode {
   const context = useAppContext();
   const { notify } = useSettings();
-  const access = useNotificationAccess();
-  const isBlocked = access === 'denied' || (notify && access === 'undetermined');
-  const setNotify = useReportedAction('setNotifications', (isOn: boolean) =>
-    isOn ? enableNotifications(context) : updateSettings(context, { notify: false }),
+  const isBlocked =
+    notificationAccess === 'denied' || (notify && notificationAccess === 'undetermined');
+  const setEnabled = useReportedAction('setNotificationsEnabled', (isOn: boolean) =>
+    setNotificationsEnabled(context, isOn),
   );
   const openSettings = useReportedAction(
     'openNotificationSettings',
-    () => context.services.systemSettings.openNotificationSettings(),
+    () => openNotificationSettings(context),
     'The settings could not be opened. Look for Briskweek in your phone’s settings.',
   );
   return (
@@ -54,7 +64,7 @@ function NotificationToggle(): ReactNode {
         title="Notifications"
         subtitle="Your total and zone after each imported workout"
         isOn={notify && !isBlocked}
-        onChange={setNotify}
+        onChange={setEnabled}
       />
       {isBlocked && (
         <InlineNotice
@@ -68,10 +78,11 @@ function NotificationToggle(): ReactNode {
 
 /** The Settings rows for import and notifications. Render it in a `SectionCard`. */
 export function ImportToggles(): ReactNode {
+  const permissionStates = usePermissionStates();
   return (
     <>
-      <HealthImportToggle />
-      <NotificationToggle />
+      <HealthImportToggle {...permissionStates} />
+      <NotificationToggle {...permissionStates} />
     </>
   );
 }

@@ -1,29 +1,37 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppContext } from '@/store/selectors';
 import { connectHealthSource } from '@/usecases/import/connectHealthSource';
 
-import { getConnectFailureMessage } from './connectionText';
+export type ConnectFailure = 'unavailable' | 'update-required' | 'error';
 
 interface HealthConnection {
-  connect: () => Promise<void>;
+  startConnection: () => Promise<void>;
   isPending: boolean;
-  /** Why the last attempt left import off. */
-  errorMessage: string | null;
+  /** Why the last attempt left import off. `HealthAccessNotice` reports a denial. */
+  failure: ConnectFailure | null;
 }
 
 export function useHealthConnection(
   onImportEnabled?: () => void | Promise<void>,
 ): HealthConnection {
   const context = useAppContext();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const { runAction, isPending } = useAsyncAction('connectHealthSource', async () => {
-    setErrorMessage(null);
-    const outcome = await connectHealthSource(context).catch(() => 'error' as const);
-    // HealthAccessNotice reports a denial for as long as it lasts.
-    if (outcome === 'connected' || outcome === 'denied') return onImportEnabled?.();
-    setErrorMessage(getConnectFailureMessage(outcome, context.services.healthSource.displayName));
+  const [storeFailure, setStoreFailure] = useState<ConnectFailure | null>(null);
+  const { runAction, isPending, hasFailed } = useAsyncAction('connectHealthSource', async () => {
+    setStoreFailure(null);
+    const outcome = await connectHealthSource(context);
+    if (outcome === 'connected' || outcome === 'denied') await onImportEnabled?.();
+    else setStoreFailure(outcome);
   });
-  return { connect: runAction, isPending, errorMessage };
+
+  // The health store can be installed by the time the user returns to the app.
+  useEffect(() => {
+    if (storeFailure !== 'update-required') return;
+    const subscription = AppState.addEventListener('change', () => setStoreFailure(null));
+    return () => subscription.remove();
+  }, [storeFailure]);
+
+  return { startConnection: runAction, isPending, failure: hasFailed ? 'error' : storeFailure };
 }

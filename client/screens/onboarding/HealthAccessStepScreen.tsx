@@ -1,5 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
+import { HealthAccessNotice } from '@/components/import/HealthAccessNotice';
+import { RemedyNotice } from '@/components/import/RemedyNotice';
+import { useAccessProblem } from '@/components/import/useAccessProblem';
 import { useHealthConnection } from '@/components/import/useHealthConnection';
 import { HealthAccessFacts } from '@/components/onboarding/HealthAccessFacts';
 import { useOnboardingFlow } from '@/components/onboarding/OnboardingFlowProvider';
@@ -26,29 +30,32 @@ export function HealthAccessStepScreen({
     if (navigation.isFocused()) await completion.runAction();
   });
   const isConnected = useSettings().healthImport && !connection.isPending;
+  const isAccessBlocked = useAccessProblem() !== null || connection.failure !== null;
+  const introduction = isConnected
+    ? 'Import is on. You can turn it off in Settings.'
+    : 'No watch? Skip this step and add workouts by hand. You can connect later in Settings.';
+
+  // The failure is in the scrolling content: with large text, a pinned one would cover the page.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (connection.failure) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [connection.failure]);
 
   return (
     <StepLayout
       title="Connect your watch"
-      introduction={
-        isConnected
-          ? 'Import is on. You can turn it off in Settings.'
-          : 'No watch? Skip this step and add workouts by hand. You can connect later in Settings.'
-      }
+      introduction={isAccessBlocked ? undefined : introduction}
+      scrollRef={scrollRef}
       footer={
         <>
           <FieldError
-            message={
-              completion.hasFailed
-                ? 'That could not be saved. Please try again.'
-                : connection.errorMessage
-            }
+            message={completion.hasFailed ? 'That could not be saved. Please try again.' : null}
           />
           {!isConnected && (
             <ActionButton
               label="Connect"
               disabled={connection.isPending}
-              onPress={connection.connect}
+              onPress={connection.startConnection}
             />
           )}
           <ActionButton
@@ -59,8 +66,10 @@ export function HealthAccessStepScreen({
         </>
       }
     >
+      {connection.failure && <RemedyNotice tone="error" condition={connection.failure} />}
+      <HealthAccessNotice />
       <SectionCard>
-        <HealthAccessFacts storeName={storeName} />
+        <HealthAccessFacts storeName={storeName} isAccessBlocked={isAccessBlocked} />
       </SectionCard>
     </StepLayout>
   );

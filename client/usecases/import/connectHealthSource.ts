@@ -1,10 +1,10 @@
-import { getSettings } from '@/db/settingsRepository';
+import { getDeviceDate } from '@/domain/calendar/dates';
 import type { HealthAvailability } from '@/services/health/types';
 import type { AppContext } from '@/usecases/appContext';
-import { updateSettings } from '@/usecases/profile/updateSettings';
 
-import { enableNotifications } from './enableNotifications';
+import { disableImport, enableImport } from './importState';
 import { importWorkouts } from './importWorkouts';
+import { offerNotifications } from './notificationChoice';
 
 export type ConnectOutcome = 'connected' | 'denied' | Exclude<HealthAvailability, 'available'>;
 
@@ -18,17 +18,15 @@ export async function connectHealthSource(context: AppContext): Promise<ConnectO
   if (availability !== 'available') return availability;
 
   const isDenied = (await healthSource.requestPermission()) === 'denied';
-  // A reconnection keeps the user's choice about notifications.
-  const { lastImportAt, lastImportAnchor } = await context.storage.read(getSettings);
-  const isFirstConnection = lastImportAt === null && lastImportAnchor === null;
-  if (!isDenied && isFirstConnection) await enableNotifications(context).catch(() => undefined);
-  await updateSettings(context, { healthImport: true, lastImportAt: null });
-  void importWorkouts(context);
+  // The prompt comes before any import can start, so that the backfill's summary is delivered.
+  if (!isDenied) await offerNotifications(context);
+  await context.storage.write(enableImport);
+  void importWorkouts(context, 'user');
   return isDenied ? 'denied' : 'connected';
 }
 
-/** Keeps the workouts and the anchor, so that a reconnection reads what was missed. */
 export async function disconnectHealthSource(context: AppContext): Promise<void> {
-  await updateSettings(context, { healthImport: false });
+  const today = getDeviceDate(context.services.clock.getCurrentTime());
+  await context.storage.write((orm) => disableImport(orm, today));
   context.importQueue.cancelImports();
 }

@@ -1,17 +1,43 @@
 import { getSettings } from '@/db/settingsRepository';
+import { MS_PER_MINUTE } from '@/domain/calendar/dates';
+import { refreshDeviceTimeZone } from '@/domain/calendar/timeZone';
+import { withTimeout } from '@/services/timeout';
 import type { AppServices } from '@/services/types';
 import { getAppContext, type AppContext } from '@/usecases/appContext';
 
 import { importWorkouts } from './importWorkouts';
 
+/** Android schedules the next task only after this one settles, and stops a job at 10 minutes. */
+const BACKGROUND_IMPORT_TIMEOUT_MS = 5 * MS_PER_MINUTE;
+
+/** Resolves false after a fault; never rejects. */
+async function runBackgroundImport(
+  context: AppContext,
+  trigger: 'health-store' | 'periodic-task',
+): Promise<boolean> {
+  try {
+    refreshDeviceTimeZone();
+    const pendingImport = importWorkouts(context, trigger);
+    const failure = await withTimeout(pendingImport, BACKGROUND_IMPORT_TIMEOUT_MS);
+    return failure === null || failure === 'deferred';
+  } catch (error) {
+    context.services.diagnostics.recordEvent({ operation: 'runBackgroundImport', trigger, error });
+    return false;
+  }
+}
+
 /** Makes the background triggers match `settings.healthImport`. Unreadable storage changes nothing. */
 export async function synchronizeImportTriggers(context: AppContext): Promise<void> {
-  const { storage, triggerRegistry } = context;
-  const settings = await storage.read(getSettings).catch(() => null);
-  if (!settings) return;
-  await (settings.healthImport
-    ? triggerRegistry.registerTriggers(async () => void (await importWorkouts(context)))
-    : triggerRegistry.unregisterTriggers());
+  const { services, storage, triggerRegistry } = context;
+  try {
+    const { healthImport } = await storage.read(getSettings);
+    if (!healthImport) return await triggerRegistry.unregisterTriggers();
+    await triggerRegistry.registerTriggers(async () => {
+      await runBackgroundImport(context, 'health-store');
+    });
+  } catch (error) {
+    services.diagnostics.recordEvent({ operation: 'synchronizeImportTriggers', error });
+  }
 }
 
 /**
@@ -20,10 +46,7 @@ export async function synchronizeImportTriggers(context: AppContext): Promise<vo
  */
 export function startImportTriggers(services: AppServices): void {
   const context = getAppContext(services);
-  services.backgroundScheduler.defineTask(async () => {
-    const failure = await importWorkouts(context);
-    if (failure) throw new Error(`importWorkouts failed: ${failure}`);
-  });
+  services.backgroundScheduler.defineTask(() => runBackgroundImport(context, 'periodic-task'));
   context.storage.subscribe(() => void synchronizeImportTriggers(context));
   void synchronizeImportTriggers(context);
 }

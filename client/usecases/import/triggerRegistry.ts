@@ -4,36 +4,43 @@ import { settlePlatformCall } from '@/usecases/platformCall';
 
 /** Registers background delivery and the periodic task. Neither method rejects. */
 export interface TriggerRegistry {
-  registerTriggers(onTrigger: () => Promise<void>): Promise<void>;
+  registerTriggers(onStoreChange: () => Promise<void>): Promise<void>;
   unregisterTriggers(): Promise<void>;
 }
+
+type CallsByOperation = Record<string, Promise<void>>;
 
 export function createTriggerRegistry({
   healthSource,
   backgroundScheduler,
+  diagnostics,
 }: AppServices): TriggerRegistry {
   const enqueueTask = createTaskQueue();
   /** Null at launch and after a failed call, so that the next request reaches the platform. */
   let isRegistered: boolean | null = null;
 
-  function applyState(shouldRegister: boolean, startCalls: () => Promise<void>[]): Promise<void> {
+  function applyState(shouldRegister: boolean, startCalls: () => CallsByOperation): Promise<void> {
     return enqueueTask(async () => {
       if (isRegistered === shouldRegister) return;
-      const results = await Promise.all(startCalls().map(settlePlatformCall));
+      const results = await Promise.all(
+        Object.entries(startCalls()).map(([operation, call]) =>
+          settlePlatformCall(call, operation, diagnostics),
+        ),
+      );
       isRegistered = results.every(Boolean) ? shouldRegister : null;
     });
   }
 
   return {
-    registerTriggers: (onTrigger) =>
-      applyState(true, () => [
-        healthSource.subscribeBackground(onTrigger),
-        backgroundScheduler.registerTask(),
-      ]),
+    registerTriggers: (onStoreChange) =>
+      applyState(true, () => ({
+        subscribeBackground: healthSource.subscribeBackground(onStoreChange),
+        registerTask: backgroundScheduler.registerTask(),
+      })),
     unregisterTriggers: () =>
-      applyState(false, () => [
-        healthSource.unsubscribeBackground(),
-        backgroundScheduler.unregisterTask(),
-      ]),
+      applyState(false, () => ({
+        unsubscribeBackground: healthSource.unsubscribeBackground(),
+        unregisterTask: backgroundScheduler.unregisterTask(),
+      })),
   };
 }
