@@ -12,8 +12,11 @@ interface DeviceState {
   notificationAccess: NotificationAccess;
   isSharingAvailable: boolean;
   isKeychainLocked: boolean;
+  failedLaunchCount: number;
+  /** The preview keeps only the current generation and its key. */
+  databaseGeneration: number | null;
   databaseKey: string | null;
-  hasDatabase: boolean;
+  isDatabaseCorrupt: boolean;
 }
 
 /** What the simulated operating system displays. */
@@ -34,8 +37,10 @@ export const useDeviceState = create<DeviceState>(() => ({
   notificationAccess: 'undetermined',
   isSharingAvailable: true,
   isKeychainLocked: false,
+  failedLaunchCount: 0,
+  databaseGeneration: null,
   databaseKey: null,
-  hasDatabase: false,
+  isDatabaseCorrupt: false,
   ...JSON.parse(localStorage.getItem(DEVICE_STATE_KEY) ?? '{}'),
 }));
 

@@ -1,58 +1,90 @@
-import type { DatabaseDriver, SqlConnection } from '@/services/database/types';
+import { hasSqliteCode, type DatabaseDriver, type SqlConnection } from '@/services/database/types';
 import type { KeyStore } from '@/services/keyStore/types';
 
+import { isCorruptionError } from './corruption';
+import { migrateSchema, readFormatVersion } from './migrateSchema';
 import { MIGRATIONS } from './migrations';
-import { runTransaction } from './transaction';
 
-export type OpenFailure = 'key-unavailable' | 'unreadable' | 'newer-schema';
+const BUSY_TIMEOUT_MS = 3_000;
+
+/** 'unreadable' is a wrong key or a corrupt first page, which SQLCipher cannot distinguish. */
+export type OpenFailure =
+  'key-unavailable' | 'key-missing' | 'unreadable' | 'empty-file' | 'corrupt' | 'newer-schema';
 
 export class DatabaseOpenError extends Error {
   override name = 'DatabaseOpenError';
-  readonly reason: OpenFailure;
+  readonly code: OpenFailure;
 
-  constructor(reason: OpenFailure, cause?: unknown) {
-    super(`Cannot open the database: ${reason}`, { cause });
-    this.reason = reason;
+  constructor(code: OpenFailure, cause?: unknown) {
+    super(`Cannot open the database: ${code}`, { cause });
+    this.code = code;
   }
 }
 
-/** Never replaces a stored key: one wrong answer from `hasDatabase` would lose all data. */
-async function resolveKey(keyStore: KeyStore, driver: DatabaseDriver): Promise<string> {
-  const key = await keyStore.readKey().catch((error: unknown) => {
+export interface StorageServices {
+  keyStore: KeyStore;
+  databaseDriver: DatabaseDriver;
+}
+
+/** Returns -1 when no database file exists. */
+export async function findCurrentGeneration(driver: DatabaseDriver): Promise<number> {
+  return Math.max(-1, ...(await driver.listGenerations()));
+}
+
+function readKey(keyStore: KeyStore, generation: number): Promise<string | null> {
+  return keyStore.readKey(generation).catch((error: unknown) => {
     throw new DatabaseOpenError('key-unavailable', error);
   });
-  if (key !== null) return key;
-  if (await driver.hasDatabase()) throw new DatabaseOpenError('unreadable');
-  return keyStore.createKey();
 }
 
-async function migrateSchema(connection: SqlConnection): Promise<void> {
-  const rows = await connection.executeQuery('PRAGMA user_version', []).catch((error: unknown) => {
-    throw new DatabaseOpenError('unreadable', error);
+/** Creates a file at the current format version. It exists only once `populate` has resolved. */
+export async function createGeneration<T>(
+  { keyStore, databaseDriver }: StorageServices,
+  generation: number,
+  populate: (connection: SqlConnection) => Promise<T>,
+): Promise<T> {
+  // A stored key is never replaced: one wrong result of `listGenerations` would lose all data.
+  const key = (await readKey(keyStore, generation)) ?? (await keyStore.createKey(generation));
+  return databaseDriver.createDatabase(key, generation, async (connection) => {
+    await migrateSchema(connection, 0);
+    return populate(connection);
   });
-  const storedVersion = Number(rows[0]?.[0]);
-  if (storedVersion > MIGRATIONS.length) throw new DatabaseOpenError('newer-schema');
-  for (const [version, { script, migrateRows }] of MIGRATIONS.entries()) {
-    if (version < storedVersion) continue;
-    await runTransaction(connection, async () => {
-      await connection.executeScript(script);
-      await migrateRows?.(connection);
-      await connection.executeScript(`PRAGMA user_version = ${version + 1}`);
-    });
-  }
+}
+
+/** Returns a keyed connection that has not read the file yet. */
+export async function openGeneration(
+  { keyStore, databaseDriver }: StorageServices,
+  generation: number,
+): Promise<SqlConnection> {
+  const key = await readKey(keyStore, generation);
+  if (key === null) throw new DatabaseOpenError('key-missing');
+  return databaseDriver.openDatabase(key, generation);
+}
+
+async function prepareConnection(connection: SqlConnection): Promise<void> {
+  await connection.executeScript(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
+  const formatVersion = await readFormatVersion(connection).catch((error: unknown) => {
+    throw hasSqliteCode(error, 'SQLITE_NOTADB')
+      ? new DatabaseOpenError('unreadable', error)
+      : error;
+  });
+  // A file gets its name after its first migration, so version 0 means that it was truncated.
+  if (formatVersion === 0) throw new DatabaseOpenError('empty-file');
+  if (formatVersion > MIGRATIONS.length) throw new DatabaseOpenError('newer-schema');
+  await migrateSchema(connection, formatVersion);
 }
 
 /** Returns a keyed connection at the current format version. A failure changes no stored data. */
-export async function openConnection(
-  keyStore: KeyStore,
-  driver: DatabaseDriver,
-): Promise<SqlConnection> {
-  const connection = await driver.openDatabase(await resolveKey(keyStore, driver));
+export async function openConnection(services: StorageServices): Promise<SqlConnection> {
+  const generation = await findCurrentGeneration(services.databaseDriver);
+  if (generation < 0) await createGeneration(services, 0, async () => undefined);
+  const connection = await openGeneration(services, Math.max(generation, 0));
   try {
-    await migrateSchema(connection);
+    await prepareConnection(connection);
     return connection;
   } catch (error) {
+    const isCorrupt = await isCorruptionError(error, connection);
     await connection.close();
-    throw error;
+    throw isCorrupt ? new DatabaseOpenError('corrupt', error) : error;
   }
 }

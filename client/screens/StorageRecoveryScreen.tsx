@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { DeleteAllDialog } from '@/components/settings/DeleteAllDialog';
+import { FAILURE_CONTENT } from '@/components/startup/failureContent';
 import { ActionButton } from '@/components/ui/ActionButton';
-import type { IconName } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { InlineNotice } from '@/components/ui/InlineNotice';
@@ -10,34 +10,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { useAppState } from '@/store/selectors';
-import type { StorageFailure } from '@/usecases/lifecycle/loadSnapshot';
-
-const FAILURE_CONTENT: Record<StorageFailure, { icon: IconName; title: string; advice: string }> = {
-  'key-unavailable': {
-    icon: 'lock-outline',
-    title: 'Your data is locked for now',
-    advice:
-      'Your phone did not hand over the key that protects your workouts. Unlock or restart your phone, then try again.',
-  },
-  unreadable: {
-    icon: 'database-alert-outline',
-    title: 'Your data cannot be opened',
-    advice:
-      'The file is damaged or its key is missing, which can happen after a move to a new phone. If trying again does not help, you can delete it and start again.',
-  },
-  'newer-schema': {
-    icon: 'update',
-    title: 'Please update Briskweek',
-    advice:
-      'Your workouts were saved by a newer version of the app. Install the latest version to open them.',
-  },
-  'storage-error': {
-    icon: 'harddisk',
-    title: 'Storage is not available',
-    advice:
-      'Your phone may be out of space. Free some space or restart your phone, then try again.',
-  },
-};
+import { isPermanentFailure, type StorageFailure } from '@/usecases/lifecycle/storageFailure';
 
 export function StorageRecoveryScreen({ failure }: { failure: StorageFailure }): ReactNode {
   const refreshSnapshot = useAppState((state) => state.refreshSnapshot);
@@ -62,7 +35,7 @@ export function StorageRecoveryScreen({ failure }: { failure: StorageFailure }):
         <AppText color="textMuted">Nothing has been changed or deleted.</AppText>
       </SectionCard>
       <ActionButton icon="refresh" label="Try again" onPress={retryOpen} />
-      {failure === 'unreadable' && (
+      {isPermanentFailure(failure) && (
         <ActionButton
           variant="danger"
           label="Delete and start again"

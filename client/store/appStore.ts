@@ -1,11 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppContext } from '@/usecases/appContext';
-import {
-  loadSnapshot,
-  type AppSnapshot,
-  type StorageFailure,
-} from '@/usecases/lifecycle/loadSnapshot';
+import { createKeyFailureTracker } from '@/usecases/lifecycle/keyFailureTracker';
+import { loadSnapshot, type AppSnapshot } from '@/usecases/lifecycle/loadSnapshot';
+import type { StorageFailure } from '@/usecases/lifecycle/storageFailure';
 
 export interface AppState {
   context: AppContext;
@@ -13,22 +11,31 @@ export interface AppState {
   snapshot: AppSnapshot | null;
   /** The failure of the latest load. The previous snapshot is kept, so open forms stay mounted. */
   failure: StorageFailure | null;
+  /** Can be true without a `failure`, when the corrupt page holds nothing of the snapshot. */
+  isStorageCorrupt: boolean;
   refreshSnapshot: () => Promise<void>;
 }
 
 export type AppStore = StoreApi<AppState>;
 
 export function createAppStore(context: AppContext): AppStore {
+  const trackKeyFailure = createKeyFailureTracker(context);
   let latestRequestId = 0;
   return createStore<AppState>((setState) => ({
     context,
     snapshot: null,
     failure: null,
+    isStorageCorrupt: false,
     async refreshSnapshot() {
       const requestId = ++latestRequestId;
       const result = await loadSnapshot(context);
+      const failure = await trackKeyFailure(result.ok ? null : result.error);
       if (requestId !== latestRequestId) return;
-      setState(result.ok ? { snapshot: result.value, failure: null } : { failure: result.error });
+      setState({
+        ...(result.ok && { snapshot: result.value }),
+        failure,
+        isStorageCorrupt: context.storage.isCorrupt(),
+      });
     },
   }));
 }

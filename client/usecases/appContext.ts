@@ -18,7 +18,7 @@ const contextsByServices = new WeakMap<AppServices, AppContext>();
 export function getAppContext(services: AppServices): AppContext {
   const context = contextsByServices.get(services) ?? {
     services,
-    storage: createStorage(services.keyStore, services.databaseDriver),
+    storage: createStorage(services),
     importQueue: createImportQueue(),
     triggerRegistry: createTriggerRegistry(services),
   };

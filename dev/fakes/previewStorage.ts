@@ -1,53 +1,90 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
+import { requireValue } from '@/domain/requireValue';
 import { createExpoSqliteConnection } from '@/services/database/expoSqliteConnection';
-import type { DatabaseDriver } from '@/services/database/types';
+import { openMemoryDatabase } from '@/services/database/openMemoryDatabase';
+import { SqliteError, type DatabaseDriver } from '@/services/database/types';
+import { formatGenerationName } from '@/services/generationName';
 import type { KeyStore } from '@/services/keyStore/types';
 
 import { useDeviceState } from '../deviceState';
 
-const DATABASE_NAME = 'briskweek.db';
 const WORKOUT_WRITE_PATTERN = /^(insert into|update|delete from) "workouts"/;
+/** The simulated corrupt page belongs to the index of workouts by date. */
+const DATE_INDEX_READ_PATTERN = /"workouts"\."localDate" between/;
 
 let shouldFailNextWrite = false;
+let currentDatabase: SQLiteDatabase | undefined;
 
 export function failNextWrite(): void {
   shouldFailNextWrite = true;
 }
 
+export function serializeCurrentDatabase(): Promise<Uint8Array> {
+  return requireValue(currentDatabase, 'currentDatabase').serializeAsync();
+}
+
+function getFileName(generation: number): string {
+  return `${formatGenerationName('briskweek', generation)}.db`;
+}
+
+function throwSimulatedFault(sql: string): void {
+  if (shouldFailNextWrite && WORKOUT_WRITE_PATTERN.test(sql)) {
+    shouldFailNextWrite = false;
+    throw new SqliteError('SQLITE_FULL', 'Simulated write failure');
+  }
+  if (useDeviceState.getState().isDatabaseCorrupt && DATE_INDEX_READ_PATTERN.test(sql)) {
+    throw new SqliteError('SQLITE_CORRUPT', 'Simulated corrupt page');
+  }
+}
+
 /** expo-sqlite on web has no encryption, so this driver ignores the key. */
 export const previewDatabaseDriver: DatabaseDriver = {
-  hasDatabase: async () => useDeviceState.getState().hasDatabase,
-  async openDatabase() {
-    const connection = createExpoSqliteConnection(await openDatabaseAsync(DATABASE_NAME));
-    useDeviceState.setState({ hasDatabase: true });
+  async listGenerations() {
+    const { databaseGeneration } = useDeviceState.getState();
+    return databaseGeneration === null ? [] : [databaseGeneration];
+  },
+  async openDatabase(_key, generation) {
+    currentDatabase = await openDatabaseAsync(getFileName(generation));
+    const connection = createExpoSqliteConnection(currentDatabase);
     return {
       ...connection,
       async executeQuery(sql, parameters) {
-        if (shouldFailNextWrite && WORKOUT_WRITE_PATTERN.test(sql)) {
-          shouldFailNextWrite = false;
-          throw new Error('Simulated write failure');
-        }
+        throwSimulatedFault(sql);
         return connection.executeQuery(sql, parameters);
       },
     };
   },
-  async deleteDatabase() {
-    await deleteDatabaseAsync(DATABASE_NAME);
-    useDeviceState.setState({ hasDatabase: false });
+  async createDatabase(_key, generation, initialize) {
+    await deleteDatabaseAsync(getFileName(generation));
+    const connection = createExpoSqliteConnection(await openDatabaseAsync(getFileName(generation)));
+    const result = await initialize(connection).finally(() => connection.close());
+    useDeviceState.setState({ databaseGeneration: generation, isDatabaseCorrupt: false });
+    // The file system of expo-sqlite on web holds only six files.
+    if (generation > 0) await deleteDatabaseAsync(getFileName(generation - 1));
+    return result;
   },
+  async deleteDatabase(generation) {
+    await deleteDatabaseAsync(getFileName(generation));
+    useDeviceState.setState({ databaseGeneration: null });
+  },
+  openMemoryDatabase,
 };
 
 export const previewKeyStore: KeyStore = {
-  async readKey() {
-    const { isKeychainLocked, databaseKey } = useDeviceState.getState();
+  async readKey(generation) {
+    const { isKeychainLocked, databaseKey, databaseGeneration } = useDeviceState.getState();
+    if (generation !== (databaseGeneration ?? 0)) return null;
     if (isKeychainLocked) throw new Error('Simulated keychain failure');
     return databaseKey;
   },
   async createKey() {
     const databaseKey = '0'.repeat(64);
-    useDeviceState.setState({ databaseKey });
+    useDeviceState.setState({ databaseKey, isKeychainLocked: false });
     return databaseKey;
   },
   deleteKey: async () => useDeviceState.setState({ databaseKey: null }),
+  readFailedLaunchCount: async () => useDeviceState.getState().failedLaunchCount,
+  writeFailedLaunchCount: async (failedLaunchCount) =>
+    useDeviceState.setState({ failedLaunchCount }),
 };

@@ -7,6 +7,7 @@ import { insertWorkouts } from '@/db/workoutRepository';
 import { getAppContext } from '@/usecases/appContext';
 import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
 
+import { copyFormatFixture } from './formatFixtures';
 import { createSampleWorkout, createWorkoutHistory } from '../../dev/scenarios/sampleData';
 import { openUnkeyedConnection } from '../support/sqlCipherFileDriver';
 import {
@@ -82,7 +83,8 @@ describe('start-up', () => {
   });
 
   it.each([
-    ['a lost key', 'unreadable', (directory) => rmSync(getKeyPath(directory))],
+    ['an emptied file', 'empty-file', (directory) => truncateSync(getDatabasePath(directory))],
+    ['a lost key', 'key-missing', (directory) => rmSync(getKeyPath(directory))],
     [
       'a wrong key',
       'unreadable',
@@ -95,13 +97,13 @@ describe('start-up', () => {
     ],
     [
       'a file without its last page',
-      'unreadable',
+      'corrupt',
       (directory) =>
         truncateSync(getDatabasePath(directory), statSync(getDatabasePath(directory)).size - 4096),
     ],
     [
-      'damaged data pages',
-      'unreadable',
+      'corrupt data pages',
+      'corrupt',
       (directory) =>
         writeFileSync(
           getDatabasePath(directory),
@@ -135,7 +137,7 @@ describe('start-up', () => {
   });
 
   it('reports a full disk during a migration, and migrates on retry', async () => {
-    const context = createContext(createTemporaryDirectory());
+    const context = createContext(copyFormatFixture(1));
     const sizeLimit = limitFileSize(context, 4);
     expect(await loadSnapshot(context)).toEqual({ ok: false, error: 'storage-error' });
     sizeLimit.mockRestore();

@@ -3,6 +3,7 @@ import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { createDiagnostics } from '@/services/diagnostics/createDiagnostics';
+import { formatGenerationName } from '@/services/generationName';
 
 import { createSqlCipherFileDriver } from './sqlCipherFileDriver';
 import { FakeHealthSource } from '../../dev/fakes/FakeHealthSource';
@@ -10,18 +11,24 @@ import { FakeHealthSource } from '../../dev/fakes/FakeHealthSource';
 /** A Thursday. */
 export const DEFAULT_TIME = '2027-01-07T12:00:00Z';
 
-export const getDatabasePath = (directory: string) => join(directory, 'briskweek.db');
-export const getKeyPath = (directory: string) => join(directory, 'key');
+export const getDatabasePath = (directory: string, generation = 0) =>
+  join(directory, `${formatGenerationName('briskweek', generation)}.db`);
+export const getKeyPath = (directory: string, generation = 0) =>
+  join(directory, formatGenerationName('key', generation));
 
-function createFileKeyStore(path: string) {
+function createFileKeyStore(directory: string) {
+  const launchCountPath = join(directory, 'key-failure-count');
+  const readOptionalFile = (path: string) => (existsSync(path) ? readFileSync(path, 'utf8') : null);
   return {
-    readKey: async () => (existsSync(path) ? readFileSync(path, 'utf8') : null),
-    async createKey() {
+    readKey: async (generation) => readOptionalFile(getKeyPath(directory, generation)),
+    async createKey(generation) {
       const key = randomBytes(32).toString('hex');
-      writeFileSync(path, key);
+      writeFileSync(getKeyPath(directory, generation), key);
       return key;
     },
-    deleteKey: async () => rmSync(path, { force: true }),
+    deleteKey: async (generation) => rmSync(getKeyPath(directory, generation), { force: true }),
+    readFailedLaunchCount: async () => Number(readOptionalFile(launchCountPath)),
+    writeFailedLaunchCount: async (count) => writeFileSync(launchCountPath, String(count)),
   };
 }
 
@@ -60,7 +67,7 @@ export function createTestServices(directory: string, currentTime = DEFAULT_TIME
     backgroundScheduler,
     reportExporter,
     healthSource: new FakeHealthSource(),
-    keyStore: createFileKeyStore(getKeyPath(directory)),
+    keyStore: createFileKeyStore(directory),
     databaseDriver: createSqlCipherFileDriver(getDatabasePath(directory)),
     idGenerator: { createId: () => randomUUID() },
   };

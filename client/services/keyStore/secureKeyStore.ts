@@ -1,22 +1,44 @@
 import { getRandomBytesAsync } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
+
+import { formatGenerationName } from '@/services/generationName';
 
 import type { KeyStore } from './types';
 
-const ITEM_NAME = 'databaseKey';
 const KEY_BYTE_COUNT = 32;
-const OPTIONS: SecureStore.SecureStoreOptions = {
-  // Readable during a background launch on a locked iPhone; never restored to another device.
-  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-};
+
+function getItemName(generation: number): string {
+  return formatGenerationName('databaseKey', generation);
+}
+
+function getItemOptions(generation: number): SecureStore.SecureStoreOptions {
+  return {
+    // Readable during a background launch on a locked iPhone; never restored to another device.
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    // Android has one Keystore entry per service, and a faulty entry must not affect a new key.
+    ...(generation > 0 && { keychainService: getItemName(generation) }),
+  };
+}
+
+function getLaunchCountFile(): File {
+  return new File(Paths.document, 'key-failure-count');
+}
 
 export const secureKeyStore: KeyStore = {
-  readKey: () => SecureStore.getItemAsync(ITEM_NAME, OPTIONS),
-  async createKey() {
+  readKey: (generation) =>
+    SecureStore.getItemAsync(getItemName(generation), getItemOptions(generation)),
+  async createKey(generation) {
     const bytes = await getRandomBytesAsync(KEY_BYTE_COUNT);
     const key = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
-    await SecureStore.setItemAsync(ITEM_NAME, key, OPTIONS);
+    await SecureStore.setItemAsync(getItemName(generation), key, getItemOptions(generation));
     return key;
   },
-  deleteKey: () => SecureStore.deleteItemAsync(ITEM_NAME, OPTIONS),
+  deleteKey: (generation) =>
+    SecureStore.deleteItemAsync(getItemName(generation), getItemOptions(generation)),
+  async readFailedLaunchCount() {
+    const file = getLaunchCountFile();
+    return (file.exists && Number(await file.text())) || 0;
+  },
+  writeFailedLaunchCount: async (launchCount) => getLaunchCountFile().write(String(launchCount)),
 };

@@ -1,5 +1,4 @@
-import type { Database } from '@/db/database';
-import { DatabaseOpenError, type OpenFailure } from '@/db/openConnection';
+import type { DatabaseAccess } from '@/db/database';
 import { findProfile } from '@/db/profileRepository';
 import { getSettings } from '@/db/settingsRepository';
 import { getDeviceDate } from '@/domain/calendar/dates';
@@ -12,6 +11,8 @@ import type { Clock } from '@/services/clock/types';
 import type { AppContext } from '@/usecases/appContext';
 import { readWeekOverview } from '@/usecases/week/loadWeekOverview';
 
+import { classifyStorageError, type StorageFailure } from './storageFailure';
+
 /** The stored data that stays in memory while the app runs. */
 export interface AppSnapshot {
   today: string;
@@ -21,10 +22,8 @@ export interface AppSnapshot {
   currentWeek: PlannedWeek | null;
 }
 
-export type StorageFailure = OpenFailure | 'storage-error';
-
 /** One queued operation, so that no other query or commit comes between its statements. */
-function readSnapshot(database: Database, clock: Clock): Promise<AppSnapshot> {
+function readSnapshot(database: DatabaseAccess, clock: Clock): Promise<AppSnapshot> {
   return database.read(async (orm) => {
     const [profile, settings] = await Promise.all([findProfile(orm), getSettings(orm)]);
     const today = getDeviceDate(clock.getCurrentTime());
@@ -34,13 +33,12 @@ function readSnapshot(database: Database, clock: Clock): Promise<AppSnapshot> {
   });
 }
 
-export function loadSnapshot(context: AppContext): Promise<Result<AppSnapshot, StorageFailure>> {
-  return context.storage.getDatabase().then(
-    (database) =>
-      readSnapshot(database, context.services.clock).then(createSuccess, () =>
-        createFailure('unreadable'),
-      ),
-    (error: unknown) =>
-      createFailure(error instanceof DatabaseOpenError ? error.reason : 'storage-error'),
-  );
+export function loadSnapshot({
+  services,
+  storage,
+}: AppContext): Promise<Result<AppSnapshot, StorageFailure>> {
+  return readSnapshot(storage, services.clock).then(createSuccess, (error: unknown) => {
+    services.diagnostics.recordEvent({ operation: 'loadSnapshot', error });
+    return createFailure(classifyStorageError(error, storage));
+  });
 }
