@@ -8,6 +8,7 @@ import { systemClock } from '@/services/clock/systemClock';
 import { createSqlCipherDriver } from '@/services/database/sqlCipherDriver';
 import { DateTimeDialog } from '@/services/dateTimePicker/DateTimeDialog';
 import { createDiagnostics } from '@/services/diagnostics/createDiagnostics';
+import { deviceDiagnosticsPlatform } from '@/services/diagnostics/deviceDiagnosticsPlatform';
 import { createDeviceHealthSource } from '@/services/health/deviceHealthSource';
 import { uuidGenerator } from '@/services/idGenerator/uuidGenerator';
 import { secureKeyStore } from '@/services/keyStore/secureKeyStore';
@@ -28,7 +29,7 @@ const services: AppServices = {
   dateTimePicker: { Dialog: DateTimeDialog },
   clock: systemClock,
   idGenerator: uuidGenerator,
-  diagnostics: createDiagnostics(systemClock),
+  diagnostics: createDiagnostics(systemClock, deviceDiagnosticsPlatform),
 };
 
 // App hides the splash screen when its first screen is ready.

@@ -80,7 +80,7 @@ async function replaceData({
   await synchronizeImportTriggers(context);
   await healthSource.addRecords(healthRecords);
   useDeviceState.setState({ notificationAccess: 'granted' });
-  await updateSettings(context, { notify: true });
+  await updateSettings(context, { notify: true, isNotifyChosen: true });
 }
 
 export const STARTUP_FAULTS = {
@@ -109,6 +109,7 @@ export interface DevControls {
   setHealthAccess(status: AccessStatus): Promise<void>;
   setNotificationAccess(status: AccessStatus): Promise<void>;
   setHealthAvailability(availability: HealthAvailability): Promise<void>;
+  setHealthBackgroundAccess(status: AccessStatus): Promise<void>;
   /** False simulates HealthKit, which reports a denied read as an empty store. */
   setHealthDenialReported(isReported: boolean): Promise<void>;
   setHealthQueryMode(mode: QueryMode): Promise<void>;
@@ -139,6 +140,10 @@ export const devControls: DevControls = {
     await devControls.enterForeground();
   },
   setHealthAvailability: async (availability) => void (healthSource.availability = availability),
+  async setHealthBackgroundAccess(status) {
+    healthSource.isBackgroundAccessGranted = status === 'granted';
+    await devControls.enterForeground();
+  },
   setHealthDenialReported: async (isReported) => void (healthSource.reportsDenial = isReported),
   setHealthQueryMode: async (mode) => healthSource.setQueryMode(mode),
   async updateSettings(changes) {

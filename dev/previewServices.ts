@@ -6,6 +6,7 @@ import type { AppServices } from '@/services/types';
 import { useDeviceState, useOverlayState } from './deviceState';
 import { FakeHealthSource } from './fakes/FakeHealthSource';
 import { PreviewDateTimeDialog } from './fakes/PreviewDateTimeDialog';
+import { previewDiagnosticsPlatform } from './fakes/previewDiagnosticsPlatform';
 import { previewNotifier } from './fakes/previewNotifier';
 import { previewReportExporter } from './fakes/previewReportExporter';
 import { previewScheduler } from './fakes/previewScheduler';
@@ -30,7 +31,7 @@ export const previewServices = {
   },
   dateTimePicker: { Dialog: PreviewDateTimeDialog },
   clock,
-  diagnostics: createDiagnostics(clock),
+  diagnostics: createDiagnostics(clock, previewDiagnosticsPlatform),
   idGenerator: uuidGenerator,
 } satisfies AppServices;
 

@@ -18,9 +18,9 @@ import {
 import { addCalendarDays, getLocalDate } from '@/domain/calendar/dates';
 import { addCalendarWeeks, getWeekEndDate } from '@/domain/calendar/weeks';
 import type { RecordHeader } from '@/domain/import/healthRecord';
+import type { WeightEntry, WeightUsage } from '@/domain/profile/weightEntry';
 import type { WorkoutDate } from '@/domain/week/tracking';
 import type { SummaryWorkout, TotalWorkout } from '@/domain/week/weekSummary';
-import type { WeightEntry, WeightUsage } from '@/domain/profile/weightEntry';
 import { scoreWorkout, type Workout } from '@/domain/workout/workout';
 import type { RecentWorkout } from '@/domain/workout/workoutSuggestions';
 
@@ -216,6 +216,16 @@ export async function listWorkoutsByExternalIds(
 }
 
 /** Includes hidden workouts. */
+/** Returns the time at which the newest imported row was stored. */
+export async function findLastImportedAt(orm: Orm): Promise<string | null> {
+  const { createdAt, source } = workoutTable;
+  const [row] = await orm
+    .select({ createdAt: max(createdAt) })
+    .from(workoutTable)
+    .where(eq(source, 'health'));
+  return row?.createdAt ?? null;
+}
+
 export async function hasImportedWorkout(orm: Orm): Promise<boolean> {
   const { id, source } = workoutTable;
   const rows = await orm.select({ id }).from(workoutTable).where(eq(source, 'health')).limit(1);

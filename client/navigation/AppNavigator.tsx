@@ -8,6 +8,7 @@ import { ActivityPickerScreen } from '@/screens/ActivityPickerScreen';
 import { ActivityTableScreen } from '@/screens/ActivityTableScreen';
 import { CalculationScreen } from '@/screens/CalculationScreen';
 import { ProfileEditorScreen } from '@/screens/ProfileEditorScreen';
+import { TechnicalDetailsScreen } from '@/screens/TechnicalDetailsScreen';
 import { WeekScreen } from '@/screens/WeekScreen';
 import { WorkoutDetailScreen } from '@/screens/WorkoutDetailScreen';
 import { WorkoutEditorScreen } from '@/screens/WorkoutEditorScreen';
@@ -55,6 +56,7 @@ export function AppNavigator(): ReactNode {
             <Stack.Screen name="About" getComponent={() => AboutScreen} />
             <Stack.Screen name="ActivityTable" getComponent={() => ActivityTableScreen} />
             <Stack.Screen name="ProfileEditor" getComponent={() => ProfileEditorScreen} />
+            <Stack.Screen name="TechnicalDetails" getComponent={() => TechnicalDetailsScreen} />
             <Stack.Screen name="OnboardingReplay" getComponent={() => OnboardingNavigator} />
             <Stack.Group screenOptions={{ presentation: 'modal' }}>
               <Stack.Screen name="WorkoutEditor" getComponent={() => WorkoutEditorScreen} />

@@ -40,6 +40,12 @@ export function SettingsScreen(): ReactNode {
           subtitle="Your workouts are kept"
           onPress={() => navigation.navigate('OnboardingReplay')}
         />
+        <ListRow
+          icon="cog-outline"
+          title="Technical details"
+          subtitle="For when something is not working"
+          onPress={() => navigation.navigate('TechnicalDetails')}
+        />
       </SectionCard>
       <SectionCard title="Your data">
         <AppText color="textMuted">
