@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { WorkoutEditor } from '@/components/editor/WorkoutEditor';
 import { PendingContent } from '@/components/ui/PendingContent';
@@ -11,20 +11,14 @@ export function WorkoutEditorScreen({
   navigation,
   route,
 }: RootScreenProps<'WorkoutEditor'>): ReactNode {
-  const { workoutId, prefill } = route.params;
-  const state = useEditorSetup(workoutId, prefill);
-  // The read ends within the opening transition; a placeholder would only flash and delay the form.
-  if (state.status === 'loading') return null;
-  const header = (
-    <ScreenHeader title={workoutId ? 'Edit workout' : 'Add workout'} onClose={navigation.goBack} />
+  const [isAboveEditor] = useState(() =>
+    navigation.getState().routes.some(({ name, key }) => name === route.name && key !== route.key),
   );
+  const state = useEditorSetup({ ...route.params, isAboveEditor });
+  const title = route.params.workoutId ? 'Edit workout' : 'Add workout';
+  const header = <ScreenHeader title={title} onClose={navigation.goBack} />;
   return state.status === 'ready' ? (
-    <WorkoutEditor
-      key={state.data.workoutId}
-      setup={state.data}
-      header={header}
-      navigation={navigation}
-    />
+    <WorkoutEditor key={state.data.workoutId} setup={state.data} header={header} />
   ) : (
     <ScreenLayout hidesSnackbar header={header}>
       <PendingContent state={state} />

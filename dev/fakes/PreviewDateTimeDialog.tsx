@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '@/constants/spacing';
 import { TEXT_VARIANTS } from '@/constants/typography';
-import { formatDeviceStart } from '@/domain/calendar/dates';
+import { formatDeviceStart, getDeviceDate } from '@/domain/calendar/dates';
 import { useAppearance } from '@/hooks/useAppearance';
 import type { DateTimeDialogProps } from '@/services/dateTimePicker/types';
 
@@ -13,13 +13,14 @@ function formatInputValue(time: Date): string {
 export function PreviewDateTimeDialog({
   Frame,
   initialValue,
-  maximumDate,
+  dateRange,
   onConfirm,
   onCancel,
 }: DateTimeDialogProps): ReactNode {
   const { colors, isDark } = useAppearance();
-  const [text, setText] = useState(formatInputValue(initialValue));
-  const value = new Date(text);
+  const datePrefix = dateRange ? '' : `${getDeviceDate(initialValue)}T`;
+  const [text, setText] = useState(formatInputValue(initialValue).slice(datePrefix.length));
+  const value = new Date(datePrefix + text);
   const { fontFamily, fontSize } = TEXT_VARIANTS.body;
   return (
     <Frame
@@ -28,10 +29,13 @@ export function PreviewDateTimeDialog({
       onCancel={onCancel}
     >
       <input
-        type="datetime-local"
-        aria-label="Date and time"
+        type={dateRange ? 'datetime-local' : 'time'}
+        aria-label={dateRange ? 'Date and time' : 'Time'}
         value={text}
-        max={formatInputValue(maximumDate)}
+        {...(dateRange && {
+          min: formatInputValue(dateRange.minimumDate),
+          max: formatInputValue(dateRange.maximumDate),
+        })}
         onChange={(event) => setText(event.target.value)}
         style={{
           position: 'relative',

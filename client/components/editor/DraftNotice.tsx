@@ -1,36 +1,59 @@
 import type { ReactNode } from 'react';
 
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import { formatRelativeDay } from '@/components/workout/workoutText';
-import { getActivity } from '@/domain/activity/activities';
-import { getDeviceDate } from '@/domain/calendar/dates';
-import { getFormDate } from '@/domain/workout/workoutForm';
+import { useToday } from '@/store/selectors';
 
-import type { DraftState } from './useWorkoutForm';
+import { formatDiscardMessage, formatDraftSummary } from './editorText';
+import type { EarlierDraft } from './useWorkoutForm';
 
 interface DraftNoticeProps {
-  draft: DraftState;
-  now: Date;
-  onAcceptOffer: () => void;
+  draft: EarlierDraft;
+  /** Asks first if the form has changes, which restoring the draft replaces. */
+  confirmDiscard: (discardChanges: () => void) => void;
 }
 
-export function DraftNotice({ draft, now, onAcceptOffer }: DraftNoticeProps): ReactNode {
-  const form = draft.restoredForm ?? draft.offeredDraft?.form;
-  if (!form) return null;
-  const day = formatRelativeDay(getFormDate(form, now), getDeviceDate(now));
-  const summary = `${getActivity(form.activityType).label} · ${day}`;
-  return draft.restoredForm ? (
-    <InlineNotice
-      message={`Your unsaved workout is restored: ${summary}`}
-      actions={[{ label: 'Start again', onPress: draft.resetForm }]}
-    />
-  ) : (
-    <InlineNotice
-      message={`You also have an unsaved workout: ${summary}`}
-      actions={[
-        { label: 'Restore it', onPress: onAcceptOffer },
-        { label: 'Discard it', onPress: draft.declineOffer },
-      ]}
-    />
-  );
+export function DraftNotice({
+  draft: { form, workoutId, status, changeStatus },
+  confirmDiscard,
+}: DraftNoticeProps): ReactNode {
+  const today = useToday();
+  const isEdit = workoutId !== null;
+  const summary = formatDraftSummary(form, today);
+  const restoreForm = (): void => confirmDiscard(() => changeStatus('restored'));
+  switch (status) {
+    case 'restored':
+      return (
+        <InlineNotice
+          message={
+            isEdit
+              ? 'Your unsaved changes are restored.'
+              : `Your unsaved workout is restored: ${summary}`
+          }
+          actions={[{ label: 'Start again', onPress: () => changeStatus('reset') }]}
+        />
+      );
+    case 'offered':
+      return (
+        <InlineNotice
+          message={`You also have an unsaved workout: ${summary}`}
+          actions={[
+            { label: 'Restore it', onPress: restoreForm },
+            { label: 'Discard it', onPress: () => changeStatus('declined') },
+          ]}
+        />
+      );
+    case 'reset':
+    case 'declined':
+      return (
+        <InlineNotice
+          message={formatDiscardMessage(form, isEdit, today)}
+          actions={[
+            {
+              label: 'Undo',
+              onPress: status === 'reset' ? restoreForm : () => changeStatus('offered'),
+            },
+          ]}
+        />
+      );
+  }
 }

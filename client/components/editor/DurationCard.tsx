@@ -1,11 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Row } from '@/components/ui/FlexLayout';
+import { PUNCTUATION_KEYBOARD } from '@/components/ui/NumberField';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { DURATION_STEP_LABELS } from '@/domain/input/durationStep';
-import { parseDuration } from '@/domain/input/inputParsers';
+import { listDurationReadings, parseDuration } from '@/domain/input/inputParsers';
 import { DURATION_PRESETS_MINUTES, stepDuration } from '@/domain/workout/workoutForm';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
@@ -13,17 +14,13 @@ import { EditorField, type FieldHandlers } from './EditorField';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 import type { UpdateForm } from './useWorkoutForm';
 
-/** No number pad has the colon of "1:15". These layouts display digits and offer punctuation. */
-const DURATION_KEYBOARD =
-  Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';
-
 interface DurationPresetProps extends Pick<FieldHandlers, 'changeText'> {
-  presetMin: number;
+  presetMinutes: number;
   isSelected: boolean;
 }
 
 const DurationPreset = memo(function DurationPreset({
-  presetMin,
+  presetMinutes,
   isSelected,
   changeText,
 }: DurationPresetProps): ReactNode {
@@ -31,11 +28,11 @@ const DurationPreset = memo(function DurationPreset({
   return (
     <ChoiceChip
       grow
-      label={String(presetMin)}
-      aria-label={`${presetMin} minutes`}
+      label={String(presetMinutes)}
+      aria-label={`${presetMinutes} minutes`}
       isSelected={isSelected}
       style={isLargeText && styles.largePreset}
-      onPress={() => changeText('duration', String(presetMin))}
+      onPress={() => changeText('duration', String(presetMinutes))}
     />
   );
 });
@@ -54,6 +51,13 @@ export const DurationCard = memo(function DurationCard({
 }: DurationCardProps): ReactNode {
   const isNarrow = useIsNarrowWindow();
   const duration = parseDuration(text);
+
+  function applyStep(direction: -1 | 1): void {
+    updateForm((form) => stepDuration(form, direction));
+    // Invalid text stays unchanged, and its error gives the reason.
+    fieldHandlers.revealErrors();
+  }
+
   return (
     <SectionCard title="How long">
       <EditorField
@@ -62,22 +66,20 @@ export const DurationCard = memo(function DurationCard({
         testID="editor-duration"
         label="Duration in minutes"
         unit="minutes"
-        keyboardType={DURATION_KEYBOARD}
+        keyboardType={PUNCTUATION_KEYBOARD}
         autoCapitalize="none"
         value={text}
         error={error}
-        stepper={{
-          ...DURATION_STEP_LABELS,
-          onStep: (direction) => updateForm((form) => stepDuration(form, direction)),
-        }}
+        readings={listDurationReadings(text)}
+        stepper={{ ...DURATION_STEP_LABELS, onStep: applyStep }}
         {...fieldHandlers}
       />
       <Row wrap gap={isNarrow ? 'xs' : 'sm'} role="radiogroup" aria-label="Usual times">
-        {DURATION_PRESETS_MINUTES.map((presetMin) => (
+        {DURATION_PRESETS_MINUTES.map((presetMinutes) => (
           <DurationPreset
-            key={presetMin}
-            presetMin={presetMin}
-            isSelected={duration.ok && duration.value === presetMin}
+            key={presetMinutes}
+            presetMinutes={presetMinutes}
+            isSelected={duration.ok && duration.value === presetMinutes}
             changeText={fieldHandlers.changeText}
           />
         ))}

@@ -5,7 +5,6 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
 import { Column, Row } from '@/components/ui/FlexLayout';
-import { InlineNotice } from '@/components/ui/InlineNotice';
 import { formatMetHours } from '@/domain/scoring/rounding';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useAppearance';
@@ -14,16 +13,11 @@ import { LiveResult } from './LiveResult';
 import type { EditorLayout } from './useEditorLayout';
 import type { WorkoutPreview } from './useWorkoutPreview';
 
-/** The message shortens with the space, so that it never covers the focused field. */
-function SaveFailureMessage({ isResultPinned, isHeaderPinned }: EditorLayout): ReactNode {
-  return useIsLargeText() || !isResultPinned ? (
-    <FieldError message={isHeaderPinned ? 'Not saved. Please try again.' : 'Not saved.'} />
-  ) : (
-    <InlineNotice
-      tone="error"
-      message="This workout could not be saved. It is still here, so please try again."
-    />
-  );
+function getFailureMessage(isDeleted: boolean, isShort: boolean): string {
+  if (isShort) return 'Not saved.';
+  return isDeleted
+    ? 'This workout could not be saved, because it has been deleted.'
+    : 'This workout could not be saved. It is still here, so please try again.';
 }
 
 interface EditorFooterProps {
@@ -33,22 +27,31 @@ interface EditorFooterProps {
   onSave: () => void;
 }
 
+/** A failure replaces the result, so that the footer does not grow. */
 export function EditorFooter({
   preview,
   layout,
   hasSaveFailed,
   onSave,
 }: EditorFooterProps): ReactNode {
-  const isCompact = !layout.isResultPinned;
-  const metHours =
-    preview.invalidFields.length === 0 ? formatMetHours(preview.workout.metHours) : null;
+  const { workout, workouts, invalidFields, isCounted, isDeleted } = preview;
+  const isMessageShort = useIsLargeText() || !layout.isHeaderPinned;
+  const hasResult = invalidFields.length === 0 && isCounted && !isDeleted;
+  const metHours = hasResult ? formatMetHours(workout.metHours) : null;
   useAnnouncement(metHours && `${metHours} MET-hours`);
+  const hasSeveralDays = workouts.length > 1;
+  const saveLabel = hasSeveralDays ? `Save ${workouts.length} workouts` : 'Save workout';
+  const showsFigure = !layout.isResultPinned && !hasSeveralDays && !hasSaveFailed;
   return (
     <>
-      {!isCompact && <LiveResult preview={preview} />}
-      {hasSaveFailed && <SaveFailureMessage {...layout} />}
+      {layout.isResultPinned && (
+        <Column onLayout={layout.measureResult}>
+          <LiveResult preview={preview} />
+        </Column>
+      )}
+      {hasSaveFailed && <FieldError message={getFailureMessage(isDeleted, isMessageShort)} />}
       <Row gap="md">
-        {isCompact && (
+        {showsFigure && (
           <Column accessible aria-live="polite" gap="none">
             <AppText variant="subtitle">{metHours ?? '–'} </AppText>
             <AppText variant="label" color="textMuted">
@@ -59,8 +62,8 @@ export function EditorFooter({
         <ActionButton
           testID="editor-save"
           icon="check"
-          label={isCompact ? 'Save' : 'Save workout'}
-          aria-label="Save workout"
+          label={showsFigure || (hasSaveFailed && isMessageShort) ? 'Save' : saveLabel}
+          aria-label={saveLabel}
           style={styles.save}
           onPress={onSave}
         />
@@ -69,4 +72,4 @@ export function EditorFooter({
   );
 }
 
-const styles = StyleSheet.create({ save: { flexGrow: 1 } });
+const styles = StyleSheet.create({ save: { flex: 1 } });

@@ -4,8 +4,11 @@ import { AppText } from '@/components/ui/AppText';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { InlineNotice } from '@/components/ui/InlineNotice';
+import { UnitChoice } from '@/components/ui/UnitChoice';
 import { EnergyWarningNotice } from '@/components/workout/EnergyWarningNotice';
 import { getActivity } from '@/domain/activity/activities';
+import { ENERGY_UNITS } from '@/domain/input/units';
+import { formatDisplayedMet } from '@/domain/scoring/calculationSteps';
 import { getEnergyWarning, type EnergyKind } from '@/domain/scoring/met';
 import { formatMet } from '@/domain/scoring/rounding';
 import type { Workout } from '@/domain/workout/workout';
@@ -30,12 +33,11 @@ export interface FormSectionProps {
 
 function ReplacedTableNotice({ workout }: { workout: Workout }): ReactNode {
   if (workout.metMethod !== 'energy' || getEnergyWarning(workout)) return null;
-  const tableMet = getActivity(workout.activityType).met;
-  return (
-    <InlineNotice
-      message={`These calories give ${formatMet(workout.met)} MET, which replaces the table’s ${formatMet(tableMet)}.`}
-    />
-  );
+  const metText = formatDisplayedMet(workout);
+  const tableText = formatMet(getActivity(workout.activityType).met);
+  const comparison =
+    metText === tableText ? 'the same as the table' : `which replaces the table’s ${tableText}`;
+  return <InlineNotice message={`These calories give ${metText} MET, ${comparison}.`} />;
 }
 
 export function EnergyFields({
@@ -46,15 +48,23 @@ export function EnergyFields({
   fieldHandlers,
 }: FormSectionProps): ReactNode {
   const isMetKnown = !errors.duration && !errors.energy && !errors.metOverride;
+  const setFields = (fields: Partial<WorkoutForm>): void =>
+    updateForm((currentForm) => ({ ...currentForm, ...fields }));
   return (
     <Column>
       <EditorField
         field="energy"
         label="Calories"
-        unit="kcal"
+        unit={form.energyUnit}
         value={form.energy}
         error={visibleErrors.energy}
         {...fieldHandlers}
+      />
+      <UnitChoice
+        label="Unit of energy"
+        units={ENERGY_UNITS}
+        value={form.energyUnit}
+        onChange={(energyUnit) => setFields({ energyUnit })}
       />
       <Row wrap role="radiogroup" aria-label="Kind of calories">
         {ENERGY_KINDS.map(({ energyKind, label }) => (
@@ -63,7 +73,7 @@ export function EnergyFields({
             grow
             label={label}
             isSelected={energyKind === form.energyKind}
-            onPress={() => updateForm((currentForm) => ({ ...currentForm, energyKind }))}
+            onPress={() => setFields({ energyKind })}
           />
         ))}
       </Row>
@@ -75,7 +85,7 @@ export function EnergyFields({
           <ReplacedTableNotice workout={workout} />
           <EnergyWarningNotice
             workout={workout}
-            onOverride={(metText) => fieldHandlers.changeText('metOverride', metText)}
+            onChoose={(energyChoice) => setFields({ energyChoice })}
           />
         </>
       )}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { EnergyWarningNotice } from '@/components/workout/EnergyWarningNotice';
 import { formatWorkoutStart } from '@/components/workout/workoutText';
 import { formatDecimal } from '@/domain/scoring/rounding';
 import { useToday } from '@/store/selectors';
@@ -13,7 +12,7 @@ import { OverrideField } from './OverrideField';
 /** Replaces the time, the start and More details for an imported workout. */
 export function ImportedFields({
   form,
-  evaluation: { workout, errors },
+  evaluation: { workout },
   visibleErrors,
   fieldHandlers,
 }: FormSectionProps): ReactNode {
@@ -36,12 +35,6 @@ export function ImportedFields({
           error={visibleErrors.metOverride}
           {...fieldHandlers}
         />
-        {!errors.metOverride && (
-          <EnergyWarningNotice
-            workout={workout}
-            onOverride={(metText) => fieldHandlers.changeText('metOverride', metText)}
-          />
-        )}
       </SectionCard>
     </>
   );

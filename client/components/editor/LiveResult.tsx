@@ -11,22 +11,22 @@ import { formatCalculation } from '@/domain/scoring/calculationSteps';
 import { getEnergyWarning, type EnergyWarning } from '@/domain/scoring/met';
 import { formatMetHours } from '@/domain/scoring/rounding';
 import type { FormFieldName } from '@/domain/workout/workoutForm';
+import { NOT_COUNTED_LABEL } from '@/domain/workout/workoutLabels';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
+import { USUAL_RESULT_HEIGHT } from './useEditorLayout';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 import type { WorkoutPreview } from './useWorkoutPreview';
 import { WeekChangeText } from './WeekChangeText';
 
-/** The usual height of a result, kept without one so that typing does not move the form. */
-const MIN_RESULT_HEIGHT = 97;
-
-const FIELD_LABELS: Record<FormFieldName, string> = {
-  duration: 'the minutes',
-  start: 'the start time',
-  energy: 'the calories',
-  avgHr: 'the average heart rate',
-  peakHr: 'the peak heart rate',
-  metOverride: 'your own MET',
+const FIELD_PROMPTS: Record<FormFieldName, string> = {
+  duration: 'Check the minutes',
+  otherDays: 'Choose one or more days',
+  start: 'Check the start time',
+  energy: 'Check the calories',
+  avgHr: 'Check the average heart rate',
+  peakHr: 'Check the peak heart rate',
+  metOverride: 'Check your own MET',
 };
 
 /** Replaces the method's label, because the keyboard can cover the full notice. */
@@ -37,18 +37,19 @@ const WARNING_LABELS: Record<EnergyWarning, string> = {
   'unlikely-high': 'From calories, unusually high',
 };
 
-function ValidResult({ workout, weekChange }: WorkoutPreview): ReactNode {
+function ValidResult({ workout, workouts, weekChanges, isCounted }: WorkoutPreview): ReactNode {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowWindow();
-  const warning = getEnergyWarning(workout);
+  const warning = workout.source === 'manual' ? getEnergyWarning(workout) : null;
+  const warningLabel = isCounted ? warning && WARNING_LABELS[warning] : NOT_COUNTED_LABEL;
   return (
     <>
       <Column style={isLargeText ? styles.stacked : styles.inline}>
         <Column gap="none" grow={!isLargeText}>
           <AppText variant={isNarrow ? 'monoSmall' : 'mono'}>{formatCalculation(workout)}</AppText>
-          <AppText variant="caption" color={warning ? 'accentText' : 'textMuted'}>
-            {warning ? WARNING_LABELS[warning] : METHOD_LABELS[workout.metMethod]}
+          <AppText variant="caption" color={warningLabel ? 'accentText' : 'textMuted'}>
+            {warningLabel ?? METHOD_LABELS[workout.metMethod]}
           </AppText>
           <TextButton
             label="Why this number?"
@@ -66,22 +67,34 @@ function ValidResult({ workout, weekChange }: WorkoutPreview): ReactNode {
         >
           <AppText variant="figure">{formatMetHours(workout.metHours)}</AppText>
           <AppText variant="caption" color="textMuted">
-            {' MET-hours'}
+            {workouts.length > 1 ? ' MET-hours each' : ' MET-hours'}
           </AppText>
         </Column>
       </Column>
-      {weekChange && <WeekChangeText {...weekChange} />}
+      {weekChanges.map((change) => (
+        <WeekChangeText
+          key={change.weekStartDate}
+          change={change}
+          isSmall={weekChanges.length > 1}
+        />
+      ))}
     </>
   );
 }
 
+/** Returns why there is no result, or undefined when there is one. */
+function getPlaceholder({ isDeleted, invalidFields: [field] }: WorkoutPreview): string | undefined {
+  if (isDeleted) return 'This workout has been deleted, so it cannot be changed.';
+  return field && `${FIELD_PROMPTS[field]} to see your result.`;
+}
+
 export function LiveResult({ preview }: { preview: WorkoutPreview }): ReactNode {
-  const [invalidField] = preview.invalidFields;
+  const placeholder = getPlaceholder(preview);
   return (
     <Column role="group" aria-label="Result" gap="none" style={styles.result}>
-      {invalidField ? (
+      {placeholder ? (
         <AppText color="textMuted" align="center">
-          Check {FIELD_LABELS[invalidField]} to see your result.
+          {placeholder}
         </AppText>
       ) : (
         <ValidResult {...preview} />
@@ -93,7 +106,7 @@ export function LiveResult({ preview }: { preview: WorkoutPreview }): ReactNode 
 // The link's touch target overlaps the lines above and below it. Its ancestors contain the whole
 // target, because Android clips touches to their bounds.
 const styles = StyleSheet.create({
-  result: { minHeight: MIN_RESULT_HEIGHT, justifyContent: 'center' },
+  result: { minHeight: USUAL_RESULT_HEIGHT, justifyContent: 'center' },
   inline: { zIndex: 1, flexDirection: 'row', marginBottom: -SPACING.sm },
   stacked: { flexDirection: 'column-reverse' },
   figure: { alignItems: 'flex-end' },

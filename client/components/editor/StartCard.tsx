@@ -1,5 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
@@ -7,96 +6,104 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { formatRelativeDay } from '@/components/workout/workoutText';
-import { formatTime, formatWeekRange } from '@/domain/calendar/dateFormats';
-import { addCalendarDays, getDeviceDate, getLocalDate } from '@/domain/calendar/dates';
+import { formatWeekRange } from '@/domain/calendar/dateFormats';
+import { addCalendarDays, getDeviceDate } from '@/domain/calendar/dates';
 import { getWeekStartDate, isDateInWeek } from '@/domain/calendar/weeks';
-import { chooseStartDate, chooseStartTime, getWallClockTime } from '@/domain/workout/workoutStart';
-import { useAppContext, useProfile } from '@/store/selectors';
+import { chooseStartDate, createDaySelection, toggleDate } from '@/domain/workout/workoutStart';
+import { useProfile } from '@/store/selectors';
+import type { EditorSetup } from '@/usecases/workout/loadEditorSetup';
 
-import { StartDialogFrame } from './StartDialogFrame';
-import type { RegisterField } from './useFieldFocus';
-import type { UpdateForm } from './useWorkoutForm';
+import { DayChips } from './DayChips';
+import type { FormSectionProps } from './EnergyFields';
+import { StartTimeRow } from './StartTimeRow';
 
-interface StartCardProps {
-  /** The start that a save would store. */
-  start: string;
-  originalStart: string | null;
+interface StartCardProps extends FormSectionProps {
+  setup: EditorSetup;
+  loggedDates: readonly string[];
   now: Date;
-  error: string | undefined;
-  updateForm: UpdateForm;
-  registerField: RegisterField;
 }
 
-export const StartCard = memo(function StartCard({
-  start,
-  originalStart,
-  now,
-  error,
+export function StartCard({
+  setup: { initialForm, originalWorkout },
+  form: { activityType, otherDays, replacedRecord },
+  evaluation: { workout, workouts },
+  visibleErrors,
   updateForm,
-  registerField,
+  fieldHandlers: { registerField },
+  loggedDates,
+  now,
 }: StartCardProps): ReactNode {
-  const { Dialog } = useAppContext().services.dateTimePicker;
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const weekStartDate = getWeekStartDate(start, useProfile().weekStart);
+  const { weekStart } = useProfile();
+  const startDate = workout.localDate;
+  const weekStartDate = getWeekStartDate(startDate, weekStart);
   const today = getDeviceDate(now);
-  const chipDates = [today, addCalendarDays(today, -1)];
-  const startDate = getLocalDate(start);
-  const startText = chipDates.includes(startDate)
-    ? formatTime(start)
-    : `${formatRelativeDay(startDate, today)}, ${formatTime(start)}`;
 
   function selectDate(date: string): void {
-    // Just after midnight, a workout that ends now already starts yesterday; it must not move to noon.
-    if (date === startDate && date !== today) return;
-    updateForm((form) => ({ ...form, ...chooseStartDate(form, date, originalStart, now) }));
+    if (date === startDate && !otherDays && !visibleErrors.start) return;
+    updateForm((form) => chooseStartDate(form, date, initialForm.start, now));
   }
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
+  function showOtherDays(): void {
+    const initialWeekStartDate = getWeekStartDate(initialForm.date ?? today, weekStart);
+    updateForm((form) => ({
+      ...form,
+      otherDays: form.otherDays ?? createDaySelection(initialWeekStartDate, today),
+    }));
   }
 
-  function selectTime(time: Date): void {
-    setIsPickerOpen(false);
-    updateForm((form) => ({ ...form, ...chooseStartTime(time, originalStart) }));
+  function toggleDay(date: string): void {
+    updateForm((form) => ({
+      ...form,
+      otherDays: form.otherDays && toggleDate(form.otherDays, date),
+    }));
   }
 
   return (
     <SectionCard title="When">
       <Row wrap role="radiogroup" aria-label="When">
-        {chipDates.map((date) => (
+        {[today, addCalendarDays(today, -1)].map((date) => (
           <ChoiceChip
             key={date}
             grow
             label={formatRelativeDay(date, today)}
-            isSelected={date === startDate}
+            isSelected={!otherDays && date === startDate}
             onPress={() => selectDate(date)}
           />
         ))}
-        <ChoiceChip
-          ref={(element) => registerField('start', element)}
-          grow
-          icon="calendar-clock"
-          label={startText}
-          aria-label={`Started ${startText}. Change date and time`}
-          onPress={openPicker}
-        />
+        {!originalWorkout && !replacedRecord && (
+          <ChoiceChip
+            ref={(element) => registerField('otherDays', element)}
+            grow
+            testID="editor-other-days"
+            label="Other days"
+            isSelected={otherDays !== null}
+            onPress={showOtherDays}
+          />
+        )}
       </Row>
-      <FieldError message={error} />
-      {!error && !isDateInWeek(today, weekStartDate) && (
+      <FieldError message={visibleErrors.otherDays} />
+      {otherDays && (
+        <DayChips
+          selection={otherDays}
+          today={today}
+          activityType={activityType}
+          loggedDates={loggedDates}
+          onToggle={toggleDay}
+        />
+      )}
+      <StartTimeRow
+        ref={(element) => registerField('start', element)}
+        workouts={workouts}
+        originalStart={initialForm.start}
+        now={now}
+        updateForm={updateForm}
+      />
+      <FieldError message={visibleErrors.start} />
+      {!otherDays && !visibleErrors.start && !isDateInWeek(today, weekStartDate) && (
         <AppText variant="caption" color="textMuted">
           This counts towards the week of {formatWeekRange(weekStartDate, today)}.
         </AppText>
       )}
-      {isPickerOpen && (
-        <Dialog
-          Frame={StartDialogFrame}
-          initialValue={getWallClockTime(start)}
-          maximumDate={now}
-          onConfirm={selectTime}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
     </SectionCard>
   );
-});
+}

@@ -1,18 +1,17 @@
-import { StackActions } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { DeleteWorkoutButton } from '@/components/workout/DeleteWorkoutButton';
-import { useWorkoutActions } from '@/components/workout/useWorkoutActions';
 import { formatOverlapMessage } from '@/components/workout/workoutText';
 import { SPACING } from '@/constants/spacing';
 import { getDeviceDate } from '@/domain/calendar/dates';
 import { hasOptionalValues, OPTIONAL_FIELDS } from '@/domain/workout/workoutForm';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useSnackbarMessage } from '@/hooks/useSnackbar';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { EditorSetup } from '@/usecases/workout/loadEditorSetup';
 
@@ -26,48 +25,67 @@ import { LiveResult } from './LiveResult';
 import { MoreDetailsCard } from './MoreDetailsCard';
 import { StartCard } from './StartCard';
 import { useCurrentMinute } from './useCurrentMinute';
+import { useDiscardMessage } from './useDiscardMessage';
 import { useEditorLayout } from './useEditorLayout';
 import { useFieldFocus } from './useFieldFocus';
 import { useVisibleErrors } from './useVisibleErrors';
 import { useWorkoutForm } from './useWorkoutForm';
 import { useWorkoutPreview } from './useWorkoutPreview';
+import { useWorkoutSave } from './useWorkoutSave';
 
-interface WorkoutEditorProps extends Pick<RootScreenProps<'WorkoutEditor'>, 'navigation'> {
+interface WorkoutEditorProps {
   setup: EditorSetup;
   header: ReactNode;
 }
 
-export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps): ReactNode {
-  const { workoutId, storedWorkout, suggestions, initialForm } = setup;
+export function WorkoutEditor({ setup, header }: WorkoutEditorProps): ReactNode {
+  const { workoutId, originalWorkout, suggestions, initialForm } = setup;
+  const navigation = useNavigation<RootScreenProps<'WorkoutEditor'>['navigation']>();
   const now = useCurrentMinute();
-  const { form, updateForm, hasChanges, draft } = useWorkoutForm(setup, now);
-  const preview = useWorkoutPreview(setup, form, now);
-  const { visibleErrors, changeText, revealErrors } = useVisibleErrors(preview.errors, updateForm);
-  const layout = useEditorLayout();
+  const formState = useWorkoutForm(setup);
+  const { request, updateForm, earlierDraft } = formState;
+  const { form } = request;
+  const preview = useWorkoutPreview(request, now);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { visibleErrors, changeText, revealErrors } = useVisibleErrors(
+    // Other days opens with no day selected, which is an error only on Save.
+    isSubmitted ? preview.errors : { ...preview.errors, otherDays: undefined },
+    updateForm,
+  );
+
+  const reportDiscard = useDiscardMessage();
+  const { discardDialog, confirmDiscard, exitScreen } = useDiscardGuard(
+    formState.hasChanges && !preview.isDeleted,
+    () => {
+      formState.discardOwnDraft();
+      reportDiscard(request);
+    },
+  );
+  const { requestSave, hasSaveFailed, oldDateDialog } = useWorkoutSave(
+    formState,
+    initialForm,
+    (weekStartDate) =>
+      exitScreen(
+        originalWorkout
+          ? StackActions.pop()
+          : getActionAfterAdd(navigation.getState(), weekStartDate, getDeviceDate(now)),
+      ),
+  );
+
+  const layout = useEditorLayout(hasSaveFailed);
   const { visibleHeight, isResultPinned, isHeaderPinned } = layout;
   const { scrollRef, contentRef, registerField, focusField } = useFieldFocus(visibleHeight);
-  const { discardDialog, confirmDiscard, exitScreen } = useDiscardGuard(
-    hasChanges,
-    draft.discardOwnDraft,
-  );
   // Undefined until the user toggles More details or the form first has a value in it.
   const [isExpanded, setIsExpanded] = useState<boolean>();
   if (isExpanded === undefined && hasOptionalValues(form)) setIsExpanded(true);
-
-  const { saveWithUndo } = useWorkoutActions();
-  const saveAction = useAsyncAction('saveWorkout', async () => {
-    Keyboard.dismiss();
-    const { weekChange } = await saveWithUndo({ workoutId, form, draftId: draft.draftId });
-    exitScreen(
-      storedWorkout
-        ? StackActions.pop()
-        : getActionAfterAdd(navigation.getState(), weekChange.weekStartDate, getDeviceDate(now)),
-    );
-  });
+  // The Undo of an earlier message would be misread. A later one comes from a screen above this one.
+  const message = useSnackbarMessage();
+  const [initialMessage] = useState(message);
 
   function submitForm(): void {
     const [invalidField] = preview.invalidFields;
-    if (!invalidField) return void saveAction.runAction();
+    if (!invalidField) return requestSave(preview);
+    setIsSubmitted(true);
     revealErrors();
     if (OPTIONAL_FIELDS.some((field) => preview.errors[field])) setIsExpanded(true);
     focusField(invalidField);
@@ -81,13 +99,13 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
 
   const fieldHandlers = { registerField, changeText, revealErrors };
   const sectionProps = { form, evaluation: preview, visibleErrors, updateForm, fieldHandlers };
-  const overlapNotice = preview.overlappingWorkout && (
+  const overlapNotice = preview.overlappingWorkout && !preview.errors.duration && (
     <InlineNotice tone="warning" message={formatOverlapMessage(preview.overlappingWorkout)} />
   );
 
   return (
     <ScreenLayout
-      hidesSnackbar
+      hidesSnackbar={message === initialMessage}
       isFooterRaised
       scrollRef={scrollRef}
       header={isHeaderPinned && header}
@@ -95,24 +113,23 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
         <EditorFooter
           preview={preview}
           layout={layout}
-          hasSaveFailed={saveAction.hasFailed}
+          hasSaveFailed={hasSaveFailed}
           onSave={submitForm}
         />
       }
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {!isHeaderPinned && header}
-        <DraftNotice
-          draft={draft}
-          now={now}
-          onAcceptOffer={() => confirmDiscard(draft.acceptOffer)}
-        />
+        {earlierDraft && <DraftNotice draft={earlierDraft} confirmDiscard={confirmDiscard} />}
+        {form.replacedRecord && (
+          <InlineNotice message="Enter how long you really exercised. This counts instead of the recording from your watch." />
+        )}
         <ActivityChips
           selectedKey={form.activityType}
           suggestions={suggestions}
           updateForm={updateForm}
         />
-        {storedWorkout?.source === 'health' ? (
+        {originalWorkout?.source === 'health' ? (
           <>
             <ImportedFields {...sectionProps} />
             {overlapNotice}
@@ -126,12 +143,10 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
               {...fieldHandlers}
             />
             <StartCard
-              start={preview.workout.start}
-              originalStart={initialForm.start}
+              setup={setup}
+              loggedDates={preview.loggedDates}
               now={now}
-              error={visibleErrors.start}
-              updateForm={updateForm}
-              registerField={registerField}
+              {...sectionProps}
             />
             {overlapNotice}
             <MoreDetailsCard
@@ -146,13 +161,13 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
             <LiveResult preview={preview} />
           </SectionCard>
         )}
-        {draft.hasWriteFailed && (
+        {formState.hasDraftWriteFailed && (
           <InlineNotice
             tone="warning"
             message="A draft could not be kept. Save this workout before you leave the app."
           />
         )}
-        {storedWorkout && (
+        {originalWorkout && !preview.isDeleted && (
           <DeleteWorkoutButton
             workoutId={workoutId}
             onDeleted={() => exitScreen(getActionAfterDelete(navigation.getState()))}
@@ -160,6 +175,7 @@ export function WorkoutEditor({ setup, header, navigation }: WorkoutEditorProps)
         )}
       </View>
       {discardDialog}
+      {oldDateDialog}
     </ScreenLayout>
   );
 }

@@ -13,9 +13,13 @@ export function getActionAfterAdd(
   weekStartDate: string,
   today: string,
 ): NavigationAction {
-  const callerName = routes.at(-2)?.name;
-  // The calling tab stays selected. For another week, the snackbar gives the total.
-  if (callerName === 'Tabs') return StackActions.pop();
+  const callerRoutes = routes.slice(0, -1);
+  // An editor lower in the stack holds an unsaved entry, and prevents its own removal.
+  const editorIndex = callerRoutes.findLastIndex(({ name }) => name === 'WorkoutEditor');
+  if (editorIndex >= 0) return StackActions.pop(callerRoutes.length - editorIndex);
+  const callerName = callerRoutes.at(-1)?.name;
+  // The user continues on these screens, where the snackbar gives the total.
+  if (callerName === 'Tabs' || callerName === 'WorkoutQuestions') return StackActions.pop();
   return callerName !== 'Week' && isDateInWeek(today, weekStartDate)
     ? StackActions.popTo('Tabs', { screen: 'Home' })
     : StackActions.popTo('Week', { weekStartDate });

@@ -1,91 +1,115 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { WorkoutDraft } from '@/domain/workout/workoutDraft';
 import { isFormChanged, type WorkoutForm } from '@/domain/workout/workoutForm';
 import { useAppContext } from '@/store/selectors';
 import type { EditorSetup } from '@/usecases/workout/loadEditorSetup';
-import { discardDraft, saveDraft } from '@/usecases/workout/workoutDrafts';
+import type { SaveRequest } from '@/usecases/workout/saveWorkout';
+import { discardDraft, restoreDraft, saveDraft } from '@/usecases/workout/workoutDrafts';
 
 export type UpdateForm = (update: (form: WorkoutForm) => WorkoutForm) => void;
 
-export interface DraftState {
-  /** Null for an edit. */
-  draftId: number | null;
-  restoredForm: WorkoutForm | null;
-  offeredDraft: WorkoutDraft | null;
-  hasWriteFailed: boolean;
-  acceptOffer: () => void;
-  declineOffer: () => void;
-  resetForm: () => void;
+/**
+ * The state of the draft that was stored when the editor opened. 'declined' is a discarded
+ * 'offered' draft, and 'reset' a discarded 'restored' one.
+ */
+export type DraftStatus = 'offered' | 'declined' | 'restored' | 'reset';
+
+export interface EarlierDraft extends WorkoutDraft {
+  status: DraftStatus;
+  changeStatus: (status: DraftStatus) => void;
+}
+
+export interface WorkoutFormState {
+  request: SaveRequest;
+  updateForm: UpdateForm;
+  hasChanges: boolean;
+  hasDraftWriteFailed: boolean;
+  earlierDraft: EarlierDraft | null;
+  /** Treats the form as changed from now on, so that it has a draft even with its initial values. */
+  keepDraft: () => void;
   discardOwnDraft: () => void;
 }
 
-interface WorkoutFormState {
-  form: WorkoutForm;
-  updateForm: UpdateForm;
-  hasChanges: boolean;
-  draft: DraftState;
-}
-
-/** Holds the form, and mirrors each change of a new workout to its draft row. */
-export function useWorkoutForm(
-  { workoutId, initialForm, draftSelection }: EditorSetup,
-  now: Date,
-): WorkoutFormState {
+/** Holds the form, and writes each change to its draft row. */
+export function useWorkoutForm(setup: EditorSetup): WorkoutFormState {
+  const { workoutId, originalWorkout, initialForm, draftSelection } = setup;
+  const { draft } = draftSelection;
   const context = useAppContext();
-  const openingForm = draftSelection?.restoredForm ?? initialForm;
-  const [form, setForm] = useState(openingForm);
-  const [draftId, setDraftId] = useState(draftSelection?.draftId ?? null);
-  const [restoredForm, setRestoredForm] = useState(draftSelection?.restoredForm ?? null);
-  const [offeredDraft, setOfferedDraft] = useState(draftSelection?.offeredDraft ?? null);
-  const [hasWriteFailed, setHasWriteFailed] = useState(false);
-  const hasChanges = restoredForm !== null || isFormChanged(form, initialForm, now);
-
-  /** A draft that cannot be deleted loses nothing: the next editor displays it with a notice. */
-  function deleteDraft(id: number | null): void {
-    if (id !== null) discardDraft(context, id).catch(() => undefined);
-  }
+  const isRestored = draft?.id === draftSelection.draftId;
+  const [status, setStatus] = useState<DraftStatus>(isRestored ? 'restored' : 'offered');
+  const [form, setForm] = useState(isRestored ? draft.form : initialForm);
+  const [draftId, setDraftId] = useState(draftSelection.draftId);
+  const [isKept, setIsKept] = useState(false);
+  const [hasDraftWriteFailed, setHasDraftWriteFailed] = useState(false);
+  const hasChanges = isKept || status === 'restored' || isFormChanged(form, initialForm);
+  const request = { workoutId, originalWorkout, form, draftId };
 
   // Setting an equal value can still render the editor, once more for each keystroke.
-  const reportWriteResult = useEffectEvent((hasFailed: boolean) => {
-    if (hasFailed !== hasWriteFailed) setHasWriteFailed(hasFailed);
-  });
-  const writeDraft = useEffectEvent(() => {
-    if (draftId === null) return;
-    if (!hasChanges) return deleteDraft(draftId);
-    saveDraft(context, { workoutId, form, draftId }).then(
+  const lastWriteFailed = useRef(false);
+  function reportWriteResult(hasFailed: boolean): void {
+    if (hasFailed !== lastWriteFailed.current) setHasDraftWriteFailed(hasFailed);
+    lastWriteFailed.current = hasFailed;
+  }
+
+  function trackWrite(operation: string, write: Promise<void>): void {
+    write.then(
       () => reportWriteResult(false),
-      () => reportWriteResult(true),
+      (error: unknown) => {
+        context.services.diagnostics.recordEvent({ operation, trigger: 'user', error });
+        reportWriteResult(true);
+      },
     );
+  }
+
+  /** A draft that cannot be deleted loses nothing: it is offered again. */
+  function deleteDraft(id: number): void {
+    discardDraft(context, id).catch((error: unknown) =>
+      context.services.diagnostics.recordEvent({
+        operation: 'discardDraft',
+        trigger: 'user',
+        error,
+      }),
+    );
+  }
+
+  const writtenForm = useRef(form);
+  const writeDraft = useEffectEvent(() => {
+    if (form === writtenForm.current) return;
+    writtenForm.current = form;
+    if (hasChanges) trackWrite('saveDraft', saveDraft(context, request));
+    else deleteDraft(draftId);
   });
+  useEffect(() => writeDraft(), [form]);
 
-  useEffect(() => {
-    if (form !== openingForm) writeDraft();
-  }, [form, openingForm]);
+  function changeStatus(nextStatus: DraftStatus): void {
+    if (!draft) return;
+    setStatus(nextStatus);
+    switch (nextStatus) {
+      case 'offered':
+        return trackWrite('restoreDraft', restoreDraft(context, draft));
+      case 'declined':
+        return deleteDraft(draft.id);
+      case 'restored':
+        if (draftId !== draft.id) deleteDraft(draftId);
+        setDraftId(draft.id);
+        return setForm(draft.form);
+      case 'reset':
+        setIsKept(false);
+        return setForm(initialForm);
+    }
+  }
 
-  const draft: DraftState = {
-    draftId,
-    restoredForm,
-    offeredDraft,
-    hasWriteFailed,
-    acceptOffer() {
-      if (!offeredDraft) return;
-      deleteDraft(draftId);
-      setDraftId(offeredDraft.id);
-      setForm(offeredDraft.form);
-      setRestoredForm(offeredDraft.form);
-      setOfferedDraft(null);
-    },
-    declineOffer() {
-      deleteDraft(offeredDraft?.id ?? null);
-      setOfferedDraft(null);
-    },
-    resetForm() {
-      deleteDraft(draftId);
-      setForm(initialForm);
-      setRestoredForm(null);
+  return {
+    request,
+    updateForm: setForm,
+    hasChanges,
+    hasDraftWriteFailed,
+    earlierDraft: draft && { ...draft, status, changeStatus },
+    keepDraft() {
+      setIsKept(true);
+      trackWrite('saveDraft', saveDraft(context, request));
     },
     discardOwnDraft: () => deleteDraft(draftId),
   };
-  return { form, updateForm: setForm, hasChanges, draft };
 }

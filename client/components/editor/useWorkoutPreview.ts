@@ -1,42 +1,33 @@
-import { getWeekStartDate } from '@/domain/calendar/weeks';
-import { calculateWeekChange, type WeekChange } from '@/domain/week/weekChange';
-import { findOverlappingWorkout } from '@/domain/workout/overlap';
-import type { Workout } from '@/domain/workout/workout';
+import { selectCountedWorkouts } from '@/domain/scoring/counting';
 import {
-  createBlankWorkout,
-  evaluateForm,
-  type FormEvaluation,
-} from '@/domain/workout/workoutEvaluation';
-import { getFormDate, type WorkoutForm } from '@/domain/workout/workoutForm';
+  createSavePlan,
+  isEditedWorkoutDeleted,
+  type EntryWeeks,
+  type SavePlan,
+  type WorkoutEntry,
+} from '@/domain/workout/workoutSavePlan';
 import { useProfile } from '@/store/selectors';
-import { useWorkoutsAroundWeek } from '@/store/useWorkoutsAroundWeek';
-import type { EditorSetup } from '@/usecases/workout/loadEditorSetup';
+import { useEntryWeeks } from '@/store/useEntryWeeks';
 
-export interface WorkoutPreview extends FormEvaluation {
-  /** Null while the workouts of the form's week are unavailable. */
-  weekChange: WeekChange | null;
-  overlappingWorkout: Workout | undefined;
+export interface WorkoutPreview extends SavePlan {
+  /** True when the edited workout was deleted after the editor opened. */
+  isDeleted: boolean;
+  /** The dates of the entry's weeks that already have a counted workout of its activity. */
+  loggedDates: string[];
 }
 
-/** Returns what saving `form` at `now` would store. */
-export function useWorkoutPreview(
-  { workoutId, storedWorkout }: EditorSetup,
-  form: WorkoutForm,
-  now: Date,
-): WorkoutPreview {
+const NO_WEEKS: EntryWeeks = { weekStartDates: [], workouts: [], targetChanges: [] };
+
+/** Returns what saving `entry` at `now` would do. `weekChanges` is empty until the weeks are read. */
+export function useWorkoutPreview(entry: WorkoutEntry, now: Date): WorkoutPreview {
   const profile = useProfile();
-  const weekStartDate = getWeekStartDate(getFormDate(form, now), profile.weekStart);
-  const storedWorkouts = useWorkoutsAroundWeek(weekStartDate);
-  const base = storedWorkout
-    ? (storedWorkouts?.find(({ id }) => id === workoutId) ?? storedWorkout)
-    : createBlankWorkout(workoutId, profile, now);
-  const evaluation = evaluateForm(form, base, storedWorkouts ?? [], now);
+  const weeks = useEntryWeeks(entry);
+  const { activityType } = entry.form;
   return {
-    ...evaluation,
-    weekChange:
-      storedWorkouts && calculateWeekChange(weekStartDate, storedWorkouts, evaluation.workout),
-    overlappingWorkout: evaluation.errors.duration
-      ? undefined
-      : findOverlappingWorkout(evaluation.workout, storedWorkouts ?? []),
+    ...createSavePlan(entry, weeks ?? NO_WEEKS, profile, now),
+    isDeleted: weeks !== null && isEditedWorkoutDeleted(entry, weeks),
+    loggedDates: selectCountedWorkouts(weeks?.workouts ?? [])
+      .filter((workout) => workout.activityType === activityType)
+      .map(({ localDate }) => localDate),
   };
 }

@@ -1,41 +1,48 @@
 import type { ReactNode } from 'react';
 
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import { getActivity } from '@/domain/activity/activities';
 import { MET_RANGE } from '@/domain/input/limits';
+import { formatDisplayedMet } from '@/domain/scoring/calculationSteps';
 import { getEnergyWarning, type EnergyWarning } from '@/domain/scoring/met';
-import { formatMet } from '@/domain/scoring/rounding';
-import type { Workout } from '@/domain/workout/workout';
+import type { EnergyChoice, Workout } from '@/domain/workout/workout';
 
-function getWarningMessage(warning: EnergyWarning, { met }: Workout): string {
+function getWarningMessage(warning: EnergyWarning, metText: string): string {
   switch (warning) {
     case 'clamped-low':
       return `These calories give less than ${MET_RANGE.min} MET, so the lower limit of ${MET_RANGE.min} is used.`;
     case 'clamped-high':
       return `These calories give more than ${MET_RANGE.max} MET, so the upper limit of ${MET_RANGE.max} is used.`;
     case 'unlikely-low':
-      return `These calories give ${formatMet(met)} MET, which is unusually low for this activity.`;
+      return `These calories give ${metText} MET, which is unusually low for this activity.`;
     case 'unlikely-high':
-      return `These calories give ${formatMet(met)} MET, which is unusually high for this activity.`;
+      return `These calories give ${metText} MET, which is unusually high for this activity.`;
   }
 }
 
 interface EnergyWarningNoticeProps {
   workout: Workout;
-  /** Receives the table's MET as the text of the override field. */
-  onOverride: (metText: string) => void;
+  onChoose: (energyChoice: EnergyChoice) => void;
 }
 
-/** Explains a clamped or unlikely result of the energy method, and offers the table value. */
-export function EnergyWarningNotice({ workout, onOverride }: EnergyWarningNoticeProps): ReactNode {
+/** Offers to ignore typed energy that gives a clamped or unlikely MET, and to use it again. */
+export function EnergyWarningNotice({ workout, onChoose }: EnergyWarningNoticeProps): ReactNode {
+  if (workout.source !== 'manual' || workout.metMethod === 'override') return null;
+  if (workout.isEnergyIgnored) {
+    return (
+      <InlineNotice
+        message={`These calories are ignored, so the table’s ${formatDisplayedMet(workout)} MET is used.`}
+        actions={[{ label: 'Use the calories', onPress: () => onChoose('use') }]}
+      />
+    );
+  }
   const warning = getEnergyWarning(workout);
-  if (!warning) return null;
-  const metText = formatMet(getActivity(workout.activityType).met);
   return (
-    <InlineNotice
-      tone="warning"
-      message={getWarningMessage(warning, workout)}
-      actions={[{ label: `Use the table’s ${metText} MET`, onPress: () => onOverride(metText) }]}
-    />
+    warning && (
+      <InlineNotice
+        tone="warning"
+        message={getWarningMessage(warning, formatDisplayedMet(workout))}
+        actions={[{ label: 'Ignore the calories', onPress: () => onChoose('ignore') }]}
+      />
+    )
   );
 }

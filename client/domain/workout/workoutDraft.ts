@@ -1,27 +1,54 @@
 import { isActivityKey } from '@/domain/activity/activities';
 import { getDeviceDate } from '@/domain/calendar/dates';
 
-import { getFormDate, TEXT_FIELDS, type WorkoutForm } from './workoutForm';
+import type { Workout } from './workout';
+import {
+  createEditForm,
+  DEFAULT_CHOICES,
+  getFormChanges,
+  getFormDate,
+  TEXT_FIELDS,
+  type WorkoutForm,
+} from './workoutForm';
+import type { WorkoutEntry } from './workoutSavePlan';
 
 export interface WorkoutDraft<Form = WorkoutForm> {
   id: number;
   form: Form;
   /** UTC ISO timestamp. */
   savedAt: string;
+  /** The edited workout. Null for a new workout. */
+  workoutId: string | null;
 }
 
 export interface DraftSelection {
-  /** The row that this editor writes. It is never the row of a draft that is only offered. */
+  /** The row that this editor writes. */
   draftId: number;
-  /** Replaces the initial form when the editor opens. */
-  restoredForm: WorkoutForm | null;
-  /** Applied only at the user's request. */
-  offeredDraft: WorkoutDraft | null;
+  /** Replaces the initial form when its id is `draftId`. Otherwise it is only offered. */
+  draft: WorkoutDraft | null;
+}
+
+export interface DraftRequest {
+  /** The draft to restore, whatever its age. */
+  draftId?: number;
+  isPrefilled: boolean;
+  /** The stored drafts are then left alone, because the other editor may hold one of them. */
+  isAboveEditor?: boolean;
+}
+
+/**
+ * Returns the JSON of a draft row. An edit stores only its changed fields. A new workout stores its
+ * displayed date, which a later change of time zone must not move.
+ */
+export function createDraftContent({ originalWorkout, form }: WorkoutEntry): Partial<WorkoutForm> {
+  return originalWorkout
+    ? getFormChanges(form, createEditForm(originalWorkout))
+    : { ...form, date: getFormDate(form) };
 }
 
 /** False for JSON that this version of the form cannot display. */
-function isReadableDraft(draft: WorkoutDraft<unknown>): draft is WorkoutDraft {
-  const form: Record<string, unknown> = Object(draft.form);
+function isReadableForm(content: unknown): content is WorkoutForm {
+  const form: Record<string, unknown> = Object(content);
   return (
     isActivityKey(String(form.activityType)) &&
     TEXT_FIELDS.every((field) => typeof form[field] === 'string') &&
@@ -31,24 +58,45 @@ function isReadableDraft(draft: WorkoutDraft<unknown>): draft is WorkoutDraft {
   );
 }
 
-/** Keeps the date that the editor displayed when the draft was written. */
-function resolveDraftDate(draft: WorkoutDraft): WorkoutDraft {
-  return {
-    ...draft,
-    form: { ...draft.form, date: getFormDate(draft.form, new Date(draft.savedAt)) },
-  };
+function readForm(content: unknown, defaults: Partial<WorkoutForm>): WorkoutForm | null {
+  const form: unknown = { ...defaults, ...Object(content) };
+  return isReadableForm(form) ? form : null;
+}
+
+function getUnusedId(storedDrafts: readonly WorkoutDraft<unknown>[]): number {
+  return Math.max(0, ...storedDrafts.map(({ id }) => id)) + 1;
+}
+
+/** Returns the readable drafts of new workouts, in their given order. */
+export function listUnsavedWorkouts(
+  storedDrafts: readonly WorkoutDraft<unknown>[],
+): WorkoutDraft[] {
+  return storedDrafts.flatMap((draft) => {
+    const form = readForm(draft.form, { ...DEFAULT_CHOICES, enteredAt: draft.savedAt });
+    return form && draft.workoutId === null ? { ...draft, form } : [];
+  });
 }
 
 /** Restores a draft from today unless the editor is prefilled. `storedDrafts` is newest first. */
-export function selectDraft(
+export function selectNewWorkoutDraft(
   storedDrafts: readonly WorkoutDraft<unknown>[],
-  isPrefilled: boolean,
+  { draftId, isPrefilled, isAboveEditor }: DraftRequest,
   now: Date,
 ): DraftSelection {
-  const [draft = null] = storedDrafts.filter(isReadableDraft).map(resolveDraftDate);
-  if (draft && !isPrefilled && getDeviceDate(new Date(draft.savedAt)) === getDeviceDate(now)) {
-    return { draftId: draft.id, restoredForm: draft.form, offeredDraft: null };
-  }
-  const draftId = Math.max(0, ...storedDrafts.map(({ id }) => id)) + 1;
-  return { draftId, restoredForm: null, offeredDraft: draft };
+  const drafts = isAboveEditor ? [] : listUnsavedWorkouts(storedDrafts);
+  const draft = drafts.find(({ id }) => id === draftId) ?? drafts[0] ?? null;
+  const isFromToday = draft && getDeviceDate(new Date(draft.savedAt)) === getDeviceDate(now);
+  const isRestored = draft && (draft.id === draftId || (isFromToday && !isPrefilled));
+  return { draftId: isRestored ? draft.id : getUnusedId(storedDrafts), draft };
+}
+
+/** Restores the unsaved changes of `workout` on top of its current values. */
+export function selectEditDraft(
+  storedDrafts: readonly WorkoutDraft<unknown>[],
+  workout: Workout,
+): DraftSelection {
+  const draft = storedDrafts.find(({ workoutId }) => workoutId === workout.id);
+  if (!draft) return { draftId: getUnusedId(storedDrafts), draft: null };
+  const form = readForm(draft.form, createEditForm(workout));
+  return { draftId: draft.id, draft: form && { ...draft, form } };
 }

@@ -1,17 +1,17 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { DateTimeDialogProps } from './types';
+import type { DateRange, DateTimeDialogProps } from './types';
 
 type PickerMode = 'date' | 'time';
 
 /** Resolves `value` with its date or its time replaced, or null if the dialog gave no answer. */
-function openPicker(mode: PickerMode, value: Date, maximumDate?: Date): Promise<Date | null> {
+function openPicker(mode: PickerMode, value: Date, dateRange?: DateRange): Promise<Date | null> {
   return new Promise((resolve) => {
     DateTimePickerAndroid.open({
       mode,
       value,
-      maximumDate,
+      ...dateRange,
       onValueChange: (_event, selectedValue) => resolve(selectedValue),
       onDismiss: () => resolve(null),
       onError: () => resolve(null),
@@ -22,11 +22,13 @@ function openPicker(mode: PickerMode, value: Date, maximumDate?: Date): Promise<
 /** Android has no combined picker: this opens the system date dialog, then the time dialog. */
 export function DateTimeDialog({
   initialValue,
-  maximumDate,
+  dateRange,
   onConfirm,
   onCancel,
 }: DateTimeDialogProps): null {
-  const openDatePicker = useEffectEvent(() => openPicker('date', initialValue, maximumDate));
+  const pickDate = useEffectEvent(() =>
+    dateRange ? openPicker('date', initialValue, dateRange) : initialValue,
+  );
   const reportResult = useEffectEvent((value: Date | null) =>
     value ? onConfirm(value) : onCancel(),
   );
@@ -36,7 +38,7 @@ export function DateTimeDialog({
     let openMode: PickerMode | null = 'date';
 
     async function pickDateAndTime(): Promise<void> {
-      const date = await openDatePicker();
+      const date = await pickDate();
       if (!openMode) return;
       openMode = 'time';
       const value = date && (await openPicker('time', date));

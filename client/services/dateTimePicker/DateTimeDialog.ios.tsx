@@ -10,7 +10,7 @@ import type { DateTimeDialogProps } from './types';
 export function DateTimeDialog({
   Frame,
   initialValue,
-  maximumDate,
+  dateRange,
   onConfirm,
   onCancel,
 }: DateTimeDialogProps): ReactNode {
@@ -19,10 +19,10 @@ export function DateTimeDialog({
     <Frame onConfirm={() => onConfirm(value)} onCancel={onCancel}>
       <View style={styles.container}>
         <NativeDateTimePicker
-          mode="datetime"
+          mode={dateRange ? 'datetime' : 'time'}
           display="spinner"
           value={value}
-          maximumDate={maximumDate}
+          {...dateRange}
           onValueChange={(_event, selectedValue) => setValue(selectedValue)}
           style={styles.picker}
         />

@@ -7,12 +7,18 @@ export interface DateTimeFrameProps {
   children: ReactNode;
 }
 
+export interface DateRange {
+  minimumDate: Date;
+  maximumDate: Date;
+}
+
 export interface DateTimeDialogProps {
   /** Encloses a picker that has no system dialog of its own. */
   Frame: ComponentType<DateTimeFrameProps>;
   /** The dialog displays and returns times in the device's time zone. */
   initialValue: Date;
-  maximumDate: Date;
+  /** The selectable dates. Null asks only for a time of day. */
+  dateRange: DateRange | null;
   /** `value` can exceed `maximumDate`: Android's time dialog has no upper bound. */
   onConfirm: (value: Date) => void;
   onCancel: () => void;

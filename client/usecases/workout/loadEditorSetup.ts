@@ -1,10 +1,15 @@
 import type { Orm } from '@/db/database';
 import { listDrafts } from '@/db/draftRepository';
-import { findLastManualWorkout, listRecentWorkouts, findWorkout } from '@/db/workoutRepository';
+import { findLastManualWorkout, listRecentWorkouts } from '@/db/workoutRepository';
 import { addCalendarDays, getDeviceDate } from '@/domain/calendar/dates';
 import { addCalendarWeeks } from '@/domain/calendar/weeks';
 import type { Workout } from '@/domain/workout/workout';
-import { selectDraft, type DraftSelection } from '@/domain/workout/workoutDraft';
+import {
+  selectEditDraft,
+  selectNewWorkoutDraft,
+  type DraftRequest,
+  type DraftSelection,
+} from '@/domain/workout/workoutDraft';
 import {
   createEditForm,
   createNewForm,
@@ -18,15 +23,22 @@ import {
 } from '@/domain/workout/workoutSuggestions';
 import type { AppContext } from '@/usecases/appContext';
 
+import { getVisibleWorkout } from './writeUserEdit';
+
+export interface EditorRequest extends Omit<DraftRequest, 'isPrefilled'> {
+  /** The workout to edit. Absent for a new workout. */
+  workoutId?: string;
+  prefill?: WorkoutPrefill;
+}
+
 export interface EditorSetup {
-  /** Generated once per editor for a new workout, so that repeated saves write one row. */
+  /** Generated once per editor for a new workout, so that a repeated save adds no row. */
   workoutId: string;
   /** Null for a new workout. */
-  storedWorkout: Workout | null;
+  originalWorkout: Workout | null;
   initialForm: WorkoutForm;
   suggestions: WorkoutSuggestions;
-  /** Null for an edit, which has no draft. */
-  draftSelection: DraftSelection | null;
+  draftSelection: DraftSelection;
 }
 
 async function readSuggestions(orm: Orm, today: string): Promise<WorkoutSuggestions> {
@@ -36,26 +48,33 @@ async function readSuggestions(orm: Orm, today: string): Promise<WorkoutSuggesti
   );
 }
 
-/** Prepares an edit of `workoutId`, or a new workout when it is absent. */
 export function loadEditorSetup(
   { services, storage }: AppContext,
-  { workoutId, prefill }: { workoutId?: string; prefill?: WorkoutPrefill },
+  { workoutId, prefill, ...draftRequest }: EditorRequest,
 ): Promise<EditorSetup> {
   const now = services.clock.getCurrentTime();
   return storage.read(async (orm) => {
-    const suggestions = await readSuggestions(orm, getDeviceDate(now));
+    const [suggestions, drafts] = await Promise.all([
+      readSuggestions(orm, getDeviceDate(now)),
+      listDrafts(orm),
+    ]);
     if (workoutId === undefined) {
+      const isPrefilled = prefill !== undefined;
       return {
         workoutId: services.idGenerator.createId(),
-        storedWorkout: null,
-        initialForm: createNewForm(suggestions, prefill),
+        originalWorkout: null,
+        initialForm: createNewForm(suggestions, now, prefill),
         suggestions,
-        draftSelection: selectDraft(await listDrafts(orm), prefill !== undefined, now),
+        draftSelection: selectNewWorkoutDraft(drafts, { ...draftRequest, isPrefilled }, now),
       };
     }
-    const storedWorkout = await findWorkout(orm, workoutId);
-    if (!storedWorkout) throw new Error('workoutId matches no stored workout');
-    const initialForm = createEditForm(storedWorkout);
-    return { workoutId, storedWorkout, initialForm, suggestions, draftSelection: null };
+    const originalWorkout = await getVisibleWorkout(orm, workoutId);
+    return {
+      workoutId,
+      originalWorkout,
+      initialForm: createEditForm(originalWorkout),
+      suggestions,
+      draftSelection: selectEditDraft(drafts, originalWorkout),
+    };
   });
 }

@@ -1,61 +1,69 @@
 import { deleteDraftRow } from '@/db/draftRepository';
 import { findProfile } from '@/db/profileRepository';
-import { findWorkout, listWorkoutsAroundWeeks, upsertWorkout } from '@/db/workoutRepository';
-import { getWeekStartDate } from '@/domain/calendar/weeks';
-import { calculateWeekChange, type WeekChange } from '@/domain/week/weekChange';
-import type { Workout } from '@/domain/workout/workout';
-import { createBlankWorkout, evaluateForm } from '@/domain/workout/workoutEvaluation';
-import { getFormDate, type WorkoutForm } from '@/domain/workout/workoutForm';
+import { insertWorkouts } from '@/db/workoutRepository';
+import { requireValue } from '@/domain/requireValue';
+import {
+  createSavePlan,
+  getAffectedWorkoutId,
+  listFormWeeks,
+  type SavePlan,
+  type WorkoutEntry,
+} from '@/domain/workout/workoutSavePlan';
 import type { AppContext } from '@/usecases/appContext';
 
-import type { WorkoutChange } from './writeUserEdit';
+import { writeRecordExclusion } from './excludeRecord';
+import { readEntryWeeks } from './loadEntryWeeks';
+import { getVisibleWorkout, writeUserEdit, type UndoableChange } from './writeUserEdit';
 
-export interface SaveRequest {
-  workoutId: string;
-  form: WorkoutForm;
-  /** The draft row of a new workout. Null edits the stored workout `workoutId`. */
-  draftId: number | null;
+export interface SaveRequest extends WorkoutEntry {
+  /** The entry's draft row, which need not exist. */
+  draftId: number;
 }
 
-export interface SaveResult extends WorkoutChange {
-  workout: Workout;
-  weekChange: WeekChange;
+export interface SaveResult {
+  plan: SavePlan;
+  changes: UndoableChange[];
 }
 
-/** Applies `form` to the row as it is now, so that values imported during an edit are kept. */
+/**
+ * Stores every workout of `request` in one transaction. Rejects for an invalid form, an edit of a
+ * deleted workout, and a new workout whose `workoutId` is already stored.
+ */
 export function saveWorkout(
   { services, storage }: AppContext,
-  { workoutId, form, draftId }: SaveRequest,
+  request: SaveRequest,
 ): Promise<SaveResult> {
+  const { workoutId, originalWorkout, form, draftId } = request;
   const now = services.clock.getCurrentTime();
-  const isNew = draftId !== null;
   return storage.write(async (orm) => {
-    const profile = await findProfile(orm);
-    if (!profile) throw new Error('saveWorkout requires a stored profile');
-    const base = isNew
-      ? createBlankWorkout(workoutId, profile, now)
-      : await findWorkout(orm, workoutId);
-    if (!base) throw new Error('workoutId matches no stored workout');
-
-    const weekStartDate = getWeekStartDate(getFormDate(form, now), profile.weekStart);
-    const storedWorkouts = await listWorkoutsAroundWeeks(orm, weekStartDate, 1);
-    const evaluation = evaluateForm(form, base, storedWorkouts, now);
-    if (evaluation.invalidFields.length > 0) {
-      throw new RangeError(`form has invalid fields: ${evaluation.invalidFields.join(', ')}`);
+    const profile = requireValue(await findProfile(orm), 'profile');
+    const editedWorkout = originalWorkout && (await getVisibleWorkout(orm, workoutId));
+    const weeks = await readEntryWeeks(orm, {
+      formWeeks: listFormWeeks(form, profile.weekStart),
+      affectedWorkoutId: getAffectedWorkoutId(request),
+      weekStart: profile.weekStart,
+    });
+    const plan = createSavePlan(request, weeks, profile, now);
+    if (plan.invalidFields.length > 0) {
+      throw new RangeError(
+        `form of workoutId=${workoutId} has invalid fields: ${plan.invalidFields.join(', ')}`,
+      );
     }
 
-    const workout = {
-      ...evaluation.workout,
-      updatedAt: now.toISOString(),
+    await deleteDraftRow(orm, draftId);
+    if (editedWorkout) {
+      return { plan, changes: [await writeUserEdit(orm, editedWorkout, plan.workout, now)] };
+    }
+    const workouts = plan.workouts.map((workout, index) => ({
+      ...workout,
+      id: index === 0 ? workoutId : services.idGenerator.createId(),
       userEditedAt: now.toISOString(),
-    };
-    if (isNew) await deleteDraftRow(orm, draftId);
-    await upsertWorkout(orm, workout);
-    return {
-      workoutId,
-      previousWorkout: isNew ? null : base,
-      workout,
-      weekChange: calculateWeekChange(weekStartDate, storedWorkouts, workout),
-    };
+    }));
+    await insertWorkouts(orm, workouts);
+    const insertions = workouts.map(({ id }) => ({ workoutId: id, previousWorkout: null }));
+    const exclusions = form.replacedRecord
+      ? await writeRecordExclusion(orm, form.replacedRecord, now)
+      : [];
+    return { plan, changes: [...insertions, ...exclusions] };
   });
 }

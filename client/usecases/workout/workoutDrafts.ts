@@ -1,24 +1,47 @@
-import { deleteDraftRow, upsertDraft } from '@/db/draftRepository';
+import type { Orm } from '@/db/database';
+import { deleteDraftRow, listDrafts, upsertDraft } from '@/db/draftRepository';
 import { findWorkout } from '@/db/workoutRepository';
+import {
+  createDraftContent,
+  listUnsavedWorkouts,
+  type WorkoutDraft,
+} from '@/domain/workout/workoutDraft';
 import type { AppContext } from '@/usecases/appContext';
 
 import type { SaveRequest } from './saveWorkout';
 
-/** Writes nothing once `workoutId` is saved, so a write queued behind the save leaves no draft. */
-export function saveDraft(
-  { services, storage }: AppContext,
-  { workoutId, form, draftId }: SaveRequest & { draftId: number },
-): Promise<void> {
-  const savedAt = services.clock.getCurrentTime().toISOString();
+/** False once a new workout is stored or an edited one is deleted. */
+async function canBeSaved(orm: Orm, { workoutId, originalWorkout }: SaveRequest): Promise<boolean> {
+  const workout = await findWorkout(orm, workoutId);
+  return originalWorkout ? workout?.hidden === false : workout === null;
+}
+
+/** Stores an open editor's entry. A write queued behind the first save leaves no draft. */
+export function saveDraft({ services, storage }: AppContext, request: SaveRequest): Promise<void> {
+  const draft = {
+    id: request.draftId,
+    form: createDraftContent(request),
+    savedAt: services.clock.getCurrentTime().toISOString(),
+    workoutId: request.originalWorkout?.id ?? null,
+  };
   return storage.write(
     async (orm) => {
-      if (await findWorkout(orm, workoutId)) return;
-      await upsertDraft(orm, { id: draftId, form, savedAt });
+      if (await canBeSaved(orm, request)) await upsertDraft(orm, draft);
     },
     { isSilent: true },
   );
 }
 
 export function discardDraft({ storage }: AppContext, draftId: number): Promise<void> {
-  return storage.write((orm) => deleteDraftRow(orm, draftId), { isSilent: true });
+  return storage.write((orm) => deleteDraftRow(orm, draftId));
+}
+
+/** Reverts `discardDraft`. */
+export function restoreDraft({ storage }: AppContext, draft: WorkoutDraft): Promise<void> {
+  return storage.write((orm) => upsertDraft(orm, draft));
+}
+
+/** Returns the drafts of new workouts, newest first. */
+export async function loadUnsavedWorkouts({ storage }: AppContext): Promise<WorkoutDraft[]> {
+  return listUnsavedWorkouts(await storage.read(listDrafts));
 }
