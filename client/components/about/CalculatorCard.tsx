@@ -1,65 +1,35 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { ExpressionText } from '@/components/calculation/ExpressionText';
-import { AppText } from '@/components/ui/AppText';
-import { Column } from '@/components/ui/FlexLayout';
 import { NumberField } from '@/components/ui/NumberField';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { ZoneName } from '@/components/zone/ZoneName';
-import { SPACING } from '@/constants/spacing';
-import { getActivity } from '@/domain/activity/activities';
-import { sumRoutineMetHours, type WeeklyRoutine } from '@/domain/education/exampleWeeks';
-import { DURATION_STEP_LABELS, stepDurationMinutes } from '@/domain/input/durationStep';
-import { DAY_COUNT_MESSAGE, getDurationMessage } from '@/domain/input/inputMessages';
-import { parseDayCount, parseDuration } from '@/domain/input/inputParsers';
-import { clampToRange, DAY_COUNT_RANGE } from '@/domain/input/limits';
-import { formatWeeklyCalculation } from '@/domain/scoring/calculationSteps';
-import { formatDecimal, formatMetHours } from '@/domain/scoring/rounding';
 import {
-  formatWeeklyTotal,
-  getWeeklyZone,
-  isRoundedUpToThreshold,
-  ROUNDED_UP_PREFIX,
-  ZONE_LABELS,
-} from '@/domain/scoring/zones';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+  DURATION_STEP_LABELS,
+  stepDayCountText,
+  stepDurationText,
+} from '@/domain/input/durationStep';
+import { getDayCountMessage, getDurationMessage } from '@/domain/input/inputMessages';
+import { listDurationReadings, parseDayCount, parseDuration } from '@/domain/input/inputParsers';
 
 import { ActivitySelect } from './ActivitySelect';
+import { AnchorHeading } from './AnchorHeading';
 import { useCalculatorActivity } from './CalculatorActivityProvider';
+import { CalculatorResults } from './CalculatorResults';
 import { LogWorkoutAction } from './LogWorkoutAction';
 
-function WeeklyResult({ routine }: { routine: WeeklyRoutine }): ReactNode {
-  const { activityType, durationMin, dayCount } = routine;
-  const totalMetH = sumRoutineMetHours([routine]);
-  const zone = getWeeklyZone(totalMetH);
-  useAnnouncement(`${formatWeeklyTotal(totalMetH)} MET-hours a week, ${ZONE_LABELS[zone]}`);
-  return (
-    <>
-      <ExpressionText
-        testID="about-calculation"
-        expression={formatWeeklyCalculation(getActivity(activityType).met, durationMin, dayCount)}
-      />
-      <AppText variant="figure" testID="about-total">
-        {isRoundedUpToThreshold(totalMetH) && <AppText>{ROUNDED_UP_PREFIX} </AppText>}
-        {formatMetHours(totalMetH)}
-        <AppText>
-          {' '}
-          MET-hours a week, <ZoneName zone={zone} />
-        </AppText>
-      </AppText>
-    </>
-  );
-}
-
-function CalculatorForm(): ReactNode {
+/** A live calculation of one workout and of its week. It stores nothing. */
+export function CalculatorCard(): ReactNode {
   const activityType = useCalculatorActivity().activity.key;
   const [durationText, setDurationText] = useState('60');
   const [dayCountText, setDayCountText] = useState('5');
   const duration = parseDuration(durationText);
   const dayCount = parseDayCount(dayCountText);
+  const workout = duration.ok ? { activityType, durationMin: duration.value } : null;
   return (
-    <>
+    <SectionCard>
+      <AnchorHeading variant="overline" color="textMuted" headingLevel={2} sectionId="calculator">
+        Try it
+      </AnchorHeading>
+      <ActivitySelect />
       <NumberField
         isLabelHidden
         label="Minutes each time"
@@ -70,12 +40,10 @@ function CalculatorForm(): ReactNode {
         error={
           duration.ok || duration.error === 'empty' ? null : getDurationMessage(duration.error)
         }
+        readings={listDurationReadings(durationText)}
         stepper={{
           ...DURATION_STEP_LABELS,
-          onStep: (direction) =>
-            setDurationText(
-              formatDecimal(stepDurationMinutes(duration.ok ? duration.value : 0, direction), 0),
-            ),
+          onStep: (direction) => setDurationText(stepDurationText(durationText, direction)),
         }}
       />
       <NumberField
@@ -85,43 +53,19 @@ function CalculatorForm(): ReactNode {
         keyboardType="number-pad"
         value={dayCountText}
         onChangeText={setDayCountText}
-        error={dayCount.ok || dayCount.error === 'empty' ? null : DAY_COUNT_MESSAGE}
+        error={
+          dayCount.ok || dayCount.error === 'empty' ? null : getDayCountMessage(dayCount.error)
+        }
         stepper={{
           decreaseLabel: 'One day less',
           increaseLabel: 'One day more',
-          onStep: (direction) =>
-            setDayCountText(
-              String(clampToRange((dayCount.ok ? dayCount.value : 0) + direction, DAY_COUNT_RANGE)),
-            ),
+          onStep: (direction) => setDayCountText(stepDayCountText(dayCountText, direction)),
         }}
       />
-      <Column aria-live="polite" gap="none" style={styles.result}>
-        {duration.ok && dayCount.ok ? (
-          <WeeklyResult
-            routine={{ activityType, durationMin: duration.value, dayCount: dayCount.value }}
-          />
-        ) : (
-          <AppText color="textMuted">Enter the minutes and the days to see a total.</AppText>
-        )}
-      </Column>
-      <LogWorkoutAction
-        prefill={duration.ok ? { activityType, durationMin: duration.value } : null}
+      <CalculatorResults
+        routine={workout && dayCount.ok ? { ...workout, dayCount: dayCount.value } : null}
       />
-    </>
-  );
-}
-
-/** A live weekly calculation. It stores nothing. */
-export function CalculatorCard(): ReactNode {
-  return (
-    <SectionCard title="Try it">
-      <ActivitySelect />
-      <CalculatorForm />
+      <LogWorkoutAction prefill={workout} />
     </SectionCard>
   );
 }
-
-// The minimum height equals a result's, so the page does not shift while a field is empty.
-const styles = StyleSheet.create({
-  result: { minHeight: 73, justifyContent: 'center', paddingTop: SPACING.xs },
-});

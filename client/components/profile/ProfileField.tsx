@@ -1,34 +1,24 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { NumberField, type NumberFieldProps } from '@/components/ui/NumberField';
-import { setProfileText, type ProfileTextField } from '@/domain/profile/profileForm';
+import type { ProfileTextField } from '@/domain/profile/profileForm';
+import type { WeightField } from '@/domain/profile/weightForm';
 
 import type { ProfileEditor } from './useProfileEditor';
 
 interface ProfileFieldProps extends NumberFieldProps {
   editor: ProfileEditor;
-  field: ProfileTextField;
+  field: Exclude<ProfileTextField, WeightField>;
 }
 
 export function ProfileField({ editor, field, ...fieldProps }: ProfileFieldProps): ReactNode {
-  const { form, setForm, focusRequest, getVisibleError, setErrorVisible } = editor;
-  const inputRef = useRef<TextInput>(null);
-  useEffect(() => {
-    if (focusRequest.field === field) inputRef.current?.focus();
-  }, [focusRequest, field]);
-
+  const { form, setForm, getFieldProps } = editor;
   return (
     <NumberField
-      ref={inputRef}
+      {...getFieldProps(field)}
       keyboardType="number-pad"
       value={form[field]}
-      error={getVisibleError(field)}
-      onChangeText={(text) => {
-        setForm(setProfileText(form, field, text));
-        setErrorVisible(field, false);
-      }}
-      onBlur={() => setErrorVisible(field, true)}
+      onChangeText={(text) => setForm({ ...form, [field]: text })}
       {...fieldProps}
     />
   );

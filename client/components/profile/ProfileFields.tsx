@@ -8,11 +8,18 @@ import type { ProfileEditor } from './useProfileEditor';
 import { WeekStartCard } from './WeekStartCard';
 import { WeightCard } from './WeightCard';
 
-/** The cards of the profile form. Render it inside a `ScreenLayout`. */
-export function ProfileFields({ editor }: { editor: ProfileEditor }): ReactNode {
+interface ProfileFieldsProps {
+  editor: ProfileEditor;
+  /** Displayed below the weight. */
+  children?: ReactNode;
+}
+
+/** The cards of the profile form. */
+export function ProfileFields({ editor, children }: ProfileFieldsProps): ReactNode {
   return (
     <>
       <WeightCard editor={editor} />
+      {children}
       <SectionCard title="Birth year">
         <ProfileField
           isLabelHidden

@@ -7,52 +7,11 @@ import { Column } from '@/components/ui/FlexLayout';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { SelectionRow } from '@/components/ui/SelectionRow';
 import { formatWeekStart } from '@/domain/calendar/weekStartName';
-import type { EditKind, EditKinds } from '@/domain/profile/profileEdit';
-import { BACKFILL_WEEK_COUNT } from '@/services/health/types';
+import type { EditKinds } from '@/domain/profile/profileEdit';
 import type { ProfileImpact } from '@/usecases/profile/loadProfileImpact';
 
+import { listEditQuestions } from './editQuestions';
 import type { ProfileEditor } from './useProfileEditor';
-
-interface EditQuestion {
-  subject: keyof EditKinds;
-  text: string;
-  options: { kind: EditKind; title: string; subtitle: string }[];
-}
-
-const EDIT_QUESTIONS: EditQuestion[] = [
-  {
-    subject: 'weight',
-    text: 'Is the new weight a change or a correction?',
-    options: [
-      {
-        kind: 'change',
-        title: 'My weight has changed',
-        subtitle: 'Past workouts stay as they are.',
-      },
-      {
-        kind: 'correction',
-        title: 'The old weight was wrong',
-        subtitle: 'Workouts saved with it are worked out again.',
-      },
-    ],
-  },
-  {
-    subject: 'heartRate',
-    text: 'Your heart-rate zones will move. Is this a change or a correction?',
-    options: [
-      {
-        kind: 'change',
-        title: 'My heart rate has changed',
-        subtitle: 'Only later imports use the new zones.',
-      },
-      {
-        kind: 'correction',
-        title: 'The old figures were wrong',
-        subtitle: `The next import corrects the last ${BACKFILL_WEEK_COUNT} weeks of zone minutes.`,
-      },
-    ],
-  },
-];
 
 interface ProfileImpactDialogProps {
   editor: ProfileEditor;
@@ -61,7 +20,7 @@ interface ProfileImpactDialogProps {
   children: ReactNode;
 }
 
-/** No option is preselected: once a weight is saved as a change, the old one cannot be corrected. */
+/** No option is preselected: either answer, given by mistake, makes past totals wrong. */
 export function ProfileImpactDialog({
   editor,
   impact,
@@ -69,7 +28,7 @@ export function ProfileImpactDialog({
 }: ProfileImpactDialogProps): ReactNode {
   const [editKinds, setEditKinds] = useState<EditKinds>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const questions = EDIT_QUESTIONS.filter(({ subject }) => impact[subject]);
+  const questions = listEditQuestions(impact);
   const isComplete = questions.every(({ subject }) => editKinds[subject]);
 
   return (
@@ -80,9 +39,11 @@ export function ProfileImpactDialog({
       onConfirm={() => (isComplete ? editor.submission.runAction(editKinds) : setIsSubmitted(true))}
       onCancel={editor.dismissImpact}
     >
-      {questions.map(({ subject, text, options }) => (
-        <Column key={subject} role="radiogroup" aria-label={text}>
-          <AppText>{text}</AppText>
+      {questions.map(({ subject, changeText, effectText, options }) => (
+        <Column key={subject} role="radiogroup" aria-label={changeText}>
+          <AppText>
+            <AppText variant="bodyStrong">{changeText}</AppText> {effectText}
+          </AppText>
           {options.map(({ kind, ...labels }) => (
             <SelectionRow
               key={kind}

@@ -1,7 +1,9 @@
 import { useState, type Dispatch, type SetStateAction } from 'react';
 
+import { getDeviceRegion } from '@/domain/calendar/region';
 import type { Profile } from '@/domain/profile/profile';
 import {
+  createEmptyProfileForm,
   createProfileForm,
   hasUnsavedChanges,
   type ProfileForm,
@@ -21,7 +23,9 @@ export interface ProfileDraft {
 export function useProfileDraft(): ProfileDraft {
   const stored = useOptionalProfile();
   const currentYear = useCurrentYear();
-  const [form, setForm] = useState(() => createProfileForm(stored));
+  const [form, setForm] = useState(() =>
+    stored ? createProfileForm(stored) : createEmptyProfileForm(getDeviceRegion()),
+  );
   const isDirty = stored !== null && hasUnsavedChanges(form, stored, currentYear);
   return { form, setForm, stored, isDirty };
 }

@@ -1,6 +1,7 @@
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 
+import type { NumberFieldProps } from '@/components/ui/NumberField';
 import type { EditKinds } from '@/domain/profile/profileEdit';
 import {
   PROFILE_TEXT_FIELDS,
@@ -16,11 +17,7 @@ import { saveProfile } from '@/usecases/profile/saveProfile';
 import type { ProfileDraft } from './useProfileDraft';
 
 export interface ProfileEditor extends ProfileDraft {
-  /** A field's error is hidden from a keystroke until the field is left or the form submitted. */
-  getVisibleError: (field: ProfileTextField) => string | undefined;
-  setErrorVisible: (field: ProfileTextField, isVisible: boolean) => void;
-  /** A new object for each rejected submission, so that the same field can be focused again. */
-  focusRequest: { field?: ProfileTextField };
+  getFieldProps: (field: ProfileTextField) => Partial<NumberFieldProps>;
   /** Without `editKinds`, an edit that affects stored history sets `impact` instead of saving. */
   submission: AsyncAction<[editKinds?: EditKinds]>;
   impact: ProfileImpact | null;
@@ -36,7 +33,7 @@ export function useProfileEditor(
 ): ProfileEditor {
   const context = useAppContext();
   const [visibleFields, setVisibleFields] = useState<readonly ProfileTextField[]>([]);
-  const [focusRequest, setFocusRequest] = useState<ProfileEditor['focusRequest']>({});
+  const inputsRef = useRef<Partial<Record<ProfileTextField, TextInput | null>>>({});
   const [impact, setImpact] = useState<ProfileImpact | null>(null);
   const result = validateProfileForm(draft.form, draft.stored, useCurrentYear());
   const errors: ProfileErrors = result.ok ? {} : result.error;
@@ -44,7 +41,7 @@ export function useProfileEditor(
   const submission = useAsyncAction('saveProfile', async (editKinds?: EditKinds) => {
     if (!result.ok) {
       setVisibleFields(PROFILE_TEXT_FIELDS);
-      setFocusRequest({ field: PROFILE_TEXT_FIELDS.find((field) => errors[field]) });
+      inputsRef.current[PROFILE_TEXT_FIELDS.find((field) => errors[field]) ?? 'weight']?.focus();
       return;
     }
     Keyboard.dismiss();
@@ -57,12 +54,14 @@ export function useProfileEditor(
 
   return {
     ...draft,
-    getVisibleError: (field) => (visibleFields.includes(field) ? errors[field] : undefined),
-    setErrorVisible: (field, isVisible) =>
-      setVisibleFields((fields) =>
-        isVisible ? [...fields, field] : fields.filter((item) => item !== field),
-      ),
-    focusRequest,
+    getFieldProps: (field) => ({
+      ref(input) {
+        inputsRef.current[field] = input;
+      },
+      error: visibleFields.includes(field) ? errors[field] : undefined,
+      onChange: () => setVisibleFields((fields) => fields.filter((item) => item !== field)),
+      onBlur: () => setVisibleFields((fields) => [...fields, field]),
+    }),
     submission,
     impact,
     dismissImpact() {

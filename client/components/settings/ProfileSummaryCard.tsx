@@ -7,18 +7,26 @@ import { formatWeekStart } from '@/domain/calendar/weekStartName';
 import { formatWeight } from '@/domain/profile/weight';
 import { getHeartRateProfile } from '@/domain/scoring/heartRate';
 import { useCurrentYear, useProfile } from '@/store/selectors';
+import { AppText } from '@/components/ui/AppText';
+import { Column } from '@/components/ui/FlexLayout';
+import { getRestingHeartRateNote } from '@/domain/profile/restingHeartRateNote';
 
 export function ProfileSummaryCard({ onEdit }: { onEdit: () => void }): ReactNode {
   const profile = useProfile();
   const { restingHr, maxHr } = getHeartRateProfile(profile, useCurrentYear());
+  const restingNote = getRestingHeartRateNote(profile);
   return (
     <SectionCard title="Your profile" gap="md">
       <ValueRow label="Weight" value={formatWeight(profile.weightKg, profile.weightUnit)} />
       <ValueRow label="Birth year" value={String(profile.birthYear)} />
-      <ValueRow
-        label="Resting heart rate"
-        value={`${restingHr} ${profile.restingHrSource === 'default' ? '(assumed)' : 'bpm'}`}
-      />
+      <Column gap="none">
+        <ValueRow label="Resting heart rate" value={restingNote ? 'Not set' : `${restingHr} bpm`} />
+        {restingNote !== null && (
+          <AppText variant="caption" color="textMuted">
+            {restingNote}
+          </AppText>
+        )}
+      </Column>
       <ValueRow
         label="Maximum heart rate"
         value={`${maxHr} ${profile.maxHrSource === 'age' ? '(from age)' : 'bpm'}`}

@@ -9,13 +9,22 @@ export interface EditKinds {
   heartRate?: EditKind;
 }
 
-/** Compares the effective rates, so a new birth year counts when the maximum is age-based. */
-export function hasHeartRateChanged(
+export interface HeartRateChange {
+  field: 'restingHr' | 'maxHr' | 'birthYear';
+  previous: number;
+  next: number;
+}
+
+/** Returns the edits that move the zones. The birth year is one when the maximum is age-based. */
+export function listHeartRateChanges(
   stored: HeartRateFields,
   edited: HeartRateFields,
   currentYear: number,
-): boolean {
-  const previous = getHeartRateProfile(stored, currentYear);
-  const next = getHeartRateProfile(edited, currentYear);
-  return previous.restingHr !== next.restingHr || previous.maxHr !== next.maxHr;
+): HeartRateChange[] {
+  const previous = { ...stored, ...getHeartRateProfile(stored, currentYear) };
+  const next = { ...edited, ...getHeartRateProfile(edited, currentYear) };
+  const isAgeBased = stored.maxHrSource === 'age' && edited.maxHrSource === 'age';
+  return (['restingHr', isAgeBased ? 'birthYear' : 'maxHr'] as const)
+    .filter((field) => previous[field] !== next[field])
+    .map((field) => ({ field, previous: previous[field], next: next[field] }));
 }

@@ -1,28 +1,18 @@
-import {
-  getBirthYearMessage,
-  getWeightMessage,
-  HEART_RATE_MESSAGE,
-} from '@/domain/input/inputMessages';
-import {
-  parseBirthYear,
-  parseHeartRate,
-  parseWeight,
-  type ParseResult,
-} from '@/domain/input/inputParsers';
+import { getDefaultWeekStart, type Region } from '@/domain/calendar/region';
+import { getBirthYearMessage, getHeartRateMessage } from '@/domain/input/inputMessages';
+import { parseBirthYear, parseHeartRate } from '@/domain/input/inputParsers';
+import { getDefaultWeightUnit } from '@/domain/input/units';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 import { DEFAULT_RESTING_HR, estimateMaxHeartRate } from '@/domain/scoring/heartRate';
 
-import type { Profile, WeightUnit } from './profile';
-import { formatWeightParts } from './weight';
+import type { Profile } from './profile';
+import { createWeightForm, validateWeightForm, WEIGHT_FIELDS, type WeightForm } from './weightForm';
 
 /** In display order. */
-export const PROFILE_TEXT_FIELDS = ['weight', 'birthYear', 'restingHr', 'maxHr'] as const;
+export const PROFILE_TEXT_FIELDS = [...WEIGHT_FIELDS, 'birthYear', 'restingHr', 'maxHr'] as const;
 export type ProfileTextField = (typeof PROFILE_TEXT_FIELDS)[number];
 
-export interface ProfileForm extends Record<ProfileTextField, string> {
-  weightUnit: WeightUnit;
-  /** The unit that was selected when `weight` was typed. Null while `weight` is unedited. */
-  typedWeightUnit: WeightUnit | null;
+export interface ProfileForm extends WeightForm, Record<ProfileTextField, string> {
   weekStart: number;
 }
 
@@ -34,62 +24,25 @@ export type ProfileValues = Omit<
 
 export type ProfileErrors = Partial<Record<ProfileTextField, string>>;
 
-const EMPTY_FORM: ProfileForm = {
-  weight: '',
-  weightUnit: 'kg',
-  typedWeightUnit: null,
-  birthYear: '',
-  restingHr: '',
-  maxHr: '',
-  weekStart: 1,
-};
+export function createEmptyProfileForm(region: Region): ProfileForm {
+  return {
+    ...createWeightForm(null, getDefaultWeightUnit(region)),
+    birthYear: '',
+    restingHr: '',
+    maxHr: '',
+    weekStart: getDefaultWeekStart(region),
+  };
+}
 
 /** A default or age-based heart rate gives a blank field, so that saving keeps its source. */
-export function createProfileForm(stored: ProfileValues | null): ProfileForm {
-  if (!stored) return EMPTY_FORM;
+export function createProfileForm(stored: ProfileValues): ProfileForm {
   return {
-    weight: formatWeightParts(stored.weightKg, stored.weightUnit)[0],
-    weightUnit: stored.weightUnit,
-    typedWeightUnit: null,
+    ...createWeightForm(stored.weightKg, stored.weightUnit),
     birthYear: String(stored.birthYear),
     restingHr: stored.restingHrSource === 'entered' ? String(stored.restingHr) : '',
     maxHr: stored.maxHrSource === 'entered' ? String(stored.maxHr) : '',
     weekStart: stored.weekStart,
   };
-}
-
-export function setProfileText(
-  form: ProfileForm,
-  field: ProfileTextField,
-  text: string,
-): ProfileForm {
-  const typedWeightUnit = field === 'weight' ? form.weightUnit : form.typedWeightUnit;
-  return { ...form, [field]: text, typedWeightUnit };
-}
-
-/** Converts an unedited stored weight. A typed number stays: the user is now selecting its unit. */
-export function setWeightUnit(
-  form: ProfileForm,
-  weightUnit: WeightUnit,
-  stored: ProfileValues | null,
-): ProfileForm {
-  const isUnedited = stored !== null && form.typedWeightUnit === null;
-  const weight = isUnedited ? formatWeightParts(stored.weightKg, weightUnit)[0] : form.weight;
-  return { ...form, weight, weightUnit };
-}
-
-/** Returns kilograms. The rounded text of the stored weight gives the exact stored value. */
-export function parseFormWeight(form: ProfileForm, stored: ProfileValues | null): ParseResult {
-  return stored && form.weight === formatWeightParts(stored.weightKg, form.weightUnit)[0]
-    ? createSuccess(stored.weightKg)
-    : parseWeight(form.weight, form.weightUnit);
-}
-
-/** True when a unit selected after typing has turned the text into a different valid weight. */
-export function isWeightReinterpreted(form: ProfileForm): boolean {
-  const current = parseWeight(form.weight, form.weightUnit);
-  const original = parseWeight(form.weight, form.typedWeightUnit ?? form.weightUnit);
-  return current.ok && (!original.ok || original.value !== current.value);
 }
 
 /** Returns the maximum heart rate that a blank field gives, or null without a valid birth year. */
@@ -101,19 +54,22 @@ export function getDefaultMaxHeartRate(form: ProfileForm, currentYear: number): 
 interface OptionalHeartRate {
   bpm: number | null;
   isEntered: boolean;
+  errorMessage?: string;
 }
 
 function parseOptionalHeartRate(text: string, defaultBpm: number | null): OptionalHeartRate {
   const result = parseHeartRate(text);
-  if (!result.ok && result.error === 'empty') return { bpm: defaultBpm, isEntered: false };
-  return { bpm: result.ok ? result.value : null, isEntered: true };
+  if (result.ok) return { bpm: result.value, isEntered: true };
+  return result.error === 'empty'
+    ? { bpm: defaultBpm, isEntered: false }
+    : { bpm: null, isEntered: true, errorMessage: getHeartRateMessage(result.error) };
 }
 
 function getHeartRateErrors(resting: OptionalHeartRate, max: OptionalHeartRate): ProfileErrors {
   if (resting.bpm === null || max.bpm === null) {
     return {
-      ...(resting.bpm === null && { restingHr: HEART_RATE_MESSAGE }),
-      ...(max.bpm === null && max.isEntered && { maxHr: HEART_RATE_MESSAGE }),
+      ...(resting.errorMessage && { restingHr: resting.errorMessage }),
+      ...(max.errorMessage && { maxHr: max.errorMessage }),
     };
   }
   if (resting.bpm < max.bpm) return {};
@@ -132,7 +88,7 @@ export function validateProfileForm(
   stored: ProfileValues | null,
   currentYear: number,
 ): Result<ProfileValues, ProfileErrors> {
-  const weight = parseFormWeight(form, stored);
+  const weight = validateWeightForm(form, stored?.weightKg ?? null);
   const birthYear = parseBirthYear(form.birthYear, currentYear);
   const resting = parseOptionalHeartRate(form.restingHr, DEFAULT_RESTING_HR);
   const max = parseOptionalHeartRate(form.maxHr, getDefaultMaxHeartRate(form, currentYear));
@@ -150,8 +106,8 @@ export function validateProfileForm(
     });
   }
   return createFailure({
-    ...(!weight.ok && { weight: getWeightMessage(form.weightUnit) }),
-    ...(!birthYear.ok && { birthYear: getBirthYearMessage(currentYear) }),
+    ...(!weight.ok && weight.error),
+    ...(!birthYear.ok && { birthYear: getBirthYearMessage(birthYear.error, currentYear) }),
     ...getHeartRateErrors(resting, max),
   });
 }

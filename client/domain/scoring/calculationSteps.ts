@@ -2,12 +2,25 @@ import { isInRange, MET_RANGE } from '@/domain/input/limits';
 import { formatCount } from '@/domain/plurals';
 import type { CalculationInput } from '@/domain/workout/workout';
 
-import { calculateEnergyResults, getDisplayedOperands, type CalculationOperands, type EnergyResults } from './calculationOperands';
+import {
+  calculateEnergyResults,
+  getDisplayedOperands,
+  type CalculationOperands,
+  type EnergyResults,
+} from './calculationOperands';
 import { MINUTES_PER_HOUR } from './met';
 import { formatMetHours, quantizeValue } from './rounding';
 
 export type CalculationStepKind =
-  'override' | 'table' | 'total-energy' | 'energy-met' | 'ignored-energy' | 'clamped-low' | 'clamped-high' | 'energy-met-hours' | 'met-hours';
+  | 'override'
+  | 'table'
+  | 'total-energy'
+  | 'energy-met'
+  | 'ignored-energy'
+  | 'clamped-low'
+  | 'clamped-high'
+  | 'energy-met-hours'
+  | 'met-hours';
 
 export interface CalculationStep {
   kind: CalculationStepKind;
@@ -58,8 +71,13 @@ function createArithmeticStep(
   return { ...step, rounding: getRounding(unroundedValue, step.result) };
 }
 
-function formatMetHoursExpression(met: number, durationMin: number): string {
+function formatMetHoursExpression(met: number, durationMin: number | string): string {
   return `${formatMetOperand(met)} MET × ${durationMin} min ÷ ${MINUTES_PER_HOUR}`;
+}
+
+/** Gives the MET with the digits that `formatCalculation` displays, such as "5.97". */
+export function formatDisplayedMet(input: CalculationInput): string {
+  return formatMetOperand(getDisplayedOperands(input).met);
 }
 
 /** Gives "3.5 MET × 30 min ÷ 60", with enough digits to reproduce the displayed MET-hours. */
@@ -148,6 +166,6 @@ export function formatWeeklyCalculation(
   const hours = durationMin / MINUTES_PER_HOUR;
   const expression = Number.isInteger(hours)
     ? `${formatMetOperand(met)} MET × ${formatCount(hours, 'hour')}`
-    : formatMetHoursExpression(met, durationMin);
+    : formatMetHoursExpression(met, formatTruncated(durationMin, 0));
   return `${expression} × ${dayCount}`;
 }

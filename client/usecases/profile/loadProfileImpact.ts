@@ -1,17 +1,33 @@
 import { findProfile } from '@/db/profileRepository';
 import { countWorkoutsWithSamplesSince, listWeightUsages } from '@/db/workoutRepository';
-import { getDeviceDate } from '@/domain/calendar/dates';
+import { getDeviceDate, getYear } from '@/domain/calendar/dates';
 import { addCalendarWeeks } from '@/domain/calendar/weeks';
-import { hasHeartRateChanged } from '@/domain/profile/profileEdit';
+import type { Profile } from '@/domain/profile/profile';
+import { listHeartRateChanges, type HeartRateChange } from '@/domain/profile/profileEdit';
 import type { ProfileValues } from '@/domain/profile/profileForm';
-import { isSameWeightEntry } from '@/domain/profile/weightEntry';
+import { isSameWeightEntry, type WeightUsage } from '@/domain/profile/weightEntry';
 import { BACKFILL_WEEK_COUNT } from '@/services/health/types';
 import type { AppContext } from '@/usecases/appContext';
 
+type DisplayedWeight = Pick<Profile, 'weightKg' | 'weightUnit'>;
+
+export interface WeightImpact {
+  previous: DisplayedWeight;
+  next: DisplayedWeight;
+  /** The workouts that were saved with the previous weight. */
+  usage: WeightUsage;
+}
+
+export interface HeartRateImpact {
+  changes: HeartRateChange[];
+  /** The workouts whose zone minutes a correction recalculates. */
+  workoutCount: number;
+}
+
 /** The edits that affect stored history. Each needs the user's confirmation before saving. */
 export interface ProfileImpact {
-  weight: boolean;
-  heartRate: boolean;
+  weight: WeightImpact | null;
+  heartRate: HeartRateImpact | null;
   weekStart: boolean;
 }
 
@@ -20,20 +36,21 @@ export function loadProfileImpact(
   { services, storage }: AppContext,
   values: ProfileValues,
 ): Promise<ProfileImpact | null> {
-  const now = services.clock.getCurrentTime();
-  const backfillStartDate = addCalendarWeeks(getDeviceDate(now), -BACKFILL_WEEK_COUNT);
+  const today = getDeviceDate(services.clock.getCurrentTime());
+  const backfillStartDate = addCalendarWeeks(today, -BACKFILL_WEEK_COUNT);
   return storage.read(async (orm) => {
     const stored = await findProfile(orm);
     if (!stored) return null;
+    const usages = values.weightKg === stored.weightKg ? [] : await listWeightUsages(orm);
+    const usage = usages.find((entry) => isSameWeightEntry(entry, stored));
+    const changes = listHeartRateChanges(stored, values, getYear(today));
+    const workoutCount =
+      changes.length > 0 ? await countWorkoutsWithSamplesSince(orm, backfillStartDate) : 0;
     const impact = {
-      weight:
-        values.weightKg !== stored.weightKg &&
-        (await listWeightUsages(orm)).some((usage) => isSameWeightEntry(usage, stored)),
-      heartRate:
-        hasHeartRateChanged(stored, values, now.getFullYear()) &&
-        (await countWorkoutsWithSamplesSince(orm, backfillStartDate)) > 0,
+      weight: usage ? { previous: stored, next: values, usage } : null,
+      heartRate: workoutCount > 0 ? { changes, workoutCount } : null,
       weekStart: stored.onboarded && values.weekStart !== stored.weekStart,
     };
-    return Object.values(impact).includes(true) ? impact : null;
+    return Object.values(impact).some(Boolean) ? impact : null;
   });
 }

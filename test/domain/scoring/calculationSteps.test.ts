@@ -52,9 +52,7 @@ function roundExpression(expression, fractionDigits, mode = 'half-up') {
   const [numerator, denominator] = evaluateExpression(expression);
   const scaled = numerator * 10n ** BigInt(fractionDigits);
   const rounded =
-    mode === 'down'
-      ? scaled / denominator
-      : (2n * scaled + denominator) / (2n * denominator);
+    mode === 'down' ? scaled / denominator : (2n * scaled + denominator) / (2n * denominator);
   return (Number(rounded) / 10 ** fractionDigits).toFixed(fractionDigits);
 }
 
@@ -155,34 +153,42 @@ describe('the energy example of About', () => {
   it.each([
     ['kg', createScaledArbitrary(25, 300, 10)],
     ['lb', createScaledArbitrary(56, 661, 10).map((pounds) => pounds * KG_PER_LB)],
-  ])('gives the result of scoreWorkout for 5,000 workouts in %s, except near a tie', (_, weight) => {
-    const workoutArbitrary = fc.record({
-      weightKg: weight,
-      durationMin: fc.oneof(createScaledArbitrary(1, 120, 1), createScaledArbitrary(1, 600, 4)),
-      met: createScaledArbitrary(1, 19, 100),
-      isActive: fc.boolean(),
-    });
-    fc.assert(
-      fc.property(workoutArbitrary, ({ weightKg, durationMin, met, isActive }) => {
-        const kcal = Math.round(((isActive ? met - 1 : met) * weightKg * durationMin) / 60);
-        fc.pre(kcal <= 5000);
-        const energy = { [isActive ? 'activeEnergyKcal' : 'energyKcal']: kcal };
-        const { metHours } = scoreWorkout({ ...WALK, weightKg, durationMin, ...energy });
+  ])(
+    'gives the result of scoreWorkout for 5,000 workouts in %s, except near a tie',
+    (_, weight) => {
+      const workoutArbitrary = fc.record({
+        weightKg: weight,
+        durationMin: fc.oneof(createScaledArbitrary(1, 120, 1), createScaledArbitrary(1, 600, 4)),
+        met: createScaledArbitrary(1, 19, 100),
+        isActive: fc.boolean(),
+      });
+      fc.assert(
+        fc.property(workoutArbitrary, ({ weightKg, durationMin, met, isActive }) => {
+          const kcal = Math.round(((isActive ? met - 1 : met) * weightKg * durationMin) / 60);
+          fc.pre(kcal <= 5000);
+          const energy = { [isActive ? 'activeEnergyKcal' : 'energyKcal']: kcal };
+          const { metHours } = scoreWorkout({ ...WALK, weightKg, durationMin, ...energy });
 
-        const [metExpression, quotient] = substituteWorkout(weightKg, durationMin, kcal, isActive);
-        const checkedMet = Number(roundExpression(metExpression, 9));
-        const clampedMet = Math.min(MET_RANGE.max, Math.max(MET_RANGE.min, checkedMet));
-        const expression =
-          clampedMet === checkedMet ? quotient : `${clampedMet} × ${durationMin} ÷ 60`;
+          const [metExpression, quotient] = substituteWorkout(
+            weightKg,
+            durationMin,
+            kcal,
+            isActive,
+          );
+          const checkedMet = Number(roundExpression(metExpression, 9));
+          const clampedMet = Math.min(MET_RANGE.max, Math.max(MET_RANGE.min, checkedMet));
+          const expression =
+            clampedMet === checkedMet ? quotient : `${clampedMet} × ${durationMin} ÷ 60`;
 
-        expect(Math.abs(roundExpression(expression, 9) - metHours)).toBeLessThan(0.005);
-        if (Math.abs((metHours % 0.1) - 0.05) > 0.005) {
-          expect(roundExpression(expression, 1)).toBe(formatMetHours(metHours));
-        }
-      }),
-      { ...PROPERTY_OPTIONS, numRuns: 5000 },
-    );
-  });
+          expect(Math.abs(roundExpression(expression, 9) - metHours)).toBeLessThan(0.005);
+          if (Math.abs((metHours % 0.1) - 0.05) > 0.005) {
+            expect(roundExpression(expression, 1)).toBe(formatMetHours(metHours));
+          }
+        }),
+        { ...PROPERTY_OPTIONS, numRuns: 5000 },
+      );
+    },
+  );
 });
 
 describe('listCalculationSteps', () => {
@@ -276,9 +282,17 @@ describe('listCalculationSteps', () => {
 
 describe('formatCalculation', () => {
   it.each([
-    ['a second digit when one gives another result', { energyKcal: 1000, durationMin: 180 }, '4.76 MET × 180 min ÷ 60'],
+    [
+      'a second digit when one gives another result',
+      { energyKcal: 1000, durationMin: 180 },
+      '4.76 MET × 180 min ÷ 60',
+    ],
     ['a MET below the high-intensity threshold', { energyKcal: 209 }, '5.97 MET × 30 min ÷ 60'],
-    ['a recurring MET rounded up at an exact tie', { energyKcal: 140, weightKg: 80, durationMin: 45 }, '2.34 MET × 45 min ÷ 60'],
+    [
+      'a recurring MET rounded up at an exact tie',
+      { energyKcal: 140, weightKg: 80, durationMin: 45 },
+      '2.34 MET × 45 min ÷ 60',
+    ],
   ])('shows %s', (_, input, expected) => {
     expect(formatCalculation({ ...WALK, ...input })).toBe(expected);
   });
@@ -289,6 +303,7 @@ describe('formatWeeklyCalculation', () => {
     [4.3, 60, 5, '4.3 MET × 1 hour × 5'],
     [7, 120, 1, '7.0 MET × 2 hours × 1'],
     [3.5, 20, 7, '3.5 MET × 20 min ÷ 60 × 7'],
+    [3.5, 32 + 20 / 60, 2, '3.5 MET × 32.33… min ÷ 60 × 2'],
   ])('formats %d MET for %i minutes on %i days', (met, durationMin, dayCount, expected) => {
     expect(formatWeeklyCalculation(met, durationMin, dayCount)).toBe(expected);
   });

@@ -91,12 +91,11 @@ describe('weight', () => {
     expect(await loadProfile(context)).toMatchObject({ weightEnteredAt, weekStart: 0 });
   });
 
-  it('corrects the workouts created at or after weightEnteredAt, whatever their start', async () => {
+  it('corrects the workouts of the current weight entry, whatever their creation time', async () => {
     const context = await createTestContext({
-      profile: { weightEnteredAt: '2027-01-06T00:00:00.000Z' },
       workouts: [
-        { ...RIDE, start: '2026-11-01T09:00:00+00:00', createdAt: '2027-01-06T00:00:00.000Z' },
-        { ...RIDE, createdAt: '2027-01-05T23:59:59.999Z' },
+        { ...RIDE, start: '2026-11-01T09:00:00+00:00', createdAt: '2001-01-01T00:00:00.000Z' },
+        { ...RIDE, weightEnteredAt: '2037-01-01T00:00:00.000Z' },
       ],
     });
     await saveProfile(context, { ...VALUES, weightKg: 98 }, { weight: 'correction' });
@@ -149,6 +148,7 @@ describe('weight', () => {
       ...RIDE,
       start: '2027-01-08T09:00:00+00:00',
       weightKg: 165,
+      weightEnteredAt: CURRENT_TIMESTAMP,
     });
     await context.storage.write((orm) => insertWorkouts(orm, [laterRide]));
     context.services.clock.currentTime = '2027-01-09T12:00:00Z';
@@ -255,5 +255,28 @@ describe('loadProfileImpact', () => {
       ...changes,
     });
     expect(Object.keys(impact ?? {}).filter((key) => impact[key])).toEqual(expected);
+  });
+
+  it('names the old values, the edited fields and the affected workouts', async () => {
+    const context = await createTestContext({
+      workouts: [sampledRide, { ...RIDE, start: '2026-11-01T09:00:00+00:00' }],
+      profile: ageBased,
+    });
+    const values = { ...VALUES, ...ageBased, weightKg: 64, birthYear: 1950, restingHr: 55 };
+
+    expect(await loadProfileImpact(context, values)).toMatchObject({
+      weight: {
+        previous: { weightKg: 70 },
+        next: { weightKg: 64 },
+        usage: { workoutCount: 2, firstDate: '2026-11-01', lastDate: '2027-01-05' },
+      },
+      heartRate: {
+        changes: [
+          { field: 'restingHr', previous: 60, next: 55 },
+          { field: 'birthYear', previous: SAMPLE_PROFILE.birthYear, next: 1950 },
+        ],
+        workoutCount: 1,
+      },
+    });
   });
 });
