@@ -1,5 +1,6 @@
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { createSampleRecord } from '../dev/scenarios/sampleData';
 import watchFixture from '../test/fixtures/health-records.json';
 
 const WEEK_OF_18_5 = [
@@ -27,9 +28,13 @@ test(
     );
     await expect(app.getScreen()).toContainText('4 – 10 Jan');
     await expect(app.getScreen()).toContainText('Last week 7.0');
-    await expect(
-      page.getByRole('img', { name: 'Monday 3.5, Tuesday 7.0, Wednesday 0.0, Thursday 8.0' }),
-    ).toBeVisible();
+    await expect(page.getByRole('group', { name: 'MET-hours by day' })).toMatchAriaSnapshot(`
+      - button "Monday 3.5 MET-hours. Add a workout"
+      - button "Tuesday 7.0 MET-hours. Add a workout"
+      - button "Wednesday 0.0 MET-hours. Add a workout"
+      - button "Today 8.0 MET-hours. Add a workout"
+      - img "Friday 0.0 MET-hours"
+    `);
     await expect(app.getButton(/MET-hours, By hand$/)).toHaveText([
       /Swimming/,
       /Cycling/,
@@ -67,6 +72,93 @@ test('marks both overlapping workouts and counts both', async ({ app }) => {
   await expect(app.getScreen().getByText('Overlap')).toHaveCount(2);
 });
 
+test('keeps the row of a duplicate, marked as not counted, and names both apps', async ({
+  app,
+}) => {
+  await app.launchApp();
+  const endTime = '2027-01-05T10:00:00Z';
+  await app.controls.addHealthRecords([
+    createSampleRecord({ endTime, durationMin: 60 }),
+    createSampleRecord({
+      endTime,
+      durationMin: 50,
+      sourceId: 'example.map',
+      sourceName: 'Map app',
+    }),
+  ]);
+
+  await app.expectHomeWeek('3.5', 'Baseline');
+  await expect(app.getButton(/3.5 MET-hours, Watch, Sample watch, Overlap$/)).toContainText(
+    'Sample watch',
+  );
+  await expect(app.getButton(/Map app, Overlap, Not counted$/)).toContainText(
+    /Map app.*Not counted/,
+  );
+});
+
+test('opens the editor on the day of a tapped bar', async ({ app, page }) => {
+  await app.launchApp();
+
+  await app.getButton(/^Tuesday 0.0/).click();
+  await page.getByTestId('editor-save').click();
+
+  await expect(app.getButton(/^Tuesday 1.8/)).toBeVisible();
+});
+
+test(
+  'collapses several notices into one row and never moves Add',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.launchApp('four-weeks');
+    await app.controls.updateSettings({ notify: false });
+    const addButton = page.getByTestId('home-add');
+    const initialBox = await addButton.boundingBox();
+
+    await app.controls.addHealthRecords([
+      createSampleRecord({ endTime: '2027-01-05T20:00:00Z', durationMin: 700 }),
+    ]);
+    await expect(app.getButton('1 workout to check')).toBeVisible();
+    await app.controls.setWeekBreak('2026-12-28', 'unwell');
+    await app.controls.setHealthAccess('denied');
+
+    const toggle = page.getByTestId('home-notices-toggle');
+    await expect(app.getButton('Open settings')).toBeInViewport({ ratio: 1 });
+    await expect(toggle).toContainText('2 things to look at');
+    await expect(toggle).toBeInViewport();
+    await expect(app.getButton('1 workout to check')).toBeHidden();
+    expect(await addButton.boundingBox()).toEqual(initialBox);
+
+    await toggle.click();
+    await expect(app.getButton('1 workout to check')).toBeVisible();
+    await expectAccessibleScreen(app);
+  },
+);
+
+test(
+  'displays a past empty week and a week after today',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.launchApp('empty', '2026-12-21T12:00:00Z');
+    await app.controls.setCurrentTime('2027-01-07T12:00:00Z');
+    await app.controls.addWorkouts([
+      { start: '2026-12-21T09:00:00+00:00' },
+      { start: '2027-01-19T09:00:00+00:00' },
+    ]);
+    await app.openTab('History');
+
+    await app.getButton(/^28 Dec – 3 Jan/).click();
+    await expect(app.getScreen()).toContainText('No workouts were logged that week');
+    await app.getButton('Back').click();
+
+    await app.getButton(/^18 – 24 Jan/).click();
+    await expect(page.getByTestId('week-total')).toHaveText('1.8');
+    await expect(app.getScreen()).toContainText('This week is after today’s date');
+    await expect(app.getButton(/Add|break/)).toHaveCount(0);
+    await expect(app.getButton(/^Walking, Tue/)).toBeVisible();
+    await expectAccessibleScreen(app);
+  },
+);
+
 test('moves to the new week at midnight', async ({ app }) => {
   await app.launchApp();
   await app.controls.addWorkouts(WEEK_OF_18_5);
@@ -76,7 +168,7 @@ test('moves to the new week at midnight', async ({ app }) => {
 
   await app.expectHomeWeek('0.0', 'Baseline');
   await expect(app.getScreen()).toContainText('11 – 17 Jan');
-  await expect(app.getScreen()).toContainText('Last week 18.5');
+  await expect(app.getScreen()).toContainText('Last week: 3 workouts, 200 minutes, 18.5 MET-hours');
 });
 
 test('keeps imported watch records through a repeated import and a restart', async ({ app }) => {
@@ -92,7 +184,7 @@ test('keeps imported watch records through a repeated import and a restart', asy
   await app.openTab('History');
   await expect(app.getButton(/MET-hours, \w+ zone/)).toHaveText([
     /Active.*10\.3/,
-    /Baseline3 workouts.*5\.1/,
+    /Baseline2 workouts.*5\.1/,
     /Shield4 workouts20\.2/,
   ]);
 });

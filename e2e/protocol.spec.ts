@@ -13,7 +13,8 @@ test(
   { tag: '@accessibility' },
   async ({ app }) => {
     const screen = app.getScreen();
-    await expect(screen).toContainText(/sessions0 of 2.*zones 4 and 50 of 20/);
+    await expect(screen).toContainText(/sessions0 of 2.*zones 4 and 5no HR dataTarget 20/);
+    await expect(screen).toContainText('Zone 4From 148 beats a minuteno HR data');
     await expect(screen).toContainText('was not part of the trial, and it measures no fat');
     await expect(screen).toContainText('Zone minutes need a watch');
 
@@ -31,6 +32,11 @@ test(
     await expect(screen).toContainText('Zone 4From 148 beats a minute15 min');
     await expect(screen).toContainText('Zone 5From 159 beats a minute3 min');
     await expectAccessibleScreen(app);
+
+    await app.openTab('History');
+    await app.getButton(/^28 Dec – 3 Jan/).click();
+    await expect(screen).toContainText(/sessions 1.*zone 4 0 min.*zone 5 30 min/);
+    await expectAccessibleScreen(app);
   },
 );
 
@@ -46,7 +52,7 @@ test('stores targets set with the buttons, the keyboard and the slider', async (
   await app.getButton('More minutes').click();
   await expect(minuteSlider).toHaveAttribute('aria-valuetext', '120 minutes');
   await app.getButton('Fewer minutes').click();
-  await expect(app.getScreen()).toContainText(/0 of 4.*0 of 115/);
+  await expect(app.getScreen()).toContainText(/0 of 4.*Target 115/);
 
   await app.restartApp();
   await app.openTab('Protocol');

@@ -1,34 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
+import { useDeferredValue, useRef, type ReactNode } from 'react';
+import type { FlatList } from 'react-native';
 
+import { HomeNotices } from '@/components/home/HomeNotices';
 import { ConnectButton } from '@/components/import/ConnectButton';
 import { ImportStatusCard } from '@/components/import/ImportStatusCard';
 import { SnapshotBoundary } from '@/components/startup/SnapshotBoundary';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { CurrentWeekView } from '@/components/week/CurrentWeekView';
+import { WeekView } from '@/components/week/WeekView';
 import { formatWeekRange } from '@/domain/calendar/dateFormats';
-import { getWeekStartDate } from '@/domain/calendar/weeks';
-import { useAppState, useProfile, useToday } from '@/store/selectors';
+import type { Workout } from '@/domain/workout/workout';
+import { useAppState, useCurrentWeek, useToday } from '@/store/selectors';
 
 export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
-  const { weekStart } = useProfile();
+  // A changed week renders in interruptible steps, so that an import never blocks input.
+  const week = useDeferredValue(useCurrentWeek());
   const today = useToday();
   const isImportOn = useAppState((state) => state.snapshot?.settings.healthImport);
-  const scrollRef = useRef<ScrollView>(null);
-  // Connect can be below the first screenful, and its results appear at the top.
-  const scrollToTop = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false });
+  const hasReadFailed = useAppState((state) => state.failure !== null);
+  const listRef = useRef<FlatList<Workout>>(null);
+  // Connect can be below the viewport, and its results appear in and below the gauge.
+  const scrollToTop = (): void => listRef.current?.scrollToOffset({ offset: 0, animated: false });
 
   return (
     <ScreenLayout
-      scrollRef={scrollRef}
+      hasOwnScrollView={!hasReadFailed}
       header={
         <ScreenHeader
           title="This week"
-          caption={formatWeekRange(getWeekStartDate(today, weekStart), today)}
+          caption={formatWeekRange(week.summary.weekStartDate, today)}
           accessory={
             <IconButton
               icon="information-outline"
@@ -40,10 +43,14 @@ export function HomeScreen(): ReactNode {
       }
     >
       <SnapshotBoundary>
-        <CurrentWeekView
+        <WeekView
+          week={week}
+          testIdPrefix="home"
+          listRef={listRef}
+          notices={<HomeNotices />}
           emptyAction={!isImportOn && <ConnectButton onImportEnabled={scrollToTop} />}
+          footer={isImportOn && <ImportStatusCard />}
         />
-        {isImportOn && <ImportStatusCard />}
       </SnapshotBoundary>
     </ScreenLayout>
   );

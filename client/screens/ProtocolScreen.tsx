@@ -15,7 +15,8 @@ import { HIGH_INTENSITY_MET, HIGH_INTENSITY_ZONE_MINUTES } from '@/domain/scorin
 import { useCurrentWeek, useSettings, useToday } from '@/store/selectors';
 
 export function ProtocolScreen(): ReactNode {
-  const { weekStartDate, hiSessions, z4Min, z5Min } = useCurrentWeek().summary;
+  const { summary } = useCurrentWeek();
+  const { weekStartDate, hiSessions, z4Min, z5Min, hasHeartRateSamples } = summary;
   const { protocolSessionTarget, protocolZoneMinTarget } = useSettings();
   const weekRange = formatWeekRange(weekStartDate, useToday());
   return (
@@ -36,7 +37,7 @@ export function ProtocolScreen(): ReactNode {
           <Column>
             <TargetMeter
               label="Minutes in heart-rate zones 4 and 5"
-              value={z4Min + z5Min}
+              value={hasHeartRateSamples ? z4Min + z5Min : null}
               target={protocolZoneMinTarget}
             />
             <AppText variant="caption" color="textMuted">
@@ -50,7 +51,7 @@ export function ProtocolScreen(): ReactNode {
           <TargetSlider name="protocolSessionTarget" label="High intensity" unit="session" />
           <TargetSlider name="protocolZoneMinTarget" label="Zones 4 and 5" unit="minute" />
         </SectionCard>
-        <HeartRateZoneCard z4Min={z4Min} z5Min={z5Min} />
+        <HeartRateZoneCard summary={summary} />
       </SnapshotBoundary>
     </ScreenLayout>
   );

@@ -6,7 +6,7 @@ import { getYear } from '@/domain/calendar/dates';
 import type { Profile } from '@/domain/profile/profile';
 import type { Settings } from '@/domain/profile/settings';
 import { requireValue } from '@/domain/requireValue';
-import type { WeekOverview } from '@/domain/week/weekSummary';
+import type { PlannedWeek } from '@/domain/week/weekPlan';
 import type { AppContext } from '@/usecases/appContext';
 
 import type { AppState, AppStore } from './appStore';
@@ -45,7 +45,7 @@ export function useCurrentYear(): number {
   return getYear(useToday());
 }
 
-export function useCurrentWeek(): WeekOverview {
+export function useCurrentWeek(): PlannedWeek {
   const currentWeek = useAppState((state) => state.snapshot?.currentWeek);
   return requireValue(currentWeek, 'currentWeek');
 }

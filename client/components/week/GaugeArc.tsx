@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useColors } from '@/hooks/useAppearance';
 import { useHasPainted } from '@/hooks/useHasPainted';
 
 import { AnimatedGaugeFill } from './AnimatedGaugeFill';
-import { BAND_WIDTH, createGaugeGeometry } from './gaugeGeometry';
+import { BAND_WIDTH, createGaugeGeometry, getGaugePoint } from './gaugeGeometry';
 import { createGaugeLayers } from './gaugeLayers';
 import { GaugeScale } from './GaugeScale';
 
@@ -14,10 +14,35 @@ const END_LABEL_HEIGHT = 22;
 interface GaugeArcProps {
   width: number;
   totalMetH: number;
+  targetMetH: number | null;
   showsNextWalk: boolean;
 }
 
-export function GaugeArc({ width, totalMetH, showsNextWalk }: GaugeArcProps): ReactNode {
+/** The same shape as the icon of `TargetStatus`, which is its legend. */
+function TargetMarker({ x, y }: { x: number; y: number }): ReactNode {
+  const { surface, text } = useColors();
+  return (
+    <>
+      <Circle
+        testID="gauge-target"
+        cx={x}
+        cy={y}
+        r={9}
+        fill={surface}
+        stroke={text}
+        strokeWidth={2}
+      />
+      <Circle cx={x} cy={y} r={3.5} fill={text} />
+    </>
+  );
+}
+
+export function GaugeArc({
+  width,
+  totalMetH,
+  targetMetH,
+  showsNextWalk,
+}: GaugeArcProps): ReactNode {
   const colors = useColors();
   const geometry = useMemo(() => createGaugeGeometry(width), [width]);
   const layers = useMemo(
@@ -41,6 +66,7 @@ export function GaugeArc({ width, totalMetH, showsNextWalk }: GaugeArcProps): Re
           <Path key={index} d={createPath(totalMetH)} {...pathProps} />
         ))
       )}
+      {targetMetH !== null && <TargetMarker {...getGaugePoint(geometry, targetMetH, 0)} />}
     </Svg>
   );
 }

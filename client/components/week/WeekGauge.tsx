@@ -21,12 +21,14 @@ const MIN_INLINE_WIDTH = 290;
 
 interface WeekGaugeProps {
   totalMetH: number;
+  targetMetH?: number | null;
   showsNextWalk: boolean;
   testIdPrefix: string;
 }
 
 export const WeekGauge = memo(function WeekGauge({
   totalMetH,
+  targetMetH = null,
   showsNextWalk,
   testIdPrefix,
 }: WeekGaugeProps): ReactNode {
@@ -34,9 +36,10 @@ export const WeekGauge = memo(function WeekGauge({
   const width = Math.min(useWindowDimensions().width - 4 * SPACING.lg, MAX_GAUGE_WIDTH);
   const isInline = useAppearance().fontScale <= 1 && width >= MIN_INLINE_WIDTH;
   const zone = getWeeklyZone(totalMetH);
-  const isRoundedUp = isRoundedUpToThreshold(totalMetH);
+  const isRoundedUp = isRoundedUpToThreshold(totalMetH, targetMetH);
   const totalText = formatMetHours(totalMetH);
   const isFullSize = width === MAX_GAUGE_WIDTH && !isRoundedUp && totalText.length <= 4;
+  const targetText = targetMetH === null ? '' : `, target ${targetMetH}`;
   const caption = (
     <>
       <AppText variant="caption" color="textMuted">
@@ -50,11 +53,16 @@ export const WeekGauge = memo(function WeekGauge({
     <View
       accessible
       role="img"
-      aria-label={`Weekly gauge: ${formatTotalWithZone(totalMetH)}`}
+      aria-label={`Weekly gauge: ${formatTotalWithZone(totalMetH, targetMetH)}${targetText}`}
       style={styles.gauge}
     >
       <View>
-        <GaugeArc width={width} totalMetH={totalMetH} showsNextWalk={showsNextWalk} />
+        <GaugeArc
+          width={width}
+          totalMetH={totalMetH}
+          targetMetH={targetMetH}
+          showsNextWalk={showsNextWalk}
+        />
         <View style={[styles.center, !isInline && styles.raisedCenter]}>
           {isRoundedUp && (
             <AppText variant="labelStrong" color="textMuted">

@@ -1,94 +1,110 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
+import { Column } from '@/components/ui/FlexLayout';
+import { SCREEN_CONTENT_STYLE } from '@/components/ui/ScreenLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { getWeekEndDate, isDateInWeek } from '@/domain/calendar/weeks';
-import { formatMetHours } from '@/domain/scoring/rounding';
-import type { WeekOverview } from '@/domain/week/weekSummary';
-import { useIsLargeText } from '@/hooks/useAppearance';
+import { SPACING } from '@/constants/spacing';
+import { getWeekEndDate } from '@/domain/calendar/weeks';
+import { formatWeeklyTotal } from '@/domain/scoring/zones';
+import { getWeekTense, type PlannedWeek } from '@/domain/week/weekPlan';
+import type { Workout } from '@/domain/workout/workout';
 import { useToday } from '@/store/selectors';
 
+import { CardSegment } from './CardSegment';
 import { DayBars } from './DayBars';
-import { NextWalkHint } from './NextWalkHint';
-import { WeekGauge } from './WeekGauge';
-import { WorkoutList } from './WorkoutList';
+import { EmptyWeekCard } from './EmptyWeekCard';
+import { GaugeCard } from './GaugeCard';
+import { WorkoutRow } from './WorkoutRow';
 
 interface WeekViewProps {
-  week: WeekOverview;
+  week: PlannedWeek;
   testIdPrefix: string;
+  listRef?: Ref<FlatList<Workout>>;
   /** Displayed below the gauge card. */
   notices?: ReactNode;
   /** A second action for the empty state. */
   emptyAction?: ReactNode;
+  /** Displayed below the workouts. */
+  footer?: ReactNode;
 }
 
-/** The cards of one week, current or past. Render it inside a `ScreenLayout`. */
-export function WeekView({ week, testIdPrefix, notices, emptyAction }: WeekViewProps): ReactNode {
+/** One week as a virtualized list. Render it in a `ScreenLayout` with `hasOwnScrollView`. */
+export function WeekView({
+  week,
+  testIdPrefix,
+  listRef,
+  notices,
+  emptyAction,
+  footer,
+}: WeekViewProps): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const isLargeText = useIsLargeText();
-  const { weekStartDate, totalMetH } = week.summary;
-  const isCurrentWeek = isDateInWeek(today, weekStartDate);
-  const hasWorkouts = week.workouts.length > 0;
-  const hint = isCurrentWeek && (
-    <NextWalkHint totalMetH={totalMetH} testID={`${testIdPrefix}-hint`} />
-  );
+  const { weekStartDate } = week.summary;
+  const tense = getWeekTense(weekStartDate, today);
+  const isEmpty = week.workouts.length === 0;
 
-  function openEditor(): void {
-    navigation.navigate(
-      'WorkoutEditor',
-      isCurrentWeek ? {} : { prefill: { date: getWeekEndDate(weekStartDate) } },
+  function addWorkoutOnDate(date: string): void {
+    navigation.navigate('WorkoutEditor', { prefill: { date } });
+  }
+
+  function addWorkout(): void {
+    if (tense === 'current') navigation.navigate('WorkoutEditor', {});
+    else addWorkoutOnDate(getWeekEndDate(weekStartDate));
+  }
+
+  function renderWorkout({ item, index }: ListRenderItemInfo<Workout>): ReactElement {
+    return (
+      <CardSegment isFirst={index === 0} isLast={index === week.workouts.length - 1}>
+        {index === 0 && (
+          <AppText variant="overline" color="textMuted" headingLevel={2}>
+            Workouts
+          </AppText>
+        )}
+        <WorkoutRow
+          {...item}
+          today={today}
+          isOverlapping={week.overlappingIds.has(item.id)}
+          isExcluded={week.excludedIds.has(item.id)}
+        />
+      </CardSegment>
     );
   }
 
   return (
-    <>
-      <SectionCard isTinted gap="md">
-        <WeekGauge
-          totalMetH={totalMetH}
-          showsNextWalk={isCurrentWeek}
-          testIdPrefix={testIdPrefix}
-        />
-        {!isLargeText && hint}
-        <ActionButton
-          testID={`${testIdPrefix}-add`}
-          variant="accent"
-          icon="plus"
-          label="Add workout"
-          onPress={openEditor}
-        />
-        {isLargeText && hint}
-      </SectionCard>
-      {notices}
-      {!hasWorkouts && (
-        <SectionCard>
-          <AppText variant="heading" headingLevel={2}>
-            No workouts this week
-          </AppText>
-          <AppText color="textMuted">Any exercise counts, even a short walk.</AppText>
-          <ActionButton
-            variant="secondary"
-            icon="pencil-outline"
-            label="Add one by hand"
-            onPress={openEditor}
-          />
-          {emptyAction}
-        </SectionCard>
-      )}
-      <SectionCard
-        title="Day by day"
-        accessory={
-          <AppText variant="caption" color="textMuted">
-            {isCurrentWeek ? 'Last week' : 'Week before'}{' '}
-            {formatMetHours(week.previousSummary.totalMetH)}
-          </AppText>
-        }
-      >
-        <DayBars days={week.days} today={today} />
-      </SectionCard>
-      {hasWorkouts && <WorkoutList week={week} today={today} />}
-    </>
+    <FlatList
+      ref={listRef}
+      testID="screen-content"
+      data={week.workouts}
+      renderItem={renderWorkout}
+      contentContainerStyle={[SCREEN_CONTENT_STYLE, !isEmpty && styles.joinedCells]}
+      ListHeaderComponent={
+        <Column gap="md">
+          <GaugeCard week={week} tense={tense} testIdPrefix={testIdPrefix} onAdd={addWorkout} />
+          {notices}
+          {isEmpty && (
+            <EmptyWeekCard week={week} tense={tense} onAdd={addWorkout}>
+              {emptyAction}
+            </EmptyWeekCard>
+          )}
+          <SectionCard
+            title="Day by day"
+            accessory={
+              <AppText variant="caption" color="textMuted">
+                {tense === 'current' ? 'Last week' : 'Week before'}{' '}
+                {formatWeeklyTotal(week.previousSummary.totalMetH, week.previousTargetMetH)}
+              </AppText>
+            }
+          >
+            <DayBars days={week.days} today={today} onSelectDate={addWorkoutOnDate} />
+          </SectionCard>
+        </Column>
+      }
+      ListFooterComponent={<Column>{footer}</Column>}
+    />
   );
 }
+
+const styles = StyleSheet.create({ joinedCells: { gap: SPACING.none } });

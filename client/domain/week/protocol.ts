@@ -18,8 +18,15 @@ export interface TargetProgress {
   status: 'below' | 'rounded-up' | 'reached';
 }
 
+export const NO_HEART_RATE_LABEL = 'no HR data';
+
 export function formatProtocolValue(value: number): string {
   return formatDecimal(value, 1);
+}
+
+/** Without samples the minutes are unknown, not 0. */
+export function formatZoneMinutes(minutes: number, hasHeartRateSamples: boolean): string {
+  return hasHeartRateSamples ? `${formatProtocolValue(minutes)} min` : NO_HEART_RATE_LABEL;
 }
 
 export function getTargetProgress(value: number, target: number): TargetProgress {

@@ -1,7 +1,7 @@
-import { addCalendarWeeks } from '@/domain/calendar/weeks';
+import { addCalendarWeeks, isDateInWeek } from '@/domain/calendar/weeks';
 
 import { getBreakReason, type BreakReason, type WeekBreak } from './weekBreak';
-import { getWeekTarget, type TargetChange } from './weeklyTarget';
+import { getWeekTarget, TARGET_RANGE_MET_H, type TargetChange } from './weeklyTarget';
 import type { WeekOverview } from './weekSummary';
 
 /** The target and the break of a week and of its neighbours. */
@@ -16,6 +16,14 @@ export interface WeekPlan {
 
 export type PlannedWeek = WeekOverview & WeekPlan;
 
+/** A week can be 'future' and have workouts when the phone's clock is, or was, wrong. */
+export type WeekTense = 'past' | 'current' | 'future';
+
+export function getWeekTense(weekStartDate: string, today: string): WeekTense {
+  if (isDateInWeek(today, weekStartDate)) return 'current';
+  return weekStartDate < today ? 'past' : 'future';
+}
+
 export function getWeekPlan(
   weekStartDate: string,
   changes: readonly TargetChange[],
@@ -29,4 +37,16 @@ export function getWeekPlan(
     breakReason: getBreakReason(breaks, weekStartDate),
     previousBreakReason: getBreakReason(breaks, previousStartDate),
   };
+}
+
+/** Returns the previous week's reason when it is medical and this week is not a break itself. */
+export function getRecoveryReason(plan: WeekPlan): Exclude<BreakReason, 'away'> | null {
+  return plan.breakReason || plan.previousBreakReason === 'away' ? null : plan.previousBreakReason;
+}
+
+/** False at the lowest target, and once the user has chosen another target in this week. */
+export function shouldOfferLowerTarget({ targetMetH, previousTargetMetH }: WeekPlan): boolean {
+  return (
+    targetMetH !== null && targetMetH > TARGET_RANGE_MET_H.min && targetMetH === previousTargetMetH
+  );
 }
