@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useUnsavedWorkoutNotice } from '@/components/editor/useUnsavedWorkoutNotice';
 import { HealthAccessNotice } from '@/components/import/HealthAccessNotice';
 import { ImportProgress } from '@/components/import/ImportProgress';
+import { useImportNotice } from '@/components/import/useImportNotice';
 import { useQuestionsNotice } from '@/components/question/useQuestionsNotice';
 import { useAfterBreakNotice } from '@/components/target/useAfterBreakNotice';
 import { useSettings } from '@/store/selectors';
@@ -11,7 +13,12 @@ import { NoticeCard } from './NoticeCard';
 /** Render it below the gauge card, so that a notice that appears late never moves Add. */
 export function HomeNotices(): ReactNode {
   const { healthImport } = useSettings();
-  const notices = [useAfterBreakNotice(), useQuestionsNotice()];
+  const notices = [
+    useUnsavedWorkoutNotice(),
+    useAfterBreakNotice(),
+    useImportNotice(),
+    useQuestionsNotice(),
+  ];
   return (
     <>
       {healthImport && <HealthAccessNotice />}
