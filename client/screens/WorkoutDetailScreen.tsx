@@ -3,7 +3,6 @@ import { useCallback, type ReactNode } from 'react';
 import { CalculationCard } from '@/components/detail/CalculationCard';
 import { CountingNotices } from '@/components/detail/CountingNotices';
 import { DetailActions } from '@/components/detail/DetailActions';
-import { DetailNotices } from '@/components/detail/DetailNotices';
 import { IntensityCard } from '@/components/detail/IntensityCard';
 import { OverlapNotice } from '@/components/detail/OverlapNotice';
 import { RecordedValuesCard } from '@/components/detail/RecordedValuesCard';
@@ -13,6 +12,8 @@ import { PendingContent } from '@/components/ui/PendingContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { DeleteWorkoutButton } from '@/components/workout/DeleteWorkoutButton';
+import { EnergyWarningNotice } from '@/components/workout/EnergyWarningNotice';
+import { useWorkoutChoices } from '@/components/workout/useWorkoutChoices';
 import { useSnackbarMessage } from '@/hooks/useSnackbar';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useStorageQuery } from '@/store/useStorageQuery';
@@ -28,6 +29,7 @@ export function WorkoutDetailScreen({
     useCallback((context: AppContext) => loadWorkoutDetail(context, workoutId), [workoutId]),
   );
   const hidesSnackbar = useSnackbarMessage()?.workoutIds?.includes(workoutId) === false;
+  const { chooseEnergy } = useWorkoutChoices();
   const header = <ScreenHeader title="Workout" onBack={navigation.goBack} />;
 
   if (state.status !== 'ready' || !state.data) {
@@ -51,7 +53,7 @@ export function WorkoutDetailScreen({
       <SummaryCard workout={workout} isCounted={!exclusion} />
       <CountingNotices {...state.data} />
       <DetailActions workout={workout} />
-      <DetailNotices {...state.data} />
+      <EnergyWarningNotice workout={workout} onChoose={(choice) => chooseEnergy(workout, choice)} />
       {overlappingWorkout && (
         <OverlapNotice
           workout={workout}

@@ -1,5 +1,6 @@
 import type { Orm } from '@/db/database';
 import { upsertDeletedWorkout } from '@/db/deletedWorkoutRepository';
+import { deleteEditDrafts } from '@/db/draftRepository';
 import { deleteWorkoutRow } from '@/db/workoutRepository';
 import type { AppContext } from '@/usecases/appContext';
 
@@ -22,6 +23,7 @@ export function deleteWorkouts(
       const previousWorkout = await getVisibleWorkout(orm, workoutId);
       if (previousWorkout.source === 'manual') await deleteManualWorkout(orm, workoutId, now);
       else await writeUserEdit(orm, previousWorkout, { hidden: true }, now);
+      await deleteEditDrafts(orm, workoutId);
       changes.push({ workoutId, previousWorkout });
     }
     return changes;
