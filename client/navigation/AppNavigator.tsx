@@ -9,6 +9,7 @@ import { ActivityTableScreen } from '@/screens/ActivityTableScreen';
 import { CalculationScreen } from '@/screens/CalculationScreen';
 import { ProfileEditorScreen } from '@/screens/ProfileEditorScreen';
 import { TechnicalDetailsScreen } from '@/screens/TechnicalDetailsScreen';
+import { WeeklyTargetScreen } from '@/screens/WeeklyTargetScreen';
 import { WeekScreen } from '@/screens/WeekScreen';
 import { WorkoutDetailScreen } from '@/screens/WorkoutDetailScreen';
 import { WorkoutEditorScreen } from '@/screens/WorkoutEditorScreen';
@@ -50,6 +51,7 @@ export function AppNavigator(): ReactNode {
           <>
             <Stack.Screen name="Tabs" component={AppTabs} />
             <Stack.Screen name="Week" getComponent={() => WeekScreen} />
+            <Stack.Screen name="WeeklyTarget" getComponent={() => WeeklyTargetScreen} />
             <Stack.Screen name="WorkoutDetail" getComponent={() => WorkoutDetailScreen} />
             <Stack.Screen name="WorkoutQuestions" getComponent={() => WorkoutQuestionsScreen} />
             <Stack.Screen name="Calculation" getComponent={() => CalculationScreen} />

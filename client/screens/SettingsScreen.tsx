@@ -5,6 +5,7 @@ import { ImportToggles } from '@/components/import/ImportToggles';
 import { ProtocolToggle } from '@/components/protocol/ProtocolToggle';
 import { DeleteAllDialog } from '@/components/settings/DeleteAllDialog';
 import { ProfileSummaryCard } from '@/components/settings/ProfileSummaryCard';
+import { WeeklyTargetRow } from '@/components/target/WeeklyTargetRow';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
     <ScreenLayout header={<ScreenHeader title="Settings" />}>
       <ProfileSummaryCard onEdit={() => navigation.navigate('ProfileEditor')} />
       <SectionCard title="Tracking" gap="md">
+        <WeeklyTargetRow />
         <ImportToggles />
         <ProtocolToggle />
       </SectionCard>
