@@ -37,6 +37,9 @@ function AppContent({ services }: AppProps): ReactNode {
     hideSplashScreen();
     void deleteResidualData(getAppContext(services));
   }, [isSettled, services]);
+  useEffect(() => {
+    if (fontError) services.diagnostics.recordEvent({ operation: 'loadFonts', error: fontError });
+  }, [fontError, services]);
 
   return (
     <AppStoreContext value={store}>
@@ -54,7 +57,10 @@ export function App({ services }: AppProps): ReactNode {
   const { useFontScale } = services.systemSettings;
   return (
     <AppearanceProvider fontScale={useFontScale()}>
-      <CrashBoundary Fallback={CrashScreen}>
+      <CrashBoundary
+        Fallback={CrashScreen}
+        onError={(error) => services.diagnostics.recordEvent({ operation: 'renderScreen', error })}
+      >
         <AppContent services={services} />
       </CrashBoundary>
     </AppearanceProvider>

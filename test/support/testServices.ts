@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { createDiagnostics } from '@/services/diagnostics/createDiagnostics';
 import { formatGenerationName } from '@/services/generationName';
 
+import { createMemoryDiagnosticsPlatform } from './memoryDiagnosticsPlatform';
 import { createSqlCipherFileDriver } from './sqlCipherFileDriver';
 import { FakeHealthSource } from '../../dev/fakes/FakeHealthSource';
 
@@ -62,7 +63,7 @@ export function createTestServices(directory: string, currentTime = DEFAULT_TIME
   };
   return {
     clock,
-    diagnostics: createDiagnostics(clock),
+    diagnostics: createDiagnostics(clock, createMemoryDiagnosticsPlatform()),
     notifier,
     backgroundScheduler,
     reportExporter,

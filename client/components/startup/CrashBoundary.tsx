@@ -3,6 +3,7 @@ import { Component, type ComponentType, type ReactNode } from 'react';
 
 interface CrashBoundaryProps {
   Fallback: ComponentType<{ onRestart: () => void }>;
+  onError: (error: unknown) => void;
   children: ReactNode;
 }
 
@@ -18,7 +19,8 @@ export class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundarySt
     return { hasCrashed: true };
   }
 
-  override componentDidCatch(): void {
+  override componentDidCatch(error: unknown): void {
+    this.props.onError(error);
     hideSplashScreen();
   }
 

@@ -10,8 +10,13 @@ export async function deleteAllData({
 }: AppContext): Promise<void> {
   await services.reportExporter.deletePdfs();
   await triggerRegistry.unregisterTriggers();
+  services.diagnostics.deleteEvents();
   // No await separates these calls, so an import that is not cancelled opens the new database.
   importQueue.cancelImports();
   await storage.destroy();
-  await settlePlatformCall(services.notifier.dismissAll());
+  await settlePlatformCall(
+    services.notifier.dismissAll(),
+    'dismissNotifications',
+    services.diagnostics,
+  );
 }
