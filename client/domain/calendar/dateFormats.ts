@@ -39,6 +39,8 @@ export const formatShortWeekday = createFormatter({ weekday: 'short' });
 export const formatWeekday = createFormatter({ weekday: 'long' });
 /** "4 Jan" */
 export const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
+/** "Jan 2027" */
+export const formatMonthAndYear = createFormatter({ month: 'short', year: 'numeric' });
 /** "4 Jan 2027" */
 export const formatDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
