@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
@@ -16,6 +16,7 @@ import { useAppContext, useSettings } from '@/store/selectors';
 import { updateSettings } from '@/usecases/profile/updateSettings';
 
 const THUMB_SIZE = 28;
+const ADJUSTABLE_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface TargetSliderProps {
   name: ProtocolTargetName;
@@ -32,6 +33,8 @@ export function TargetSlider({ name, label, unit }: TargetSliderProps): ReactNod
   // Displayed at once, so that a tap made before the previous commit is not lost.
   const [enteredValue, setEnteredValue] = useState<number | null>(null);
   const value = enteredValue ?? storedValue;
+  const [draggedValue, setDraggedValue] = useState<number | null>(null);
+  const isSlidingRef = useRef(false);
   const valueText = formatCount(value, unit);
   const sliderLabel = `Weekly target in ${unit}s`;
   useAnnouncement(enteredValue === null ? null : valueText);
@@ -39,6 +42,7 @@ export function TargetSlider({ name, label, unit }: TargetSliderProps): ReactNod
   const saveTarget = useReportedAction('updateSettings', async (requestedValue: number) => {
     const target = clampToRange(Math.round(requestedValue), range);
     setEnteredValue(target);
+    setDraggedValue(null);
     try {
       await updateSettings(context, { [name]: target });
     } catch (error) {
@@ -47,11 +51,22 @@ export function TargetSlider({ name, label, unit }: TargetSliderProps): ReactNod
     }
   });
 
+  // VoiceOver cannot adjust the native slider, and TalkBack's adjustments emit no `onSlidingComplete`.
+  const adjustableProps: ViewProps = {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityLabel: sliderLabel,
+    accessibilityValue: { text: valueText },
+    accessibilityActions: ADJUSTABLE_ACTIONS,
+    onAccessibilityAction: ({ nativeEvent }) =>
+      saveTarget(value + (nativeEvent.actionName === 'increment' ? range.step : -range.step)),
+  };
+
   return (
     <Column gap="xs">
       <Row wrap spaceBetween gap="xs">
         <AppText variant="bodyStrong">{label}</AppText>
-        <AppText aria-live="polite">{valueText}</AppText>
+        <AppText aria-live="polite">{formatCount(draggedValue ?? value, unit)}</AppText>
       </Row>
       <Row gap="md">
         <IconButton
@@ -60,28 +75,38 @@ export function TargetSlider({ name, label, unit }: TargetSliderProps): ReactNod
           label={`Fewer ${unit}s`}
           onPress={() => saveTarget(value - range.step)}
         />
-        <Slider
-          tapToSeek
-          // The native slider ignores the aria-* props, which the browser needs.
-          accessibilityLabel={sliderLabel}
-          accessibilityValue={{ text: valueText }}
-          aria-label={sliderLabel}
-          aria-valuemin={range.min}
-          aria-valuemax={range.max}
-          aria-valuenow={value}
-          aria-valuetext={valueText}
-          minimumValue={range.min}
-          maximumValue={range.max}
-          step={range.step}
-          value={value}
-          minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.outline}
-          thumbTintColor={colors.primary}
-          thumbSize={THUMB_SIZE}
-          style={styles.slider}
-          // TalkBack adjustments do not emit onSlidingComplete.
-          onValueChange={saveTarget}
-        />
+        <View style={styles.slider} {...(Platform.OS !== 'web' && adjustableProps)}>
+          <Slider
+            tapToSeek
+            importantForAccessibility="no-hide-descendants"
+            // Only the browser reads the aria-* props.
+            aria-label={sliderLabel}
+            aria-valuemin={range.min}
+            aria-valuemax={range.max}
+            aria-valuenow={value}
+            aria-valuetext={valueText}
+            minimumValue={range.min}
+            maximumValue={range.max}
+            step={range.step}
+            value={value}
+            minimumTrackTintColor={colors.primary}
+            maximumTrackTintColor={colors.outline}
+            thumbTintColor={colors.primary}
+            thumbSize={THUMB_SIZE}
+            style={styles.slider}
+            onSlidingStart={() => {
+              isSlidingRef.current = true;
+            }}
+            // A hardware keyboard changes the value without a slide.
+            onValueChange={(newValue) =>
+              isSlidingRef.current ? setDraggedValue(Math.round(newValue)) : saveTarget(newValue)
+            }
+            onSlidingComplete={(newValue) => {
+              isSlidingRef.current = false;
+              saveTarget(newValue);
+            }}
+          />
+        </View>
         <IconButton
           isOutlined
           icon="plus"
