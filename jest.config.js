@@ -11,6 +11,7 @@ function createAppProject(platform, otherPlatform) {
         { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
       ],
     },
+    setupFiles: ['<rootDir>/test/native/setup/keyboardController.ts'],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/client/$1' },
   };

@@ -1,5 +1,8 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppIcon, type IconName } from '@/components/ui/AppIcon';
@@ -23,9 +26,11 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useColors();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
       role="navigation"
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[
         styles.bar,
         {

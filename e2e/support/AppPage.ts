@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { installTapPacing } from './tapPacing';
 import type { DevControls } from '../../dev/devControls';
 import type { ScenarioName } from '../../dev/scenarios/scenarios';
 
@@ -12,6 +13,7 @@ export class AppPage {
   readonly controls: DevControls;
 
   constructor(readonly page: Page) {
+    installTapPacing(page);
     this.controls = new Proxy({} as DevControls, {
       get:
         (_, method) =>

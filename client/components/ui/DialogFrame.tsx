@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/constants/spacing';
+import { BUTTON_HEIGHT, SPACING } from '@/constants/spacing';
 import { useColors } from '@/hooks/useAppearance';
 
 import { AppText } from './AppText';
 import { FormScrollView } from './FormScrollView';
+import { KeyboardScope } from './KeyboardScope';
 import { SectionCard } from './SectionCard';
 
 interface DialogFrameProps {
@@ -36,19 +37,21 @@ export function DialogFrame({ title, onDismiss, children }: DialogFrameProps): R
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
-      >
-        <FormScrollView contentContainerStyle={[styles.content, insetStyle]}>
-          <SectionCard gap="md" style={styles.card} onAccessibilityEscape={onDismiss}>
-            <AppText variant="heading" headingLevel={2}>
-              {title}
-            </AppText>
-            {children}
-          </SectionCard>
-        </FormScrollView>
-      </KeyboardAvoidingView>
+      <KeyboardScope>
+        <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+          <FormScrollView
+            footerHeight={BUTTON_HEIGHT + SPACING.md}
+            contentContainerStyle={[styles.content, insetStyle]}
+          >
+            <SectionCard gap="md" style={styles.card} onAccessibilityEscape={onDismiss}>
+              <AppText variant="heading" headingLevel={2}>
+                {title}
+              </AppText>
+              {children}
+            </SectionCard>
+          </FormScrollView>
+        </View>
+      </KeyboardScope>
     </Modal>
   );
 }

@@ -1,86 +1,54 @@
+import { useState, type ReactNode, type Ref } from 'react';
 import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  type ReactNode,
-  type Ref,
-  type RefObject,
-} from 'react';
-import { Keyboard, ScrollView, type ScrollViewProps, type View } from 'react-native';
+  KeyboardAwareScrollView,
+  useKeyboardState,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
-import { SPACING } from '@/constants/spacing';
+import { MIN_TARGET_SIZE, SPACING } from '@/constants/spacing';
 
-interface FormScrollViewProps extends Pick<
-  ScrollViewProps,
-  'contentContainerStyle' | 'children' | 'testID'
-> {
-  ref?: Ref<ScrollView>;
+import type { ScrollComponentProps } from './ScreenScrollView';
+import { FeedbackHeightContext } from './TextField';
+
+interface FormScrollViewProps extends ScrollComponentProps {
+  /** The height of the controls that stay between the focused field and the keyboard. */
+  footerHeight: number;
+  /** The part of the keyboard's height that covers an inset or the tab bar. */
+  bottomInset?: number;
 }
 
-const RevealViewContext = createContext<((view: View) => void) | null>(null);
+/** The library measures from the caret. This covers the rest of the field and a margin. */
+const CARET_MARGIN = SPACING.xl;
 
-/** A scroll view whose fields can call `useFieldVisibility`. */
-export function FormScrollView({ ref, ...scrollProps }: FormScrollViewProps): ReactNode {
-  const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const viewportRef = useRef({ offset: 0, height: 0 });
-  useImperativeHandle(ref, () => scrollRef.current as ScrollView, []);
-
-  const revealView = useCallback((view: View) => {
-    // react-native-web has no `innerViewRef`; a browser scrolls to the focused field itself.
-    if (!contentRef.current) return;
-    view.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const viewport = viewportRef.current;
-      const minOffset = top + height + SPACING.sm - viewport.height;
-      // The top edge has priority when `view` is taller than the viewport.
-      const offset = Math.min(top, Math.max(minOffset, viewport.offset));
-      if (offset !== viewport.offset) scrollRef.current?.scrollTo({ y: offset, animated: false });
-    });
-  }, []);
-
+/** Keeps the focused field and its error above the keyboard. Requires a `KeyboardScope`. */
+export function FormScrollView({
+  ref,
+  footerHeight,
+  bottomInset = 0,
+  onLayout,
+  ...scrollProps
+}: FormScrollViewProps): ReactNode {
+  const [feedbackHeight, setFeedbackHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const visibleHeight = viewportHeight - Math.max(0, keyboardHeight - bottomInset);
+  // The field has priority when both do not fit.
+  const maxFeedbackHeight = Math.max(0, visibleHeight - MIN_TARGET_SIZE - CARET_MARGIN);
   return (
-    <RevealViewContext value={revealView}>
-      <ScrollView
-        ref={scrollRef}
-        innerViewRef={contentRef as RefObject<View>}
+    <FeedbackHeightContext value={setFeedbackHeight}>
+      <KeyboardAwareScrollView
+        ref={ref as Ref<KeyboardAwareScrollViewRef>}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
-        onLayout={({ nativeEvent }) => {
-          viewportRef.current.height = nativeEvent.layout.height;
-        }}
-        onScroll={({ nativeEvent }) => {
-          viewportRef.current.offset = nativeEvent.contentOffset.y;
+        // Scrolling back would move the controls while the user reaches for one.
+        disableScrollOnKeyboardHide
+        bottomOffset={footerHeight + CARET_MARGIN + Math.min(feedbackHeight, maxFeedbackHeight)}
+        extraKeyboardSpace={-bottomInset}
+        onLayout={(event) => {
+          setViewportHeight(event.nativeEvent.layout.height);
+          onLayout?.(event);
         }}
         {...scrollProps}
       />
-    </RevealViewContext>
+    </FeedbackHeightContext>
   );
-}
-
-/**
- * Returns props for a view that is scrolled into the viewport on focus, when its size changes and
- * when the keyboard has opened. iOS does not follow the focused input when KeyboardAvoidingView
- * shrinks the viewport, and neither platform reveals an error below the input.
- */
-export function useFieldVisibility(isFocused: boolean): { ref: Ref<View>; onLayout: () => void } {
-  const revealView = useContext(RevealViewContext);
-  const ref = useRef<View>(null);
-  const revealField = useCallback(() => {
-    if (isFocused && ref.current) revealView?.(ref.current);
-  }, [isFocused, revealView]);
-
-  useEffect(() => {
-    if (!isFocused) return;
-    revealField();
-    // On Android, KeyboardAvoidingView resizes in response to the same event.
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      requestAnimationFrame(revealField),
-    );
-    return () => subscription.remove();
-  }, [isFocused, revealField]);
-
-  return { ref, onLayout: revealField };
 }

@@ -24,6 +24,7 @@ export function IconButton({
   return (
     <TouchTarget
       aria-label={label}
+      isRepeatable={icon === 'minus' || icon === 'plus'}
       style={[
         styles.button,
         isOutlined && styles.outlined,

@@ -8,7 +8,6 @@ import type { InputReading } from '@/domain/input/numberText';
 import { useAppearance } from '@/hooks/useAppearance';
 import { getFontSize } from '@/hooks/useTextStyle';
 
-import { AppText } from './AppText';
 import { ChoiceChip } from './ChoiceChip';
 import { Row } from './FlexLayout';
 import { IconButton } from './IconButton';
@@ -33,7 +32,7 @@ interface Stepper {
 
 export interface NumberFieldProps extends Omit<
   TextFieldProps,
-  'leading' | 'trailing' | 'children'
+  'leading' | 'trailing' | 'errorActions'
 > {
   /** Adds minus and plus buttons. */
   stepper?: Stepper;
@@ -46,9 +45,10 @@ export function NumberField({
   stepper,
   readings = [],
   unit,
+  hint,
   ...fieldProps
 }: NumberFieldProps): ReactNode {
-  const { value = '', error, onChangeText } = fieldProps;
+  const { value = '', onChangeText, onEditingEnd } = fieldProps;
   const { fontScale } = useAppearance();
   const [inputWidth, setInputWidth] = useState(Infinity);
   const getTextWidth = (variant: TextVariant): number =>
@@ -64,7 +64,11 @@ export function NumberField({
           isOutlined
           icon={direction < 0 ? 'minus' : 'plus'}
           label={direction < 0 ? stepper.decreaseLabel : stepper.increaseLabel}
-          onPress={() => stepper.onStep(direction)}
+          onPress={() => {
+            stepper.onStep(direction);
+            // A step leaves invalid text unchanged, so its error must explain why.
+            onEditingEnd?.();
+          }}
         />
       )
     );
@@ -82,20 +86,17 @@ export function NumberField({
       trailing={renderStepButton(1)}
       // A field on a hidden screen has a width of 0.
       onLayout={({ nativeEvent }) => setInputWidth(nativeEvent.layout.width || Infinity)}
+      hint={fittingVariant ? hint : `You typed “${value}”`}
+      errorActions={
+        readings.length > 0 && (
+          <Row wrap>
+            {readings.map(({ label, text }) => (
+              <ChoiceChip key={text} label={label} onPress={() => onChangeText?.(text)} />
+            ))}
+          </Row>
+        )
+      }
       {...fieldProps}
-    >
-      {error && readings.length > 0 ? (
-        <Row wrap>
-          {readings.map(({ label, text }) => (
-            <ChoiceChip key={text} label={label} onPress={() => onChangeText?.(text)} />
-          ))}
-        </Row>
-      ) : null}
-      {!fittingVariant && (
-        <AppText aria-hidden variant="caption">
-          You typed “{value}”
-        </AppText>
-      )}
-    </TextField>
+    />
   );
 }

@@ -1,23 +1,30 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, View, type ScrollView } from 'react-native';
+import { useContext, useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, View, type ScrollView, type ViewProps } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/spacing';
 import { useColors } from '@/hooks/useAppearance';
 
-import { FormScrollView } from './FormScrollView';
 import { GradientFill } from './GradientFill';
+import {
+  ScreenScrollContext,
+  ScreenScrollView,
+  type ScrollComponentProps,
+} from './ScreenScrollView';
 import { Snackbar } from './Snackbar';
 
-interface ScreenLayoutProps {
+export interface ScreenLayoutProps {
   /** Pinned at the top; usually a `ScreenHeader`. */
   header: ReactNode;
-  /** Pinned above the keyboard. */
+  /** Pinned at the bottom. A `FormLayout` keeps it above the keyboard. */
   footer?: ReactNode;
   /** Draws the footer on its own surface. */
   isFooterRaised?: boolean;
-  /** Set when `children` is a virtualized list, which takes `SCREEN_CONTENT_STYLE` itself. */
+  /**
+   * Set when `children` is a virtualized list, which takes `SCREEN_CONTENT_STYLE` and
+   * `renderScreenScrollView` itself.
+   */
   hasOwnScrollView?: boolean;
   /** Set on a form, where an earlier action's Undo would be misread. */
   hidesSnackbar?: boolean;
@@ -25,7 +32,13 @@ interface ScreenLayoutProps {
   children: ReactNode;
 }
 
-/** Owns the background, safe-area insets, margins and keyboard avoidance of every screen. */
+/** `FormLayout` passes components that follow the keyboard. */
+interface ScreenLayoutComponents {
+  ScrollComponent?: ComponentType<ScrollComponentProps>;
+  FooterComponent?: ComponentType<ViewProps>;
+}
+
+/** Owns the background, safe-area insets and margins. A screen with a field uses `FormLayout`. */
 export function ScreenLayout({
   header,
   footer,
@@ -33,22 +46,21 @@ export function ScreenLayout({
   hasOwnScrollView,
   hidesSnackbar,
   scrollRef,
+  ScrollComponent,
+  FooterComponent = View,
   children,
-}: ScreenLayoutProps): ReactNode {
+}: ScreenLayoutProps & ScreenLayoutComponents): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const windowHeight = useSafeAreaFrame().height;
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  // An iOS sheet starts below the top of the window. That offset replaces the status bar inset, and
-  // KeyboardAvoidingView needs it because it measures itself relative to its parent.
+  // An iOS sheet starts below the top of the window. That offset replaces the status bar inset.
   const canBeSheet = Platform.OS === 'ios' && !hasTabBar;
   const [sheetOffset, setSheetOffset] = useState(0);
-  const bottomInset = hasTabBar ? 0 : insets.bottom;
-  const raisedStyle = {
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  };
+  const [snackbarHeight, setSnackbarHeight] = useState(0);
+  const footerStyle = isFooterRaised
+    ? { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface }
+    : { backgroundColor: colors.backgroundEnd };
 
   return (
     <View
@@ -69,29 +81,28 @@ export function ScreenLayout({
       }
     >
       <GradientFill variant="screen" />
-      <KeyboardAvoidingView
-        behavior="padding"
-        // The keyboard covers the bottom inset, so that padding need not stay above it.
-        keyboardVerticalOffset={sheetOffset - bottomInset}
-        style={styles.fill}
-      >
-        <View style={[styles.column, styles.header]}>{header}</View>
-        {hasOwnScrollView ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <FormScrollView
-            testID="screen-content"
-            ref={scrollRef}
-            contentContainerStyle={SCREEN_CONTENT_STYLE}
-          >
-            {children}
-          </FormScrollView>
+      <View style={[styles.column, styles.header]}>{header}</View>
+      <View style={styles.fill}>
+        <ScreenScrollContext value={{ ScrollComponent, snackbarHeight }}>
+          {hasOwnScrollView ? (
+            children
+          ) : (
+            <ScreenScrollView ref={scrollRef} contentContainerStyle={SCREEN_CONTENT_STYLE}>
+              {children}
+            </ScreenScrollView>
+          )}
+        </ScreenScrollContext>
+        {!hidesSnackbar && (
+          <Snackbar
+            onHeightChange={(height) =>
+              setSnackbarHeight((maxHeight) => Math.max(maxHeight, height))
+            }
+          />
         )}
-        {!hidesSnackbar && <Snackbar />}
-        <View style={[isFooterRaised && raisedStyle, { paddingBottom: bottomInset }]}>
-          {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
-        </View>
-      </KeyboardAvoidingView>
+      </View>
+      <FooterComponent style={[footerStyle, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
+        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      </FooterComponent>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { useColors, useIsLargeText } from '@/hooks/useAppearance';
@@ -12,11 +12,13 @@ import { Row } from './FlexLayout';
 import { TextButton } from './TextButton';
 import { TouchTarget } from './TouchTarget';
 
+/** True for a short period after a message has timed out. */
+export const SnackbarTimeoutContext = createContext(false);
+
 function SnackbarContent({ text, action }: SnackbarMessage): ReactNode {
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const setSnackbar = useSetSnackbar();
-  if (!useIsFocused()) return null;
   return (
     <Row wrap gap="none" style={[styles.snackbar, { backgroundColor: colors.primary }]}>
       <AppText
@@ -48,13 +50,38 @@ function SnackbarContent({ text, action }: SnackbarMessage): ReactNode {
   );
 }
 
-/** Displays the current message on the focused screen, in the layout flow so that it covers nothing. */
-export function Snackbar(): ReactNode {
+interface SnackbarProps {
+  onHeightChange: (height: number) => void;
+}
+
+/** Without a message, an empty view of the same size keeps late taps from the controls below. */
+function SnackbarOverlay({ onHeightChange }: SnackbarProps): ReactNode {
   const message = useSnackbarMessage();
-  return message && <SnackbarContent {...message} />;
+  const [height, setHeight] = useState(0);
+  if (!useIsFocused()) return null;
+  return (
+    <View
+      collapsable={false}
+      style={[styles.overlay, !message && { height }]}
+      onLayout={({ nativeEvent }) => {
+        setHeight(nativeEvent.layout.height);
+        onHeightChange(nativeEvent.layout.height);
+      }}
+    >
+      {message && <SnackbarContent {...message} />}
+    </View>
+  );
+}
+
+/** Displays the current message over the focused screen's content, so that it moves no control. */
+export function Snackbar(props: SnackbarProps): ReactNode {
+  const message = useSnackbarMessage();
+  const hasTimedOut = useContext(SnackbarTimeoutContext);
+  return (message !== null || hasTimedOut) && <SnackbarOverlay {...props} />;
 }
 
 const styles = StyleSheet.create({
+  overlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   snackbar: {
     justifyContent: 'flex-end',
     margin: SPACING.sm,

@@ -1,4 +1,13 @@
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
@@ -9,7 +18,10 @@ import { useTextStyle } from '@/hooks/useTextStyle';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Column, Row } from './FlexLayout';
-import { useFieldVisibility } from './FormScrollView';
+import { registerTap } from './tapGuard';
+
+/** Receives the height of the error and buttons below the focused field. */
+export const FeedbackHeightContext = createContext<((height: number) => void) | null>(null);
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -28,7 +40,9 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Displayed below the error. */
-  children?: ReactNode;
+  errorActions?: ReactNode;
+  /** Called when the text is complete, so that its error can be displayed. */
+  onEditingEnd?: () => void;
 }
 
 export function TextField({
@@ -39,13 +53,14 @@ export function TextField({
   error,
   unit,
   isUnitBelow,
-  children,
+  errorActions,
   variant = 'body',
   leading,
   trailing,
   selectTextOnFocus,
   onFocus,
   onBlur,
+  onEditingEnd,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const colors = useColors();
@@ -55,7 +70,11 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
-  const visibilityProps = useFieldVisibility(isFocused);
+  const [feedbackHeight, setFeedbackHeight] = useState(0);
+  const reportFeedbackHeight = useContext(FeedbackHeightContext);
+  useEffect(() => {
+    if (isFocused) reportFeedbackHeight?.(error ? feedbackHeight : 0);
+  }, [isFocused, error, feedbackHeight, reportFeedbackHeight]);
   const borderColor = error ? colors.danger : isFocused ? colors.text : colors.outline;
 
   return (
@@ -65,59 +84,66 @@ export function TextField({
           {label}
         </AppText>
       )}
-      <Column gap="xs" {...visibilityProps}>
-        <Row>
-          {leading}
-          <View style={styles.frame}>
-            <TextInput
-              ref={inputRef}
-              aria-label={label}
-              aria-invalid={Boolean(error)}
-              accessibilityHint={error ?? unit}
-              allowFontScaling={false}
-              autoCorrect={false}
-              autoComplete="off"
-              returnKeyType="done"
-              // Android selects the text again at the next layout, which can follow a keystroke.
-              selectTextOnFocus={selectTextOnFocus && !(Platform.OS === 'android' && isFocused)}
-              placeholderTextColor={colors.textMuted}
-              style={[
-                styles.input,
-                isUnitInside && styles.inputWithUnit,
-                { fontFamily, fontSize, color, borderColor, backgroundColor: colors.input },
-              ]}
-              onFocus={(event) => {
-                setIsFocused(true);
-                // iOS applies `selectTextOnFocus` only in `focus()`, which a tap can bypass.
-                if (selectTextOnFocus && Platform.OS === 'ios') {
-                  inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
-                }
-                onFocus?.(event);
-              }}
-              onBlur={(event) => {
-                setIsFocused(false);
-                onBlur?.(event);
-              }}
-              {...inputProps}
-            />
-            {isUnitInside && (
-              <View aria-hidden style={styles.unit}>
-                <AppText variant="caption" color="textMuted">
-                  {unit}
-                </AppText>
-              </View>
-            )}
-          </View>
-          {trailing}
-        </Row>
-        {unit !== undefined && !isUnitInside && (
-          <AppText aria-hidden variant="caption" color="textMuted" align="center">
-            {unit}
-          </AppText>
-        )}
-        <FieldError message={error} />
-        {children}
-      </Column>
+      <Row>
+        {leading}
+        {/* The keyboard can move the footer under the second tap on a field. */}
+        <View style={styles.frame} onTouchEnd={(event) => registerTap(event)}>
+          <TextInput
+            ref={inputRef}
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            accessibilityHint={error ?? unit}
+            allowFontScaling={false}
+            autoCorrect={false}
+            autoComplete="off"
+            returnKeyType="done"
+            // Android selects the text again at the next layout, which can follow a keystroke.
+            selectTextOnFocus={selectTextOnFocus && !(Platform.OS === 'android' && isFocused)}
+            placeholderTextColor={colors.textMuted}
+            style={[
+              styles.input,
+              isUnitInside && styles.inputWithUnit,
+              { fontFamily, fontSize, color, borderColor, backgroundColor: colors.input },
+            ]}
+            onFocus={(event) => {
+              setIsFocused(true);
+              // iOS applies `selectTextOnFocus` only in `focus()`, which a tap can bypass.
+              if (selectTextOnFocus && Platform.OS === 'ios') {
+                inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+              }
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+              onEditingEnd?.();
+            }}
+            {...inputProps}
+          />
+          {isUnitInside && (
+            <View aria-hidden style={styles.unit}>
+              <AppText variant="caption" color="textMuted">
+                {unit}
+              </AppText>
+            </View>
+          )}
+        </View>
+        {trailing}
+      </Row>
+      {unit !== undefined && !isUnitInside && (
+        <AppText aria-hidden variant="caption" color="textMuted" align="center">
+          {unit}
+        </AppText>
+      )}
+      {error ? (
+        <Column
+          gap="xs"
+          onLayout={({ nativeEvent }) => setFeedbackHeight(nativeEvent.layout.height)}
+        >
+          <FieldError message={error} />
+          {errorActions}
+        </Column>
+      ) : null}
       {hint !== undefined && (
         <AppText variant="caption" color="textMuted">
           {hint}

@@ -11,16 +11,21 @@ import {
 
 import { MIN_TARGET_SIZE } from '@/constants/spacing';
 
+import { registerTap } from './tapGuard';
+
 export interface TouchTargetProps extends Omit<PressableProps, 'style' | 'onPress'> {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
+  /** Set on a control that is meant to be tapped in quick succession, such as minus and plus. */
+  isRepeatable?: boolean;
   onPress: () => void;
 }
 
-/** The base of every control: minimum size, pressed feedback and disabled appearance. */
+/** The base of every control: minimum size, pressed and disabled appearance, double-tap guard. */
 export function TouchTarget({
   role = 'button',
   style,
+  isRepeatable,
   onPress,
   ...pressableProps
 }: TouchTargetProps): ReactNode {
@@ -34,7 +39,12 @@ export function TouchTarget({
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      testID={isRepeatable ? 'repeatable-control' : undefined}
+      onPress={(event) => {
+        if (registerTap(event, isRepeatable)) onPress();
+      }}
+      // Without this handler, VoiceOver synthesizes a touch, which the guard could ignore.
+      onAccessibilityTap={pressableProps.disabled ? undefined : () => onPress()}
       style={({ pressed }) => [
         styles.target,
         style,
