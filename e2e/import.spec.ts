@@ -1,6 +1,8 @@
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { advanceToStep, openHealthAccessStep, openProfileStep } from './support/onboarding';
 import { createSampleRecord } from '../dev/scenarios/sampleData';
+import { version } from '../package.json';
 
 const createWalk = (fields = {}) =>
   createSampleRecord({ endTime: '2027-01-07T10:00:00Z', durationMin: 60, ...fields });
@@ -22,6 +24,7 @@ test(
     await app.getButton('Connect your watch').click();
     await expect(page.getByRole('alert')).toContainText('Install or update Health Connect');
     await expect(page.getByRole('alert')).toBeInViewport();
+    await expect(app.getButton('Open Play Store')).toBeVisible();
 
     await app.controls.setHealthAvailability('available');
     await app.controls.setHealthQueryMode('paused');
@@ -64,9 +67,15 @@ test(
   },
 );
 
-test('turns import off from the denied banner', async ({ app }) => {
+test('offers the Play Store while Health Connect is missing, and turns import off', async ({
+  app,
+  page,
+}) => {
   await app.launchApp();
-  await app.controls.setHealthAccess('denied');
+  await app.controls.setHealthAvailability('update-required');
+  await app.controls.enterForeground();
+  await expect(app.getButton('Open Play Store')).toBeInViewport();
+  await expect(page.getByTestId('home-add')).toBeInViewport({ ratio: 1 });
 
   await app.getButton('Turn off import').click();
 
@@ -74,7 +83,7 @@ test('turns import off from the denied banner', async ({ app }) => {
   await expect(app.getButton(/Open settings|Check now/)).toHaveCount(0);
 });
 
-test('uses neutral words until a store that hides denial delivers a workout', async ({ app }) => {
+test('uses neutral words while a store that hides denial delivers nothing', { tag: '@accessibility' }, async ({ app }) => {
   await app.launchApp();
   await app.controls.setHealthDenialReported(false);
   await app.controls.setHealthAccess('denied');
@@ -86,6 +95,106 @@ test('uses neutral words until a store that hides denial delivers a workout', as
 
   await app.expectHomeWeek('3.5', 'Baseline');
   await expect(app.getButton('Open settings')).toBeHidden();
+
+  await app.controls.setCurrentTime('2027-01-21T19:00:00Z');
+  await expect(app.getScreen()).toContainText('in the last 14 days');
+  await expectAccessibleScreen(app);
+  await app.getButton('Dismiss').click();
+  await expect(app.getScreen()).not.toContainText('in the last 14 days');
+  await app.openTab('Reports');
+  await expect(app.getScreen()).toContainText('in the last 14 days');
+});
+
+test(
+  'reports a day of failures on Home, with details that are shared only on request',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.launchApp();
+    await app.controls.setHealthQueryMode('failing');
+    await app.controls.setCurrentTime('2027-01-08T10:15:00Z');
+    await expect(app.getScreen()).toContainText('The latest check did not finish.');
+    await expect(page.getByTestId('home-notices')).toBeHidden();
+
+    await app.controls.setCurrentTime('2027-01-09T10:20:00Z');
+    await expect(page.getByText('No check has finished since 8 Jan')).toBeInViewport();
+    await expectAccessibleScreen(app);
+
+    await app.getButton('Technical details').click();
+    const events = page.getByTestId('diagnostic-event');
+    await expect(events.first()).toHaveText(/^9 Jan 2027, 10:20importWorkouts · foregroundError/);
+    await expect(app.getScreen()).toContainText(`Version ${version}`);
+    await expectAccessibleScreen(app);
+    expect(await app.controls.getSharedReportHtml()).toBeNull();
+
+    await app.restartApp();
+    await app.openTab('Settings');
+    await app.getButton(/^Technical details/).click();
+    await expect(app.getScreen()).toContainText('Background access Allowed');
+    await app.getButton('Share details').click();
+    await expect
+      .poll(app.controls.getSharedReportHtml)
+      .toMatch(/Background access: Allowed.*launch: OK.*2027-01-09T10:20\S+ importWorkouts/s);
+  },
+);
+
+test('says in Settings when workouts arrive only in the foreground', { tag: '@accessibility' }, async ({ app }) => {
+  await app.launchApp();
+  await app.openTab('Settings');
+  await app.controls.setHealthBackgroundAccess('denied');
+  await expect(app.getScreen()).toContainText('Workouts arrive when you open Briskweek.');
+  await expect(app.getButton('Open settings')).toBeVisible();
+  await expectAccessibleScreen(app);
+
+  await app.controls.setHealthBackgroundAccess('granted');
+  await expect(app.getButton('Open settings')).toBeHidden();
+});
+
+test(
+  'explains a missing store in onboarding, and asks for notifications after a late grant',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.launchApp(null);
+    await openHealthAccessStep(app);
+    await app.controls.setHealthAvailability('update-required');
+    await app.getButton('Connect').click();
+    await expect(app.getButton('Open Play Store')).toBeInViewport();
+    await expectAccessibleScreen(app);
+
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.controls.setFontScale(2);
+    await expect(page.getByRole('alert')).toBeInViewport();
+    const contentBox = await app.getScreen().getByTestId('screen-content').boundingBox();
+    expect(contentBox.height).toBeGreaterThan(568 / 2);
+
+    await app.controls.setHealthAvailability('available');
+    await app.controls.setHealthAccess('denied');
+    await expect(page.getByRole('alert')).toBeHidden();
+    await app.getButton('Connect').click();
+    await expect(app.getScreen()).toContainText('not allowed to read your workouts');
+    await app.openTab('Settings');
+    const notificationSwitch = page.getByRole('switch', { name: /^Notifications/ });
+    await expect(notificationSwitch).not.toBeChecked();
+
+    await app.controls.setHealthAccess('granted');
+    await expect(notificationSwitch).toBeChecked();
+  },
+);
+
+test('promises no workouts in the repeated introduction while access is denied', async ({
+  app,
+}) => {
+  await app.launchApp();
+  await app.controls.setHealthAccess('denied');
+  await app.openTab('Settings');
+  await app.getButton(/^Repeat the introduction/).click();
+  await openProfileStep(app);
+  await advanceToStep(app, 6);
+
+  await expect(app.getScreen()).toContainText('not allowed to read your workouts');
+  await expect(app.getScreen()).not.toContainText(/Import is on|Workouts arrive|A note after/);
+
+  await app.controls.setHealthAccess('granted');
+  await expect(app.getScreen()).toContainText('Workouts arrive by themselves');
 });
 
 test('keeps the last successful check through failures, and retries with Check now', async ({
@@ -111,34 +220,6 @@ test('keeps the last successful check through failures, and retries with Check n
   await expect(app.getScreen()).toContainText('Check finished');
   await expect(app.getScreen()).not.toContainText('The latest check');
 });
-
-test(
-  'offers to add an over-long recording by hand until it is added or dismissed',
-  { tag: '@accessibility' },
-  async ({ app, page }) => {
-    await app.launchApp();
-    const record = createWalk({
-      activityType: 'cycling',
-      endTime: '2027-01-05T21:00:00Z',
-      durationMin: 660,
-    });
-    await app.controls.addHealthRecords([record]);
-    await app.restartApp();
-    await expect(app.getScreen()).toContainText('Cycling on 5 Jan was not counted.');
-    await expectAccessibleScreen(app);
-
-    await app.getButton('Add it by hand').click();
-    await page.getByTestId('editor-duration').fill('60');
-    await page.getByTestId('editor-save').click();
-    await expect(app.getButton(/^Cycling, Tue 10:00 .* 7.0 MET-hours, By hand$/)).toBeVisible();
-    await expect(app.getButton('Add it by hand')).toBeHidden();
-
-    await app.getButton('Undo').click();
-    await app.getButton('Dismiss').click();
-    await app.controls.addHealthRecords([record]);
-    await expect(app.getScreen()).not.toContainText('was not counted');
-  },
-);
 
 test('opens a tapped notification above an open editor, which keeps its input', async ({
   app,
@@ -192,9 +273,9 @@ test(
     const notificationSwitch = page.getByRole('switch', { name: /^Notifications/ });
     await expect(notificationSwitch).toBeChecked();
 
+    await notificationSwitch.click();
     await app.controls.setNotificationAccess('denied');
     await expect(app.getScreen()).toContainText('your phone does not allow them');
-    await notificationSwitch.click();
     await expectAccessibleScreen(app);
     await expect(notificationSwitch).not.toBeChecked();
 

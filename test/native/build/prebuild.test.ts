@@ -21,6 +21,13 @@ const readPlist = (path) => plist.parse(readText(`${IOS_APP}/${path}`));
 const listFiles = (path) => readdirSync(join(projectDirectory, path));
 const getName = (element) => element.$['android:name'];
 
+/** Returns the code from `marker` to the end of its method, on one line and without comments. */
+function readAppDelegateMethod(marker) {
+  const source = readText(`${IOS_APP}/AppDelegate.swift`);
+  const [method] = source.slice(source.indexOf(marker)).split('\n  }\n');
+  return method.replace(/\/\/.*/g, '').replace(/\s+/g, ' ');
+}
+
 async function readManifest(path) {
   return (await AndroidConfig.Manifest.readAndroidManifestAsync(path)).manifest;
 }
@@ -122,11 +129,15 @@ describe('Android project', () => {
     expect(readText('android/app/build.gradle')).not.toContain('google-services');
   });
 
-  it('draws edge to edge and does not pan, as KeyboardAvoidingView requires', async () => {
+  it('draws edge to edge and does not pan, as keyboard avoidance requires', async () => {
     const { activity } = await readApplication();
     const mainActivity = activity.find((element) => getName(element) === '.MainActivity');
     expect(mainActivity.$['android:windowSoftInputMode']).toBe('adjustResize');
     expect(readText('android/gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);
+  });
+
+  it('never mirrors the layout', async () => {
+    expect((await readApplication()).$['android:supportsRtl']).toBe('false');
   });
 
   it('routes both health rationale intents to the privacy activity', async () => {
@@ -229,7 +240,7 @@ describe('iOS project', () => {
       key.endsWith('UsageDescription'),
     );
     expect(Object.fromEntries(descriptions)).toEqual({
-      NSHealthShareUsageDescription: expect.stringContaining('They stay on this phone.'),
+      NSHealthShareUsageDescription: expect.stringContaining('unless you send it.'),
       NSHealthUpdateUsageDescription: expect.stringContaining('only reads'),
       NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
     });
@@ -268,6 +279,28 @@ describe('iOS project', () => {
   it('uses the scene life cycle', () => {
     const { UISceneConfigurations } = readPlist('Info.plist').UIApplicationSceneManifest;
     expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
+  });
+
+  it('starts the React host at launch in a release build, and leaves the view to the scene', () => {
+    const method = readAppDelegateMethod('didFinishLaunchingWithOptions');
+    expect(method).toContain(
+      'reactNativeFactory = factory #if !DEBUG factory.rootViewFactory.initializeReactHost( ' +
+        'launchOptions: launchOptions, bundleConfiguration: factory.bundleConfiguration, ' +
+        'devMenuConfiguration: RCTDevMenuConfiguration()) #endif return super.application(',
+    );
+    expect(method).not.toContain('startReactNative');
+  });
+
+  it('reports the theme to a host that started before its window', () => {
+    expect(readAppDelegateMethod('func applicationWillEnterForeground')).toMatch(
+      /super\.applicationWillEnterForeground.*RCTUserInterfaceStyleDidChangeNotification/,
+    );
+  });
+
+  it('excludes the documents directory from backups before JavaScript starts', () => {
+    expect(readAppDelegateMethod('didFinishLaunchingWithOptions')).toMatch(
+      /URL\.documentsDirectory .*isExcludedFromBackup = true .*setResourceValues.*initializeReactHost/,
+    );
   });
 
   it('has an icon, and a splash image for both themes', () => {

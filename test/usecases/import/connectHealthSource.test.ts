@@ -1,13 +1,12 @@
 import { expect, it, vi } from 'vitest';
 
 import { connectHealthSource, disconnectHealthSource } from '@/usecases/import/connectHealthSource';
-import { isHealthAccessUnconfirmed } from '@/usecases/import/healthAccess';
+import { setNotificationsEnabled } from '@/usecases/import/notificationChoice';
 
 import {
   createConnectedContext,
   createRecord,
   getImportStatus,
-  importRecords,
   pauseNextCall,
   readSettings,
 } from './importHelpers';
@@ -84,7 +83,8 @@ it('stays off when the health prompt fails, and connects when only the notificat
 });
 
 it('keeps notifications off through reconnections whose imports fail', async () => {
-  const context = await createConnectedContext({ settings: { notify: false } });
+  const context = await createConnectedContext();
+  await setNotificationsEnabled(context, false);
   context.services.healthSource.setQueryMode('failing');
   for (let attempt = 0; attempt < 2; attempt++) {
     await disconnectHealthSource(context);
@@ -92,19 +92,3 @@ it('keeps notifications off through reconnections whose imports fail', async () 
   }
   expect(await readSettings(context)).toMatchObject({ healthImport: true, notify: false });
 });
-
-it.each([30, 700])(
-  'treats hidden access as confirmed by a record of %i minutes',
-  async (durationMin) => {
-    const context = await createConnectedContext({
-      workouts: [{ start: '2027-01-05T09:00:00+00:00' }],
-    });
-    expect(await isHealthAccessUnconfirmed(context)).toBe(false);
-    context.services.healthSource.reportsDenial = false;
-    expect(await isHealthAccessUnconfirmed(context)).toBe(true);
-
-    await importRecords(context, [createRecord('a', { durationMin })]);
-
-    expect(await isHealthAccessUnconfirmed(context)).toBe(false);
-  },
-);

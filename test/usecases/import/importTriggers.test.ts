@@ -27,6 +27,9 @@ it('imports and notifies on background delivery', async () => {
   await context.services.healthSource.addRecords([createRecord('a')]);
   expect(await listStoredWorkouts(context)).toHaveLength(1);
   expect(getNotifications(context)).toHaveLength(1);
+  expect(context.services.diagnostics.listEvents()).toMatchObject([
+    { operation: 'importWorkouts', trigger: 'health-store', errorCode: null },
+  ]);
 });
 
 it('defines the periodic task synchronously, and reports its failure to the scheduler', async () => {
@@ -35,11 +38,26 @@ it('defines the periodic task synchronously, and reports its failure to the sche
   await healthSource.addRecords([createRecord('a')]);
 
   startImportTriggers(context.services);
-  await backgroundScheduler.runTask();
+  expect(await backgroundScheduler.runTask()).toBe(true);
 
   expect(await listStoredWorkouts(context)).toHaveLength(1);
   healthSource.setQueryMode('failing');
-  await expect(backgroundScheduler.runTask()).rejects.toThrow('query-error');
+  expect(await backgroundScheduler.runTask()).toBe(false);
+});
+
+it("settles a task that hangs before Android's 10-minute limit, and records the timeout", async () => {
+  const context = await startTriggers(await createTestContext());
+  const { backgroundScheduler, diagnostics } = context.services;
+  vi.useFakeTimers();
+  vi.spyOn(context.importQueue, 'enqueueImport').mockReturnValue(new Promise(() => {}));
+
+  const result = backgroundScheduler.runTask();
+  await vi.advanceTimersByTimeAsync(9 * 60_000);
+
+  expect(await result).toBe(false);
+  expect(diagnostics.listEvents()).toMatchObject([
+    { trigger: 'periodic-task', errorCode: 'TimeoutError' },
+  ]);
 });
 
 it('registers the triggers on connection, and not again at each commit', async () => {
@@ -100,7 +118,7 @@ it('leaves the task registered through a launch with a locked keychain', async (
     .spyOn(services.keyStore, 'readKey')
     .mockRejectedValue(new Error('Injected fault'));
   const context = await startTriggers(getAppContext(services));
-  expect(await importWorkouts(context)).toBe('storage-error');
+  expect(await importWorkouts(context)).toBe('deferred');
   expect(services.backgroundScheduler.isRegistered).toBe(true);
 
   readKey.mockRestore();
