@@ -83,27 +83,33 @@ test('offers the Play Store while Health Connect is missing, and turns import of
   await expect(app.getButton(/Open settings|Check now/)).toHaveCount(0);
 });
 
-test('uses neutral words while a store that hides denial delivers nothing', { tag: '@accessibility' }, async ({ app }) => {
-  await app.launchApp();
-  await app.controls.setHealthDenialReported(false);
-  await app.controls.setHealthAccess('denied');
-  await app.controls.addHealthRecords([createWalk()]);
-  await expect(app.getScreen()).toContainText('No workouts have arrived from Health Connect yet.');
-  await expect(app.getButton('Open settings')).toBeVisible();
+test(
+  'uses neutral words while a store that hides denial delivers nothing',
+  { tag: '@accessibility' },
+  async ({ app }) => {
+    await app.launchApp();
+    await app.controls.setHealthDenialReported(false);
+    await app.controls.setHealthAccess('denied');
+    await app.controls.addHealthRecords([createWalk()]);
+    await expect(app.getScreen()).toContainText(
+      'No workouts have arrived from Health Connect yet.',
+    );
+    await expect(app.getButton('Open settings')).toBeVisible();
 
-  await app.controls.setHealthAccess('granted');
+    await app.controls.setHealthAccess('granted');
 
-  await app.expectHomeWeek('3.5', 'Baseline');
-  await expect(app.getButton('Open settings')).toBeHidden();
+    await app.expectHomeWeek('3.5', 'Baseline');
+    await expect(app.getButton('Open settings')).toBeHidden();
 
-  await app.controls.setCurrentTime('2027-01-21T19:00:00Z');
-  await expect(app.getScreen()).toContainText('in the last 14 days');
-  await expectAccessibleScreen(app);
-  await app.getButton('Dismiss').click();
-  await expect(app.getScreen()).not.toContainText('in the last 14 days');
-  await app.openTab('Reports');
-  await expect(app.getScreen()).toContainText('in the last 14 days');
-});
+    await app.controls.setCurrentTime('2027-01-21T19:00:00Z');
+    await expect(app.getScreen()).toContainText('in the last 14 days');
+    await expectAccessibleScreen(app);
+    await app.getButton('Dismiss').click();
+    await expect(app.getScreen()).not.toContainText('in the last 14 days');
+    await app.openTab('Reports');
+    await expect(app.getScreen()).toContainText('in the last 14 days');
+  },
+);
 
 test(
   'reports a day of failures on Home, with details that are shared only on request',
@@ -137,17 +143,21 @@ test(
   },
 );
 
-test('says in Settings when workouts arrive only in the foreground', { tag: '@accessibility' }, async ({ app }) => {
-  await app.launchApp();
-  await app.openTab('Settings');
-  await app.controls.setHealthBackgroundAccess('denied');
-  await expect(app.getScreen()).toContainText('Workouts arrive when you open Briskweek.');
-  await expect(app.getButton('Open settings')).toBeVisible();
-  await expectAccessibleScreen(app);
+test(
+  'says in Settings when workouts arrive only in the foreground',
+  { tag: '@accessibility' },
+  async ({ app }) => {
+    await app.launchApp();
+    await app.openTab('Settings');
+    await app.controls.setHealthBackgroundAccess('denied');
+    await expect(app.getScreen()).toContainText('Workouts arrive when you open Briskweek.');
+    await expect(app.getButton('Open settings')).toBeVisible();
+    await expectAccessibleScreen(app);
 
-  await app.controls.setHealthBackgroundAccess('granted');
-  await expect(app.getButton('Open settings')).toBeHidden();
-});
+    await app.controls.setHealthBackgroundAccess('granted');
+    await expect(app.getButton('Open settings')).toBeHidden();
+  },
+);
 
 test(
   'explains a missing store in onboarding, and asks for notifications after a late grant',

@@ -46,9 +46,9 @@ describe('patched sources', () => {
         .filter((path) => /\.(swift|mm?|h|[ch]pp)$/.test(path))
         .map((path) => join(packageName, path));
       expect(paths.length).toBeGreaterThan(5);
-      expect(paths.filter((path) => /HKClinical|clinicalType|HKFHIR/.test(readSource(path)))).toEqual(
-        [],
-      );
+      expect(
+        paths.filter((path) => /HKClinical|clinicalType|HKFHIR/.test(readSource(path))),
+      ).toEqual([]);
     },
   );
 });
