@@ -173,13 +173,13 @@ export async function findFirstWorkoutDate(orm: Orm): Promise<string | null> {
   return row?.firstDate ?? null;
 }
 
-/** Returns the visible workouts from `firstDate` on, the last entered first. */
+/** Returns the visible workouts without a fault from `firstDate` on, the last entered first. */
 export async function listRecentWorkouts(orm: Orm, firstDate: string): Promise<RecentWorkout[]> {
   const { source, activityType, durationMin, localDate, hidden, createdAt, start } = workoutTable;
   return orm
     .select({ source, activityType, durationMin })
     .from(workoutTable)
-    .where(and(gte(localDate, firstDate), eq(hidden, false)))
+    .where(and(gte(localDate, firstDate), eq(hidden, false), isNull(workoutTable.recordFault)))
     .orderBy(desc(createdAt), desc(start));
 }
 
