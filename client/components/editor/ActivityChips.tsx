@@ -9,7 +9,7 @@ import { getActivity } from '@/domain/activity/activities';
 import { selectActivity } from '@/domain/workout/workoutForm';
 import type { WorkoutSuggestions } from '@/domain/workout/workoutSuggestions';
 
-import type { UpdateForm } from './useWorkoutForm';
+import type { UpdateForm } from './types';
 
 interface ActivityChipsProps {
   selectedKey: string;

@@ -7,14 +7,14 @@ import { PUNCTUATION_KEYBOARD } from '@/components/ui/NumberField';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { DURATION_STEP_LABELS } from '@/domain/input/durationStep';
 import { listDurationReadings, parseDuration } from '@/domain/input/inputParsers';
-import { DURATION_PRESETS_MINUTES, stepDuration } from '@/domain/workout/workoutForm';
+import { DURATION_PRESETS_MINUTES, setFieldText, stepDuration } from '@/domain/workout/workoutForm';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
-import { EditorField, type FieldHandlers } from './EditorField';
+import { EditorField } from './EditorField';
+import type { FormHandlers } from './types';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
-import type { UpdateForm } from './useWorkoutForm';
 
-interface DurationPresetProps extends Pick<FieldHandlers, 'changeText'> {
+interface DurationPresetProps extends Pick<FormHandlers, 'updateForm'> {
   presetMinutes: number;
   isSelected: boolean;
 }
@@ -22,7 +22,7 @@ interface DurationPresetProps extends Pick<FieldHandlers, 'changeText'> {
 const DurationPreset = memo(function DurationPreset({
   presetMinutes,
   isSelected,
-  changeText,
+  updateForm,
 }: DurationPresetProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (
@@ -32,22 +32,21 @@ const DurationPreset = memo(function DurationPreset({
       aria-label={`${presetMinutes} minutes`}
       isSelected={isSelected}
       style={isLargeText && styles.largePreset}
-      onPress={() => changeText('duration', String(presetMinutes))}
+      onPress={() => updateForm((form) => setFieldText(form, 'duration', String(presetMinutes)))}
     />
   );
 });
 
-interface DurationCardProps extends FieldHandlers {
+interface DurationCardProps extends FormHandlers {
   text: string;
   error: string | undefined;
-  updateForm: UpdateForm;
 }
 
 export const DurationCard = memo(function DurationCard({
   text,
   error,
   updateForm,
-  ...fieldHandlers
+  controller,
 }: DurationCardProps): ReactNode {
   const isNarrow = useIsNarrowWindow();
   const duration = parseDuration(text);
@@ -55,7 +54,7 @@ export const DurationCard = memo(function DurationCard({
   function applyStep(direction: -1 | 1): void {
     updateForm((form) => stepDuration(form, direction));
     // Invalid text stays unchanged, and its error gives the reason.
-    fieldHandlers.revealErrors();
+    controller.setErrorVisible('duration', true);
   }
 
   return (
@@ -72,7 +71,8 @@ export const DurationCard = memo(function DurationCard({
         error={error}
         readings={listDurationReadings(text)}
         stepper={{ ...DURATION_STEP_LABELS, onStep: applyStep }}
-        {...fieldHandlers}
+        controller={controller}
+        updateForm={updateForm}
       />
       <Row wrap gap={isNarrow ? 'xs' : 'sm'} role="radiogroup" aria-label="Usual times">
         {DURATION_PRESETS_MINUTES.map((presetMinutes) => (
@@ -80,7 +80,7 @@ export const DurationCard = memo(function DurationCard({
             key={presetMinutes}
             presetMinutes={presetMinutes}
             isSelected={duration.ok && duration.value === presetMinutes}
-            changeText={fieldHandlers.changeText}
+            updateForm={updateForm}
           />
         ))}
       </Row>

@@ -1,39 +1,21 @@
-import { memo, useCallback, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import { memo, type ReactNode } from 'react';
 
 import { NumberField, type NumberFieldProps } from '@/components/ui/NumberField';
-import type { TextFieldName } from '@/domain/workout/workoutForm';
+import { setFieldText, type TextFieldName } from '@/domain/workout/workoutForm';
+import { bindField } from '@/hooks/useFormFields';
 
-import type { RegisterField } from './useFieldFocus';
+import type { FormHandlers } from './types';
 
-/** Referentially stable, so that a keystroke renders only its own field. */
-export interface FieldHandlers {
-  registerField: RegisterField;
-  changeText: (field: TextFieldName, text: string) => void;
-  revealErrors: () => void;
-}
-
-interface EditorFieldProps extends NumberFieldProps, FieldHandlers {
+interface EditorFieldProps extends NumberFieldProps, FormHandlers {
   field: TextFieldName;
 }
 
 export const EditorField = memo(function EditorField({
   field,
-  registerField,
-  changeText,
-  revealErrors,
+  controller,
+  updateForm,
   ...fieldProps
 }: EditorFieldProps): ReactNode {
-  const attachInput = useCallback(
-    (input: TextInput | null) => registerField(field, input),
-    [registerField, field],
-  );
-  return (
-    <NumberField
-      ref={attachInput}
-      onChangeText={(text) => changeText(field, text)}
-      onBlur={revealErrors}
-      {...fieldProps}
-    />
-  );
+  const changeText = (text: string): void => updateForm((form) => setFieldText(form, field, text));
+  return <NumberField {...bindField(controller, field, changeText)} {...fieldProps} />;
 });

@@ -12,24 +12,15 @@ import { formatDisplayedMet } from '@/domain/scoring/calculationSteps';
 import { getEnergyWarning, type EnergyKind } from '@/domain/scoring/met';
 import { formatMet } from '@/domain/scoring/rounding';
 import type { Workout } from '@/domain/workout/workout';
-import type { FormErrors, FormEvaluation } from '@/domain/workout/workoutEvaluation';
 import type { WorkoutForm } from '@/domain/workout/workoutForm';
 
-import { EditorField, type FieldHandlers } from './EditorField';
-import type { UpdateForm } from './useWorkoutForm';
+import { EditorField } from './EditorField';
+import type { FormSectionProps } from './types';
 
 const ENERGY_KINDS: { energyKind: EnergyKind; label: string }[] = [
   { energyKind: 'total', label: 'Total calories' },
   { energyKind: 'active', label: 'Active calories' },
 ];
-
-export interface FormSectionProps {
-  form: WorkoutForm;
-  evaluation: FormEvaluation;
-  visibleErrors: FormErrors;
-  updateForm: UpdateForm;
-  fieldHandlers: FieldHandlers;
-}
 
 function ReplacedTableNotice({ workout }: { workout: Workout }): ReactNode {
   if (workout.metMethod !== 'energy' || getEnergyWarning(workout)) return null;
@@ -45,7 +36,7 @@ export function EnergyFields({
   evaluation: { workout, errors },
   visibleErrors,
   updateForm,
-  fieldHandlers,
+  controller,
 }: FormSectionProps): ReactNode {
   const isMetKnown = !errors.duration && !errors.energy && !errors.metOverride;
   const setFields = (fields: Partial<WorkoutForm>): void =>
@@ -58,7 +49,8 @@ export function EnergyFields({
         unit={form.energyUnit}
         value={form.energy}
         error={visibleErrors.energy}
-        {...fieldHandlers}
+        controller={controller}
+        updateForm={updateForm}
       />
       <UnitChoice
         label="Unit of energy"

@@ -6,15 +6,15 @@ import { formatWorkoutStart } from '@/components/workout/workoutText';
 import { formatDecimal } from '@/domain/scoring/rounding';
 import { useToday } from '@/store/selectors';
 
-import type { FormSectionProps } from './EnergyFields';
 import { OverrideField } from './OverrideField';
+import type { FormSectionProps } from './types';
 
 /** Replaces the time, the start and More details for an imported workout. */
 export function ImportedFields({
   form,
   evaluation: { workout },
   visibleErrors,
-  fieldHandlers,
+  ...formHandlers
 }: FormSectionProps): ReactNode {
   const today = useToday();
   return (
@@ -33,7 +33,7 @@ export function ImportedFields({
         <OverrideField
           value={form.metOverride}
           error={visibleErrors.metOverride}
-          {...fieldHandlers}
+          {...formHandlers}
         />
       </SectionCard>
     </>

@@ -7,8 +7,9 @@ import { SectionCard } from '@/components/ui/SectionCard';
 import { SPACING } from '@/constants/spacing';
 
 import { EditorField } from './EditorField';
-import { EnergyFields, type FormSectionProps } from './EnergyFields';
+import { EnergyFields } from './EnergyFields';
 import { OverrideField } from './OverrideField';
+import type { FormSectionProps } from './types';
 
 const HEART_RATE_FIELDS = [
   { field: 'avgHr', label: 'Average heart rate' },
@@ -25,11 +26,11 @@ export function MoreDetailsCard({
   onToggle,
   ...sectionProps
 }: MoreDetailsCardProps): ReactNode {
-  const { form, visibleErrors, fieldHandlers } = sectionProps;
+  const { form, visibleErrors, controller, updateForm } = sectionProps;
   return (
     <SectionCard gap="md" style={styles.card}>
       <ListRow
-        ref={(element) => fieldHandlers.registerField('detailsToggle', element)}
+        ref={(element) => controller.registerField('detailsToggle', element)}
         title="More details"
         subtitle="Calories, heart rate, your own MET"
         trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
@@ -48,13 +49,15 @@ export function MoreDetailsCard({
               keyboardType="number-pad"
               value={form[field]}
               error={visibleErrors[field]}
-              {...fieldHandlers}
+              controller={controller}
+              updateForm={updateForm}
             />
           ))}
           <OverrideField
             value={form.metOverride}
             error={visibleErrors.metOverride}
-            {...fieldHandlers}
+            controller={controller}
+            updateForm={updateForm}
           />
         </Column>
       )}

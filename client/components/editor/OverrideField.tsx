@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { EditorField, type FieldHandlers } from './EditorField';
+import { EditorField } from './EditorField';
+import type { FormHandlers } from './types';
 
-interface OverrideFieldProps extends FieldHandlers {
+interface OverrideFieldProps extends FormHandlers {
   value: string;
   error: string | undefined;
 }

@@ -14,8 +14,8 @@ import { useProfile } from '@/store/selectors';
 import type { EditorSetup } from '@/usecases/workout/loadEditorSetup';
 
 import { DayChips } from './DayChips';
-import type { FormSectionProps } from './EnergyFields';
 import { StartTimeRow } from './StartTimeRow';
+import type { FormSectionProps } from './types';
 
 interface StartCardProps extends FormSectionProps {
   setup: EditorSetup;
@@ -29,7 +29,7 @@ export function StartCard({
   evaluation: { workout, workouts },
   visibleErrors,
   updateForm,
-  fieldHandlers: { registerField },
+  controller: { registerField, setErrorVisible, focusField },
   loggedDates,
   now,
 }: StartCardProps): ReactNode {
@@ -49,6 +49,9 @@ export function StartCard({
       ...form,
       otherDays: form.otherDays ?? createDaySelection(initialWeekStartDate, today),
     }));
+    // No day is selected yet, which becomes an error only on Save.
+    setErrorVisible('otherDays', false);
+    focusField('otherDays');
   }
 
   function toggleDay(date: string): void {
@@ -56,6 +59,7 @@ export function StartCard({
       ...form,
       otherDays: form.otherDays && toggleDate(form.otherDays, date),
     }));
+    setErrorVisible('otherDays', false);
   }
 
   return (
@@ -81,7 +85,6 @@ export function StartCard({
           />
         )}
       </Row>
-      <FieldError message={visibleErrors.otherDays} />
       {otherDays && (
         <DayChips
           selection={otherDays}
@@ -91,6 +94,7 @@ export function StartCard({
           onToggle={toggleDay}
         />
       )}
+      <FieldError message={visibleErrors.otherDays} />
       <StartTimeRow
         ref={(element) => registerField('start', element)}
         workouts={workouts}

@@ -11,7 +11,7 @@ import { getEarliestStartDate } from '@/domain/workout/workoutStartLimits';
 import { useAppContext } from '@/store/selectors';
 
 import { StartDialogFrame } from './StartDialogFrame';
-import type { UpdateForm } from './useWorkoutForm';
+import type { UpdateForm } from './types';
 
 /** Gives "Today at 18:10" or "5 days at 11:30". */
 function formatStarts(workouts: readonly Workout[], today: string): string {

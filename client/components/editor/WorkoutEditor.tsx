@@ -1,16 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { FormLayout } from '@/components/ui/FormLayout';
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { DeleteWorkoutButton } from '@/components/workout/DeleteWorkoutButton';
 import { formatOverlapMessage } from '@/components/workout/workoutText';
-import { SPACING } from '@/constants/spacing';
 import { getDeviceDate } from '@/domain/calendar/dates';
-import { hasOptionalValues, OPTIONAL_FIELDS } from '@/domain/workout/workoutForm';
+import { FORM_FIELDS, hasOptionalValues, OPTIONAL_FIELDS } from '@/domain/workout/workoutForm';
+import { useFormFields } from '@/hooks/useFormFields';
 import { useSnackbarMessage } from '@/hooks/useSnackbar';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { EditorSetup } from '@/usecases/workout/loadEditorSetup';
@@ -24,11 +23,10 @@ import { ImportedFields } from './ImportedFields';
 import { LiveResult } from './LiveResult';
 import { MoreDetailsCard } from './MoreDetailsCard';
 import { StartCard } from './StartCard';
+import type { FocusTarget } from './types';
 import { useCurrentMinute } from './useCurrentMinute';
 import { useDiscardMessage } from './useDiscardMessage';
 import { useEditorLayout } from './useEditorLayout';
-import { useFieldFocus } from './useFieldFocus';
-import { useVisibleErrors } from './useVisibleErrors';
 import { useWorkoutForm } from './useWorkoutForm';
 import { useWorkoutPreview } from './useWorkoutPreview';
 import { useWorkoutSave } from './useWorkoutSave';
@@ -46,11 +44,10 @@ export function WorkoutEditor({ setup, header }: WorkoutEditorProps): ReactNode 
   const { request, updateForm, earlierDraft } = formState;
   const { form } = request;
   const preview = useWorkoutPreview(request, now);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const { visibleErrors, changeText, revealErrors } = useVisibleErrors(
-    // Other days opens with no day selected, which is an error only on Save.
-    isSubmitted ? preview.errors : { ...preview.errors, otherDays: undefined },
-    updateForm,
+  const { scrollRef, visibleErrors, controller, validateForm } = useFormFields<FocusTarget>(
+    FORM_FIELDS,
+    preview.errors,
+    { showsInitialErrors: true },
   );
 
   const reportDiscard = useDiscardMessage();
@@ -73,8 +70,7 @@ export function WorkoutEditor({ setup, header }: WorkoutEditorProps): ReactNode 
   );
 
   const layout = useEditorLayout(hasSaveFailed);
-  const { visibleHeight, isResultPinned, isHeaderPinned } = layout;
-  const { scrollRef, contentRef, registerField, focusField } = useFieldFocus(visibleHeight);
+  const { isResultPinned, isHeaderPinned } = layout;
   // Undefined until the user toggles More details or the form first has a value in it.
   const [isExpanded, setIsExpanded] = useState<boolean>();
   if (isExpanded === undefined && hasOptionalValues(form)) setIsExpanded(true);
@@ -83,28 +79,23 @@ export function WorkoutEditor({ setup, header }: WorkoutEditorProps): ReactNode 
   const [initialMessage] = useState(message);
 
   function submitForm(): void {
-    const [invalidField] = preview.invalidFields;
-    if (!invalidField) return requestSave(preview);
-    setIsSubmitted(true);
-    revealErrors();
-    if (OPTIONAL_FIELDS.some((field) => preview.errors[field])) setIsExpanded(true);
-    focusField(invalidField);
+    if (validateForm()) requestSave(preview);
+    else if (OPTIONAL_FIELDS.some((field) => preview.errors[field])) setIsExpanded(true);
   }
 
   function toggleDetails(): void {
     setIsExpanded(!isExpanded);
     // The fields would otherwise open behind the footer.
-    if (!isExpanded) focusField('detailsToggle');
+    if (!isExpanded) controller.focusField('detailsToggle');
   }
 
-  const fieldHandlers = { registerField, changeText, revealErrors };
-  const sectionProps = { form, evaluation: preview, visibleErrors, updateForm, fieldHandlers };
+  const sectionProps = { form, evaluation: preview, visibleErrors, updateForm, controller };
   const overlapNotice = preview.overlappingWorkout && !preview.errors.duration && (
     <InlineNotice tone="warning" message={formatOverlapMessage(preview.overlappingWorkout)} />
   );
 
   return (
-    <ScreenLayout
+    <FormLayout
       hidesSnackbar={message === initialMessage}
       isFooterRaised
       scrollRef={scrollRef}
@@ -118,66 +109,57 @@ export function WorkoutEditor({ setup, header }: WorkoutEditorProps): ReactNode 
         />
       }
     >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
-        {!isHeaderPinned && header}
-        {earlierDraft && <DraftNotice draft={earlierDraft} confirmDiscard={confirmDiscard} />}
-        {form.replacedRecord && (
-          <InlineNotice message="Enter how long you really exercised. This counts instead of the recording from your watch." />
-        )}
-        <ActivityChips
-          selectedKey={form.activityType}
-          suggestions={suggestions}
-          updateForm={updateForm}
+      {!isHeaderPinned && header}
+      {earlierDraft && <DraftNotice draft={earlierDraft} confirmDiscard={confirmDiscard} />}
+      {form.replacedRecord && (
+        <InlineNotice message="Enter how long you really exercised. This counts instead of the recording from your watch." />
+      )}
+      <ActivityChips
+        selectedKey={form.activityType}
+        suggestions={suggestions}
+        updateForm={updateForm}
+      />
+      {originalWorkout?.source === 'health' ? (
+        <>
+          <ImportedFields {...sectionProps} />
+          {overlapNotice}
+        </>
+      ) : (
+        <>
+          <DurationCard
+            text={form.duration}
+            error={visibleErrors.duration}
+            updateForm={updateForm}
+            controller={controller}
+          />
+          <StartCard setup={setup} loggedDates={preview.loggedDates} now={now} {...sectionProps} />
+          {overlapNotice}
+          <MoreDetailsCard
+            isExpanded={Boolean(isExpanded)}
+            onToggle={toggleDetails}
+            {...sectionProps}
+          />
+        </>
+      )}
+      {!isResultPinned && (
+        <SectionCard>
+          <LiveResult preview={preview} />
+        </SectionCard>
+      )}
+      {formState.hasDraftWriteFailed && (
+        <InlineNotice
+          tone="warning"
+          message="A draft could not be kept. Save this workout before you leave the app."
         />
-        {originalWorkout?.source === 'health' ? (
-          <>
-            <ImportedFields {...sectionProps} />
-            {overlapNotice}
-          </>
-        ) : (
-          <>
-            <DurationCard
-              text={form.duration}
-              error={visibleErrors.duration}
-              updateForm={updateForm}
-              {...fieldHandlers}
-            />
-            <StartCard
-              setup={setup}
-              loggedDates={preview.loggedDates}
-              now={now}
-              {...sectionProps}
-            />
-            {overlapNotice}
-            <MoreDetailsCard
-              isExpanded={Boolean(isExpanded)}
-              onToggle={toggleDetails}
-              {...sectionProps}
-            />
-          </>
-        )}
-        {!isResultPinned && (
-          <SectionCard>
-            <LiveResult preview={preview} />
-          </SectionCard>
-        )}
-        {formState.hasDraftWriteFailed && (
-          <InlineNotice
-            tone="warning"
-            message="A draft could not be kept. Save this workout before you leave the app."
-          />
-        )}
-        {originalWorkout && !preview.isDeleted && (
-          <DeleteWorkoutButton
-            workoutId={workoutId}
-            onDeleted={() => exitScreen(getActionAfterDelete(navigation.getState()))}
-          />
-        )}
-      </View>
+      )}
+      {originalWorkout && !preview.isDeleted && (
+        <DeleteWorkoutButton
+          workoutId={workoutId}
+          onDeleted={() => exitScreen(getActionAfterDelete(navigation.getState()))}
+        />
+      )}
       {discardDialog}
       {oldDateDialog}
-    </ScreenLayout>
+    </FormLayout>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: SPACING.md } });

@@ -1,13 +1,12 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, Platform, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BUTTON_HEIGHT, SPACING } from '@/constants/spacing';
 import { useAppearance, useIsLargeText } from '@/hooks/useAppearance';
 
 export interface EditorLayout {
-  /** The height between the status bar and the keyboard, in points. */
-  visibleHeight: number;
   /** When false, only the MET-hours are pinned and the rest of the result scrolls. */
   isResultPinned: boolean;
   isHeaderPinned: boolean;
@@ -27,23 +26,11 @@ export const USUAL_RESULT_HEIGHT = 97;
 
 /** Decides how much can be pinned while the focused field and Save both stay in view. */
 export function useEditorLayout(hasSaveFailure: boolean): EditorLayout {
-  const [keyboardHeight, setKeyboardHeight] = useState(0);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', (event) =>
-        setKeyboardHeight(event.endCoordinates.height),
-      ),
-      Keyboard.addListener('keyboardDidHide', () => setKeyboardHeight(0)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-
+  const keyboardHeight = useKeyboardState((state) => state.height);
   const { fontScale } = useAppearance();
   const insets = useSafeAreaInsets();
-  // Android reports the keyboard's height without the navigation bar below it.
-  const navigationBarHeight = Platform.OS === 'android' && keyboardHeight > 0 ? insets.bottom : 0;
   const { width, height } = useWindowDimensions();
-  const visibleHeight = height - insets.top - keyboardHeight - navigationBarHeight;
+  const visibleHeight = height - insets.top - keyboardHeight;
   const isLargeText = useIsLargeText();
   const textScale = Math.max(1, fontScale);
   const maxResultHeight = height * MAX_FOOTER_FRACTION - FOOTER_BASE_HEIGHT - insets.bottom;
@@ -55,7 +42,6 @@ export function useEditorLayout(hasSaveFailure: boolean): EditorLayout {
     USUAL_RESULT_HEIGHT * textScale < maxResultHeight &&
     overflowDisplayKey !== displayKey;
   return {
-    visibleHeight,
     isResultPinned:
       isResultFitting && !hasSaveFailure && visibleHeight >= PINNED_RESULT_MIN_HEIGHT * textScale,
     isHeaderPinned: visibleHeight >= PINNED_HEADER_MIN_HEIGHT,

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { WorkoutDraft } from '@/domain/workout/workoutDraft';
-import { isFormChanged, type WorkoutForm } from '@/domain/workout/workoutForm';
+import { isFormChanged } from '@/domain/workout/workoutForm';
 import { useAppContext } from '@/store/selectors';
 import type { EditorSetup } from '@/usecases/workout/loadEditorSetup';
 import type { SaveRequest } from '@/usecases/workout/saveWorkout';
 import { discardDraft, restoreDraft, saveDraft } from '@/usecases/workout/workoutDrafts';
 
-export type UpdateForm = (update: (form: WorkoutForm) => WorkoutForm) => void;
+import type { UpdateForm } from './types';
 
 /**
  * The state of the draft that was stored when the editor opened. 'declined' is a discarded

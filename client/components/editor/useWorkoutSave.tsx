@@ -1,6 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useUndoMessage } from '@/components/workout/useUndoMessage';
@@ -52,7 +51,6 @@ export function useWorkoutSave(
 
   function requestSave({ workouts }: SavePlan): void {
     if (isSaved.current) return;
-    Keyboard.dismiss();
     const date = findDateToConfirm(
       workouts.map(({ localDate }) => localDate),
       getWeekStartDate(getFormDate(initialForm), weekStart),
