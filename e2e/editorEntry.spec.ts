@@ -2,26 +2,49 @@ import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/EditorPage';
 import { WEEK_OF_18_5 } from './support/sampleWorkouts';
 
-test('logs in 2, 4 and 5 taps from Home, with no keyboard', async ({ app, editor, page }) => {
-  await app.launchApp();
-  async function countEvents(chipNames: string[]) {
-    const counts = await page.evaluateHandle(() => {
-      const totals = { tapCount: 0, inputFocusCount: 0 };
-      addEventListener('pointerdown', () => totals.tapCount++, true);
-      addEventListener(
-        'focusin',
-        ({ target }) => target instanceof HTMLInputElement && totals.inputFocusCount++,
-      );
-      return totals;
-    });
-    await editor.openNewWorkout();
-    for (const name of chipNames) {
-      await expect(app.getChip(name)).toBeInViewport({ ratio: 1 });
-      await app.getChip(name).click();
-    }
-    await editor.saveWorkout();
-    return counts.jsonValue();
+/** Logs a workout from Home through `targets`, none of which may need scrolling. */
+async function countInputEvents(editor, targets) {
+  const counts = await editor.app.page.evaluateHandle(() => {
+    const totals = { tapCount: 0, inputFocusCount: 0 };
+    addEventListener('pointerdown', () => totals.tapCount++, true);
+    addEventListener(
+      'focusin',
+      ({ target }) => target instanceof HTMLInputElement && totals.inputFocusCount++,
+    );
+    return totals;
+  });
+  await editor.openNewWorkout();
+  for (const target of targets) {
+    await expect(target).toBeInViewport({ ratio: 1 });
+    await target.click();
   }
+  await editor.saveWorkout();
+  return counts.jsonValue();
+}
+
+test('logs five days in 8 taps from Home, with no keyboard and one Undo', async ({
+  app,
+  editor,
+}) => {
+  await app.launchApp('empty', '2027-01-09T18:40:00Z');
+  const days = [4, 5, 6, 7, 8].map((day) => editor.getDay(`2027-01-0${day}`));
+  expect(await countInputEvents(editor, [editor.otherDays, ...days])).toEqual({
+    tapCount: 8,
+    inputFocusCount: 0,
+  });
+  await app.expectHomeWeek('8.8', 'Baseline');
+  await expect(editor.snackbar).toHaveText('Saved Walking on 5 days. This week is now 8.8.');
+  await app.getButton('Undo').click();
+  await app.expectHomeWeek('0.0', 'Baseline');
+});
+
+test('logs in 2, 4 and 5 taps from Home, with no keyboard', async ({ app, editor }) => {
+  await app.launchApp();
+  const countEvents = (chipNames) =>
+    countInputEvents(
+      editor,
+      chipNames.map((name) => app.getChip(name)),
+    );
 
   expect(await countEvents([])).toEqual({ tapCount: 2, inputFocusCount: 0 });
   expect(await countEvents(['Cycling', '45 minutes'])).toEqual({

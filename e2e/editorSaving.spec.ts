@@ -21,7 +21,9 @@ test('marks a new zone, vibrates, and offers Undo after 10 seconds', async ({
   await editor.saveWorkout();
 
   await app.expectHomeWeek('20.3', 'Shield');
-  await expect(editor.snackbar).toHaveText('Saved 1.8 MET-hours. You have reached Shield.');
+  await expect(editor.snackbar).toHaveText(
+    'Saved Walking, 1.8 MET-hours. You have reached Shield.',
+  );
   expect(await vibrations.jsonValue()).toHaveLength(1);
   await page.clock.fastForward(10_000);
   await app.getButton('Undo').click();
@@ -81,3 +83,52 @@ test(
     await app.expectHomeWeek('0.0', 'Baseline');
   },
 );
+
+test('reopens the editor when a discard is undone', async ({ app, editor }) => {
+  await app.launchApp();
+  await editor.openNewWorkout();
+  await app.getChip('45 minutes').click();
+  await app.getButton('Close').click();
+  await app.getButton('Discard changes').click();
+  await expect(editor.snackbar).toHaveText('Unsaved workout discarded: Walking · Today');
+  await app.getButton('Undo').click();
+  await expect(editor.duration).toHaveValue('45');
+});
+
+test('keeps the footer under 30% of the screen at every text size', async ({
+  app,
+  editor,
+  page,
+}) => {
+  async function expectSmallFooter() {
+    for (const [width, height] of [
+      [320, 568],
+      [360, 640],
+      [390, 844],
+    ]) {
+      await page.setViewportSize({ width, height });
+      for (const fontScale of [2, 1.5, 1.3, 1.15, 1]) {
+        await app.controls.setFontScale(fontScale);
+        await page.evaluate(() => new Promise(requestAnimationFrame));
+        await expect
+          .poll(async () => {
+            const content = await app.getScreen().getByTestId('screen-content').boundingBox();
+            return 1 - (content.y + content.height) / height;
+          }, `${width} x ${height} at ${fontScale}`)
+          .toBeLessThan(0.3);
+      }
+    }
+  }
+  await app.launchApp();
+  await app.controls.addWorkouts(WEEK_OF_18_5);
+  await editor.openNewWorkout();
+  await expectSmallFooter();
+  await editor.otherDays.click();
+  await editor.getDay('2027-01-03').click();
+  await editor.getDay('2027-01-04').click();
+  await expectSmallFooter();
+  await app.controls.failNextWrite();
+  await editor.saveButton.click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expectSmallFooter();
+});

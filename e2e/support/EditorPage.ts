@@ -8,6 +8,7 @@ export class EditorPage {
   readonly duration: Locator;
   readonly saveButton: Locator;
   readonly startButton: Locator;
+  readonly otherDays: Locator;
   readonly detailsToggle: Locator;
   readonly result: Locator;
   readonly snackbar: Locator;
@@ -18,10 +19,15 @@ export class EditorPage {
     this.duration = app.page.getByTestId('editor-duration');
     this.saveButton = app.page.getByTestId('editor-save');
     this.startButton = app.getButton(/Change date and time$/);
+    this.otherDays = app.page.getByTestId('editor-other-days');
     this.detailsToggle = app.getButton(/^More details/);
     this.result = app.page.getByRole('group', { name: 'Result' });
     this.snackbar = app.getScreen().getByRole('status');
     this.rows = app.getButton(/MET-hours, (By hand|Watch)/);
+  }
+
+  getDay(date: string) {
+    return this.app.page.getByTestId(`editor-day-${date}`);
   }
 
   async openNewWorkout() {

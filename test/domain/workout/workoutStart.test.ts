@@ -9,7 +9,9 @@ import {
 } from '@/domain/calendar/dates';
 import {
   chooseStartDate,
-  chooseStartTime,
+  createDaySelection,
+  createExactStart,
+  listDailyChoices,
   resolveStart,
   resolveStartDate,
 } from '@/domain/workout/workoutStart';
@@ -17,7 +19,7 @@ import {
 import { describeInTimeZones, setSuiteTimeZone } from '../../support/timeZones';
 
 const NOW = new Date('2027-01-07T18:40:31Z');
-const NO_CHOICE = { date: null, start: null };
+const NO_CHOICE = { enteredAt: NOW.toISOString(), date: null, start: null, otherDays: null };
 const createWalk = (time, source = 'manual') => ({
   source,
   start: `2027-01-07T${time}:00+00:00`,
@@ -35,7 +37,9 @@ describe('workout start', () => {
     ['2027-03-28T18:00:00Z', '2027-03-27', '2027-03-27T11:30:00+00:00'],
     ['2027-03-29T18:00:00Z', '2027-03-28', '2027-03-28T11:30:00+01:00'],
   ])('at %s with date %s starts at %s', (now, date, expectedStart) => {
-    expect(resolveStart({ date, start: null }, 30, [], new Date(now))).toBe(expectedStart);
+    expect(resolveStart({ ...NO_CHOICE, enteredAt: now, date }, 30, [], new Date(now))).toBe(
+      expectedStart,
+    );
   });
 
   it.each([
@@ -71,12 +75,45 @@ describe('workout start', () => {
   });
 
   it('drops a time of day that would be in the future', () => {
-    const choice = chooseStartTime(new Date('2027-01-06T21:00:45Z'), null);
+    const choice = {
+      ...NO_CHOICE,
+      start: createExactStart(new Date('2027-01-06T21:00:45Z'), null),
+    };
     expect(choice.start).toBe('2027-01-06T21:00:00+00:00');
-    expect(chooseStartDate(choice, '2027-01-07', null, NOW)).toEqual({
+    expect(chooseStartDate(choice, '2027-01-07', null, NOW)).toMatchObject({
       date: '2027-01-07',
       start: null,
     });
+  });
+
+  it.each([
+    [null, '2027-01-07T18:10:00+00:00'],
+    ['2027-01-07', '2027-01-07T18:10:00+00:00'],
+    ['2027-01-08', '2027-01-08T07:30:00+00:00'],
+  ])('on the morning after the entry, date %s starts at %s', (date, expectedStart) => {
+    expect(resolveStart({ ...NO_CHOICE, date }, 30, [], new Date('2027-01-08T08:00Z'))).toBe(
+      expectedStart,
+    );
+  });
+
+  it('applies a chosen time to each selected day on which it is not in the future', () => {
+    const otherDays = { firstDate: '2027-01-01', selectedDates: ['2027-01-03', '2027-01-07'] };
+    const choices = listDailyChoices(
+      { ...NO_CHOICE, start: '2027-01-05T21:00:00+00:00', otherDays },
+      NOW,
+    );
+    expect(choices.map((choice) => resolveStart(choice, 30, [], NOW))).toEqual([
+      '2027-01-03T21:00:00+00:00',
+      '2027-01-07T18:10:00+00:00',
+    ]);
+  });
+
+  it.each([
+    ['2027-01-04', '2027-01-04', '2026-12-29'],
+    ['2027-01-04', '2027-01-10', '2027-01-04'],
+    ['2027-01-04', '2027-01-11', '2027-01-04'],
+  ])('from the week of %s on %s offers the days from %s', (weekStartDate, today, firstDate) => {
+    expect(createDaySelection(weekStartDate, today)).toEqual({ firstDate, selectedDates: [] });
   });
 });
 
@@ -91,11 +128,11 @@ describeInTimeZones('automatic start', () => {
         (firstDate, elapsedSeconds, dayOffset, durations) => {
           const now = new Date(Date.parse(firstDate) + elapsedSeconds * 1000);
           const date = dayOffset === null ? null : addCalendarDays(getDeviceDate(now), dayOffset);
-          const choice = { date, start: null };
+          const choice = { ...NO_CHOICE, enteredAt: now.toISOString(), date };
           const workouts = [];
           for (const durationMin of durations) {
             const start = resolveStart(choice, durationMin, workouts, now);
-            expect(getLocalDate(start)).toBe(resolveStartDate(choice, durationMin, now));
+            expect(getLocalDate(start)).toBe(resolveStartDate(choice, durationMin));
             expect(isFutureStart(start, now)).toBe(false);
             workouts.push({ source: 'manual', start, durationMin });
           }

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, render } from '@testing-library/react-native';
+import { act, render, waitFor } from '@testing-library/react-native';
 
 import { DateTimeDialog } from '@/services/dateTimePicker/DateTimeDialog';
 
@@ -9,6 +9,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 const { open, dismiss } = jest.mocked(DateTimePickerAndroid);
 const initialValue = new Date(2027, 0, 7, 18, 10);
+const minimumDate = new Date(2022, 0, 7);
 const maximumDate = new Date(2027, 0, 7, 19, 0);
 const selectedDate = new Date(2027, 0, 5, 18, 10);
 const selectedValue = new Date(2027, 0, 5, 7, 40);
@@ -17,8 +18,8 @@ const getOpenPicker = () => open.mock.lastCall[0];
 const selectValue = (value) => act(async () => getOpenPicker().onValueChange({}, value));
 const dismissPicker = () => act(async () => getOpenPicker().onDismiss());
 
-function renderDialog() {
-  const props = { initialValue, maximumDate, onConfirm: jest.fn(), onCancel: jest.fn() };
+function renderDialog(dateRange = { minimumDate, maximumDate }) {
+  const props = { initialValue, dateRange, onConfirm: jest.fn(), onCancel: jest.fn() };
   return { props, ...render(<DateTimeDialog {...props} />) };
 }
 
@@ -26,7 +27,12 @@ beforeEach(() => jest.clearAllMocks());
 
 it('asks for the date, then for the time on that date', async () => {
   const { props } = renderDialog();
-  expect(getOpenPicker()).toMatchObject({ mode: 'date', value: initialValue, maximumDate });
+  expect(getOpenPicker()).toMatchObject({
+    mode: 'date',
+    value: initialValue,
+    minimumDate,
+    maximumDate,
+  });
 
   await selectValue(selectedDate);
   expect(getOpenPicker()).toMatchObject({ mode: 'time', value: selectedDate });
@@ -35,6 +41,15 @@ it('asks for the date, then for the time on that date', async () => {
   await selectValue(selectedValue);
   expect(props.onConfirm.mock.calls).toEqual([[selectedValue]]);
   expect(props.onCancel).not.toHaveBeenCalled();
+});
+
+it('asks only for the time without a date range', async () => {
+  const { props } = renderDialog(null);
+  await waitFor(() =>
+    expect(open.mock.calls).toMatchObject([[{ mode: 'time', value: initialValue }]]),
+  );
+  await selectValue(selectedValue);
+  expect(props.onConfirm.mock.calls).toEqual([[selectedValue]]);
 });
 
 it('cancels without asking for the time when the date dialog is dismissed', async () => {
@@ -61,7 +76,13 @@ it('cancels when the system dialog fails to open', async () => {
 it('does not reopen on a render with new props, and calls the latest callback', async () => {
   const { props, rerender } = renderDialog();
   const onConfirm = jest.fn();
-  rerender(<DateTimeDialog {...props} maximumDate={new Date(2027, 0, 8)} onConfirm={onConfirm} />);
+  rerender(
+    <DateTimeDialog
+      {...props}
+      dateRange={{ minimumDate, maximumDate: new Date(2027, 0, 8) }}
+      onConfirm={onConfirm}
+    />,
+  );
   expect(open).toHaveBeenCalledTimes(1);
 
   await selectValue(selectedDate);

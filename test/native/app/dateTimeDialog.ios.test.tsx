@@ -6,6 +6,7 @@ import { StartDialogFrame } from '@/components/editor/StartDialogFrame';
 import { DateTimeDialog } from '@/services/dateTimePicker/DateTimeDialog';
 
 const initialValue = new Date(2027, 0, 7, 18, 10);
+const minimumDate = new Date(2022, 0, 7);
 const maximumDate = new Date(2027, 0, 7, 19, 0);
 const selectedValue = new Date(2027, 0, 5, 7, 40);
 
@@ -17,8 +18,8 @@ function selectValue(value) {
   fireEvent(getNativePicker(), 'change', { nativeEvent: { timestamp: value.getTime() } });
 }
 
-function renderDialog() {
-  const props = { initialValue, maximumDate, onConfirm: jest.fn(), onCancel: jest.fn() };
+function renderDialog(dateRange = { minimumDate, maximumDate }) {
+  const props = { initialValue, dateRange, onConfirm: jest.fn(), onCancel: jest.fn() };
   render(
     <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
       <DateTimeDialog Frame={StartDialogFrame} {...props} />
@@ -27,13 +28,19 @@ function renderDialog() {
   return props;
 }
 
-it('opens one picker for the date and the time, bounded by maximumDate', () => {
+it('opens one picker for the date and the time, bounded by dateRange', () => {
   renderDialog();
   expect(getNativePicker().props).toMatchObject({
     mode: 'datetime',
     date: initialValue.getTime(),
+    minimumDate: minimumDate.getTime(),
     maximumDate: maximumDate.getTime(),
   });
+});
+
+it('asks only for the time without a date range', () => {
+  renderDialog(null);
+  expect(getNativePicker().props).toMatchObject({ mode: 'time', maximumDate: undefined });
 });
 
 it('confirms the last selected value only on Done', () => {

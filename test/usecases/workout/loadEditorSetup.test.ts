@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { listDrafts, upsertDraft } from '@/db/draftRepository';
+import { upsertWorkout } from '@/db/workoutRepository';
 import { loadEditorSetup } from '@/usecases/workout/loadEditorSetup';
 import { saveWorkout } from '@/usecases/workout/saveWorkout';
 import { saveDraft } from '@/usecases/workout/workoutDrafts';
 
-import { createSaveRequest } from './saveRequest';
+import { createSaveRequest, failInsertsOnDate } from './saveRequest';
 import { createTestContext } from '../../support/testContext';
 import { DEFAULT_TIME } from '../../support/testServices';
 import { setSuiteTimeZone } from '../../support/timeZones';
@@ -39,6 +40,14 @@ describe('suggestions', () => {
     expect(suggestions.lastDurationByKey.swimming).toBe(27);
   });
 
+  it('does not suggest the duration of a recording that was left running', async () => {
+    const workouts = [
+      createWorkout('2027-01-05', 'walking', { source: 'health', durationMin: 420 }),
+    ];
+    const { initialForm } = await loadEditorSetup(await createTestContext({ workouts }), {});
+    expect(initialForm.duration).toBe('30');
+  });
+
   it('repeats only the activity and duration of the last manual workout, however old', async () => {
     const workouts = [
       createWorkout('2026-01-05', 'golf', {
@@ -64,7 +73,7 @@ describe('suggestions', () => {
     const context = await createTestContext();
     const prefill = { activityType: 'hiking', start: '2027-01-02T08:15:42+02:00' };
     const request = await createSaveRequest(context, { duration: '2h' }, { prefill });
-    expect((await saveWorkout(context, request)).workout).toMatchObject({
+    expect((await saveWorkout(context, request)).plan.workout).toMatchObject({
       ...prefill,
       durationMin: 120,
     });
@@ -72,20 +81,54 @@ describe('suggestions', () => {
 });
 
 describe('drafts', () => {
-  it('restores invalid text until midnight, then only offers it', async () => {
+  const loadSelection = async (context, request = {}) =>
+    (await loadEditorSetup(context, request)).draftSelection;
+
+  it('restores invalid text until midnight, then only on request', async () => {
     const context = await createTestContext({ currentTime: '2027-01-07T23:59:00Z' });
     await saveDraft(context, await createSaveRequest(context, { duration: '1.30' }));
-    const form = { duration: '1.30', date: '2027-01-07' };
-    expect((await loadEditorSetup(context, {})).draftSelection).toMatchObject({
-      restoredForm: form,
-      offeredDraft: null,
-    });
+    const draft = {
+      id: 1,
+      form: { duration: '1.30', date: '2027-01-07', enteredAt: '2027-01-07T23:59:00.000Z' },
+    };
+    expect(await loadSelection(context)).toMatchObject({ draftId: 1, draft });
 
     context.services.clock.currentTime = '2027-01-08T00:00:00Z';
-    expect((await loadEditorSetup(context, {})).draftSelection).toMatchObject({
-      restoredForm: null,
-      offeredDraft: { form },
+    expect(await loadSelection(context)).toMatchObject({ draftId: 2, draft });
+    expect(await loadSelection(context, { draftId: 1 })).toMatchObject({ draftId: 1, draft });
+  });
+
+  it('leaves the draft of an open editor to that editor', async () => {
+    const context = await createTestContext();
+    await saveDraft(context, await createSaveRequest(context, { duration: '45' }));
+    expect(await loadSelection(context, { isAboveEditor: true })).toEqual({
+      draftId: 2,
+      draft: null,
     });
+  });
+
+  it('keeps the replaced record', async () => {
+    const context = await createTestContext();
+    const prefill = { replacedRecord: { kind: 'notice', id: 'record' } };
+    await saveDraft(context, await createSaveRequest(context, { duration: '45' }, { prefill }));
+    expect((await loadSelection(context)).draft.form).toMatchObject(prefill);
+  });
+
+  it('restores the changes of an edit only for its workout, on top of later values', async () => {
+    const context = await createTestContext({
+      workouts: [createWorkout('2027-01-05', 'walking', { id: 'walk' })],
+    });
+    const request = await createSaveRequest(context, { duration: '45' }, { workoutId: 'walk' });
+    await saveDraft(context, request);
+    await context.storage.write((orm) =>
+      upsertWorkout(orm, { ...request.originalWorkout, avgHr: 99 }),
+    );
+
+    expect((await loadSelection(context, { workoutId: 'walk' })).draft.form).toMatchObject({
+      duration: '45',
+      avgHr: '99',
+    });
+    expect(await loadSelection(context)).toEqual({ draftId: 2, draft: null });
   });
 
   it('ignores a draft write that is queued behind the save', async () => {
@@ -103,13 +146,9 @@ describe('drafts', () => {
     const context = await createTestContext();
     const request = await createSaveRequest(context, { duration: '45' });
     await saveDraft(context, request);
-    await context.storage.write(async (orm) =>
-      orm.run(
-        "CREATE TRIGGER fail_insert BEFORE INSERT ON workouts BEGIN SELECT RAISE(ABORT, 'disk full'); END",
-      ),
-    );
+    await failInsertsOnDate(context, '2027-01-07');
     await expect(saveWorkout(context, request)).rejects.toThrow('disk full');
-    expect(await context.storage.read(listDrafts)).toMatchObject([{ form: request.form }]);
+    expect(await context.storage.read(listDrafts)).toMatchObject([{ form: { duration: '45' } }]);
   });
 
   it.each([{ activityType: 'removed_key' }, { duration: 45 }, { date: 'Monday' }])(
@@ -120,11 +159,7 @@ describe('drafts', () => {
       await context.storage.write((orm) =>
         upsertDraft(orm, { id: 1, form, savedAt: DEFAULT_TIME }),
       );
-      expect((await loadEditorSetup(context, {})).draftSelection).toEqual({
-        draftId: 2,
-        restoredForm: null,
-        offeredDraft: null,
-      });
+      expect(await loadSelection(context)).toEqual({ draftId: 2, draft: null });
     },
   );
 });
