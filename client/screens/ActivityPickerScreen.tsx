@@ -2,9 +2,8 @@ import { CommonActions } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 
 import { ActivityList } from '@/components/activity/ActivityList';
+import { FormLayout } from '@/components/ui/FormLayout';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { SectionCard } from '@/components/ui/SectionCard';
 import type { ActivityPickerResult, RootScreenProps } from '@/navigation/routes';
 
 export function ActivityPickerScreen({
@@ -14,7 +13,7 @@ export function ActivityPickerScreen({
   const { selectedKey, callerRouteKey, callerNavigatorKey } = route.params;
   const selectActivity = useCallback(
     (pickedActivityKey: string) => {
-      // The second tap of a double tap must not close the caller as well.
+      // A tap on another row during the closing transition must not close the caller as well.
       if (!navigation.isFocused()) return;
       navigation.dispatch({
         ...CommonActions.setParams({ pickedActivityKey } satisfies ActivityPickerResult),
@@ -27,13 +26,12 @@ export function ActivityPickerScreen({
   );
 
   return (
-    <ScreenLayout
+    <FormLayout
+      hasOwnScrollView
       hidesSnackbar
       header={<ScreenHeader title="Activities" onBack={navigation.goBack} />}
     >
-      <SectionCard>
-        <ActivityList selectedKey={selectedKey} onSelect={selectActivity} />
-      </SectionCard>
-    </ScreenLayout>
+      <ActivityList selectedKey={selectedKey} onSelect={selectActivity} />
+    </FormLayout>
   );
 }

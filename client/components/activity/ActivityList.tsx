@@ -1,111 +1,140 @@
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/FlexLayout';
+import { SCREEN_CONTENT_STYLE } from '@/components/ui/ScreenLayout';
+import { renderScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { TextField } from '@/components/ui/TextField';
-import { SPACING } from '@/constants/spacing';
-import { getActivity, OTHER_KEY } from '@/domain/activity/activities';
-import {
-  ACTIVITY_CATEGORIES,
-  searchActivities,
-  type ActivityCategory,
-} from '@/domain/activity/activitySearch';
+import { RADIUS, SPACING } from '@/constants/spacing';
+import { ACTIVITIES, getActivity, OTHER_KEY, type Activity } from '@/domain/activity/activities';
+import { searchActivities } from '@/domain/activity/activitySearch';
+import { MAX_INPUT_LENGTH } from '@/domain/input/limits';
 import { formatCount } from '@/domain/plurals';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useColors } from '@/hooks/useAppearance';
 
 import { ActivityRow, type ActivityRowOptions } from './ActivityRow';
 
 interface ActivityListProps extends ActivityRowOptions {
   selectedKey?: string;
-  /** The level of the category headings. */
-  headingLevel?: 2 | 3;
+  /** Displayed above the search field. */
+  introduction?: ReactNode;
 }
 
-interface CategorySectionProps extends ActivityListProps {
-  category: ActivityCategory;
-  /** Space-separated, so that an unchanged category compares equal and skips its render. */
-  visibleKeys: string;
+interface ActivitySection {
+  category?: string;
+  data: readonly Activity[];
 }
 
-/** More than one screenful. Further matches appear in a deferred render. */
-const IMMEDIATE_ROW_COUNT = 16;
+interface ListContent {
+  sections: ActivitySection[];
+  status: string;
+}
 
-/** Rows that do not match stay mounted: mounting them again would exceed the keystroke budget. */
-const CategorySection = memo(function CategorySection({
-  category,
-  visibleKeys,
-  selectedKey,
-  headingLevel = 2,
-  ...rowOptions
-}: CategorySectionProps): ReactNode {
-  const keys = visibleKeys.split(' ');
-  return (
-    <>
-      <AppText
-        variant="overline"
-        color="textMuted"
-        headingLevel={headingLevel}
-        style={styles.heading}
-      >
-        {category.name}
-      </AppText>
-      {category.activities.map((activity) => (
-        <View key={activity.key} style={!keys.includes(activity.key) && styles.hidden}>
-          <ActivityRow
-            activity={activity}
-            isSelected={activity.key === selectedKey}
-            {...rowOptions}
-          />
-        </View>
-      ))}
-    </>
-  );
-});
+/** One or two letters match up to half of the table, so only their best matches are listed. */
+const SHORT_QUERY_LENGTH = 2;
+const SHORT_QUERY_RESULT_COUNT = 8;
+/** One screenful. */
+const INITIAL_ROW_COUNT = 14;
 
-/** The search field and the activities by category. It has no scroll view and no card of its own. */
-export function ActivityList(props: ActivityListProps): ReactNode {
-  const [query, setQuery] = useState('');
+const CATEGORY_SECTIONS = [...new Set(ACTIVITIES.map(({ category }) => category))].map(
+  (category) => ({
+    category,
+    data: ACTIVITIES.filter((activity) => activity.category === category),
+  }),
+);
+
+function getListContent(query: string): ListContent {
+  if (query === '') {
+    return { sections: CATEGORY_SECTIONS, status: formatCount(ACTIVITIES.length, 'result') };
+  }
   const matches = searchActivities(query);
-  const isSettled = useDeferredValue(query) === query;
-  const hasMatch = matches.length > 0;
-  const renderedMatches = isSettled ? matches : matches.slice(0, IMMEDIATE_ROW_COUNT);
-  const visibleActivities = hasMatch ? renderedMatches : [getActivity(OTHER_KEY)];
-  const status = hasMatch
-    ? formatCount(matches.length, 'result')
-    : 'Nothing matches that. Try another word, or use Other.';
+  if (matches.length === 0) {
+    return {
+      sections: [{ data: [getActivity(OTHER_KEY)] }],
+      status: 'Nothing matches that. Try another word, or use Other.',
+    };
+  }
+  if (query.length <= SHORT_QUERY_LENGTH && matches.length > SHORT_QUERY_RESULT_COUNT) {
+    return {
+      sections: [{ data: matches.slice(0, SHORT_QUERY_RESULT_COUNT) }],
+      status: `Best ${SHORT_QUERY_RESULT_COUNT} of ${matches.length} results`,
+    };
+  }
+  return { sections: [{ data: matches }], status: formatCount(matches.length, 'result') };
+}
+
+function renderSectionHeader({ section }: { section: ActivitySection }): ReactElement | null {
+  return section.category === undefined ? null : (
+    <AppText variant="overline" color="textMuted" headingLevel={2} style={styles.heading}>
+      {section.category}
+    </AppText>
+  );
+}
+
+/**
+ * A card with the search field and the activities: by category, or ranked during a search. Its
+ * screen is a `FormLayout` with `hasOwnScrollView`.
+ */
+export function ActivityList({
+  selectedKey,
+  introduction,
+  onSelect,
+  Details,
+}: ActivityListProps): ReactNode {
+  const colors = useColors();
+  const [query, setQuery] = useState('');
+  const { sections, status } = getListContent(query.trim());
   useAnnouncement(query === '' ? null : status);
 
   return (
-    <Column>
-      <TextField
-        label="Search activities"
-        placeholder="Such as bike"
-        autoCapitalize="none"
-        returnKeyType="search"
-        clearButtonMode="while-editing"
-        value={query}
-        onChangeText={setQuery}
+    <View style={[SCREEN_CONTENT_STYLE, styles.fill]}>
+      <SectionList<Activity, ActivitySection>
+        sections={sections}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        stickySectionHeadersEnabled={false}
+        // On Android, clipping the header would take the focus from its field.
+        removeClippedSubviews={false}
+        renderScrollComponent={renderScreenScrollView}
+        contentContainerStyle={[
+          styles.card,
+          { backgroundColor: colors.surface, borderColor: colors.border },
+        ]}
+        ListHeaderComponent={
+          <Column>
+            {introduction}
+            <TextField
+              label="Search activities"
+              placeholder="Such as bike"
+              autoCapitalize="none"
+              returnKeyType="search"
+              clearButtonMode="while-editing"
+              maxLength={MAX_INPUT_LENGTH}
+              value={query}
+              onChangeText={setQuery}
+            />
+            <AppText aria-live="polite" variant="caption" color="textMuted">
+              {status}
+            </AppText>
+          </Column>
+        }
+        renderSectionHeader={renderSectionHeader}
+        renderItem={({ item }) => (
+          <ActivityRow
+            activity={item}
+            isSelected={item.key === selectedKey}
+            onSelect={onSelect}
+            Details={Details}
+          />
+        )}
       />
-      <AppText aria-live="polite" variant="caption" color="textMuted">
-        {status}
-      </AppText>
-      {ACTIVITY_CATEGORIES.map((category) => {
-        const activities = category.activities.filter((item) => visibleActivities.includes(item));
-        const isHidden = activities.length === 0;
-        // A hidden category keeps all of its rows, so that hiding or restoring it renders none.
-        const keys = (isHidden ? category.activities : activities).map(({ key }) => key);
-        return (
-          <View key={category.name} style={isHidden && styles.hidden}>
-            <CategorySection category={category} visibleKeys={keys.join(' ')} {...props} />
-          </View>
-        );
-      })}
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hidden: { display: 'none' },
-  heading: { paddingVertical: SPACING.xs },
+  fill: { flex: 1 },
+  card: { padding: SPACING.lg - 1, borderRadius: RADIUS.card, borderWidth: 1 },
+  heading: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

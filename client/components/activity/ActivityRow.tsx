@@ -58,7 +58,9 @@ export const ActivityRow = memo(function ActivityRow({
   if (!onSelect) return <View style={[styles.inline, styles.row]}>{content}</View>;
   return (
     <TouchTarget
-      aria-label={`${activity.label}, ${metText}${isSelected ? ', selected' : ''}`}
+      aria-label={
+        Details ? undefined : `${activity.label}, ${metText}${isSelected ? ', selected' : ''}`
+      }
       style={[styles.inline, styles.row, isSelected && { backgroundColor: colors.primary }]}
       onPress={() => onSelect(activity.key)}
     >

@@ -24,6 +24,6 @@ export function isActivityKey(key: string): boolean {
 
 export function getActivity(key: string): Activity {
   const activity = activitiesByKey.get(key);
-  if (!activity) throw new RangeError('key is not in assets/activities.json');
+  if (!activity) throw new RangeError(`key must be in assets/activities.json, received "${key}"`);
   return activity;
 }

@@ -1,70 +1,19 @@
-import { ACTIVITIES, type Activity } from './activities';
+import MiniSearch, { type Query } from 'minisearch';
 
-export interface ActivityCategory {
-  name: string;
-  activities: Activity[];
-}
+import { ACTIVITIES, getActivity, type Activity } from './activities';
+import { SYNONYMS_BY_CATEGORY, SYNONYMS_BY_KEY } from './activitySynonyms';
 
-const SYNONYMS_BY_CATEGORY: Record<string, string> = {
-  Walking: 'walk',
-  Running: 'run ran',
-  Cycling: 'bike biking bicycle cycle ride riding',
-  Water: 'aqua aquatic',
-  Dancing: 'dance',
-  Garden: 'gardening yard allotment',
-};
-
-const SYNONYMS_BY_KEY: Record<string, string> = {
-  brisk_walk: 'fast quick power',
-  very_brisk_walk: 'fast quick power',
-  uphill_walk: 'uphill incline',
-  easy_hike: 'hiking ramble rambling',
-  hiking: 'hike trek trekking ramble rambling',
-  cross_country_hike: 'hiking trek trekking trail',
-  nordic_walk: 'poles',
-  brisk_nordic_walk: 'poles',
-  stick_walk: 'cane',
-  rollator_walk: 'walker frame zimmer',
-  slow_stairs: 'steps climbing',
-  stair_climbing: 'steps climbing',
-  running: 'treadmill',
-  jogging: 'jog treadmill',
-  ebike_low_assist: 'ebike electric',
-  ebike_high_assist: 'ebike electric',
-  light_exercise_bike: 'stationary static indoor recumbent',
-  exercise_bike: 'stationary static indoor',
-  spin_class: 'spinning indoor gym',
-  swimming: 'swim swam pool',
-  slow_lane_swimming: 'swim pool laps lengths front crawl freestyle',
-  fast_lane_swimming: 'swim pool laps lengths front crawl freestyle',
-  breaststroke: 'swim swimming pool stroke',
-  water_aerobics: 'pool aquafit aquarobics class',
-  kayaking: 'canoe canoeing paddle paddling',
-  strength: 'weights weightlifting lifting resistance training dumbbells',
-  mixed_weights: 'strength weightlifting lifting resistance training dumbbells',
-  bodyweight: 'bodyweight strength calisthenics press push ups pressups pushups squats',
-  elliptical: 'elliptical crosstrainer',
-  rowing: 'rower ergometer',
-  stair_machine: 'stepper stairmaster',
-  circuits: 'training',
-  interval_training: 'hiit high intensity',
-  home_exercise: 'workout',
-  tai_chi: 'taichi gong',
-  seated_tai_chi: 'taichi chair',
-  handcycle: 'arm bike cycle',
-  slow_ballroom: 'waltz foxtrot',
-  folk_dancing: 'ceilidh country',
-  gardening: 'weeding planting',
-  mowing: 'lawn grass mower',
-  golf: 'golfing',
-  golf_buggy: 'golfing cart',
-  pickleball: 'ball',
-  table_tennis: 'ping pong pingpong',
-  lawn_bowls: 'bowling',
-  bowling: 'tenpin',
-  football: 'soccer',
-  walking_football: 'soccer',
-};
+const STOP_WORDS = new Set(
+  'a an and at did for in my of on or the to went with morning afternoon evening session'.split(
+    ' ',
+  ),
+);
+/** A match that scores less than this fraction of the best one is omitted. */
+const MIN_RELATIVE_SCORE = 0.1;
+const LABEL_BOOST = 1.5;
+const MIN_FUZZY_WORD_LENGTH = 4;
+/** The edit distance that is tolerated, as a fraction of the word's length. */
+const FUZZINESS = 0.2;
 
 /** Splits `text` into lower-case words without accents. */
 function splitWords(text: string): string[] {
@@ -72,33 +21,66 @@ function splitWords(text: string): string[] {
     .normalize('NFKD')
     .replace(/[\u0300-\u036F'’]/g, '')
     .toLowerCase()
-    .split(/[\s.,()/\-–]+/)
+    .split(/[\s.,;:!?&+"“”()/\-–]+/)
     .filter(Boolean);
 }
 
-const SEARCH_INDEX = ACTIVITIES.map((activity) => {
-  const { key, label, category } = activity;
-  const text = [label, category, SYNONYMS_BY_KEY[key], SYNONYMS_BY_CATEGORY[category]].join(' ');
-  return { activity, words: splitWords(text) };
-});
-
-export const ACTIVITY_CATEGORIES: readonly ActivityCategory[] = [
-  ...new Set(ACTIVITIES.map(({ category }) => category)),
-].map((name) => ({ name, activities: ACTIVITIES.filter(({ category }) => category === name) }));
-
-const STOP_WORDS = ['a', 'my', 'the'];
-
-/** Removes a plural or verb suffix that follows three or more letters: "mowed" gives "mow". */
+/** Removes a plural or verb suffix that follows three or more letters: "jogged" gives "jog". */
 function getWordStem(word: string): string {
-  return word.replace(/^(.{3,}?)(ing|ed|es|s)$/, '$1');
+  return word.replace(/^(.{2,}?([^s]))(?:\2?(?:ing|ed)|es|s)$/, '$1');
 }
 
-/** Returns the activities in which each stem of `query` is the prefix of a word, in table order. */
+const searchIndex = new MiniSearch({
+  idField: 'key',
+  fields: ['label', 'synonyms', 'category'],
+  tokenize: splitWords,
+  // The whole word is indexed too, so that a partly typed suffix matches as a prefix.
+  processTerm: (word) => (STOP_WORDS.has(word) ? null : [...new Set([word, getWordStem(word)])]),
+  searchOptions: { boost: { label: 1.5, category: 0.7 }, prefix: true, processTerm: getWordStem },
+});
+searchIndex.addAll(
+  ACTIVITIES.map(({ key, label, category }) => ({
+    key,
+    label,
+    synonyms: SYNONYMS_BY_KEY[key],
+    category: `${category} ${SYNONYMS_BY_CATEGORY[category] ?? ''}`,
+  })),
+);
+
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) =>
+      word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
+  );
+}
+
+/** Only an unknown word is read as a typing error, so "hiking" does not match "biking". */
+function createWordQuery(word: string): Query {
+  if (word.length < MIN_FUZZY_WORD_LENGTH || searchIndex.search(word).length > 0) return word;
+  // MiniSearch counts a transposition as two edits.
+  const correction = listTranspositions(word).find(
+    (candidate) => searchIndex.search(candidate).length > 0,
+  );
+  return correction ?? { queries: [word], fuzzy: FUZZINESS, processTerm: (term) => term };
+}
+
+/** Favours a label that starts with `query`, and a general activity such as Cycling over its variants. */
+function getActivityBoost({ label }: Activity, query: string): number {
+  const prefixBoost = label.toLowerCase().startsWith(query) ? LABEL_BOOST : 1;
+  return label.includes(' ') ? prefixBoost : prefixBoost * LABEL_BOOST;
+}
+
+/** Returns the activities that match any word of `query`, best first, or all for a blank query. */
 export function searchActivities(query: string): Activity[] {
-  const stems = splitWords(query)
-    .filter((word) => !STOP_WORDS.includes(word))
-    .map(getWordStem);
-  return SEARCH_INDEX.filter(({ words }) =>
-    stems.every((stem) => words.some((word) => word.startsWith(stem))),
-  ).map(({ activity }) => activity);
+  const words = splitWords(query);
+  if (words.length === 0) return [...ACTIVITIES];
+  // On its own, a stop word can be the start of an activity's name.
+  const keywords = words.length === 1 ? words : words.filter((word) => !STOP_WORDS.has(word));
+  const results = searchIndex.search(
+    { queries: keywords.map(createWordQuery) },
+    { boostDocument: (key) => getActivityBoost(getActivity(key), query.trim().toLowerCase()) },
+  );
+  const minScore = (results[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
+  return results.filter(({ score }) => score >= minScore).map(({ id }) => getActivity(id));
 }
