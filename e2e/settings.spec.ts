@@ -15,13 +15,16 @@ async function openProfileEditor(app, workouts = []) {
 test.beforeEach(({ app }) => app.launchApp());
 
 test(
-  'a changed weight needs an answer and alters no past total',
+  'a changed weight needs an answer, alters no past total and can be corrected later',
   { tag: '@accessibility' },
   async ({ app, page }) => {
     await openProfileEditor(app, [RIDE]);
     await expectAccessibleScreen(app);
     await app.getField('Weight').fill('98');
     await app.getButton('Save profile').click();
+    await expect(page.getByRole('dialog')).toContainText(
+      'Your weight goes from 70 kg to 98 kg. The app used 70 kg for 1 workout on 5 Jan 2027.',
+    );
     await app.getButton('Confirm and save').click();
     await expect(page.getByRole('alert')).toContainText('Choose an answer');
     await app.getChip(/^My weight has changed/).click();
@@ -32,6 +35,25 @@ test(
     await expectAccessibleScreen(app);
     await app.openTab('Home');
     await app.expectHomeWeek('3.5', 'Baseline');
+
+    await openProfileEditor(app);
+    await app.getButton(/^70\skg .* 1 workout on 5 Jan 2027/).click();
+    const dialog = page.getByRole('dialog');
+    await app.getButton('Correct weight').click();
+    await expect(dialog.getByRole('alert')).toContainText('between 25 and 300 kg');
+    await dialog.getByRole('textbox').fill('49');
+    await app.controls.failNextWrite();
+    await app.getButton('Correct weight').click();
+    await expect(dialog.getByRole('alert')).toContainText('could not be saved');
+    await expectAccessibleScreen(app);
+    await app.getButton('Correct weight').click();
+
+    await expect(app.getButton(/^49\skg/)).toBeVisible();
+    await expect(app.getField('Weight')).toHaveValue('98');
+    await expectAccessibleScreen(app);
+    await app.getButton('Back').click();
+    await app.openTab('Home');
+    await app.expectHomeWeek('5.0', 'Baseline');
   },
 );
 
@@ -72,7 +94,10 @@ test(
     await app.getChip('Sunday').click();
     await app.getButton('Save profile').click();
     await app.getChip(/^My weight has changed/).click();
-    await app.getChip(/^The old figures were wrong/).click();
+    await expect(page.getByRole('dialog')).toContainText(
+      /maximum heart rate goes from 170 to 153.* 1 workout in/,
+    );
+    await app.getChip(/^The old maximum heart rate was wrong/).click();
     await expectAccessibleScreen(app);
     await app.getButton('Confirm and save').click();
 
@@ -92,6 +117,19 @@ test('a new unit converts the stored weight and asks nothing', async ({ app }) =
 
   await expect(app.getButton('Edit profile')).toBeVisible();
   await expect(app.getScreen()).toContainText('154.3 lb');
+});
+
+test('stones and pounds need only digits', { tag: '@accessibility' }, async ({ app }) => {
+  await openProfileEditor(app);
+  await app.getChip('stone').click();
+  await app.getField('Weight in stones').fill('11');
+  await app.getField('And pounds').fill('4');
+  await expect(app.getScreen()).toContainText('11 st 4 lb is 71.7 kg');
+  await expectAccessibleScreen(app);
+  await app.getButton('Save profile').click();
+
+  await expect(app.getButton('Edit profile')).toBeVisible();
+  await expect(app.getScreen()).toContainText('11 st 4 lb');
 });
 
 test('a new week start warns, then regroups the workouts', async ({ app, page }) => {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { NumberField, type NumberFieldProps } from '@/components/ui/NumberField';
 import type { ProfileTextField } from '@/domain/profile/profileForm';
 import type { WeightField } from '@/domain/profile/weightForm';
+import { bindField } from '@/hooks/useFormFields';
 
 import type { ProfileEditor } from './useProfileEditor';
 
@@ -12,13 +13,13 @@ interface ProfileFieldProps extends NumberFieldProps {
 }
 
 export function ProfileField({ editor, field, ...fieldProps }: ProfileFieldProps): ReactNode {
-  const { form, setForm, getFieldProps } = editor;
+  const { form, setForm, fields } = editor;
   return (
     <NumberField
-      {...getFieldProps(field)}
+      {...bindField(fields.controller, field, (text) => setForm({ ...form, [field]: text }))}
       keyboardType="number-pad"
       value={form[field]}
-      onChangeText={(text) => setForm({ ...form, [field]: text })}
+      error={fields.visibleErrors[field]}
       {...fieldProps}
     />
   );

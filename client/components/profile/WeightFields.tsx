@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/FlexLayout';
-import { NumberField, type NumberFieldProps } from '@/components/ui/NumberField';
+import { NumberField } from '@/components/ui/NumberField';
 import { UnitChoice } from '@/components/ui/UnitChoice';
 import { listWeightReadings } from '@/domain/input/inputParsers';
 import { WEIGHT_UNITS } from '@/domain/profile/profile';
@@ -19,6 +19,7 @@ import {
 } from '@/domain/profile/weightForm';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useAppearance';
+import { bindField, type FormFields } from '@/hooks/useFormFields';
 
 const UNIT_LABELS = { st: 'stone' };
 
@@ -30,7 +31,7 @@ interface WeightFormProps<Form extends WeightForm> {
 }
 
 interface WeightFieldsProps<Form extends WeightForm> extends WeightFormProps<Form> {
-  getFieldProps: (field: WeightField) => Partial<NumberFieldProps>;
+  fields: FormFields<WeightField>;
 }
 
 export function WeightUnitChoice<Form extends WeightForm>({
@@ -54,7 +55,7 @@ export function WeightFields<Form extends WeightForm>({
   form,
   storedKg,
   onChange,
-  getFieldProps,
+  fields,
 }: WeightFieldsProps<Form>): ReactNode {
   const isInline = !useIsLargeText();
   const { weightUnit } = form;
@@ -70,25 +71,29 @@ export function WeightFields<Form extends WeightForm>({
       <Column style={isInline && styles.inline}>
         <Column grow={isInline}>
           <NumberField
-            {...getFieldProps('weight')}
+            {...bindField(fields.controller, 'weight', (text) =>
+              onChange(setWeightText(form, 'weight', text)),
+            )}
             isLabelHidden
             label={weightUnit === 'st' ? 'Weight in stones' : 'Weight'}
             unit={weightUnit}
             keyboardType={weightUnit === 'st' ? 'number-pad' : 'decimal-pad'}
             value={form.weight}
             readings={listWeightReadings(form.weight, weightUnit)}
-            onChangeText={(text) => onChange(setWeightText(form, 'weight', text))}
+            error={fields.visibleErrors.weight}
           />
         </Column>
         {hasPoundsField(form) && (
           <Column grow={isInline}>
             <NumberField
-              {...getFieldProps('weightPounds')}
+              {...bindField(fields.controller, 'weightPounds', (text) =>
+                onChange(setWeightText(form, 'weightPounds', text)),
+              )}
               isLabelHidden
               label="And pounds"
               unit="lb"
               value={form.weightPounds}
-              onChangeText={(text) => onChange(setWeightText(form, 'weightPounds', text))}
+              error={fields.visibleErrors.weightPounds}
             />
           </Column>
         )}

@@ -22,7 +22,7 @@ export type ProfileValues = Omit<
   'weightEnteredAt' | 'disclaimerAcceptedAt' | 'onboarded' | 'trackingStartDate'
 >;
 
-export type ProfileErrors = Partial<Record<ProfileTextField, string>>;
+type ProfileErrors = Partial<Record<ProfileTextField, string>>;
 
 export function createEmptyProfileForm(region: Region): ProfileForm {
   return {

@@ -16,7 +16,7 @@ export interface WeightForm extends Record<WeightField, string> {
   typedWeightUnit: WeightUnit | null;
 }
 
-export type WeightErrors = Partial<Record<WeightField, string>>;
+type WeightErrors = Partial<Record<WeightField, string>>;
 
 export function createWeightForm(storedKg: number | null, weightUnit: WeightUnit): WeightForm {
   const [weight, weightPounds = ''] =
