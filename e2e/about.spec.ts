@@ -8,10 +8,12 @@ const SECTION_TITLES = [
   'The four zones',
   'How the app picks a MET',
   'The activity table',
+  'What counts',
   'The trial',
   'Heart-rate zones',
   'Common questions',
-  'Safety and privacy',
+  'Safety',
+  'Your data',
   'Sources',
 ];
 
@@ -86,8 +88,10 @@ test('explains invalid calculator input and shows no stale total', async ({ app,
   await expect(page.getByRole('alert')).toContainText('That could mean hours or minutes.');
   await expect(total).toHaveCount(0);
   await expect(app.getButton('Log this workout')).toBeDisabled();
+  await app.getButton('5 minutes more').click();
+  await expect(app.getField('Minutes each time')).toHaveValue('1.30');
 
-  await app.getField('Minutes each time').fill('1:30');
+  await app.getButton(/^1 h.* 30 min/).click();
   await app.getField('Days a week').fill('8');
   await expect(page.getByRole('alert')).toHaveText('Enter a whole number of days between 1 and 7.');
   await expect(total).toHaveCount(0);
@@ -120,24 +124,39 @@ test('states the worked examples, the trial, the answers and the version', async
   await openAbout(app);
   await expandQuestions(page);
   const expectedTextBySection = {
-    zones: ['Walking, 150 minutes8.75 MET-hoursBaseline'],
+    zones: [
+      'Walking, 150 minutes8.75 MET-hoursBaseline',
+      '20 and 27 were upper limits, not goals',
+      'the app never raises it',
+    ],
     methods: [
       '5.0 MET × 30 min ÷ 60 = 2.5 MET-hours',
       '70 kg × 30 min ÷ 60 + 120 kcal = 155 kcal',
       '155 kcal ÷ 70 kg ÷ 30 min × 60 = 4.4 MET',
+      '155 kcal ÷ 70 kg = 2.2 MET-hours',
       '3.5 MET × 30 min ÷ 60 = 1.8 MET-hoursRounded up from 1.75',
       'between 1.5 and 18',
     ],
+    counting: [
+      'over 3 hours at under 1.5 MET, or over 6 hours at under 2.5 MET',
+      'Watch data missing',
+    ],
     trial: [
       '889 people',
+      '2 to 6 months after',
+      'more kinds of activity than the trial did',
       'about 28% lower risk of recurrencecounting the cancer returning, a new cancer or death',
       'about 37% lower risk of death',
       'About 19 in 100 people had them, against 12 in 100',
     ],
     heartRate: ['(170 − 60) × 0.8 + 60 = 148', '(170 − 60) × 0.9 + 60 = 159'],
     questions: ['Two of them make 3.5, not 3.6', '“just under 20.0”', 'as Monday begins'],
-    safety: ['not a medical device', 'chest pain', 'There is no backup'],
-    sources: ['doi:10.1056/NEJMoa2502760', `version ${previewConfig.expo.version}`],
+    privacy: ['Nothing leaves this phone unless you send it'],
+    sources: [
+      'No clinician has reviewed this page',
+      'doi:10.1056/NEJMoa2502760',
+      `version ${previewConfig.expo.version}`,
+    ],
   };
 
   for (const [sectionId, expectedTexts] of Object.entries(expectedTextBySection)) {
@@ -169,14 +188,35 @@ test('opens from Settings and uses the profile of the reader', async ({ app, pag
   await app.getButton(/^About/).click();
 
   const methods = page.getByTestId('about-methods');
-  await expect(methods).toContainText('74.8 kg × 30 min ÷ 60 + 120 kcal = 157.4 kcal');
-  await expect(methods).toContainText('add it back. A weight of 165 lb is 74.8 kg.');
+  await expect(methods).toContainText('74.843 kg × 30 min ÷ 60 + 120 kcal = 157.42… kcal');
+  await expect(methods).toContainText('add it back. A weight of 165 lb is 74.843 kg.');
   const heartRate = page.getByTestId('about-heartRate');
-  await expect(heartRate).toContainText('Assumed. Add your own in Settings.70');
+  await expect(heartRate).toContainText('of 70 is assumed. Add your own in Settings.70');
   await expect(heartRate).toContainText('220 minus your age, a rough estimate153');
   await expect(heartRate).toContainText('(153 − 70) × 0.8 + 70 = 136.4, rounded up137');
   await app.getButton('When does my week start?').click();
   await expect(page.getByTestId('about-questions')).toContainText('as Sunday begins');
+});
+
+test('opens at the safety advice from Settings, with a source for each statement', async ({
+  app,
+  page,
+}) => {
+  await app.openTab('Settings');
+  await app.getButton(/^Safety advice/).click();
+  const section = page.getByTestId('about-safety');
+
+  await expect(getHeading(page, 'Safety')).toBeFocused();
+  await expect(section.getByText('Chest pain or trouble breathing')).toBeInViewport();
+  await expect(section.getByRole('heading', { level: 3 })).toContainText([
+    'call the emergency services',
+    'Call your care team now',
+    'Ask before you start',
+  ]);
+  await expect(section.getByRole('listitem')).toHaveText(Array(11).fill(/Source: \w+/));
+  await expect(section).toContainText(
+    /bulge.*swollen.*fever.*exercise bike.*PICC.*anaemia.*not a medical device/,
+  );
 });
 
 test('reads at grade 8 or lower and promises no outcome', async ({ app, page }) => {
@@ -186,7 +226,16 @@ test('reads at grade 8 or lower and promises no outcome', async ({ app, page }) 
 
   expect(readability.lexiconCount(paragraphs.join(' '))).toBeGreaterThan(1500);
   expect(calculateReadingGrade(paragraphs)).toBeLessThanOrEqual(8);
-  for (const sectionId of ['zones', 'methods', 'trial', 'heartRate', 'questions', 'safety']) {
+  for (const sectionId of [
+    'zones',
+    'methods',
+    'counting',
+    'trial',
+    'heartRate',
+    'questions',
+    'safety',
+    'privacy',
+  ]) {
     const sectionParagraphs = await listParagraphs(page.getByTestId(`about-${sectionId}`));
     expect(calculateReadingGrade(sectionParagraphs), sectionId).toBeLessThanOrEqual(8);
   }
@@ -229,9 +278,24 @@ test(
   },
 );
 
-test('opens the editor with the workout from the calculator', async ({ app, page }) => {
+test('takes a table row to the calculator, and its workout to the editor', async ({
+  app,
+  page,
+}) => {
   await openAbout(app);
   await app.getField('Minutes each time').fill('45');
+  for (const [name, expectedMetH] of [
+    ['Walking', '2.6'],
+    ['Brisk walk', '3.2'],
+  ]) {
+    await app.getButton('Search the table').click();
+    await app.getButton(new RegExp(`^${name},? \\d`)).click();
+    await expect(getHeading(page, 'Try it')).toBeFocused();
+    await expect(app.getButton(`Activity: ${name}`)).toBeInViewport();
+    await expect(page.getByTestId('about-workout')).toHaveText(
+      `One workout earns ${expectedMetH} MET-hours.`,
+    );
+  }
   await app.getButton('Log this workout').click();
 
   await expect(app.getChip('Brisk walk')).toBeChecked();

@@ -1,5 +1,6 @@
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { createSampleRecord } from '../dev/scenarios/sampleData';
 
 test.beforeEach(({ app }) => app.launchApp());
 
@@ -44,7 +45,7 @@ test('explains a saved workout with its own weight, and returns to its edit', as
   await expect(page.getByRole('listitem')).toContainText([
     '80 kg × 45 min ÷ 60 + 180 kcal = 240 kcal',
     '240 kcal ÷ 80 kg ÷ 45 min × 60 = 4.0 MET',
-    '4.0 MET × 45 min ÷ 60 = 3.0 MET-hours',
+    '240 kcal ÷ 80 kg = 3.0 MET-hours',
   ]);
 
   await app.getButton('Back').click();
@@ -58,3 +59,33 @@ test('explains a saved workout with its own weight, and returns to its edit', as
   await expect(page.getByRole('heading', { name: 'Edit workout' })).toBeVisible();
   await expect(app.getField('Your own MET')).toHaveValue('4,25');
 });
+
+test(
+  'explains faulty imported calories with their own figures',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await app.controls.setNotificationAccess('denied');
+    await app.controls.addHealthRecords([
+      createSampleRecord({
+        endTime: '2027-01-05T10:00:00Z',
+        activityType: 'strength',
+        durationMin: 40,
+        totalEnergyBurned: 900,
+      }),
+    ]);
+    await app.getButton(/^Strength.*MET-hours/).click();
+    await app.getButton('Why this number?').click();
+
+    await expect(app.getScreen()).toContainText(
+      '900 total calories would make it 19.3 MET. Over 18 MET is too high',
+    );
+    await expect(page.getByRole('listitem')).toContainText([
+      '900 kcal ÷ 70 kg ÷ 40 min × 60 = 19.3 MET',
+      'Look up the MET',
+      '5.0 MET × 40 min ÷ 60 = 3.3 MET-hours',
+    ]);
+    await expectAccessibleScreen(app);
+    await app.getButton(/^When calories are ignored/).click();
+    await expect(page.getByRole('heading', { name: 'Calories that are ignored' })).toBeInViewport();
+  },
+);

@@ -22,6 +22,19 @@ function getNotificationAccess(page) {
   );
 }
 
+/** Resolves to the scroll offset of the visible screen when its next scroll ends. */
+function waitForScrollEnd(app) {
+  return app
+    .getScreen()
+    .getByTestId('screen-content')
+    .evaluate(
+      (viewport) =>
+        new Promise((resolve) =>
+          viewport.addEventListener('scrollend', () => resolve(viewport.scrollTop)),
+        ),
+    );
+}
+
 async function openReplay(app) {
   await app.openTab('Settings');
   await app.getButton(/^Repeat the introduction/).click();
@@ -53,7 +66,7 @@ test(
     await expectAccessibleScreen(app);
 
     await advanceToStep(app, 3);
-    await expect(app.getScreen()).toContainText('There is no backup');
+    await expect(app.getScreen()).toContainText('Nothing leaves this phone unless you send it');
     await expectAccessibleScreen(app);
 
     await advanceToStep(app, 4);
@@ -75,25 +88,75 @@ test(
     expect(await getNotificationAccess(page)).toBe('undetermined');
     await app.restartApp();
     await app.openTab('Settings');
-    await expect(app.getScreen()).toContainText('70 (assumed)');
+    await expect(app.getScreen()).toContainText('A resting heart rate of 70 is assumed.');
     await expect(app.getScreen()).toContainText('153 (from age)');
     await app.controls.setCurrentTime('2028-01-07T12:00:00Z');
     await expect(app.getScreen()).toContainText('152 (from age)');
   },
 );
 
-test('the sample week scrolls into view, and is complete at once with reduced motion', async ({
+test('a small phone shows the caveat, the playing gauge and the whole disclaimer', async ({
   app,
   page,
 }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize({ width: 375, height: 667 });
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.launchApp(null);
-  await advanceToStep(app, 2);
-  await app.getButton('Play a sample week').click();
+  for (const text of [/^Welcome/, /^37%/, /They cannot predict yours/]) {
+    await expect(page.getByText(text)).toBeInViewport({ ratio: 1 });
+  }
 
+  await advanceToStep(app, 2);
+  const scrollEnd = waitForScrollEnd(app);
+  await app.getButton('Play a sample week').click();
   expect(await page.getByTestId('sample-total').textContent()).toBe('21.3');
+  await scrollEnd;
   await expect(page.getByTestId('sample-bar').last()).toBeInViewport();
+  await expect(page.getByRole('img', { name: /^Weekly gauge/ })).toBeInViewport({ ratio: 1 });
+
+  for (const stepNumber of [3, 4]) await advanceToStep(app, stepNumber);
+  await expect(app.getScreen().getByRole('checkbox')).toBeInViewport({ ratio: 1 });
+});
+
+test('at large text, Next pages through every warning before it asks for the tick', async ({
+  app,
+  page,
+}) => {
+  await app.launchApp(null);
+  for (const stepNumber of [2, 3, 4]) await advanceToStep(app, stepNumber);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.controls.setFontScale(2);
+  const checkbox = app.getScreen().getByRole('checkbox');
+  await expect(checkbox).not.toBeInViewport();
+  const viewport = app.getScreen().getByTestId('screen-content');
+  const { clientHeight, scrollHeight } = await viewport.evaluate(
+    ({ clientHeight, scrollHeight }) => ({ clientHeight, scrollHeight }),
+  );
+
+  for (let offset = 0; offset + clientHeight < scrollHeight - 24;) {
+    const [nextOffset] = await Promise.all([waitForScrollEnd(app), app.getButton('Next').click()]);
+    // One line of body text is 48 pt high.
+    expect(nextOffset - offset).toBeLessThanOrEqual(clientHeight - 48);
+    await expect(page.getByRole('alert')).toHaveCount(0);
+    offset = nextOffset;
+  }
+
+  await app.getButton('Next').click();
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await expect(checkbox).toBeInViewport();
+});
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('a weight is in pounds and the week starts on Sunday', async ({ app }) => {
+    await app.launchApp(null);
+    await openProfileStep(app);
+    await app.getField('Weight').fill('165');
+
+    await expect(app.getScreen()).toContainText('165 lb is 74.8 kg');
+    await expect(app.getChip('Sunday')).toBeChecked();
+  });
 });
 
 test('errors appear on leaving a field, and Next focuses the first invalid one', async ({

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AboutSection } from '@/components/about/AboutSection';
@@ -11,9 +11,9 @@ import {
   SectionNavigatorContext,
   useSectionNavigation,
 } from '@/components/about/useSectionNavigation';
+import { FormLayout } from '@/components/ui/FormLayout';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SPACING } from '@/constants/spacing';
 import { useAppearance } from '@/hooks/useAppearance';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -21,29 +21,17 @@ import type { RootScreenProps } from '@/navigation/routes';
 /** The window width, at a font scale of 1, from which the full title fits on one line. */
 const FULL_TITLE_MIN_WIDTH = 360;
 
-/** Memoized because the screen renders again for each section that mounts. */
-const Introduction = memo(function Introduction(): ReactNode {
-  return (
-    <>
-      <MetDefinitionCard />
-      <CalculatorCard />
-      <ContentsCard />
-    </>
-  );
-});
-
-export function AboutScreen({ navigation, route }: RootScreenProps<'About'>): ReactNode {
+export function AboutScreen(props: RootScreenProps<'About'>): ReactNode {
   const textWidth = useWindowDimensions().width / useAppearance().fontScale;
-  const { scrollRef, contentRef, mountedSectionCount, sectionNavigator } = useSectionNavigation(
-    route.params.section,
-  );
+  const { scrollRef, contentRef, areSectionsMounted, sectionNavigator } =
+    useSectionNavigation(props);
   return (
-    <ScreenLayout
+    <FormLayout
       scrollRef={scrollRef}
       header={
         <ScreenHeader
           title={textWidth < FULL_TITLE_MIN_WIDTH ? 'About' : 'About MET-hours'}
-          onBack={navigation.goBack}
+          onBack={props.navigation.goBack}
           accessory={
             <IconButton
               icon="format-list-bulleted"
@@ -57,14 +45,15 @@ export function AboutScreen({ navigation, route }: RootScreenProps<'About'>): Re
       <SectionNavigatorContext value={sectionNavigator}>
         <CalculatorActivityProvider>
           <View ref={contentRef} collapsable={false} style={styles.content}>
-            <Introduction />
-            {ABOUT_SECTIONS.slice(0, mountedSectionCount).map((section) => (
-              <AboutSection key={section.id} section={section} />
-            ))}
+            <MetDefinitionCard />
+            <CalculatorCard />
+            <ContentsCard />
+            {areSectionsMounted &&
+              ABOUT_SECTIONS.map((section) => <AboutSection key={section.id} section={section} />)}
           </View>
         </CalculatorActivityProvider>
       </SectionNavigatorContext>
-    </ScreenLayout>
+    </FormLayout>
   );
 }
 

@@ -9,10 +9,14 @@ import { SectionCard } from '@/components/ui/SectionCard';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function ActivityTableScreen({ navigation }: RootScreenProps<'ActivityTable'>): ReactNode {
+  function openCalculator(pickedActivityKey: string): void {
+    navigation.popTo('About', { section: 'calculator', pickedActivityKey });
+  }
+
   return (
     <ScreenLayout header={<ScreenHeader title="Activity table" onBack={navigation.goBack} />}>
       <SectionCard>
-        <ActivityList Details={ActivityDetails} />
+        <ActivityList Details={ActivityDetails} onSelect={openCalculator} />
       </SectionCard>
       <AppText variant="caption" color="textMuted">
         The source is the Compendium of Physical Activities. Its Older Adult edition uses a

@@ -1,6 +1,7 @@
-import { memo, useContext, type ComponentType, type ReactNode } from 'react';
+import { useContext, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DataSafetyCard } from '@/components/safety/DataSafetyCard';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { TextButton } from '@/components/ui/TextButton';
@@ -27,10 +28,11 @@ const SECTION_COMPONENTS: Record<AboutSectionSpec['id'], ComponentType> = {
   heartRate: HeartRateSection,
   questions: QuestionsSection,
   safety: SafetySection,
+  privacy: DataSafetyCard,
   sources: SourcesSection,
 };
 
-export const AboutSection = memo(function AboutSection({
+export function AboutSection({
   section: { id, title, icon },
 }: {
   section: AboutSectionSpec;
@@ -56,7 +58,7 @@ export const AboutSection = memo(function AboutSection({
       />
     </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.md, paddingHorizontal: SPACING.xs },

@@ -13,7 +13,8 @@ export function ActivitiesSection(): ReactNode {
     <SectionCard gap="md">
       <AppText>
         The table has {ACTIVITIES.length} activities, from a slow stroll to a run. Each one shows
-        its MET, what {EXAMPLE_DURATION_MINUTES} minutes earns, and its source.
+        its MET, what {EXAMPLE_DURATION_MINUTES} minutes earns, and its source. Tap one to try it in
+        the calculator.
       </AppText>
       <AppText>
         The values come from a research list called the Compendium of Physical Activities. They are

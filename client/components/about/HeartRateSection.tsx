@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { ListRow } from '@/components/ui/ListRow';
+import { getRestingHeartRateNote } from '@/domain/profile/restingHeartRateNote';
 import {
   getHeartRateProfile,
   getHeartRateThresholds,
@@ -18,6 +19,8 @@ import { useCurrentYear, useProfile } from '@/store/selectors';
 
 import { TopicCard } from './TopicCard';
 
+const ENTERED_LABEL = 'The value you gave';
+
 function HeartRateRow({
   bpm,
   ...rowProps
@@ -32,6 +35,7 @@ function HeartRateRow({
 export function HeartRateSection(): ReactNode {
   const profile = useProfile();
   const { restingHr, maxHr } = getHeartRateProfile(profile, useCurrentYear());
+  const restingNote = getRestingHeartRateNote(profile);
   const { z4Bpm, z5Bpm } = getHeartRateThresholds({ restingHr, maxHr });
   const startRates = getZoneStartRates({ restingHr, maxHr });
   const formatThreshold = (reserveFraction: number, bpm: number): string =>
@@ -45,11 +49,7 @@ export function HeartRateSection(): ReactNode {
         </AppText>
         <HeartRateRow
           title="Resting"
-          subtitle={
-            profile.restingHrSource === 'default'
-              ? 'Assumed. Add your own in Settings.'
-              : 'The value you gave'
-          }
+          subtitle={restingNote ? `${restingNote} Add your own in Settings.` : ENTERED_LABEL}
           bpm={String(restingHr)}
         />
         <HeartRateRow
@@ -57,7 +57,7 @@ export function HeartRateSection(): ReactNode {
           subtitle={
             profile.maxHrSource === 'age'
               ? `${MAX_HR_AT_BIRTH} minus your age, a rough estimate`
-              : 'The value you gave'
+              : ENTERED_LABEL
           }
           bpm={String(maxHr)}
         />

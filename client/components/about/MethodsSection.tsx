@@ -6,7 +6,6 @@ import { FactList, type Fact } from '@/components/ui/FactList';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { createWorkedExamples, EXAMPLE_DURATION_MINUTES } from '@/domain/education/workedExamples';
 import { MET_RANGE } from '@/domain/input/limits';
-import { formatWeight } from '@/domain/profile/weight';
 import { getDisplayedOperands } from '@/domain/scoring/calculationOperands';
 import type { MetMethod } from '@/domain/scoring/met';
 import { formatMetHours } from '@/domain/scoring/rounding';
@@ -27,7 +26,7 @@ function listMethodFacts(examples: Record<MetMethod, CalculationInput>): Fact[] 
     {
       icon: 'arrow-collapse-vertical',
       title: `A MET stays between ${MET_RANGE.min} and ${MET_RANGE.max}`,
-      text: 'A typing slip or a watch fault can give a MET that makes no sense. If calories give one outside this range, the app uses the nearest limit and tells you.',
+      text: 'A typing slip can give a MET outside this range. The app then takes the nearest limit, multiplies it by the time, and tells you. You can choose to ignore the calories instead. If a watch sends calories that make no sense, the app ignores them for you.',
     },
     {
       icon: 'pause',
@@ -42,13 +41,13 @@ function listMethodFacts(examples: Record<MetMethod, CalculationInput>): Fact[] 
     {
       icon: 'scale-bathroom',
       title: 'A new weight leaves past weeks alone',
-      text: 'Each workout keeps the weight you had when it was saved. Gaining or losing weight does not change what you did then. If you typed the wrong weight, you can correct it in Settings.',
+      text: 'Each workout keeps the weight you had when it was saved. Gaining or losing weight does not change what you did then. If you typed a wrong weight, even long ago, you can correct it. Go to Settings and tap “Edit profile”.',
     },
   ];
 }
 
 export function MethodsSection(): ReactNode {
-  const { weightKg, weightUnit } = useProfile();
+  const { weightKg } = useProfile();
   const examples = createWorkedExamples(weightKg);
   return (
     <>
@@ -72,12 +71,13 @@ export function MethodsSection(): ReactNode {
       </TopicCard>
       <TopicCard title="Next: calories" sectionId="energy">
         <AppText>
-          If a workout has calories, the app uses them with your weight. You weigh{' '}
-          {formatWeight(weightKg, weightUnit)}. Say your watch gives this walk{' '}
+          If a workout has calories, its MET-hours are simply its{' '}
+          <AppText variant="bodyStrong">total calories ÷ your weight in kg</AppText>. You weigh{' '}
+          {getDisplayedOperands(examples.energy).weightKg}&nbsp;kg. Say your watch gives this walk{' '}
           {examples.energy.activeEnergyKcal} active calories (kcal).
         </AppText>
         <CalculationSteps input={examples.energy} />
-        <AppText>If you have total calories, start at step 2.</AppText>
+        <AppText>If you have total calories, start at step 2. Round only the final answer.</AppText>
       </TopicCard>
       <TopicCard title="Otherwise: the table" sectionId="table">
         <AppText>

@@ -1,36 +1,48 @@
 import type { ReactNode } from 'react';
 
-import { DataSafetyFacts } from '@/components/safety/DataSafetyFacts';
+import { EmergencyCard } from '@/components/safety/EmergencyCard';
 import { MedicalDisclaimer } from '@/components/safety/MedicalDisclaimer';
-import { FactList, type Fact } from '@/components/ui/FactList';
+import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/FlexLayout';
+import {
+  EMERGENCY_ADVICE,
+  PRECAUTION_ADVICE,
+  URGENT_ADVICE,
+  type SafetyGroup,
+} from '@/domain/education/safetyAdvice';
 
 import { TopicCard } from './TopicCard';
 
-const CONDITION_FACTS: Fact[] = [
-  {
-    icon: 'weight-lifter',
-    title: 'If you have a stoma',
-    text: 'Ask your stoma nurse before you lift anything heavy. There is a risk of hernia.',
-  },
-  {
-    icon: 'shoe-print',
-    title: 'If you have nerve damage',
-    text: 'It can affect your balance. Cycling or swimming may suit you better than uneven ground.',
-  },
-];
+function StatementList({ group }: { group: SafetyGroup }): ReactNode {
+  return (
+    <Column role="list" gap="lg">
+      {group.statements.map(({ subject, advice, source }) => (
+        <Column key={subject} role="listitem" gap="none">
+          <AppText variant="bodyStrong">{subject}</AppText>
+          {advice !== undefined && <AppText>{advice}</AppText>}
+          <AppText variant="caption" color="textMuted">
+            Source: {source}
+          </AppText>
+        </Column>
+      ))}
+    </Column>
+  );
+}
 
 export function SafetySection(): ReactNode {
   return (
     <>
-      <TopicCard title="Your safety">
-        <Column gap="lg">
-          <MedicalDisclaimer />
-          <FactList facts={CONDITION_FACTS} />
-        </Column>
-      </TopicCard>
-      <TopicCard title="Your data">
-        <DataSafetyFacts />
+      <EmergencyCard headingLevel={3}>
+        <StatementList group={EMERGENCY_ADVICE} />
+      </EmergencyCard>
+      {[URGENT_ADVICE, PRECAUTION_ADVICE].map((group) => (
+        <TopicCard key={group.title} title={group.title}>
+          <StatementList group={group} />
+        </TopicCard>
+      ))}
+      <TopicCard title="Not medical advice">
+        <MedicalDisclaimer />
+        <AppText>These lists are not complete. If anything worries you, ask them.</AppText>
       </TopicCard>
     </>
   );

@@ -30,8 +30,7 @@ const SOURCES = [
   },
   {
     topic: 'Safety',
-    citation:
-      'American College of Sports Medicine roundtable (2019). Nurses Specialized in Wound, Ostomy and Continence Canada (stomas). Macmillan Cancer Support (neuropathy). Boehringer Ingelheim patient guidance (when to stop).',
+    citation: 'Each piece of advice names its own source, in the Safety section.',
   },
 ];
 

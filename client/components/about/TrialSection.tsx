@@ -39,13 +39,25 @@ const TRIAL_LIMITATIONS: Fact[] = [
   },
   {
     icon: 'dumbbell',
-    title: 'Other cancers and other exercise',
-    text: 'It studied colon cancer, and aerobic exercise with a coach. This app is also for people with rectal cancer. It counts strength work and yoga too.',
+    title: 'What other exercise does',
+    text: 'This app counts more kinds of activity than the trial did. It adds light activity, gardening, strength work and yoga. So your total here can be higher than it would have been in the trial.',
+  },
+  {
+    icon: 'account-group-outline',
+    title: 'What happens with other cancers',
+    text: 'It studied colon cancer. This app is also for people with rectal cancer, who were not in the trial.',
   },
 ];
 
 export function TrialSection(): ReactNode {
-  const { addedWeeklyMetH, briskWalkMet, laterWeeklyMetH } = TRIAL;
+  const {
+    addedWeeklyMetH,
+    briskWalkMet,
+    laterWeeklyMetH,
+    monthsAfterChemotherapy,
+    sustainedDifferenceMetH,
+  } = TRIAL;
+  const severeEventCounts = getPersonCounts(TRIAL.severeEvents.percentages);
   const injuryCounts = getPersonCounts(TRIAL.musculoskeletalEvents.percentages);
   return (
     <>
@@ -59,18 +71,29 @@ export function TrialSection(): ReactNode {
           About {TRIAL.stage3Percent} in {POPULATION_SIZE} had stage 3 cancer. The rest had
           high-risk stage 2.
         </AppText>
+        <AppText>
+          They joined {monthsAfterChemotherapy.min} to {monthsAfterChemotherapy.max} months after
+          their chemotherapy ended. They were fairly fit, but did less than{' '}
+          {TRIAL.entryLimitMinutes} minutes of exercise a week.
+        </AppText>
       </TopicCard>
       <TopicCard title="What they were asked to do">
         <AppText>
           One group of {TRIAL.controlGroupSize} got health advice to read. The other{' '}
           {TRIAL.exerciseGroupSize} were offered {TRIAL.programmeYears} years of exercise with a
-          coach. It was aerobic exercise, such as brisk walking.
+          coach. It was aerobic exercise in their free time, such as brisk walking. The effort was
+          at least moderate.
         </AppText>
         <AppText>
-          The first goal was to add at least {addedWeeklyMetH} MET-hours a week to what they did
-          before. That is about {calculateRequiredMinutes(addedWeeklyMetH, briskWalkMet)} minutes of
-          brisk walking. Later they built up towards {laterWeeklyMetH.min}, and then{' '}
-          {laterWeeklyMetH.max}, MET-hours a week.
+          The goal was to add at least {addedWeeklyMetH} MET-hours a week to what they did before.
+          That is about {calculateRequiredMinutes(addedWeeklyMetH, briskWalkMet)} minutes of brisk
+          walking. They had {TRIAL.adoptionMonths} months to get there.
+        </AppText>
+        <AppText>
+          After that, they kept it up or added more. Weekly totals of {laterWeeklyMetH.min} and{' '}
+          {laterWeeklyMetH.max} were upper limits, not goals for everyone. On average, they did{' '}
+          {sustainedDifferenceMetH.min} to {sustainedDifferenceMetH.max} MET-hours a week more than
+          the advice group.
         </AppText>
         <AppText variant="caption" color="textMuted">
           The trial counted a brisk walk as about {briskWalkMet} MET. This app’s table has{' '}
@@ -83,6 +106,11 @@ export function TrialSection(): ReactNode {
           Muscle and joint problems were more common with exercise. About {injuryCounts.exercise} in{' '}
           {POPULATION_SIZE} people had them, against {injuryCounts.control} in {POPULATION_SIZE}{' '}
           with advice only.
+        </AppText>
+        <AppText>
+          Severe health problems of any kind were more common too. About{' '}
+          {severeEventCounts.exercise} in {POPULATION_SIZE} people had one, against{' '}
+          {severeEventCounts.control} in {POPULATION_SIZE}.
         </AppText>
       </TopicCard>
       <TopicCard title="What it does not show">

@@ -80,13 +80,25 @@ export function ZonesSection(): ReactNode {
         <ZoneScale />
         <ZoneValues formatValue={formatZoneRange} />
         <AppText>
-          The names are this app’s own. {ZONE_LABELS.Shield} is the range that people built up
-          towards in a trial of exercise after colon cancer. Their first goal was{' '}
-          {TRIAL.addedWeeklyMetH} MET-hours a week more than they did before. So progress within any
-          zone counts.
+          The names are this app’s own. {ZONE_LABELS.Shield} is the upper part of the target range
+          in a trial of exercise after colon cancer. In that trial, {TRIAL.laterWeeklyMetH.min} and{' '}
+          {TRIAL.laterWeeklyMetH.max} were upper limits, not goals.
         </AppText>
-        <AppText>No one needs to reach {ZONE_LABELS.Peak}.</AppText>
+        <AppText>
+          The goal was {TRIAL.addedWeeklyMetH} MET-hours a week more than each person did before. So
+          progress within any zone counts. No one needs to reach {ZONE_LABELS.Peak}.
+        </AppText>
       </SectionCard>
+      <TopicCard title="A weekly target of your own">
+        <AppText>
+          If you like, pick a number of MET-hours to aim for each week. You can set it in Settings.
+          The gauge marks it, and Home says how far away it is. It does not change your zone.
+        </AppText>
+        <AppText>
+          You choose the number, and the app never raises it. A change applies from this week on.
+          Past weeks keep the target they had. Ask your care team what suits you.
+        </AppText>
+      </TopicCard>
       <RequiredMinutesCard />
       <TopicCard title="A week in each zone">
         <AppText>These are examples, not plans. Any mix adds up the same way.</AppText>

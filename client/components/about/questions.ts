@@ -13,6 +13,7 @@ import {
   ZONE_LABELS,
   ZONE_THRESHOLDS,
 } from '@/domain/scoring/zones';
+import { OVERLAP_LABEL } from '@/domain/workout/workoutLabels';
 
 export interface Question {
   title: string;
@@ -69,8 +70,8 @@ export function listQuestions(weekStartDate: string): Question[] {
     {
       title: `What if ${ZONE_LABELS.Shield} is out of reach?`,
       paragraphs: [
-        `That is all right. People in the trial began from their own level. Their first goal was ${TRIAL.addedWeeklyMetH} MET-hours a week more than before. Progress within any zone counts.`,
-        'Some weeks will be lower than others. Ask your care team what amount suits you now.',
+        `That is all right. People in the trial began from their own level. Their goal was ${TRIAL.addedWeeklyMetH} MET-hours a week more than before. Progress within any zone counts.`,
+        'Some weeks will be lower than others. Ask your care team what amount suits you now. You can set that as your own weekly target.',
       ],
     },
     {
@@ -82,8 +83,8 @@ export function listQuestions(weekStartDate: string): Question[] {
     {
       title: 'Why was one walk counted twice?',
       paragraphs: [
-        'You may have logged it by hand before your watch sent it. Or two apps may each have saved it.',
-        'The app cannot tell which one you want, so it counts both and marks them “Overlap”. Open one and delete it.',
+        'You may have logged it by hand before your watch sent it. A workout that you add by hand always counts.',
+        `If the two share more than half of their time, both are marked “${OVERLAP_LABEL}”. Open either one, and choose which to remove.`,
       ],
     },
   ];

@@ -1,4 +1,11 @@
-import { createContext, startTransition, useEffect, useRef, useState, type RefObject } from 'react';
+import {
+  createContext,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import {
   AccessibilityInfo,
   Keyboard,
@@ -9,9 +16,7 @@ import {
 } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
-import type { AboutSectionId } from '@/navigation/routes';
-
-import { ABOUT_SECTIONS, getSectionIndex } from './sections';
+import type { AboutSectionId, RootScreenProps } from '@/navigation/routes';
 
 interface SectionNavigator {
   registerHeading: (id: AboutSectionId, heading: Text | null) => void;
@@ -23,7 +28,7 @@ interface SectionNavigation {
   scrollRef: RefObject<ScrollView | null>;
   /** The view that contains every heading and starts at scroll offset 0. */
   contentRef: RefObject<View | null>;
-  mountedSectionCount: number;
+  areSectionsMounted: boolean;
   sectionNavigator: SectionNavigator;
 }
 
@@ -34,49 +39,38 @@ function focusHeading(heading: Text): void {
   else AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
 }
 
-/** A short section reaches the top of the screen only with the next section mounted below it. */
-function getRequiredSectionCount(id: AboutSectionId): number {
-  return Math.min(getSectionIndex(id) + 2, ABOUT_SECTIONS.length);
-}
-
 /**
- * Mounts one section per transition, so that the first screenful renders at once and input stays
- * responsive. A request for a section is held until that section can reach the top of the screen.
+ * Treats the route's `section` param as a request to scroll, and clears it when done. The sections
+ * mount in one deferred render after the first screenful, or at once when the route opens at one.
  */
-export function useSectionNavigation(initialId: AboutSectionId | undefined): SectionNavigation {
+export function useSectionNavigation({
+  navigation,
+  route,
+}: RootScreenProps<'About'>): SectionNavigation {
+  const requestedId = route.params.section;
+  const areSectionsMounted = useDeferredValue(true, requestedId !== undefined);
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const headingsRef = useRef<Partial<Record<AboutSectionId, Text | null>>>({});
-  const [mountedSectionCount, setMountedSectionCount] = useState(
-    initialId ? getRequiredSectionCount(initialId) : 0,
-  );
-  // Each request is a new object, so that a repeated id runs the effect again.
-  const [request, setRequest] = useState(initialId && { id: initialId });
   const [sectionNavigator] = useState<SectionNavigator>(() => ({
     registerHeading(id, heading) {
       headingsRef.current[id] = heading;
     },
     showSection(id) {
       Keyboard.dismiss();
-      setRequest({ id });
+      navigation.setParams({ section: id });
     },
   }));
 
-  const isFullyMounted = mountedSectionCount === ABOUT_SECTIONS.length;
   useEffect(() => {
-    if (!isFullyMounted) startTransition(() => setMountedSectionCount(mountedSectionCount + 1));
-  }, [isFullyMounted, mountedSectionCount]);
-
-  const readyRequest =
-    request && mountedSectionCount >= getRequiredSectionCount(request.id) ? request : undefined;
-  useEffect(() => {
-    const heading = readyRequest && headingsRef.current[readyRequest.id];
+    const heading = areSectionsMounted && requestedId && headingsRef.current[requestedId];
     if (!heading || !contentRef.current) return;
     heading.measureLayout(contentRef.current, (_left, top) => {
       scrollRef.current?.scrollTo({ y: top - SPACING.lg, animated: false });
       focusHeading(heading);
     });
-  }, [readyRequest]);
+    navigation.setParams({ section: undefined });
+  }, [areSectionsMounted, navigation, requestedId]);
 
-  return { scrollRef, contentRef, mountedSectionCount, sectionNavigator };
+  return { scrollRef, contentRef, areSectionsMounted, sectionNavigator };
 }

@@ -101,7 +101,9 @@ export function TrialResults({ isCompact = false }: { isCompact?: boolean }): Re
           detail="counting the cancer returning, a new cancer or death"
         />
         <RiskReduction hazardRatio={overallSurvival.hazardRatio} title="lower risk of death" />
-        {!isCompact && (
+        {isCompact ? (
+          <AppText variant="captionStrong">{TRIAL_DISCLAIMER}</AppText>
+        ) : (
           <AppText>
             These figures compare one group’s risk with the other’s. The pictures below show what
             that meant for {POPULATION_SIZE} people.
@@ -127,7 +129,7 @@ export function TrialResults({ isCompact = false }: { isCompact?: boolean }): Re
       </OutcomeCard>
       {isCompact ? (
         <AppText variant="caption" color="textMuted">
-          {TRIAL.name} trial, {TRIAL.publicationYear}. {TRIAL_DISCLAIMER}
+          Source: the {TRIAL.name} trial, {TRIAL.publicationYear}.
         </AppText>
       ) : (
         <OutcomeCard

@@ -29,7 +29,7 @@ export const EXAMPLE_WEEKS: Record<WeeklyZone, readonly WeeklyRoutine[]> = {
   ],
   Shield: [
     { activityType: BRISK_WALK_KEY, durationMin: 45, dayCount: 4 },
-    { activityType: 'swimming', durationMin: 30, dayCount: 2 },
+    { activityType: 'exercise_bike', durationMin: 30, dayCount: 2 },
     { activityType: 'gardening', durationMin: 60, dayCount: 1 },
   ],
   Peak: [

@@ -20,7 +20,7 @@ export const SAMPLE_WEEK: readonly SampleWorkout[] = [
   { date: '2024-01-01', activityType: 'walking', durationMin: 60 },
   { date: '2024-01-02', activityType: 'yoga', durationMin: 60 },
   { date: '2024-01-04', activityType: 'cycling', durationMin: 60 },
-  { date: '2024-01-06', activityType: 'swimming', durationMin: 40 },
+  { date: '2024-01-06', activityType: 'raking', durationMin: 60 },
   { date: '2024-01-07', activityType: 'brisk_walk', durationMin: 60 },
 ]
   .map((workout) => ({

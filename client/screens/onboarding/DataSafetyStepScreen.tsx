@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { NEXT_BUTTON_PROPS, StepLayout } from '@/components/onboarding/StepLayout';
-import { DataSafetyFacts } from '@/components/safety/DataSafetyFacts';
+import { DataSafetyCard } from '@/components/safety/DataSafetyCard';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { SectionCard } from '@/components/ui/SectionCard';
 import type { OnboardingScreenProps } from '@/navigation/onboardingRoutes';
 
 export function DataSafetyStepScreen({
@@ -19,9 +18,7 @@ export function DataSafetyStepScreen({
         />
       }
     >
-      <SectionCard>
-        <DataSafetyFacts />
-      </SectionCard>
+      <DataSafetyCard />
     </StepLayout>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FactList, type Fact } from '@/components/ui/FactList';
+import { SectionCard } from '@/components/ui/SectionCard';
 
 const DATA_SAFETY_FACTS: Fact[] = [
   {
@@ -16,16 +17,20 @@ const DATA_SAFETY_FACTS: Fact[] = [
   {
     icon: 'share-variant-outline',
     title: 'You choose what to share',
-    text: 'A report leaves this phone only when you send it. You can delete all your data in Settings.',
+    text: 'Nothing leaves this phone unless you send it. You can delete all your data in Settings.',
   },
   {
     icon: 'cellphone-remove',
-    title: 'There is no backup',
-    text: 'Your data does not move to a new phone. It is lost if you remove the app. Save a report to keep a record.',
+    title: 'Keep your own backup',
+    text: 'Save one in Settings, locked with a password. Without it, your data is lost if you change phone or remove the app.',
     isWarning: true,
   },
 ];
 
-export function DataSafetyFacts(): ReactNode {
-  return <FactList facts={DATA_SAFETY_FACTS} />;
+export function DataSafetyCard(): ReactNode {
+  return (
+    <SectionCard>
+      <FactList facts={DATA_SAFETY_FACTS} />
+    </SectionCard>
+  );
 }
