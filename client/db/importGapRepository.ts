@@ -1,4 +1,4 @@
-import { isNull } from 'drizzle-orm/sql';
+import { gt, isNull } from 'drizzle-orm/sql';
 
 import type { ImportGap } from '@/domain/import/importGap';
 
@@ -18,4 +18,11 @@ export async function upsertImportGap(orm: Orm, gap: ImportGap): Promise<void> {
 
 export async function endOpenImportGap(orm: Orm, endDate: string): Promise<void> {
   await orm.update(importGapTable).set({ endDate }).where(isNull(importGapTable.endDate));
+}
+
+/** Removes the dates after `lastDate` from every ended gap. */
+export async function truncateImportGaps(orm: Orm, lastDate: string): Promise<void> {
+  const { startDate, endDate } = importGapTable;
+  await orm.delete(importGapTable).where(gt(startDate, lastDate));
+  await orm.update(importGapTable).set({ endDate: lastDate }).where(gt(endDate, lastDate));
 }

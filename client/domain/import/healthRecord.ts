@@ -2,7 +2,9 @@ import { isActivityKey, OTHER_KEY } from '@/domain/activity/activities';
 import {
   formatDeviceStart,
   formatStartAtOffset,
+  getDeviceDate,
   getOffsetMinutes,
+  getYear,
   isFutureStart,
   MS_PER_MINUTE,
 } from '@/domain/calendar/dates';
@@ -17,6 +19,7 @@ import {
   type HeartRateSample,
 } from '@/domain/scoring/heartRate';
 import type { EnergyKind } from '@/domain/scoring/met';
+import { isAbove } from '@/domain/scoring/rounding';
 import { INITIAL_WORKOUT_STATE, scoreWorkout, type Workout } from '@/domain/workout/workout';
 
 /** A workout as a health store reports it. */
@@ -38,6 +41,8 @@ export interface HealthRecord {
   sourceName?: string;
 }
 
+export type RecordEnergy = Pick<HealthRecord, 'totalEnergyBurned' | 'energyKind'>;
+
 export type ImportedWorkout = Omit<Workout, 'id' | 'createdAt' | 'updatedAt'> & {
   externalId: string;
 };
@@ -50,8 +55,8 @@ export type RecordHeader = Pick<
 
 export const NON_EXERCISE_TYPES: readonly string[] = ['breathing', 'meditation'];
 
-/** Clock skew allowed between a watch and the phone. */
-const END_TOLERANCE_MS = 5 * MS_PER_MINUTE;
+/** Allows for clock skew between a watch and the phone. */
+export const FUTURE_END_TOLERANCE_MINUTES = 30;
 
 export function parseRecordHeader(
   record: HealthRecord,
@@ -63,18 +68,16 @@ export function parseRecordHeader(
   // Both comparisons are false for NaN.
   if (!(startMs > 0 && endMs >= startMs)) return createFailure('malformed');
   if (NON_EXERCISE_TYPES.includes(record.activityType)) return createFailure('not-exercise');
-  if (isFutureStart(record.startDate, now) || endMs > now.getTime() + END_TOLERANCE_MS) {
-    return createFailure('future');
-  }
-  const offsetMin = getOffsetMinutes(record.startDate);
+  if (isFutureStart(record.startDate, now)) return createFailure('future');
+  const offsetMinutes = getOffsetMinutes(record.startDate);
   return createSuccess({
     externalId: record.uuid,
     sourceId: parseOptionalText(record.sourceId),
     activityType: isActivityKey(record.activityType) ? record.activityType : OTHER_KEY,
     start:
-      offsetMin === null
+      offsetMinutes === null
         ? formatDeviceStart(new Date(startMs))
-        : formatStartAtOffset(startMs, offsetMin),
+        : formatStartAtOffset(startMs, offsetMinutes),
     durationMin: isPositiveNumber(record.activeDurationMin)
       ? record.activeDurationMin
       : (endMs - startMs) / MS_PER_MINUTE,
@@ -107,18 +110,20 @@ export function convertHealthRecord(
       ? recordedKcal
       : null;
   const interval = { startMs: Date.parse(record.startDate), endMs: Date.parse(record.endDate) };
-  const heartRateProfile = getHeartRateProfile(profile, now.getFullYear());
+  const heartRateProfile = getHeartRateProfile(profile, getYear(getDeviceDate(now)));
   const heartRate = summarizeHeartRate(
     Array.isArray(record.heartRateSamples) ? record.heartRateSamples : [],
     heartRateProfile,
     interval,
   );
+  const minutesSinceStart = (now.getTime() - interval.startMs) / MS_PER_MINUTE;
   return createSuccess(
     scoreWorkout({
       ...INITIAL_WORKOUT_STATE,
       ...header.value,
       ...heartRate,
       isVigorous: isVigorousHeartRate(heartRate.avgHr, heartRateProfile),
+      hasFutureEnd: isAbove(durationMin - minutesSinceStart, FUTURE_END_TOLERANCE_MINUTES),
       sourceActivityType: header.value.activityType,
       source: 'health' as const,
       sourceName: parseOptionalText(record.sourceName),

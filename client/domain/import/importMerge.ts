@@ -1,7 +1,7 @@
 import type { HeartRateSummary } from '@/domain/scoring/heartRate';
 import { scoreWorkout, type Workout } from '@/domain/workout/workout';
 
-import type { ImportedWorkout } from './healthRecord';
+import type { WorkoutEntry } from './importEntry';
 
 export interface MergeOptions {
   /** Recalculates the zone minutes of an unchanged heart-rate series. */
@@ -9,6 +9,9 @@ export interface MergeOptions {
   /** The source has since rewritten the incoming record under another id. */
   isSuperseded: boolean;
 }
+
+/** A smaller difference between two versions of a record is rounding by the source. */
+const DURATION_CORRECTION_MINUTES = 1;
 
 function shouldReplaceHeartRate(
   stored: HeartRateSummary,
@@ -23,38 +26,47 @@ function shouldReplaceHeartRate(
   return isSameSeries ? isHeartRateCorrection : !isSuperseded;
 }
 
-function selectSourceValues(stored: Workout, incoming: ImportedWorkout): Partial<Workout> {
+function selectSourceValues(
+  stored: Workout,
+  { value: incoming, hasOwnOffset }: WorkoutEntry,
+): Partial<Workout> {
   const { energyKcal, activeEnergyKcal } = incoming.energyKcal === null ? stored : incoming;
-  // The stored offset is kept, so that a repeated read in another time zone moves nothing.
-  const isSameInstant = Date.parse(incoming.start) === Date.parse(stored.start);
+  // The device's offset replaces no stored one, so a read in another time zone moves nothing.
+  const isStartKept = !hasOwnOffset && Date.parse(incoming.start) === Date.parse(stored.start);
+  // Elapsed time is only an upper bound, so it must not undo a correction for pauses.
+  const durationMin =
+    stored.hasActiveDuration && !incoming.hasActiveDuration
+      ? Math.min(stored.durationMin, incoming.durationMin)
+      : incoming.durationMin;
+  const isDurationCorrected =
+    Math.abs(durationMin - stored.durationMin) >= DURATION_CORRECTION_MINUTES &&
+    !incoming.hasFutureEnd;
+  // Also true for a row of format version 1, which did not record who set its type.
+  const isTypeUserSet = stored.activityType !== stored.sourceActivityType;
   return {
     externalId: incoming.externalId,
-    start: isSameInstant ? stored.start : incoming.start,
-    // Elapsed time is only an upper bound, so it must not undo a correction for pauses.
-    durationMin:
-      stored.hasActiveDuration && !incoming.hasActiveDuration
-        ? Math.min(stored.durationMin, incoming.durationMin)
-        : incoming.durationMin,
+    activityType: isTypeUserSet ? stored.activityType : incoming.activityType,
+    sourceActivityType: incoming.activityType,
+    start: isStartKept ? stored.start : incoming.start,
+    durationMin,
     hasActiveDuration: stored.hasActiveDuration || incoming.hasActiveDuration,
+    hasFutureEnd: stored.hasFutureEnd && !isDurationCorrected,
+    isDeletedAtSource: false,
     energyKcal,
     activeEnergyKcal,
   };
 }
 
 /**
- * Returns `stored` with the newer measurements of `incoming`, except absent or sparser ones. The
- * activity type, override, weight and `hidden` are kept.
+ * Returns `stored` with the newer measurements of `entry`, except absent or sparser ones. The weight
+ * and everything that the user has set are kept.
  */
-export function mergeWorkout(
-  stored: Workout,
-  incoming: ImportedWorkout,
-  options: MergeOptions,
-): Workout {
-  const heartRate = shouldReplaceHeartRate(stored, incoming, options) ? incoming : stored;
+export function mergeWorkout(stored: Workout, entry: WorkoutEntry, options: MergeOptions): Workout {
+  const heartRate = shouldReplaceHeartRate(stored, entry.value, options) ? entry.value : stored;
   const { avgHr, peakHr, hrSampleCount, z4Min, z5Min, isVigorous } = heartRate;
   return scoreWorkout({
     ...stored,
-    ...(!options.isSuperseded && selectSourceValues(stored, incoming)),
+    ...(!options.isSuperseded && selectSourceValues(stored, entry)),
     avgHr,
     peakHr,
     hrSampleCount,

@@ -1,8 +1,8 @@
 import type { Workout } from '@/domain/workout/workout';
 
-import type { ImportedWorkout, RecordHeader } from './healthRecord';
-import type { ImportEntry, ImportNotice } from './importEntry';
+import type { ImportEntry, ImportNotice, WorkoutEntry } from './importEntry';
 import { mergeWorkout } from './importMerge';
+import { findMatchingRows } from './recordIdentity';
 
 export interface ImportRows {
   workouts: Workout[];
@@ -21,24 +21,11 @@ export interface ImportPlan {
 
 export interface PlanOptions {
   isHeartRateCorrection: boolean;
+  /** The ids whose deletion the current query reports. */
+  deletedIds: ReadonlySet<string>;
   /** UTC ISO timestamp for `createdAt` and `updatedAt`. */
   timestamp: string;
   createId: () => string;
-}
-
-type RecordIdentity = Pick<Workout, 'externalId' | 'sourceId' | 'start'>;
-
-/** Returns the rows that represent `header`: first by id, then by source and start instant. */
-function findMatches<T extends RecordIdentity>(rows: Map<string, T>, header: RecordHeader): T[] {
-  const candidates = [...rows.values()];
-  const startMs = Date.parse(header.start);
-  return [
-    ...candidates.filter(({ externalId }) => externalId === header.externalId),
-    ...candidates.filter(
-      ({ sourceId, start }) =>
-        sourceId !== null && sourceId === header.sourceId && Date.parse(start) === startMs,
-    ),
-  ];
 }
 
 function hasEqualFields<T extends object>(left: T, right: T | undefined): boolean {
@@ -49,7 +36,7 @@ function hasEqualFields<T extends object>(left: T, right: T | undefined): boolea
 export function planImport(
   entries: readonly ImportEntry[],
   stored: ImportRows,
-  { isHeartRateCorrection, timestamp, createId }: PlanOptions,
+  { isHeartRateCorrection, deletedIds, timestamp, createId }: PlanOptions,
 ): ImportPlan {
   const storedWorkouts = new Map(stored.workouts.map((workout) => [workout.id, workout]));
   const storedNotices = new Map(stored.notices.map((notice) => [notice.externalId, notice]));
@@ -57,35 +44,41 @@ export function planImport(
   const notices = new Map(storedNotices);
   const supersededIds = new Set(stored.supersededIds);
 
-  function applyWorkout(incoming: ImportedWorkout): void {
-    const isSuperseded = supersededIds.has(incoming.externalId);
-    const [match] = findMatches(workouts, incoming);
+  /** An earlier version that the store still holds becomes current when the later one is deleted. */
+  function isSupersededBy({ externalId, isDeletedAtSource }: Workout, incomingId: string): boolean {
+    const isDeleted = isDeletedAtSource || deletedIds.has(externalId ?? '');
+    return supersededIds.has(incomingId) && externalId !== incomingId && !isDeleted;
+  }
+
+  function applyWorkout(entry: WorkoutEntry): void {
+    const incoming = entry.value;
+    const [match] = findMatchingRows(workouts.values(), incoming);
     if (match) {
-      const merged = mergeWorkout(match, incoming, { isHeartRateCorrection, isSuperseded });
+      const isSuperseded = isSupersededBy(match, incoming.externalId);
+      const merged = mergeWorkout(match, entry, { isHeartRateCorrection, isSuperseded });
       if (match.externalId && match.externalId !== merged.externalId) {
         supersededIds.add(match.externalId);
       }
       workouts.set(match.id, merged);
-    } else if (!isSuperseded) {
+    } else if (!supersededIds.has(incoming.externalId)) {
       const id = createId();
       workouts.set(id, { ...incoming, id, createdAt: timestamp, updatedAt: timestamp });
-      // The source has shortened a recording that was too long.
-      for (const notice of findMatches(notices, incoming)) {
+      // The source has corrected a duration that was outside the limits.
+      for (const notice of findMatchingRows(notices.values(), incoming)) {
         notices.set(notice.externalId, { ...notice, dismissed: true });
       }
     }
   }
 
-  function applyNotice(header: RecordHeader): void {
-    const { externalId } = header;
-    const isCounted = supersededIds.has(externalId) || findMatches(workouts, header).length > 0;
-    if (isCounted || notices.has(externalId)) return;
-    // A rewritten record is stored as dismissed, so that only its first notice is displayed.
-    notices.set(externalId, { ...header, dismissed: findMatches(notices, header).length > 0 });
+  function applyNotice(notice: ImportNotice): void {
+    const isKnown =
+      supersededIds.has(notice.externalId) ||
+      findMatchingRows([...workouts.values(), ...notices.values()], notice).length > 0;
+    if (!isKnown) notices.set(notice.externalId, notice);
   }
 
   for (const entry of entries) {
-    if (entry.kind === 'workout') applyWorkout(entry.value);
+    if (entry.kind === 'workout') applyWorkout(entry);
     else applyNotice(entry.value);
   }
 

@@ -1,7 +1,7 @@
-import { MS_PER_MINUTE } from '@/domain/calendar/dates';
 import { MS_PER_WEEK } from '@/domain/calendar/weeks';
+import { getRereadStartMs } from '@/domain/import/detailReads';
 
-import { BACKFILL_WEEK_COUNT, REREAD_HOURS } from './types';
+import { BACKFILL_WEEK_COUNT, type QueryOptions } from './types';
 
 /** The part of the store that one query reads. */
 export interface QueryScope {
@@ -12,16 +12,21 @@ export interface QueryScope {
    * workouts after a long absence, and without one a watch app could add years of history as new.
    */
   historyStartMs: number;
-  /** Workouts that began at or after it are read even when unchanged. */
-  rereadStartMs: number;
 }
 
 export function createBackfillScope(now: Date): QueryScope {
-  return {
-    cursor: null,
-    historyStartMs: now.getTime() - BACKFILL_WEEK_COUNT * MS_PER_WEEK,
-    rereadStartMs: now.getTime() - REREAD_HOURS * 60 * MS_PER_MINUTE,
-  };
+  return { cursor: null, historyStartMs: now.getTime() - BACKFILL_WEEK_COUNT * MS_PER_WEEK };
+}
+
+/** Workouts that began at or after the result are listed even when unchanged. */
+export function getListStartMs(
+  now: Date,
+  { isReconciliation }: QueryOptions,
+  deletionCount: number,
+): number {
+  return isReconciliation || deletionCount > 0
+    ? createBackfillScope(now).historyStartMs
+    : getRereadStartMs(now);
 }
 
 export function formatAnchor(scope: QueryScope, cursor: string): string {
@@ -35,5 +40,5 @@ export function parseAnchor(anchor: string | null, now: Date): QueryScope {
   if (cursor === undefined) return backfillScope;
   // The minimum corrects an anchor that was written while the device clock was ahead.
   const historyStartMs = Math.min(Number(historyStartText), backfillScope.historyStartMs);
-  return { ...backfillScope, cursor, historyStartMs };
+  return { cursor, historyStartMs };
 }

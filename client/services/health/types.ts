@@ -1,29 +1,61 @@
-import type { HealthRecord } from '@/domain/import/healthRecord';
+import type { HealthRecord, RecordEnergy } from '@/domain/import/healthRecord';
+import type { HeartRateSample } from '@/domain/scoring/heartRate';
 
-/** History read when there is no usable anchor. Equals the longest report. */
+/** History listed by a backfill and by a reconciliation. Equals the longest report. */
 export const BACKFILL_WEEK_COUNT = 12;
-/** History read again by every query, because watches deliver values after the workout. */
-export const REREAD_HOURS = 72;
 
 export type HealthAvailability = 'available' | 'unavailable' | 'update-required';
 
 /** 'unknown': the platform hides the answer. HealthKit reports a denied read as an empty store. */
 export type HealthAccess = 'granted' | 'denied' | 'unknown';
 
-export interface WorkoutQueryResult {
+export interface QueryOptions {
+  /** Also lists the unchanged records of the last `BACKFILL_WEEK_COUNT` weeks. */
+  isReconciliation?: boolean;
+}
+
+/** Each method takes a record of the same query, and uses the store's read quota. */
+export interface DetailReader {
+  readHeartRate(record: HealthRecord): Promise<HeartRateSample[]>;
+  /** Absent where the listed records already hold their energy. */
+  readEnergy?(record: HealthRecord): Promise<RecordEnergy | null>;
+}
+
+export interface WorkoutQueryResult extends DetailReader {
+  /** One record per id, without the values of `DetailReader`. */
   records: HealthRecord[];
+  /** The ids written since the anchor. Empty for a backfill. */
+  changedIds: ReadonlySet<string>;
+  /** The ids deleted since the anchor. None of them is in `records`. */
+  deletedIds: ReadonlySet<string>;
+  /** The number of store entries that could not be converted to a record. */
+  malformedCount: number;
+  /** True when the anchor was null, invalid or expired. */
+  isBackfill: boolean;
+  /** This query and those that produced its anchor have covered every start from this instant on. */
+  historyStartMs: number;
   /** Opaque cursor for the next query. Null makes the next query a backfill. */
   nextAnchor: string | null;
 }
 
-export interface QueryProgress {
-  completedCount: number;
-  totalCount: number;
-}
-
-/** Read access is denied or revoked. Any other rejection of a query is temporary. */
+/** Read access is denied or revoked. */
 export class PermissionDenied extends Error {
   override name = 'PermissionDenied';
+}
+
+export class StoreUnavailable extends Error {
+  override name = 'StoreUnavailable';
+  readonly availability: Exclude<HealthAvailability, 'available'>;
+
+  constructor(availability: StoreUnavailable['availability'], cause?: unknown) {
+    super(`The health store has availability=${availability}`, { cause });
+    this.availability = availability;
+  }
+}
+
+/** The store cannot be read until the phone is unlocked or the app is in the foreground. */
+export class ReadDeferred extends Error {
+  override name = 'ReadDeferred';
 }
 
 export interface HealthSource {
@@ -37,14 +69,11 @@ export interface HealthSource {
   /** False when the store can be read only while the app is in the foreground. Shows no prompt. */
   hasBackgroundAccess(): Promise<boolean>;
   /**
-   * Returns the records changed since `anchor` and those of the last `REREAD_HOURS`. With a null
-   * or invalid `anchor` it returns the last `BACKFILL_WEEK_COUNT` weeks. `onProgress` is called
-   * after each record whose details have been read.
+   * Lists the records changed since `anchor` and those of the period of `getRereadStartMs`. It lists the last
+   * `BACKFILL_WEEK_COUNT` weeks for a null or invalid `anchor`, and after a deletion, which can leave
+   * an earlier version of the workout in the store.
    */
-  queryWorkouts(
-    anchor: string | null,
-    onProgress?: (progress: QueryProgress) => void,
-  ): Promise<WorkoutQueryResult>;
+  queryWorkouts(anchor: string | null, options?: QueryOptions): Promise<WorkoutQueryResult>;
   /** Sets the single callback for background delivery. No effect where the store has none. */
   subscribeBackground(onChange: () => Promise<void>): Promise<void>;
   /** Removes the callback and disables background delivery. */

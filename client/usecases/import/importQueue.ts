@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { QueryProgress } from '@/services/health/types';
+import type { DiagnosticTrigger } from '@/services/diagnostics/types';
 import { createTaskQueue } from '@/services/taskQueue';
 
 /**
@@ -10,16 +10,22 @@ import { createTaskQueue } from '@/services/taskQueue';
 export type ImportFailure =
   'denied' | 'unavailable' | 'update-required' | 'deferred' | 'query-error' | 'storage-error';
 
+interface ImportProgress {
+  completedCount: number;
+  totalCount: number;
+}
+
 export interface ImportStatus {
   isRunning: boolean;
-  progress: QueryProgress | null;
-  /** The result of the last finished import. */
+  progress: ImportProgress | null;
+  /** The result of the last finished import that was not deferred. */
   failure: ImportFailure | null;
 }
 
 export interface ImportRun {
+  trigger: DiagnosticTrigger | undefined;
   isCancelled(): boolean;
-  reportProgress(progress: QueryProgress): void;
+  reportProgress(progress: ImportProgress): void;
 }
 
 /** Must not reject. */
@@ -27,8 +33,11 @@ type ImportTask = (run: ImportRun) => Promise<ImportFailure | null>;
 
 export interface ImportQueue {
   statusStore: StoreApi<ImportStatus>;
-  /** Runs `task` after the running one. Calls made while a task is waiting share that task. */
-  enqueueImport(task: ImportTask): Promise<ImportFailure | null>;
+  /**
+   * Runs `task` after the running one. Calls made while a task is waiting share that task, which
+   * takes the first call's `trigger` unless a later one is 'user'.
+   */
+  enqueueImport(task: ImportTask, trigger?: DiagnosticTrigger): Promise<ImportFailure | null>;
   /** Resets the status. Later imports do not wait for the cancelled ones. */
   cancelImports(): void;
 }
@@ -39,28 +48,36 @@ export function createImportQueue(): ImportQueue {
   const statusStore = createStore(() => IDLE_STATUS);
   let enqueueTask = createTaskQueue();
   let waitingResult: Promise<ImportFailure | null> | null = null;
+  let waitingTrigger: DiagnosticTrigger | undefined;
   let generation = 0;
 
   async function runTask(task: ImportTask, taskGeneration: number): Promise<ImportFailure | null> {
     const isCancelled = (): boolean => taskGeneration !== generation;
     if (isCancelled()) return null;
+    const trigger = waitingTrigger;
     waitingResult = null;
     statusStore.setState({ isRunning: true });
     const failure = await task({
+      trigger,
       isCancelled,
       reportProgress(progress) {
         if (!isCancelled()) statusStore.setState({ progress });
       },
     });
     if (isCancelled()) return null;
-    statusStore.setState({ ...IDLE_STATUS, failure });
+    statusStore.setState({
+      isRunning: false,
+      progress: null,
+      ...(failure !== 'deferred' && { failure }),
+    });
     return failure;
   }
 
   return {
     statusStore,
-    enqueueImport(task) {
+    enqueueImport(task, trigger) {
       const taskGeneration = generation;
+      if (waitingResult === null || trigger === 'user') waitingTrigger = trigger;
       waitingResult ??= enqueueTask(() => runTask(task, taskGeneration));
       return waitingResult;
     },

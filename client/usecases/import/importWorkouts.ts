@@ -1,45 +1,78 @@
-import { getSettings } from '@/db/settingsRepository';
 import type { DiagnosticTrigger } from '@/services/diagnostics/types';
 import type { AppContext } from '@/usecases/appContext';
 
-import { commitImport } from './commitImport';
+import { importBatches } from './importBatches';
+import { createImportContext, isImportStopped, type ImportContext } from './importContext';
+import { awaitSourceCall, classifyImportError } from './importFailure';
 import type { ImportFailure, ImportRun } from './importQueue';
-import { queryHealthSource } from './queryHealthSource';
+import { writeSourceDeletions } from './importRows';
+import { isReconciliationDue, writeImportFailure, writeImportSuccess } from './importState';
+import { selectDetailReads } from './selectDetailReads';
 import { sendImportNotifications } from './sendImportNotifications';
 
-async function runImport(
-  { services, storage }: AppContext,
-  run: ImportRun,
-): Promise<ImportFailure | null> {
-  const database = await storage.getDatabase();
-  const { healthImport, hrCorrectionPending, lastImportAnchor, lastImportAt } =
-    await database.read(getSettings);
-  if (!healthImport) return null;
-
-  const anchor = hrCorrectionPending ? null : lastImportAnchor;
-  const query = await queryHealthSource(services.healthSource, anchor, run.reportProgress);
-  if (!query.ok) return query.error;
-  // A correction does not read the changes since the stored anchor, so it must not advance it.
-  const nextAnchor = (hrCorrectionPending ? lastImportAnchor : null) ?? query.value.nextAnchor;
-
-  const context = { ...run, services, database };
-  const result = { ...query.value, nextAnchor };
-  const newWorkoutIds = await commitImport(context, result, hrCorrectionPending);
-  // Connecting clears `lastImportAt`. HealthKit gives no anchor until access has been granted.
-  const isBackfill = lastImportAt === null || lastImportAnchor === null;
-  await sendImportNotifications(context, { newWorkoutIds, isBackfill });
-  return null;
+async function importChanges(context: ImportContext): Promise<void> {
+  const { services, initialSettings, outcome } = context;
+  const query = await awaitSourceCall(
+    services.healthSource.queryWorkouts(initialSettings.lastImportAnchor, {
+      isReconciliation: isReconciliationDue(context),
+    }),
+  );
+  outcome.isBackfill ||= query.isBackfill;
+  outcome.skippedRecordCount += query.malformedCount;
+  await importBatches(context, query, await selectDetailReads(context, query), async (orm) => {
+    await writeSourceDeletions(orm, query.deletedIds, context.startTime);
+    await writeImportSuccess(orm, context, query);
+  });
 }
 
-/** Imports from the health store if import is on. Resolves with the failure; never rejects. */
+/** Commits for a deferred import too, so that screens load the batches committed before it. */
+function commitFailure(context: ImportContext, failure: ImportFailure): Promise<void> {
+  return context.database.write(async (orm) => {
+    if (failure === 'deferred' || (await isImportStopped(orm, context))) return;
+    await writeImportFailure(orm, context.startTime);
+  });
+}
+
+async function runImport(appContext: AppContext, run: ImportRun): Promise<ImportFailure | null> {
+  let context: ImportContext | null = null;
+  let failure: ImportFailure | null = null;
+
+  /** Records nothing after a cancellation, because "Delete all data" has removed the events. */
+  function recordEvent(operation: string, error?: unknown, skippedRecordCount?: number): void {
+    if (run.isCancelled()) return;
+    const { diagnostics } = appContext.services;
+    diagnostics.recordEvent({ operation, trigger: run.trigger, error, skippedRecordCount });
+  }
+
+  let cause: unknown;
+  try {
+    context = await createImportContext(appContext, run);
+    if (!context) return null;
+    await importChanges(context);
+  } catch (error) {
+    ({ failure, cause } = classifyImportError(error));
+  }
+  recordEvent('importWorkouts', cause, context?.outcome.skippedRecordCount);
+  if (!context) return failure;
+
+  if (failure) {
+    await commitFailure(context, failure).catch((error: unknown) =>
+      recordEvent('writeImportFailure', error),
+    );
+  }
+  await sendImportNotifications(context, failure === null, (error) =>
+    recordEvent('sendImportNotifications', error),
+  );
+  return failure;
+}
+
+/**
+ * Imports from the health store if import is on. `trigger` 'user' also reconciles, and reads the
+ * values that stored workouts lack. Resolves with the failure; never rejects.
+ */
 export function importWorkouts(
   context: AppContext,
   trigger?: DiagnosticTrigger,
 ): Promise<ImportFailure | null> {
-  return context.importQueue.enqueueImport((run) =>
-    runImport(context, run).catch((error: unknown) => {
-      context.services.diagnostics.recordEvent({ operation: 'importWorkouts', trigger, error });
-      return 'storage-error';
-    }),
-  );
+  return context.importQueue.enqueueImport((run) => runImport(context, run), trigger);
 }

@@ -1,47 +1,69 @@
 import type { Orm } from '@/db/database';
 import { findProfile } from '@/db/profileRepository';
-import { getSettings } from '@/db/settingsRepository';
-import { findWorkout, listWorkoutsAroundWeeks } from '@/db/workoutRepository';
+import { getSettings, upsertSettings } from '@/db/settingsRepository';
+import { listTargetChanges } from '@/db/weeklyTargetRepository';
+import { findWorkout, listSummaryWorkouts } from '@/db/workoutRepository';
 import { getDeviceDate } from '@/domain/calendar/dates';
 import { getWeekStartDate } from '@/domain/calendar/weeks';
 import {
   formatSummaryNotification,
   formatWorkoutNotification,
+  selectWorkoutsToNotify,
   shouldSummarizeImport,
+  type NotifiedWeek,
 } from '@/domain/import/importNotifications';
-import { summarizeWeek, type WeekSummary } from '@/domain/week/weekSummary';
+import { requireValue } from '@/domain/requireValue';
+import { getWeekTarget } from '@/domain/week/weeklyTarget';
+import { filterByWeek, summarizeWeek, type SummaryWorkout } from '@/domain/week/weekSummary';
 import type { LocalNotification } from '@/services/notifier/types';
-import { settlePlatformCall } from '@/usecases/platformCall';
+import { withTimeout } from '@/services/timeout';
+import { PLATFORM_CALL_TIMEOUT_MS } from '@/usecases/platformCall';
 
-import type { ImportContext } from './commitImport';
+import type { ImportContext } from './importContext';
 
-interface CommittedImport {
-  newWorkoutIds: readonly string[];
-  isBackfill: boolean;
-}
-
-async function readWeekSummary(orm: Orm, date: string, weekStart: number): Promise<WeekSummary> {
+async function readWeek(orm: Orm, date: string, weekStart: number): Promise<NotifiedWeek> {
   const weekStartDate = getWeekStartDate(date, weekStart);
-  return summarizeWeek(weekStartDate, await listWorkoutsAroundWeeks(orm, weekStartDate, 1));
+  const { totalMetH } = summarizeWeek(
+    weekStartDate,
+    await listSummaryWorkouts(orm, weekStartDate, 1),
+  );
+  const targetMetH = getWeekTarget(await listTargetChanges(orm), weekStartDate);
+  return { weekStartDate, totalMetH, targetMetH };
 }
 
-async function readNotifications(
+/** Oldest first. Reads one week at a time, which bounds the work of each event-loop task. */
+async function listWorkoutsToNotify(
   orm: Orm,
-  { newWorkoutIds, isBackfill }: CommittedImport,
-  today: string,
-): Promise<LocalNotification[]> {
+  { outcome: { newWorkouts } }: ImportContext,
+  weekStart: number,
+): Promise<SummaryWorkout[]> {
+  const newIds = new Set(newWorkouts.map(({ id }) => id));
+  const weekStartDates = new Set(
+    newWorkouts.map(({ localDate }) => getWeekStartDate(localDate, weekStart)),
+  );
+  const workouts: SummaryWorkout[] = [];
+  for (const weekStartDate of weekStartDates) {
+    const candidates = await listSummaryWorkouts(orm, weekStartDate, 1);
+    workouts.push(...filterByWeek(selectWorkoutsToNotify(candidates, newIds), weekStartDate));
+  }
+  return workouts.sort((left, right) => Date.parse(left.start) - Date.parse(right.start));
+}
+
+async function readNotifications(orm: Orm, context: ImportContext): Promise<LocalNotification[]> {
+  const { isBackfill } = context.outcome;
   const profile = await findProfile(orm);
   if (!profile || !(await getSettings(orm)).notify) return [];
-  if (shouldSummarizeImport(newWorkoutIds.length, isBackfill)) {
-    const week = await readWeekSummary(orm, today, profile.weekStart);
-    return [{ ...formatSummaryNotification(newWorkoutIds.length, week, today), workoutId: null }];
+  const today = getDeviceDate(context.services.clock.getCurrentTime());
+  const workouts = await listWorkoutsToNotify(orm, context, profile.weekStart);
+  if (shouldSummarizeImport(workouts.length, isBackfill)) {
+    const week = await readWeek(orm, today, profile.weekStart);
+    return [{ ...formatSummaryNotification(workouts, week, today), workoutId: null }];
   }
   const notifications: LocalNotification[] = [];
-  for (const workoutId of newWorkoutIds) {
-    const workout = await findWorkout(orm, workoutId);
-    if (!workout) continue;
-    const week = await readWeekSummary(orm, workout.localDate, profile.weekStart);
-    notifications.push({ ...formatWorkoutNotification(workout, week, today), workoutId });
+  for (const { id, localDate } of workouts) {
+    const workout = requireValue(await findWorkout(orm, id), `workout ${id}`);
+    const week = await readWeek(orm, localDate, profile.weekStart);
+    notifications.push({ ...formatWorkoutNotification(workout, week, today), workoutId: id });
   }
   return notifications;
 }
@@ -59,14 +81,24 @@ async function sendNotification(
 /** Never rejects. A notification that fails is not repeated, so none is displayed twice. */
 export async function sendImportNotifications(
   context: ImportContext,
-  committedImport: CommittedImport,
+  isImportComplete: boolean,
+  onError: (error: unknown) => void,
 ): Promise<void> {
-  if (committedImport.newWorkoutIds.length === 0) return;
-  const today = getDeviceDate(context.services.clock.getCurrentTime());
-  const notifications = await context.database
-    .read((orm) => readNotifications(orm, committedImport, today))
-    .catch(() => []);
-  for (const notification of notifications) {
-    await settlePlatformCall(sendNotification(context, notification));
+  const { database, initialSettings, outcome } = context;
+  const isSummarized = outcome.isBackfill && initialSettings.isBackfillSummarized;
+  if (outcome.newWorkouts.length === 0 || isSummarized || context.isCancelled()) return;
+  try {
+    const notifications = await database.read((orm) => readNotifications(orm, context));
+    for (const notification of notifications) {
+      await withTimeout(sendNotification(context, notification), PLATFORM_CALL_TIMEOUT_MS).catch(
+        onError,
+      );
+    }
+    const hasSummary = notifications.some(({ workoutId }) => workoutId === null);
+    if (hasSummary && outcome.isBackfill && !isImportComplete) {
+      await database.write((orm) => upsertSettings(orm, { isBackfillSummarized: true }));
+    }
+  } catch (error) {
+    onError(error);
   }
 }

@@ -17,11 +17,22 @@ export function getRecordIds({ records }) {
   return records.map(({ uuid }) => uuid).sort();
 }
 
+/** Returns the listed records with their heart rate and energy. */
+export async function readDetailedRecords(source, anchor) {
+  const query = await source.queryWorkouts(anchor);
+  const records = [];
+  for (const record of query.records) {
+    const heartRateSamples = await query.readHeartRate(record);
+    records.push({ ...record, heartRateSamples, ...(await query.readEnergy?.(record)) });
+  }
+  return records;
+}
+
 async function connectSource(store, createSource) {
   const clock = { time: NOW, getCurrentTime: () => new Date(clock.time) };
-  const source = createSource(store.library, clock);
+  const source = createSource(store.library, clock, store.appState);
   await source.requestPermission();
-  const readFirstRecord = async () => (await source.queryWorkouts(null)).records[0];
+  const readFirstRecord = async () => (await readDetailedRecords(source, null))[0];
   return { store, source, clock, readFirstRecord };
 }
 

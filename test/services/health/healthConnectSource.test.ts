@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { PermissionDenied } from '@/services/health/types';
+import { PermissionDenied, ReadDeferred } from '@/services/health/types';
 
 import {
   connectHealthConnect,
@@ -71,14 +71,14 @@ describe('access', () => {
     expect(names).not.toContain('requestPermission');
   });
 
-  it('does not report a missing background permission as a denial', async () => {
+  it('defers a background read without the background permission, and uses no quota', async () => {
     const { store, source } = await connectHealthConnect();
-    store.state.isInBackground = true;
+    expect(await source.hasBackgroundAccess()).toBe(true);
+    store.setAppState('background');
     store.state.grantedTypes.delete('BackgroundAccessPermission');
-    await expect(source.queryWorkouts(null)).rejects.toMatchObject({
-      name: 'Error',
-      code: 'PERMISSION_ERROR',
-    });
+    expect(await source.hasBackgroundAccess()).toBe(false);
+    await expect(source.queryWorkouts(null)).rejects.toThrow(ReadDeferred);
+    expect(store.getCallNames()).not.toContain('getChanges');
   });
 
   it('rejects a quota error without a backfill', async () => {
@@ -153,6 +153,7 @@ describe('records that fail native validation', () => {
     store.state.invalidRecordIds.add('invalid');
     const result = await source.queryWorkouts(nextAnchor);
     expect(getRecordIds(result)).toEqual(['a', 'b']);
+    expect(result.malformedCount).toBe(1);
     expect(getRecordIds(await source.queryWorkouts(result.nextAnchor))).toEqual([]);
   });
 
@@ -173,6 +174,19 @@ describe('records that fail native validation', () => {
     store.state.invalidRecordIds.add(store.addHeartRate(createSamples(START, [1, 2], 0)));
     expect(await readFirstRecord()).toMatchObject({ heartRateSamples: [], totalEnergyBurned: 300 });
   });
+});
+
+it.each([
+  [-60, 1],
+  [-61, 2],
+  [-24 * 60, 2],
+])('finds a heart-rate series that begins at minute %i in %i read(s)', async (firstMinute, expectedCount) => {
+  const { store, readFirstRecord } = await connectHealthConnect();
+  store.addWorkout({ id: 'a', start: START });
+  store.addHeartRate(createSamples(START, [firstMinute, 5, 10, 90], 150));
+  expect((await readFirstRecord()).heartRateSamples).toEqual(createSamples(START, [5, 10], 150));
+  const reads = store.getCallArguments('readRecords').filter(([type]) => type === 'HeartRate');
+  expect(reads).toHaveLength(expectedCount);
 });
 
 describe('session times', () => {

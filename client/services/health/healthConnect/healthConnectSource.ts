@@ -1,66 +1,72 @@
-import type { SdkAvailabilityStatus } from 'react-native-health-connect';
+import type { HealthRecord } from '@/domain/import/healthRecord';
+import { requireValue } from '@/domain/requireValue';
 
 import type { Clock } from '../../clock/types';
-import { collectRecords } from '../collectRecords';
-import { withStoreTimeout } from '../storeTimeout';
+import { mapRecords } from '../mapRecords';
 import type { HealthSource } from '../types';
+import { getAvailability, initializeClient } from './availability';
 import { hasErrorCode, type HealthConnectLibrary } from './library';
 import { mapSession } from './mapSession';
 import { getReadableTypes, requestReadAccess, requireReadAccess } from './permissions';
-import { canReadDetails, readSessionDetails } from './readSessionDetails';
+import { readInForeground, type AppStateSource } from './readInForeground';
+import { readEnergy, readHeartRate, type DetailQuery } from './readSessionDetails';
 import { readSessions } from './readSessions';
 
-type SdkStatus = typeof SdkAvailabilityStatus;
-
-const STATUS_UPDATE_REQUIRED: SdkStatus['SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED'] = 2;
-const STATUS_AVAILABLE: SdkStatus['SDK_AVAILABLE'] = 3;
+const BACKGROUND_PERMISSION = 'BackgroundAccessPermission';
 
 export function createHealthConnectSource(
   library: HealthConnectLibrary,
   clock: Clock,
+  appState: AppStateSource,
 ): HealthSource {
   return {
     displayName: 'Health Connect',
     reportsDenial: true,
-
-    async getAvailability() {
-      const status = await withStoreTimeout(library.getSdkStatus());
-      if (status === STATUS_AVAILABLE) return 'available';
-      return status === STATUS_UPDATE_REQUIRED ? 'update-required' : 'unavailable';
-    },
+    getAvailability: () => getAvailability(library),
 
     async requestPermission() {
-      await withStoreTimeout(library.initialize());
+      await initializeClient(library);
       return requestReadAccess(library);
     },
 
     async hasBackgroundAccess() {
-      await withStoreTimeout(library.initialize());
-      return (await getReadableTypes(library)).has('BackgroundAccessPermission');
+      await initializeClient(library);
+      return (await getReadableTypes(library)).has(BACKGROUND_PERMISSION);
     },
 
-    async queryWorkouts(anchor, onProgress) {
-      await withStoreTimeout(library.initialize());
+    async queryWorkouts(anchor, options = {}) {
+      await initializeClient(library);
       const readableTypes = await requireReadAccess(library);
-      try {
-        const { sessions, nextAnchor } = await readSessions(
-          library,
-          anchor,
-          clock.getCurrentTime(),
-        );
-        const records = await collectRecords(sessions, {
-          mapWorkout: mapSession,
-          readDetails: (session) => readSessionDetails({ library, readableTypes, session }),
-          now: clock.getCurrentTime(),
-          // Without detail reads all records convert in one task; reports would only add renders.
-          onProgress: canReadDetails(readableTypes) ? onProgress : undefined,
-        });
-        return { records, nextAnchor };
-      } catch (error) {
-        // A background read without the background permission has the same code as a revocation.
-        if (hasErrorCode(error, 'PERMISSION_ERROR')) await requireReadAccess(library);
-        throw error;
+
+      async function runRead<T>(startRead: () => Promise<T>): Promise<T> {
+        try {
+          return await (readableTypes.has(BACKGROUND_PERMISSION)
+            ? startRead()
+            : readInForeground(appState, startRead));
+        } catch (error) {
+          // A revoked optional permission has the same code as a revoked session permission.
+          if (hasErrorCode(error, 'PERMISSION_ERROR')) await requireReadAccess(library);
+          throw error;
+        }
       }
+
+      const { sessions, invalidCount, ...changes } = await runRead(() =>
+        readSessions(library, anchor, clock.getCurrentTime(), options),
+      );
+      const { records, malformedCount } = mapRecords(sessions, mapSession);
+      const sessionsById = new Map(sessions.map((session) => [session.metadata?.id, session]));
+      const createDetailQuery = ({ uuid }: HealthRecord): DetailQuery => ({
+        library,
+        readableTypes,
+        session: requireValue(sessionsById.get(uuid), `session ${uuid}`),
+      });
+      return {
+        ...changes,
+        records,
+        malformedCount: malformedCount + invalidCount,
+        readHeartRate: (record) => runRead(() => readHeartRate(createDetailQuery(record))),
+        readEnergy: (record) => runRead(() => readEnergy(createDetailQuery(record))),
+      };
     },
 
     // Health Connect has no observer API; the periodic task polls it.

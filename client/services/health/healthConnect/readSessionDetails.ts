@@ -1,9 +1,9 @@
 import type { RecordResult, RecordType } from 'react-native-health-connect';
 
-import { MS_PER_MINUTE } from '@/domain/calendar/dates';
+import { MS_PER_DAY, MS_PER_MINUTE } from '@/domain/calendar/dates';
+import type { RecordEnergy } from '@/domain/import/healthRecord';
 import type { HeartRateSample } from '@/domain/scoring/heartRate';
 
-import type { RecordDetails } from '../collectRecords';
 import { selectHeartRateSeries } from '../heartRateSeries';
 import { hasErrorCode, type ExerciseSession, type HealthConnectLibrary } from './library';
 import type { ReadableTypes } from './permissions';
@@ -11,14 +11,14 @@ import { readAllPages } from './readAllPages';
 import { ENERGY_EDGE_TOLERANCE_MS, sumSessionEnergy } from './sessionEnergy';
 import { parseInterval } from './sessionTime';
 
-interface DetailQuery {
+export interface DetailQuery {
   library: HealthConnectLibrary;
   readableTypes: ReadableTypes;
   session: ExerciseSession;
 }
 
-/** A series that began this long before a session is still found. */
-const HEART_RATE_LOOKBACK_MS = 60 * MS_PER_MINUTE;
+/** Tried in order until one gives samples. Some apps write a whole day as one series. */
+const HEART_RATE_LOOKBACKS_MS = [60 * MS_PER_MINUTE, MS_PER_DAY];
 
 /** In order of preference. */
 const ENERGY_TYPES = [
@@ -45,40 +45,35 @@ async function readDetailRecords<Type extends RecordType>(
   }
 }
 
-async function readHeartRate(query: DetailQuery): Promise<HeartRateSample[]> {
-  const records = await readDetailRecords(query, 'HeartRate', HEART_RATE_LOOKBACK_MS);
-  return selectHeartRateSeries(
-    records.flatMap(({ samples, metadata }) =>
-      samples.map(({ time, beatsPerMinute }) => ({
-        sourceId: metadata?.dataOrigin,
-        timeMs: Date.parse(time),
-        bpm: beatsPerMinute,
-      })),
-    ),
-    parseInterval(query.session),
-    query.session.metadata?.dataOrigin,
-  );
+export async function readHeartRate(query: DetailQuery): Promise<HeartRateSample[]> {
+  const interval = parseInterval(query.session);
+  for (const lookbackMs of HEART_RATE_LOOKBACKS_MS) {
+    const records = await readDetailRecords(query, 'HeartRate', lookbackMs);
+    const samples = records
+      .filter(({ endTime }) => Date.parse(endTime) >= interval.startMs)
+      .flatMap((record) =>
+        record.samples.map(({ time, beatsPerMinute }) => ({
+          sourceId: record.metadata?.dataOrigin,
+          timeMs: Date.parse(time),
+          bpm: beatsPerMinute,
+        })),
+      );
+    const series = selectHeartRateSeries(samples, interval, query.session.metadata?.dataOrigin);
+    if (series.length > 0) return series;
+  }
+  return [];
 }
 
 /** Reads raw records, because the aggregate substitutes a basal estimate where there are none. */
-async function readEnergy(query: DetailQuery): Promise<RecordDetails> {
-  const origin = query.session.metadata?.dataOrigin;
-  if (!origin) return {};
+export async function readEnergy(query: DetailQuery): Promise<RecordEnergy | null> {
+  const sourceId = query.session.metadata?.dataOrigin;
+  if (!sourceId) return null;
   for (const { recordType, energyKind } of ENERGY_TYPES) {
-    const records = await readDetailRecords(query, recordType, ENERGY_EDGE_TOLERANCE_MS, [origin]);
+    const records = await readDetailRecords(query, recordType, ENERGY_EDGE_TOLERANCE_MS, [
+      sourceId,
+    ]);
     const totalEnergyBurned = sumSessionEnergy(query.session, records);
     if (totalEnergyBurned !== null) return { totalEnergyBurned, energyKind };
   }
-  return {};
-}
-
-export function canReadDetails(readableTypes: ReadableTypes): boolean {
-  return (
-    readableTypes.has('HeartRate') ||
-    ENERGY_TYPES.some(({ recordType }) => readableTypes.has(recordType))
-  );
-}
-
-export async function readSessionDetails(query: DetailQuery): Promise<RecordDetails> {
-  return { heartRateSamples: await readHeartRate(query), ...(await readEnergy(query)) };
+  return null;
 }

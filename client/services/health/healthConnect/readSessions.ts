@@ -1,17 +1,17 @@
 import type { GetChangesResults } from 'react-native-health-connect';
 
-import { createBackfillScope, formatAnchor, parseAnchor } from '../queryScope';
+import { createBackfillScope, formatAnchor, getListStartMs, parseAnchor } from '../queryScope';
 import { withStoreTimeout } from '../storeTimeout';
-import { hasErrorCode, type ExerciseSession, type HealthConnectLibrary } from './library';
-import { readSessionsSince } from './readSessionsSince';
+import type { DetailReader, QueryOptions, WorkoutQueryResult } from '../types';
+import { hasErrorCode, type HealthConnectLibrary } from './library';
+import { readSessionsSince, type SessionRange } from './readSessionsSince';
 
-interface SessionBatch {
-  sessions: ExerciseSession[];
-  nextAnchor: string;
-}
+type SessionListing = SessionRange &
+  Omit<WorkoutQueryResult, keyof DetailReader | 'records' | 'malformedCount'>;
 
 interface SessionChanges {
-  upsertedSessions: ExerciseSession[];
+  startMsByUpsertedId: Map<string, number>;
+  deletedIds: Set<string>;
   nextToken: string;
 }
 
@@ -28,15 +28,22 @@ async function readChanges(
   library: HealthConnectLibrary,
   token: string,
 ): Promise<SessionChanges | null> {
-  const changes: SessionChanges = { upsertedSessions: [], nextToken: token };
+  const changes: SessionChanges = {
+    startMsByUpsertedId: new Map(),
+    deletedIds: new Set(),
+    nextToken: token,
+  };
   try {
     let page: GetChangesResults;
     do {
       page = await readChangesPage(library, changes.nextToken);
       if (page.changesTokenExpired) return null;
       for (const { record } of page.upsertionChanges) {
-        if (record.recordType === 'ExerciseSession') changes.upsertedSessions.push(record);
+        if (record.recordType === 'ExerciseSession' && record.metadata?.id) {
+          changes.startMsByUpsertedId.set(record.metadata.id, Date.parse(record.startTime));
+        }
       }
+      for (const { recordId } of page.deletionChanges) changes.deletedIds.add(recordId);
       changes.nextToken = page.nextChangesToken;
     } while (page.hasMore);
     return changes;
@@ -48,12 +55,16 @@ async function readChanges(
   }
 }
 
-async function readBackfill(library: HealthConnectLibrary, now: Date): Promise<SessionBatch> {
+async function readBackfill(library: HealthConnectLibrary, now: Date): Promise<SessionListing> {
   const scope = createBackfillScope(now);
   // The token comes first, so that it covers a session written during the read.
   const { nextChangesToken } = await readChangesPage(library);
   return {
-    sessions: await readSessionsSince(library, scope.historyStartMs, now),
+    ...(await readSessionsSince(library, scope.historyStartMs, now)),
+    changedIds: new Set(),
+    deletedIds: new Set(),
+    isBackfill: true,
+    historyStartMs: scope.historyStartMs,
     nextAnchor: formatAnchor(scope, nextChangesToken),
   };
 }
@@ -62,24 +73,31 @@ export async function readSessions(
   library: HealthConnectLibrary,
   anchor: string | null,
   now: Date,
-): Promise<SessionBatch> {
+  options: QueryOptions,
+): Promise<SessionListing> {
   const scope = parseAnchor(anchor, now);
   const changes = scope.cursor === null ? null : await readChanges(library, scope.cursor);
   if (!changes) return readBackfill(library, now);
 
   // The library loses the order of upserts and deletions, so the changes only select sessions.
   // Their content, and whether they still exist, come from a read of the store.
-  const changedIds = new Set(changes.upsertedSessions.map(({ metadata }) => metadata?.id));
-  const earliestStartMs = changes.upsertedSessions
-    .map(({ startTime }) => Date.parse(startTime))
+  const { startMsByUpsertedId, deletedIds, nextToken } = changes;
+  const listStartMs = getListStartMs(now, options, deletedIds.size);
+  const earliestStartMs = [...startMsByUpsertedId.values()]
     .filter((startMs) => startMs >= scope.historyStartMs)
-    .reduce((earliestMs, startMs) => Math.min(earliestMs, startMs), scope.rereadStartMs);
-  const sessions = await readSessionsSince(library, earliestStartMs, now);
+    .reduce((earliestMs, startMs) => Math.min(earliestMs, startMs), listStartMs);
+  const { sessions, invalidCount } = await readSessionsSince(library, earliestStartMs, now);
+  const existingIds = new Set(sessions.map(({ metadata }) => metadata?.id));
   return {
     sessions: sessions.filter(
       ({ metadata, startTime }) =>
-        changedIds.has(metadata?.id) || Date.parse(startTime) >= scope.rereadStartMs,
+        startMsByUpsertedId.has(metadata?.id ?? '') || Date.parse(startTime) >= listStartMs,
     ),
-    nextAnchor: formatAnchor(scope, changes.nextToken),
+    invalidCount,
+    changedIds: new Set(startMsByUpsertedId.keys()),
+    deletedIds: new Set([...deletedIds].filter((id) => !existingIds.has(id))),
+    isBackfill: false,
+    historyStartMs: scope.historyStartMs,
+    nextAnchor: formatAnchor(scope, nextToken),
   };
 }

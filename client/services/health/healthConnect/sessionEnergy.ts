@@ -8,7 +8,7 @@ import { getActiveMs, parseInterval } from './sessionTime';
 
 type EnergyRecord = RecordResult<'TotalCaloriesBurned' | 'ActiveCaloriesBurned'>;
 
-/** Admits per-minute records at the edges of a session, but not hourly or daily totals. */
+/** Includes per-minute records at the edges of a session, but not hourly or daily totals. */
 export const ENERGY_EDGE_TOLERANCE_MS = MS_PER_MINUTE;
 /** With less of the active time covered, the sum would understate the workout. */
 const MIN_COVERAGE_FRACTION = 0.9;

@@ -1,10 +1,8 @@
 import type { Clock } from '../../clock/types';
-import { collectRecords } from '../collectRecords';
 import type { HealthSource } from '../types';
 import { assertAccessRequested, requestReadAccess } from './authorization';
 import { createBackgroundDelivery } from './backgroundDelivery';
 import type { HealthKitLibrary } from './library';
-import { mapWorkout } from './mapWorkout';
 import { readHeartRate } from './readHeartRate';
 import { readWorkouts } from './readWorkouts';
 
@@ -17,23 +15,12 @@ export function createHealthKitSource(library: HealthKitLibrary, clock: Clock): 
     // HealthKit has no separate permission for background reads.
     hasBackgroundAccess: async () => true,
 
-    async queryWorkouts(anchor, onProgress) {
+    async queryWorkouts(anchor, options = {}) {
       await assertAccessRequested(library);
-      const { proxies, nextAnchor } = await readWorkouts(library, anchor, clock.getCurrentTime());
-      try {
-        const workoutsByUuid = new Map(proxies.map((proxy) => [proxy.uuid, proxy]));
-        const records = await collectRecords([...workoutsByUuid.values()], {
-          mapWorkout,
-          readDetails: async (workout) => ({
-            heartRateSamples: await readHeartRate(library, workout),
-          }),
-          now: clock.getCurrentTime(),
-          onProgress,
-        });
-        return { records, nextAnchor };
-      } finally {
-        for (const proxy of proxies) proxy.dispose();
-      }
+      return {
+        ...(await readWorkouts(library, anchor, clock.getCurrentTime(), options)),
+        readHeartRate: (record) => readHeartRate(library, record),
+      };
     },
 
     ...createBackgroundDelivery(library),

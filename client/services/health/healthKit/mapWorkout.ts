@@ -2,16 +2,23 @@ import type { WorkoutSampleTyped } from '@kingstinct/react-native-healthkit';
 
 import { formatStartAtOffset } from '@/domain/calendar/dates';
 import type { HealthRecord } from '@/domain/import/healthRecord';
+import type { EnergyKind } from '@/domain/scoring/met';
 
 import { mapHealthKitType } from './activityTypes';
 import { getTimeZoneOffsetMinutes } from './timeZoneOffset';
 
-/** HealthKit defines workout energy as active energy, but some other apps write the total. */
-const ACTIVE_ENERGY_SOURCE_PREFIX = 'com.apple.';
+/** HealthKit defines workout energy as active energy, but some phone apps write the total. */
+function getEnergyKind({ source, productType }: WorkoutSampleTyped['sourceRevision']): EnergyKind {
+  return source.bundleIdentifier.startsWith('com.apple.') || productType?.startsWith('Watch')
+    ? 'active'
+    : 'total';
+}
 
 function formatStartDate(start: Date, timeZone: string | undefined): string {
-  const offsetMin = timeZone ? getTimeZoneOffsetMinutes(timeZone, start) : null;
-  return offsetMin === null ? start.toISOString() : formatStartAtOffset(start.getTime(), offsetMin);
+  const offsetMinutes = timeZone ? getTimeZoneOffsetMinutes(timeZone, start) : null;
+  return offsetMinutes === null
+    ? start.toISOString()
+    : formatStartAtOffset(start.getTime(), offsetMinutes);
 }
 
 /** Returns the record without heart rate, which HealthKit stores separately. */
@@ -26,7 +33,7 @@ export function mapWorkout(workout: WorkoutSampleTyped): HealthRecord {
     // `duration` is in seconds and excludes pauses.
     activeDurationMin: workout.duration.quantity / 60,
     totalEnergyBurned: workout.totalEnergyBurned?.quantity || null,
-    energyKind: bundleIdentifier.startsWith(ACTIVE_ENERGY_SOURCE_PREFIX) ? 'active' : 'total',
+    energyKind: getEnergyKind(workout.sourceRevision),
     heartRateSamples: [],
     sourceId: bundleIdentifier,
     sourceName: name,

@@ -1,17 +1,18 @@
-import type { WorkoutSampleTyped } from '@kingstinct/react-native-healthkit';
-
+import type { HealthRecord } from '@/domain/import/healthRecord';
 import type { HeartRateSample } from '@/domain/scoring/heartRate';
 
 import { selectHeartRateSeries } from '../heartRateSeries';
-import { withStoreTimeout } from '../storeTimeout';
 import { HEART_RATE_TYPE, NO_LIMIT, type HealthKitLibrary } from './library';
+import { runQuery } from './runQuery';
 
 /** Queries by time, because a source need not associate its samples with the workout. */
 export async function readHeartRate(
   library: HealthKitLibrary,
-  { startDate, endDate, sourceRevision }: WorkoutSampleTyped,
+  record: HealthRecord,
 ): Promise<HeartRateSample[]> {
-  const samples = await withStoreTimeout(
+  const startDate = new Date(record.startDate);
+  const endDate = new Date(record.endDate);
+  const samples = await runQuery(() =>
     library.queryQuantitySamples(HEART_RATE_TYPE, {
       limit: NO_LIMIT,
       unit: 'count/min',
@@ -25,6 +26,6 @@ export async function readHeartRate(
       bpm: sample.quantity,
     })),
     { startMs: startDate.getTime(), endMs: endDate.getTime() },
-    sourceRevision.source.bundleIdentifier,
+    record.sourceId,
   );
 }

@@ -5,10 +5,12 @@ import type {
   RecordType,
 } from 'react-native-health-connect';
 
+import { getOffsetMinutes } from '@/domain/calendar/dates';
 import type {
   ExerciseSession,
   HealthConnectLibrary,
 } from '@/services/health/healthConnect/library';
+import type { AppStateSource } from '@/services/health/healthConnect/readInForeground';
 
 import { createCallInterceptor } from './callInterceptor';
 import {
@@ -29,6 +31,9 @@ interface EnergyInput {
   sourceId?: string;
 }
 
+const EXERCISE_TYPES = { running: 56, walking: 79, cycling: 8, strength: 70 };
+const DETAIL_TYPES = ['HeartRate', 'TotalCaloriesBurned', 'ActiveCaloriesBurned'];
+
 export function createNativeError(code: string, message: string) {
   return Object.assign(new Error(message), { code });
 }
@@ -40,6 +45,12 @@ export function createFakeHealthConnect() {
     sdkStatus: 3,
     isInitialized: false,
     isInBackground: false,
+    /** Early Android 14 answers a background read without permission with no records. */
+    isBackgroundReadEmpty: false,
+    /** The number of reads left. */
+    readQuota: Infinity,
+    /** Without the history permission, records that began earlier are omitted silently. */
+    historyLimitMs: -Infinity,
     grantedTypes: new Set<string>(),
     /** The types that the user leaves off in the permission prompt. */
     refusedTypes: new Set<string>(),
@@ -62,11 +73,20 @@ export function createFakeHealthConnect() {
     }
   }
 
+  function isBackgroundBlocked() {
+    return state.isInBackground && !state.grantedTypes.has('BackgroundAccessPermission');
+  }
+
   function assertReadable(recordType: RecordType) {
-    const isBlocked = state.isInBackground && !state.grantedTypes.has('BackgroundAccessPermission');
-    if (isBlocked || !state.grantedTypes.has(recordType)) {
+    if ((isBackgroundBlocked() && !state.isBackgroundReadEmpty) || !state.grantedTypes.has(recordType)) {
       throw createNativeError('PERMISSION_ERROR', `Caller may not read ${recordType}`);
     }
+    if (state.readQuota-- <= 0) throw createNativeError('UNDERLYING_ERROR', 'API call quota exceeded');
+  }
+
+  function isVisible({ startTime }: StoredRecord) {
+    const hasHistoryAccess = state.grantedTypes.has('ReadHealthDataHistory');
+    return !isBackgroundBlocked() && (hasHistoryAccess || Date.parse(startTime) >= state.historyLimitMs);
   }
 
   function assertValid(records: StoredRecord[]) {
@@ -158,7 +178,7 @@ export function createFakeHealthConnect() {
         throw createNativeError('ARGUMENT_VALIDATION_ERROR', 'end time needs be after start time');
       }
       const matches = [...recordsById.values()]
-        .filter((record) => record.recordType === recordType)
+        .filter((record) => record.recordType === recordType && isVisible(record))
         .filter(
           ({ startTime }) => Date.parse(startTime) >= startMs && Date.parse(startTime) < endMs,
         )
@@ -190,7 +210,7 @@ export function createFakeHealthConnect() {
         .filter(({ recordType }) => token.recordTypes.includes(recordType));
       const page = changes.slice(0, state.pageSize);
       const nextChange = changes[state.pageSize];
-      const upsertedRecords = page.flatMap(({ record }) => record ?? []);
+      const upsertedRecords = page.flatMap(({ record }) => record ?? []).filter(isVisible);
       assertValid(upsertedRecords);
       return {
         upsertionChanges: upsertedRecords.map((record) => ({ record })),
@@ -205,14 +225,26 @@ export function createFakeHealthConnect() {
     },
   };
 
+  const appStateListeners = new Set<(appState: string) => void>();
+  const appState: AppStateSource = {
+    get currentState() {
+      return state.isInBackground ? 'background' : 'active';
+    },
+    addEventListener(_, listener) {
+      appStateListeners.add(listener);
+      return { remove: () => appStateListeners.delete(listener) };
+    },
+  };
+
   return {
     library,
+    appState,
     state,
     ...controls,
     addEnergy,
 
     addWorkout(input: WorkoutInput, overrides: Partial<ExerciseSession> = {}) {
-      const { id, start, elapsedMin, pausedMin, energyKcal, sourceId } =
+      const { id, activityType, start, utcOffset, energyKind, elapsedMin, pausedMin, energyKcal, sourceId } =
         applyWorkoutDefaults(input);
       const pause = {
         startTime: addMinutes(start, (elapsedMin - pausedMin) / 2),
@@ -223,12 +255,34 @@ export function createFakeHealthConnect() {
       const session = {
         startTime: start,
         endTime: addMinutes(start, elapsedMin),
-        exerciseType: 56,
+        exerciseType: EXERCISE_TYPES[activityType],
+        ...(utcOffset && { startZoneOffset: { id: utcOffset, totalSeconds: getOffsetMinutes(`T${utcOffset}`) * 60 } }),
         segments: pausedMin > 0 ? [pause] : [],
         ...overrides,
       };
       upsertRecord({ recordType: 'ExerciseSession', ...session }, sourceId, id);
-      if (energyKcal !== undefined) addEnergy({ start, elapsedMin, energyKcal, sourceId });
+      const recordType = energyKind === 'active' ? 'ActiveCaloriesBurned' : 'TotalCaloriesBurned';
+      if (energyKcal !== undefined) addEnergy({ start, elapsedMin, energyKcal, recordType, sourceId });
+    },
+
+    /** A source updates a session under its id. */
+    correctWorkout(input: WorkoutInput) {
+      this.addWorkout(input);
+    },
+
+    setHistoryLimit(time: string | null) {
+      if (time === null) return void state.grantedTypes.add('ReadHealthDataHistory');
+      state.grantedTypes.delete('ReadHealthDataHistory');
+      state.historyLimitMs = Date.parse(time);
+    },
+
+    setDetailAccess(isGranted: boolean) {
+      for (const recordType of DETAIL_TYPES) state.grantedTypes[isGranted ? 'add' : 'delete'](recordType);
+    },
+
+    setAppState(nextState: 'active' | 'background') {
+      state.isInBackground = nextState === 'background';
+      appStateListeners.forEach((listener) => listener(nextState));
     },
 
     deleteWorkout(id: string) {

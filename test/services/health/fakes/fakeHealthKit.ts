@@ -18,9 +18,11 @@ import {
 } from './workoutInput';
 
 const WORKOUT_TYPE = 'HKWorkoutTypeIdentifier';
+const ENERGY_TYPE = 'HKQuantityTypeIdentifierActiveEnergyBurned';
+const ACTIVITY_TYPES = { running: 37, walking: 52, cycling: 13, strength: 50 };
 
-function createSourceRevision(bundleIdentifier: string) {
-  return { source: { name: 'Example Watch', bundleIdentifier }, operatingSystemVersion: '26.0.0' };
+function createSourceRevision(bundleIdentifier: string, productType = 'iPhone17,1') {
+  return { source: { name: 'Example Watch', bundleIdentifier }, operatingSystemVersion: '26.0.0', productType };
 }
 
 function matchesDateFilter(sample: { startDate: Date; endDate: Date }, filter: DateFilter = {}) {
@@ -46,11 +48,16 @@ export function createFakeHealthKit() {
     isLocked: false,
     isRequested: false,
     isReadAllowed: true,
+    /** The quantity types that the user leaves off. */
+    refusedTypes: new Set<string>(),
+    /** The limited history of iOS 27. Older samples are omitted, and an anchor passes them. */
+    earliestReadableDate: new Date(0),
     isObserverConfigured: false,
     isDeliveryEnabled: false,
     openProxyCount: 0,
   };
   const entriesByUuid = new Map<string, { sequence: number; workout: WorkoutSampleTyped }>();
+  const deletions: { sequence: number; uuid: string }[] = [];
   const heartRateSamples: { startDate: Date; endDate: Date; bpm: number; sourceId: string }[] = [];
   let lastSequence = 0;
   let changeCallback: ((args: OnChangeCallbackArgs) => void) | null = null;
@@ -67,6 +74,16 @@ export function createFakeHealthKit() {
       );
     }
     return state.isReadAllowed ? [...samples] : [];
+  }
+
+  function readWorkouts(filter: DateFilter | undefined, anchorSequence = 0) {
+    return readProtected(entriesByUuid.values())
+      .filter(({ sequence }) => sequence > anchorSequence)
+      .map(({ workout }) =>
+        state.refusedTypes.has(ENERGY_TYPE) ? { ...workout, totalEnergyBurned: undefined } : workout,
+      )
+      .filter((workout) => workout.startDate >= state.earliestReadableDate)
+      .filter((workout) => matchesDateFilter(workout, filter));
   }
 
   /** Like a Nitro object, it has no own properties, and its getters throw after `dispose`. */
@@ -117,22 +134,17 @@ export function createFakeHealthKit() {
     async queryWorkoutSamplesWithAnchor(options) {
       await interceptCall('queryWorkoutSamplesWithAnchor', options);
       const anchorSequence = decodeAnchor(options.anchor);
-      const workouts = readProtected(entriesByUuid.values())
-        .filter(({ sequence }) => sequence > anchorSequence)
-        .map(({ workout }) => workout)
-        .filter((workout) => matchesDateFilter(workout, options.filter?.date));
+      const workouts = readWorkouts(options.filter?.date, anchorSequence);
       return {
         workouts: applyLimit(workouts, options.limit).map(createProxy),
-        deletedSamples: [],
+        deletedSamples: readProtected(deletions).filter(({ sequence }) => sequence > anchorSequence).map(({ uuid }) => ({ uuid })),
         newAnchor: Buffer.from(`sequence ${lastSequence}`).toString('base64'),
       };
     },
 
     async queryWorkoutSamples(options) {
       await interceptCall('queryWorkoutSamples', options);
-      const workouts = readProtected(entriesByUuid.values())
-        .map(({ workout }) => workout)
-        .filter((workout) => matchesDateFilter(workout, options.filter?.date));
+      const workouts = readWorkouts(options.filter?.date);
       return applyLimit(sortByStart(workouts, options.ascending), options.limit).map(createProxy);
     },
 
@@ -140,7 +152,7 @@ export function createFakeHealthKit() {
       await interceptCall('queryQuantitySamples', identifier, options);
       const unit: string = options.unit ?? 'count/s';
       const samples = readProtected(heartRateSamples).filter((sample) =>
-        matchesDateFilter(sample, options.filter?.date),
+        !state.refusedTypes.has(identifier) && matchesDateFilter(sample, options.filter?.date),
       );
       return applyLimit(sortByStart(samples, options.ascending), options.limit).map(
         ({ startDate, endDate, bpm, sourceId }) =>
@@ -197,7 +209,7 @@ export function createFakeHealthKit() {
     ...controls,
 
     addWorkout(input: WorkoutInput, overrides: Partial<WorkoutSampleTyped> = {}) {
-      const { id, start, elapsedMin, pausedMin, energyKcal, sourceId } =
+      const { id, activityType, start, utcOffset, energyKind, elapsedMin, pausedMin, energyKcal, sourceId } =
         applyWorkoutDefaults(input);
       const workout: WorkoutSampleTyped = {
         uuid: id,
@@ -207,15 +219,15 @@ export function createFakeHealthKit() {
           isMinimumDurationRestricted: false,
           isMaximumDurationRestricted: false,
         },
-        workoutActivityType: 37,
+        workoutActivityType: ACTIVITY_TYPES[activityType],
         startDate: new Date(start),
         endDate: new Date(addMinutes(start, elapsedMin)),
         hasUndeterminedDuration: false,
         duration: { quantity: (elapsedMin - pausedMin) * 60, unit: 's' },
         totalEnergyBurned:
           energyKcal === undefined ? undefined : { quantity: energyKcal, unit: 'kcal' },
-        sourceRevision: createSourceRevision(sourceId),
-        metadata: {},
+        sourceRevision: createSourceRevision(sourceId, energyKind === 'active' ? 'Watch7,2' : undefined),
+        metadata: utcOffset ? { HKTimeZone: `GMT${utcOffset.replace(':', '')}` } : {},
         ...overrides,
       };
       entriesByUuid.set(id, { sequence: ++lastSequence, workout });
@@ -224,8 +236,22 @@ export function createFakeHealthKit() {
 
     deleteWorkout(id: string) {
       entriesByUuid.delete(id);
-      lastSequence += 1;
+      deletions.push({ sequence: ++lastSequence, uuid: id });
       emitChange();
+    },
+
+    /** Samples are immutable, so a source corrects one by replacing it under a new id. */
+    correctWorkout(input: WorkoutInput) {
+      this.deleteWorkout(input.id);
+      this.addWorkout({ ...input, id: `${input.id}-corrected` });
+    },
+
+    setHistoryLimit(time: string | null) {
+      state.earliestReadableDate = new Date(time ?? 0);
+    },
+
+    setDetailAccess(isGranted: boolean) {
+      state.refusedTypes = new Set(isGranted ? [] : [ENERGY_TYPE, 'HKQuantityTypeIdentifierHeartRate']);
     },
 
     addHeartRate(samples: SampleInput[], sourceId = DEFAULT_SOURCE_ID) {

@@ -1,12 +1,17 @@
-/** A workout in the form that both fake libraries accept. The type defaults to running. */
+/** A workout in the form that both fake libraries accept. */
 export interface WorkoutInput {
   id: string;
   /** ISO timestamp. */
   start: string;
+  activityType?: 'running' | 'walking' | 'cycling' | 'strength';
+  /** The workout's own UTC offset, such as "-06:00". */
+  utcOffset?: string;
   elapsedMin?: number;
   /** One pause, centred in the workout. */
   pausedMin?: number;
   energyKcal?: number;
+  /** 'active' is a recording by a third-party watch app on iOS. */
+  energyKind?: 'active' | 'total';
   sourceId?: string;
 }
 
@@ -18,7 +23,7 @@ export interface SampleInput {
 export const DEFAULT_SOURCE_ID = 'com.example.watch';
 
 export function applyWorkoutDefaults(input: WorkoutInput) {
-  return { elapsedMin: 30, pausedMin: 0, sourceId: DEFAULT_SOURCE_ID, ...input };
+  return { activityType: 'running' as const, elapsedMin: 30, pausedMin: 0, sourceId: DEFAULT_SOURCE_ID, ...input };
 }
 
 export function addMinutes(time: string, minutes: number) {
