@@ -9,7 +9,7 @@ import { requireValue } from '@/domain/requireValue';
 import type { DetailReader, WorkoutQueryResult } from '@/services/health/types';
 
 import { createPlanOptions, isImportStopped, type ImportContext } from './importContext';
-import { awaitSourceCall } from './importFailure';
+import { awaitSourceCall, SourceCallError } from './importFailure';
 import { RECORDS_PER_TASK, writeEntries } from './importRows';
 
 /** The records of one transaction. */
@@ -98,7 +98,7 @@ export async function importBatches(
     const entries: ImportEntry[] = [];
     // Reading is the slow part. It runs outside the transaction, so that it delays no save.
     await readBatch(startIndex, entries).catch(async (error: unknown) => {
-      await commitBatch(entries, false);
+      if (error instanceof SourceCallError) await commitBatch(entries, false);
       throw error;
     });
     const isLastBatch = startIndex + RECORDS_PER_BATCH >= reads.length;

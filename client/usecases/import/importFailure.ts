@@ -8,7 +8,7 @@ import type { ImportFailure } from './importQueue';
 export const SOURCE_CALL_TIMEOUT_MS = 60_000;
 
 /** Distinguishes a rejection by the health source from one by the database. */
-class SourceCallError extends Error {
+export class SourceCallError extends Error {
   override name = 'SourceCallError';
 }
 
@@ -28,6 +28,6 @@ export function classifyImportError(error: unknown): { failure: ImportFailure; c
   if (error instanceof SourceCallError) {
     return { failure: getSourceFailure(error.cause), cause: error.cause };
   }
-  const isKeyLocked = error instanceof DatabaseOpenError && error.reason === 'key-unavailable';
+  const isKeyLocked = error instanceof DatabaseOpenError && error.code === 'key-unavailable';
   return { failure: isKeyLocked ? 'deferred' : 'storage-error', cause: error };
 }

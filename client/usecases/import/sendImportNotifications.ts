@@ -16,8 +16,7 @@ import { requireValue } from '@/domain/requireValue';
 import { getWeekTarget } from '@/domain/week/weeklyTarget';
 import { filterByWeek, summarizeWeek, type SummaryWorkout } from '@/domain/week/weekSummary';
 import type { LocalNotification } from '@/services/notifier/types';
-import { withTimeout } from '@/services/timeout';
-import { PLATFORM_CALL_TIMEOUT_MS } from '@/usecases/platformCall';
+import { settlePlatformCall } from '@/usecases/platformCall';
 
 import type { ImportContext } from './importContext';
 
@@ -90,9 +89,8 @@ export async function sendImportNotifications(
   try {
     const notifications = await database.read((orm) => readNotifications(orm, context));
     for (const notification of notifications) {
-      await withTimeout(sendNotification(context, notification), PLATFORM_CALL_TIMEOUT_MS).catch(
-        onError,
-      );
+      const call = sendNotification(context, notification);
+      await settlePlatformCall(call, 'sendNotification', context.services.diagnostics);
     }
     const hasSummary = notifications.some(({ workoutId }) => workoutId === null);
     if (hasSummary && outcome.isBackfill && !isImportComplete) {

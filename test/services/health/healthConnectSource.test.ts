@@ -180,14 +180,17 @@ it.each([
   [-60, 1],
   [-61, 2],
   [-24 * 60, 2],
-])('finds a heart-rate series that begins at minute %i in %i read(s)', async (firstMinute, expectedCount) => {
-  const { store, readFirstRecord } = await connectHealthConnect();
-  store.addWorkout({ id: 'a', start: START });
-  store.addHeartRate(createSamples(START, [firstMinute, 5, 10, 90], 150));
-  expect((await readFirstRecord()).heartRateSamples).toEqual(createSamples(START, [5, 10], 150));
-  const reads = store.getCallArguments('readRecords').filter(([type]) => type === 'HeartRate');
-  expect(reads).toHaveLength(expectedCount);
-});
+])(
+  'finds a heart-rate series that begins at minute %i in %i read(s)',
+  async (firstMinute, expectedCount) => {
+    const { store, readFirstRecord } = await connectHealthConnect();
+    store.addWorkout({ id: 'a', start: START });
+    store.addHeartRate(createSamples(START, [firstMinute, 5, 10, 90], 150));
+    expect((await readFirstRecord()).heartRateSamples).toEqual(createSamples(START, [5, 10], 150));
+    const reads = store.getCallArguments('readRecords').filter(([type]) => type === 'HeartRate');
+    expect(reads).toHaveLength(expectedCount);
+  },
+);
 
 describe('session times', () => {
   it.each([

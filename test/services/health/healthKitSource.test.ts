@@ -5,7 +5,13 @@ import { STORE_TIMEOUT_MS } from '@/services/health/storeTimeout';
 import { PermissionDenied, ReadDeferred } from '@/services/health/types';
 import { TimeoutError } from '@/services/timeout';
 
-import { connectHealthKit, getRecordIds, getTimeDaysAgo, readDetailedRecords, START } from './connectedSources';
+import {
+  connectHealthKit,
+  getRecordIds,
+  getTimeDaysAgo,
+  readDetailedRecords,
+  START,
+} from './connectedSources';
 
 const createChangeCallback = () => vi.fn(async () => {});
 

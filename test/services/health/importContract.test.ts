@@ -1,43 +1,32 @@
 import { sql } from 'drizzle-orm/sql';
-import { describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { getSettings, upsertSettings } from '@/db/settingsRepository';
+import { listImportGaps } from '@/db/importGapRepository';
+import { upsertSettings } from '@/db/settingsRepository';
 import { upsertWorkout } from '@/db/workoutRepository';
-import { isHealthAccessUnconfirmed } from '@/usecases/import/healthAccess';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
 
 import {
   connectHealthConnect,
   connectHealthKit,
   getTimeDaysAgo,
-  NOW,
   PLATFORMS,
   START,
   traceCalls,
 } from './connectedSources';
 import { addMinutes, createSamples } from './fakes/workoutInput';
-import { createTestContext, listStoredWorkouts } from '../../support/testContext';
+import { createImportFixture } from './importFixture';
+import {
+  getImportStatus,
+  IDLE_STATUS,
+  listQuestionRecords,
+  readSettings,
+} from '../../usecases/import/importHelpers';
 
 /** The test profile's zone 4 is 148 to 159 bpm. */
 const ZONE_4_BPM = 155;
 
-/** Returns a context that has imported one older workout, so that it has an anchor. */
-async function createImportFixture(connectStore) {
-  const { store, source } = await connectStore();
-  const context = await createTestContext({ currentTime: NOW, services: { healthSource: source } });
-  const { notifier } = context.services;
-  store.addWorkout({ id: 'backfilled', start: getTimeDaysAgo(30) });
-  await importWorkouts(context);
-  await notifier.dismissAll();
-  return {
-    store,
-    context,
-    notifier,
-    listNewRows: async () =>
-      (await listStoredWorkouts(context)).filter(({ externalId }) => externalId !== 'backfilled'),
-    readAnchor: async () => (await context.storage.read(getSettings)).lastImportAnchor,
-  };
-}
+afterEach(() => vi.useRealTimers());
 
 describe.each(PLATFORMS)('importWorkouts from $platform', ({ connectStore }) => {
   it('stores and notifies once for concurrent imports and a repeated page', async () => {
@@ -130,6 +119,14 @@ describe.each(PLATFORMS)('importWorkouts from $platform', ({ connectStore }) => 
     expect(await listNewRows()).toMatchObject([{ externalId: 'a' }]);
   });
 
+  it('reads no details of a forgotten recording', async () => {
+    const { store, context } = await createImportFixture(connectStore);
+    const emptyImportCalls = await traceCalls(store, () => importWorkouts(context));
+    store.addWorkout({ id: 'a', start: getTimeDaysAgo(10), elapsedMin: 5760 });
+    expect(await traceCalls(store, () => importWorkouts(context))).toEqual(emptyImportCalls);
+    expect(await listQuestionRecords(context)).toMatchObject([{ elapsedMinutes: 5760 }]);
+  });
+
   it('skips a workout that ends before it starts', async () => {
     const { store, context, listNewRows } = await createImportFixture(connectStore);
     store.addWorkout({ id: 'reversed', start: addMinutes(START, -60), elapsedMin: -120 });
@@ -140,12 +137,17 @@ describe.each(PLATFORMS)('importWorkouts from $platform', ({ connectStore }) => 
 });
 
 describe('importWorkouts from HealthKit only', () => {
-  it('treats a locked phone as temporary and imports after the unlock', async () => {
+  it('defers the import on a locked phone, opens no gap, and imports after the unlock', async () => {
     const { store, context, listNewRows } = await createImportFixture(connectHealthKit);
     store.addWorkout({ id: 'a', start: getTimeDaysAgo(5) });
     store.state.isLocked = true;
-    expect(await importWorkouts(context)).toBe('query-error');
-    expect(await isHealthAccessUnconfirmed(context)).toBe(false);
+    vi.useFakeTimers();
+    const lockedImport = importWorkouts(context);
+    await vi.advanceTimersByTimeAsync(5_000);
+    expect(await lockedImport).toBe('deferred');
+    expect(getImportStatus(context)).toEqual(IDLE_STATUS);
+    expect(await readSettings(context)).toMatchObject({ importFailingSince: null });
+    expect(await context.storage.read(listImportGaps)).toEqual([]);
     store.state.isLocked = false;
     expect(await importWorkouts(context)).toBeNull();
     expect(await listNewRows()).toMatchObject([{ externalId: 'a' }]);
@@ -165,6 +167,59 @@ describe('importWorkouts from HealthKit only', () => {
 });
 
 describe('importWorkouts from Health Connect only', () => {
+  it.each([
+    [1, 'unavailable'],
+    [2, 'update-required'],
+  ])('fails for SDK status %i with %s', async (sdkStatus, expected) => {
+    const { store, context } = await createImportFixture(connectHealthConnect);
+    store.state.sdkStatus = sdkStatus;
+    expect(await importWorkouts(context)).toBe(expected);
+  });
+
+  it.each([true, false])(
+    'loses nothing when the app leaves the foreground at any read, with isBackgroundReadEmpty=%s',
+    async (isBackgroundReadEmpty) => {
+      const { store, context, listNewRows } = await createImportFixture(connectHealthConnect);
+      store.state.isBackgroundReadEmpty = isBackgroundReadEmpty;
+      store.state.grantedTypes.delete('BackgroundAccessPermission');
+      function addDetailedWorkout(dayCount) {
+        const start = getTimeDaysAgo(dayCount);
+        store.addWorkout({ id: `day-${dayCount}`, start, energyKcal: 300 });
+        store.addHeartRate(createSamples(start, [0, 5], ZONE_4_BPM));
+      }
+      addDetailedWorkout(4);
+      const calls = await traceCalls(store, () => importWorkouts(context));
+
+      for (const [index, { name, skipCount }] of calls.entries()) {
+        addDetailedWorkout(5 + index);
+        store.runBeforeCall(name, () => store.setAppState('background'), skipCount);
+        expect(await importWorkouts(context), name).toBe('deferred');
+        store.setAppState('active');
+        await importWorkouts(context);
+        expect(await listNewRows(), name).toMatchObject(
+          Array(index + 2).fill({ energyKcal: 300, z4Min: 5 }),
+        );
+      }
+    },
+  );
+
+  it('keeps the part of a gap that lies before the 12 weeks read for an expired token', async () => {
+    const { store, clock, context } = await createImportFixture(connectHealthConnect);
+    store.state.grantedTypes.delete('ExerciseSession');
+    clock.time = '2027-05-07T12:00:00Z';
+    await importWorkouts(context);
+    store.expireTokens();
+    store.state.grantedTypes.add('ExerciseSession');
+
+    for (const time of ['2027-05-07T12:00:00Z', '2027-05-20T12:00:00Z']) {
+      clock.time = time;
+      expect(await importWorkouts(context)).toBeNull();
+      expect(await context.storage.read(listImportGaps)).toEqual([
+        { startDate: '2027-01-07', endDate: '2027-02-12' },
+      ]);
+    }
+  });
+
   it('imports without energy or heart rate when only sessions are granted', async () => {
     const { store, context, listNewRows } = await createImportFixture(connectHealthConnect);
     store.state.grantedTypes = new Set(['ExerciseSession']);

@@ -5,6 +5,8 @@ import { getSettings } from '@/db/settingsRepository';
 import { findWorkout, upsertWorkout } from '@/db/workoutRepository';
 import { scoreWorkout } from '@/domain/workout/workout';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
+import { loadWeekOverview } from '@/usecases/week/loadWeekOverview';
+import { loadRecordQuestions } from '@/usecases/workout/loadRecordQuestions';
 
 import { createSampleRecord } from '../../../dev/scenarios/sampleData';
 import { createSqlCipherFileDriver } from '../../support/sqlCipherFileDriver';
@@ -43,6 +45,14 @@ export const readSettings = (context) => context.storage.read(getSettings);
 export const getImportStatus = (context) => context.importQueue.statusStore.getState();
 export const getNotifications = (context) => context.services.notifier.notifications;
 export const IDLE_STATUS = { isRunning: false, progress: null, failure: null };
+
+export async function listQuestionRecords(context) {
+  return (await loadRecordQuestions(context)).map(({ record }) => record);
+}
+
+export async function readWeekTotal(context, weekStartDate = '2027-01-04') {
+  return (await loadWeekOverview(context, weekStartDate)).summary.totalMetH;
+}
 
 export function editWorkout(context, id, changes) {
   return context.storage.write(async (orm) =>

@@ -1,5 +1,6 @@
 import { expect, it, vi } from 'vitest';
 
+import { upsertTargetChange } from '@/db/weeklyTargetRepository';
 import { connectHealthSource, disconnectHealthSource } from '@/usecases/import/connectHealthSource';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
 
@@ -44,6 +45,67 @@ it('names an earlier week, and says when its total is just under a threshold', a
   expect(getNotifications(context)[0].body).toMatch(
     /^Week of .*28.* – .*3.*: just under 20\.0 MET-hours, Active zone\.$/,
   );
+});
+
+it.each([
+  [30, 'This week: 1.8 MET-hours, Baseline zone.'],
+  [34, 'This week: just under 2.0 MET-hours, Baseline zone.'],
+  [35, 'This week: 2.0 MET-hours, Baseline zone. Target reached.'],
+])('compares a %i-minute walk with a target of 2', async (durationMin, body) => {
+  const context = await createConnectedContext();
+  await context.storage.write((orm) =>
+    upsertTargetChange(orm, {
+      midweekDate: '2027-01-07',
+      metHours: 2,
+      userEditedAt: '2027-01-04T09:00:00.000Z',
+    }),
+  );
+  await importRecords(context, [createRecord('a', { durationMin })]);
+  expect(getNotifications(context)).toMatchObject([{ body }]);
+});
+
+it.each([29, 31])(
+  'sends nothing for a %i-minute duplicate of a stored workout',
+  async (durationMin) => {
+    const context = await createConnectedContext();
+    await importRecords(context, [createRecord('a')]);
+    const duplicate = createRecord('b', { durationMin, sourceId: 'example.phone' });
+    expect(await importRecords(context, [duplicate])).toHaveLength(2);
+    expect(getNotifications(context)).toHaveLength(1);
+  },
+);
+
+it('notifies the counted one of two new duplicates on both sides of a week boundary', async () => {
+  const context = await createConnectedContext();
+  const endTime = '2027-01-04T00:40:00Z';
+  await importRecords(context, [
+    createRecord('a', { endTime, startDate: '2027-01-04T00:10:00+00:00' }),
+    createRecord('b', { endTime, startDate: '2027-01-03T23:40:00+00:00' }),
+  ]);
+  expect(listTitles(context)).toEqual(['Walking: 3.5 MET-hours']);
+});
+
+it('says that a workout needs an answer, alone and in a summary', async () => {
+  const context = await createTestContext();
+  const endTime = '2027-01-05T10:00:00Z';
+  await importRecords(context, [
+    ...createRecords(1),
+    createRecord('a', { endTime, durationMin: 400 }),
+  ]);
+  const workouts = await importRecords(context, [createRecord('b', { durationMin: 400 })]);
+
+  expect(getNotifications(context)).toEqual([
+    {
+      title: '2 workouts imported',
+      body: 'This week: 1.8 MET-hours, Baseline zone. 1 workout to check.',
+      workoutId: null,
+    },
+    {
+      title: 'Walking: a workout to check',
+      body: 'Its length may be wrong, so it is not counted yet. This week: 1.8 MET-hours, Baseline zone.',
+      workoutId: workouts.at(-1).id,
+    },
+  ]);
 });
 
 it('sends one summary for the backfill, then one notification for each new workout', async () => {

@@ -78,15 +78,21 @@ export function createFakeHealthConnect() {
   }
 
   function assertReadable(recordType: RecordType) {
-    if ((isBackgroundBlocked() && !state.isBackgroundReadEmpty) || !state.grantedTypes.has(recordType)) {
+    if (
+      (isBackgroundBlocked() && !state.isBackgroundReadEmpty) ||
+      !state.grantedTypes.has(recordType)
+    ) {
       throw createNativeError('PERMISSION_ERROR', `Caller may not read ${recordType}`);
     }
-    if (state.readQuota-- <= 0) throw createNativeError('UNDERLYING_ERROR', 'API call quota exceeded');
+    if (state.readQuota-- <= 0)
+      throw createNativeError('UNDERLYING_ERROR', 'API call quota exceeded');
   }
 
   function isVisible({ startTime }: StoredRecord) {
     const hasHistoryAccess = state.grantedTypes.has('ReadHealthDataHistory');
-    return !isBackgroundBlocked() && (hasHistoryAccess || Date.parse(startTime) >= state.historyLimitMs);
+    return (
+      !isBackgroundBlocked() && (hasHistoryAccess || Date.parse(startTime) >= state.historyLimitMs)
+    );
   }
 
   function assertValid(records: StoredRecord[]) {
@@ -244,8 +250,17 @@ export function createFakeHealthConnect() {
     addEnergy,
 
     addWorkout(input: WorkoutInput, overrides: Partial<ExerciseSession> = {}) {
-      const { id, activityType, start, utcOffset, energyKind, elapsedMin, pausedMin, energyKcal, sourceId } =
-        applyWorkoutDefaults(input);
+      const {
+        id,
+        activityType,
+        start,
+        utcOffset,
+        energyKind,
+        elapsedMin,
+        pausedMin,
+        energyKcal,
+        sourceId,
+      } = applyWorkoutDefaults(input);
       const pause = {
         startTime: addMinutes(start, (elapsedMin - pausedMin) / 2),
         endTime: addMinutes(start, (elapsedMin + pausedMin) / 2),
@@ -256,13 +271,16 @@ export function createFakeHealthConnect() {
         startTime: start,
         endTime: addMinutes(start, elapsedMin),
         exerciseType: EXERCISE_TYPES[activityType],
-        ...(utcOffset && { startZoneOffset: { id: utcOffset, totalSeconds: getOffsetMinutes(`T${utcOffset}`) * 60 } }),
+        ...(utcOffset && {
+          startZoneOffset: { id: utcOffset, totalSeconds: getOffsetMinutes(`T${utcOffset}`) * 60 },
+        }),
         segments: pausedMin > 0 ? [pause] : [],
         ...overrides,
       };
       upsertRecord({ recordType: 'ExerciseSession', ...session }, sourceId, id);
       const recordType = energyKind === 'active' ? 'ActiveCaloriesBurned' : 'TotalCaloriesBurned';
-      if (energyKcal !== undefined) addEnergy({ start, elapsedMin, energyKcal, recordType, sourceId });
+      if (energyKcal !== undefined)
+        addEnergy({ start, elapsedMin, energyKcal, recordType, sourceId });
     },
 
     /** A source updates a session under its id. */
@@ -277,7 +295,8 @@ export function createFakeHealthConnect() {
     },
 
     setDetailAccess(isGranted: boolean) {
-      for (const recordType of DETAIL_TYPES) state.grantedTypes[isGranted ? 'add' : 'delete'](recordType);
+      for (const recordType of DETAIL_TYPES)
+        state.grantedTypes[isGranted ? 'add' : 'delete'](recordType);
     },
 
     setAppState(nextState: 'active' | 'background') {

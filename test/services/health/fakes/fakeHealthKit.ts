@@ -22,7 +22,11 @@ const ENERGY_TYPE = 'HKQuantityTypeIdentifierActiveEnergyBurned';
 const ACTIVITY_TYPES = { running: 37, walking: 52, cycling: 13, strength: 50 };
 
 function createSourceRevision(bundleIdentifier: string, productType = 'iPhone17,1') {
-  return { source: { name: 'Example Watch', bundleIdentifier }, operatingSystemVersion: '26.0.0', productType };
+  return {
+    source: { name: 'Example Watch', bundleIdentifier },
+    operatingSystemVersion: '26.0.0',
+    productType,
+  };
 }
 
 function matchesDateFilter(sample: { startDate: Date; endDate: Date }, filter: DateFilter = {}) {
@@ -80,7 +84,9 @@ export function createFakeHealthKit() {
     return readProtected(entriesByUuid.values())
       .filter(({ sequence }) => sequence > anchorSequence)
       .map(({ workout }) =>
-        state.refusedTypes.has(ENERGY_TYPE) ? { ...workout, totalEnergyBurned: undefined } : workout,
+        state.refusedTypes.has(ENERGY_TYPE)
+          ? { ...workout, totalEnergyBurned: undefined }
+          : workout,
       )
       .filter((workout) => workout.startDate >= state.earliestReadableDate)
       .filter((workout) => matchesDateFilter(workout, filter));
@@ -137,7 +143,9 @@ export function createFakeHealthKit() {
       const workouts = readWorkouts(options.filter?.date, anchorSequence);
       return {
         workouts: applyLimit(workouts, options.limit).map(createProxy),
-        deletedSamples: readProtected(deletions).filter(({ sequence }) => sequence > anchorSequence).map(({ uuid }) => ({ uuid })),
+        deletedSamples: readProtected(deletions)
+          .filter(({ sequence }) => sequence > anchorSequence)
+          .map(({ uuid }) => ({ uuid })),
         newAnchor: Buffer.from(`sequence ${lastSequence}`).toString('base64'),
       };
     },
@@ -151,8 +159,9 @@ export function createFakeHealthKit() {
     async queryQuantitySamples(identifier, options) {
       await interceptCall('queryQuantitySamples', identifier, options);
       const unit: string = options.unit ?? 'count/s';
-      const samples = readProtected(heartRateSamples).filter((sample) =>
-        !state.refusedTypes.has(identifier) && matchesDateFilter(sample, options.filter?.date),
+      const samples = readProtected(heartRateSamples).filter(
+        (sample) =>
+          !state.refusedTypes.has(identifier) && matchesDateFilter(sample, options.filter?.date),
       );
       return applyLimit(sortByStart(samples, options.ascending), options.limit).map(
         ({ startDate, endDate, bpm, sourceId }) =>
@@ -209,8 +218,17 @@ export function createFakeHealthKit() {
     ...controls,
 
     addWorkout(input: WorkoutInput, overrides: Partial<WorkoutSampleTyped> = {}) {
-      const { id, activityType, start, utcOffset, energyKind, elapsedMin, pausedMin, energyKcal, sourceId } =
-        applyWorkoutDefaults(input);
+      const {
+        id,
+        activityType,
+        start,
+        utcOffset,
+        energyKind,
+        elapsedMin,
+        pausedMin,
+        energyKcal,
+        sourceId,
+      } = applyWorkoutDefaults(input);
       const workout: WorkoutSampleTyped = {
         uuid: id,
         sampleType: {
@@ -226,7 +244,10 @@ export function createFakeHealthKit() {
         duration: { quantity: (elapsedMin - pausedMin) * 60, unit: 's' },
         totalEnergyBurned:
           energyKcal === undefined ? undefined : { quantity: energyKcal, unit: 'kcal' },
-        sourceRevision: createSourceRevision(sourceId, energyKind === 'active' ? 'Watch7,2' : undefined),
+        sourceRevision: createSourceRevision(
+          sourceId,
+          energyKind === 'active' ? 'Watch7,2' : undefined,
+        ),
         metadata: utcOffset ? { HKTimeZone: `GMT${utcOffset.replace(':', '')}` } : {},
         ...overrides,
       };
@@ -251,7 +272,9 @@ export function createFakeHealthKit() {
     },
 
     setDetailAccess(isGranted: boolean) {
-      state.refusedTypes = new Set(isGranted ? [] : [ENERGY_TYPE, 'HKQuantityTypeIdentifierHeartRate']);
+      state.refusedTypes = new Set(
+        isGranted ? [] : [ENERGY_TYPE, 'HKQuantityTypeIdentifierHeartRate'],
+      );
     },
 
     addHeartRate(samples: SampleInput[], sourceId = DEFAULT_SOURCE_ID) {

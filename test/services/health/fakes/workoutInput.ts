@@ -23,7 +23,13 @@ export interface SampleInput {
 export const DEFAULT_SOURCE_ID = 'com.example.watch';
 
 export function applyWorkoutDefaults(input: WorkoutInput) {
-  return { activityType: 'running' as const, elapsedMin: 30, pausedMin: 0, sourceId: DEFAULT_SOURCE_ID, ...input };
+  return {
+    activityType: 'running' as const,
+    elapsedMin: 30,
+    pausedMin: 0,
+    sourceId: DEFAULT_SOURCE_ID,
+    ...input,
+  };
 }
 
 export function addMinutes(time: string, minutes: number) {
