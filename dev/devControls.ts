@@ -102,6 +102,7 @@ export interface DevControls {
   addWorkouts(workouts: WorkoutFields[]): Promise<void>;
   /** Resolves when the import that the background callback starts has finished. */
   addHealthRecords(records: HealthRecord[]): Promise<void>;
+  deleteHealthRecords(ids: string[]): Promise<void>;
   /** Applies from the current week on. Null removes the target. */
   setWeeklyTarget(metHours: number | null): Promise<void>;
   setWeekBreak(weekStartDate: string, reason: BreakReason | null): Promise<void>;
@@ -133,6 +134,7 @@ export const devControls: DevControls = {
   resetApp: () => runWhileUnmounted(resetDevice),
   addWorkouts: (workouts) => storeWorkouts(workouts.map(createSampleWorkout)),
   addHealthRecords: (records) => healthSource.addRecords(records),
+  deleteHealthRecords: (ids) => healthSource.deleteRecords(ids),
   setWeeklyTarget: (metHours) => setWeeklyTarget(context, metHours),
   setWeekBreak: (weekStartDate, reason) => setWeekBreak(context, weekStartDate, reason),
   async setHealthAccess(healthAccess) {
