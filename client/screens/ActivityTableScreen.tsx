@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { ActivityDetails } from '@/components/about/ActivityDetails';
 import { ActivityList } from '@/components/activity/ActivityList';
 import { AppText } from '@/components/ui/AppText';
+import { FormLayout } from '@/components/ui/FormLayout';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScreenLayout } from '@/components/ui/ScreenLayout';
-import { SectionCard } from '@/components/ui/SectionCard';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function ActivityTableScreen({ navigation }: RootScreenProps<'ActivityTable'>): ReactNode {
@@ -14,14 +13,20 @@ export function ActivityTableScreen({ navigation }: RootScreenProps<'ActivityTab
   }
 
   return (
-    <ScreenLayout header={<ScreenHeader title="Activity table" onBack={navigation.goBack} />}>
-      <SectionCard>
-        <ActivityList Details={ActivityDetails} onSelect={openCalculator} />
-      </SectionCard>
-      <AppText variant="caption" color="textMuted">
-        The source is the Compendium of Physical Activities. Its Older Adult edition uses a
-        different scale, so those values are converted to standard METs.
-      </AppText>
-    </ScreenLayout>
+    <FormLayout
+      hasOwnScrollView
+      header={<ScreenHeader title="Activity table" onBack={navigation.goBack} />}
+    >
+      <ActivityList
+        Details={ActivityDetails}
+        onSelect={openCalculator}
+        introduction={
+          <AppText variant="caption" color="textMuted">
+            Tap an activity to try it in the calculator. The source is the Compendium of Physical
+            Activities. Its Older Adult values are converted to standard METs.
+          </AppText>
+        }
+      />
+    </FormLayout>
   );
 }
