@@ -12,7 +12,7 @@ export function HistoryScreen(): ReactNode {
       hasOwnScrollView
       header={<ScreenHeader title="History" caption="MET-hours a week" />}
     >
-      <HistoryList key={weekStartDate} currentWeekStartDate={weekStartDate} />
+      <HistoryList key={weekStartDate} />
     </ScreenLayout>
   );
 }

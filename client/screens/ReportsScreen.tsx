@@ -1,24 +1,27 @@
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, type ScrollView, type TextInput } from 'react-native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
+import { SilenceHint } from '@/components/import/SilenceHint';
 import { PeriodPicker } from '@/components/report/PeriodPicker';
 import { ReportPreview } from '@/components/report/ReportPreview';
+import { useReport } from '@/components/report/useReport';
 import { useReportSharing } from '@/components/report/useReportSharing';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { FormLayout } from '@/components/ui/FormLayout';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { PendingContent } from '@/components/ui/PendingContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { TextField } from '@/components/ui/TextField';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { buildReport } from '@/domain/report/buildReport';
+import { formatCount } from '@/domain/plurals';
 import { parseReportName } from '@/domain/report/reportName';
-import { useProfile, useToday } from '@/store/selectors';
-import { useStorageQuery } from '@/store/useStorageQuery';
-import { loadReportData } from '@/usecases/report/loadReportData';
+import { WEEK_LABELS } from '@/domain/week/weekLabels';
+import { bindField, useFormFields } from '@/hooks/useFormFields';
 
 const DEFAULT_WEEK_COUNT = 4;
+const FORM_FIELDS = ['name'] as const;
 
 const FAILURE_MESSAGES = {
   create: 'The PDF could not be made. Check that your phone has some free space.',
@@ -26,47 +29,50 @@ const FAILURE_MESSAGES = {
 };
 
 export function ReportsScreen(): ReactNode {
-  const profile = useProfile();
-  const today = useToday();
+  const navigation = useNavigation();
   const [weekCount, setWeekCount] = useState(DEFAULT_WEEK_COUNT);
   const [includesProtocol, setIncludesProtocol] = useState(false);
+  const [includesMonths, setIncludesMonths] = useState(false);
   const [nameText, setNameText] = useState('');
-  const scrollRef = useRef<ScrollView>(null);
-  const nameRef = useRef<TextInput>(null);
 
-  const query = useStorageQuery(
-    useCallback((context) => loadReportData(context, profile, today), [profile, today]),
-  );
-  const data = query.status === 'ready' ? query.data : null;
-  const report = useMemo(
-    () => data && buildReport(data, { weekCount, includesProtocol }),
-    [data, weekCount, includesProtocol],
-  );
+  const { report, pendingState } = useReport({ weekCount, includesProtocol, includesMonths });
   const nameResult = parseReportName(nameText);
   const name = nameResult.ok ? nameResult.value : null;
+  const { scrollRef, visibleErrors, controller, validateForm } = useFormFields(
+    FORM_FIELDS,
+    nameResult.ok ? {} : { name: nameResult.error },
+  );
   const { shareReport, retrySharing, isPending, failedStep } = useReportSharing(report, name);
 
+  const gapWeekCount = report?.importGapWeekCount ?? 0;
+
+  useFocusEffect(useCallback(() => () => setNameText(''), []));
   useEffect(() => {
     if (failedStep) scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [failedStep]);
+  }, [failedStep, scrollRef]);
 
   function submitForm(): void {
-    if (!nameResult.ok) return nameRef.current?.focus();
-    Keyboard.dismiss();
-    shareReport();
+    if (validateForm()) shareReport();
   }
 
   return (
-    <ScreenLayout
+    <FormLayout
       scrollRef={scrollRef}
       header={<ScreenHeader title="Reports" />}
       footer={
-        <ActionButton
-          icon="share-variant-outline"
-          label={isPending ? 'Making PDF…' : 'Share PDF'}
-          disabled={!report || isPending}
-          onPress={submitForm}
-        />
+        <>
+          {gapWeekCount > 0 && (
+            <AppText variant="captionStrong" color="accentText" align="center">
+              {WEEK_LABELS['watch-data-missing']}
+            </AppText>
+          )}
+          <ActionButton
+            icon="share-variant-outline"
+            label={isPending ? 'Making PDF…' : 'Share PDF'}
+            disabled={pendingState !== undefined || isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       {failedStep && (
@@ -76,19 +82,31 @@ export function ReportsScreen(): ReactNode {
           actions={[{ label: 'Try again', onPress: retrySharing }]}
         />
       )}
+      <SilenceHint />
       <PeriodPicker weekCount={weekCount} onChange={setWeekCount} />
-      {report?.isEmpty && (
+      {gapWeekCount > 0 && (
+        <InlineNotice
+          tone="warning"
+          message={`Watch data is missing for ${formatCount(gapWeekCount, 'week')}, so some totals may be too low. The report says so, and does not average ${gapWeekCount === 1 ? 'that week' : 'those weeks'}.`}
+          actions={[
+            {
+              label: 'Check in Settings',
+              onPress: () => navigation.navigate('Tabs', { screen: 'Settings' }),
+            },
+          ]}
+        />
+      )}
+      {report?.isEmpty && gapWeekCount === 0 && (
         <InlineNotice message="No workouts in this period. Add one on Home and it will appear here." />
       )}
       <SectionCard gap="md">
         <TextField
-          ref={nameRef}
           label="Name (optional)"
           hint="Printed on the report. Not saved in the app."
           autoCapitalize="words"
           value={nameText}
-          error={nameResult.ok ? null : nameResult.error}
-          onChangeText={setNameText}
+          error={visibleErrors.name}
+          {...bindField(controller, 'name', setNameText)}
         />
         <ToggleRow
           title="Include protocol data"
@@ -96,9 +114,17 @@ export function ReportsScreen(): ReactNode {
           isOn={includesProtocol}
           onChange={setIncludesProtocol}
         />
+        {report?.hasOlderWeeks && (
+          <ToggleRow
+            title="Include monthly averages"
+            subtitle="A small chart of each month since you started"
+            isOn={includesMonths}
+            onChange={setIncludesMonths}
+          />
+        )}
       </SectionCard>
-      {query.status !== 'ready' && <PendingContent state={query} />}
+      {pendingState && <PendingContent state={pendingState} />}
       {report && <ReportPreview report={report} name={name ?? ''} />}
-    </ScreenLayout>
+    </FormLayout>
   );
 }

@@ -2,14 +2,21 @@ import { getDeviceDate } from '@/domain/calendar/dates';
 import { addCalendarWeeks, getWeekStartDate, MS_PER_WEEK } from '@/domain/calendar/weeks';
 import type { HealthRecord } from '@/domain/import/healthRecord';
 import type { Profile } from '@/domain/profile/profile';
+import type { Settings } from '@/domain/profile/settings';
+import type { WeekBreak } from '@/domain/week/weekBreak';
+import type { TargetChange } from '@/domain/week/weeklyTarget';
 import type { Workout } from '@/domain/workout/workout';
 
 import { createWorkoutHistory, SAMPLE_PROFILE } from './sampleData';
+import { createSixMonths } from './sixMonths';
 import watchFixture from '../../test/fixtures/health-records.json';
 
 export interface Scenario {
   profile?: Partial<Profile>;
+  settings?: Partial<Settings>;
   workouts?: Workout[];
+  targetChanges?: TargetChange[];
+  breaks?: WeekBreak[];
   healthRecords?: HealthRecord[];
 }
 
@@ -49,6 +56,7 @@ function createWatchRecords(now: Date): Scenario {
 export const SCENARIOS = {
   empty: () => ({}),
   'four-weeks': createFourWeeks,
+  'six-months': createSixMonths,
   'watch-records': createWatchRecords,
   /** The newest 100 workouts of 'large', so that Home displays the same rows in both. */
   small: (now) => ({ workouts: createWorkoutHistory(now, 100, LARGE_WORKOUTS_PER_DAY) }),

@@ -1,8 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -12,13 +11,18 @@ import {
 
 import { PendingContent } from '@/components/ui/PendingContent';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/ScreenLayout';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SPACING } from '@/constants/spacing';
-import type { WeekSummary } from '@/domain/week/weekSummary';
+import type { HistoryWeek } from '@/domain/week/history';
+import type { TrendRange } from '@/domain/week/trend';
 import { useToday } from '@/store/selectors';
 import { useHistory } from '@/store/useHistory';
+import { useTrend } from '@/store/useTrend';
 
 import { EmptyHistory } from './EmptyHistory';
-import { HistoryRow, MIN_ROW_HEIGHT } from './HistoryRow';
+import { HistoryRow, MINIMUM_ROW_HEIGHT } from './HistoryRow';
+import { TrendCard } from './TrendCard';
+import { UntrackedRun } from './UntrackedRun';
 
 /** In screen heights. */
 const RENDER_WINDOW_SIZE = 7;
@@ -33,7 +37,7 @@ function RowSeparator(): ReactNode {
  */
 function renderScrollView({ onScroll, ...props }: ScrollViewProps): ReactElement<ScrollViewProps> {
   return (
-    <ScrollView
+    <ScreenScrollView
       {...props}
       onScroll={(event) => {
         if (event.nativeEvent.layoutMeasurement.height > 0) onScroll?.(event);
@@ -42,15 +46,14 @@ function renderScrollView({ onScroll, ...props }: ScrollViewProps): ReactElement
   );
 }
 
-export function HistoryList({ currentWeekStartDate }: { currentWeekStartDate: string }): ReactNode {
+export function HistoryList(): ReactNode {
   const today = useToday();
   // With the footer, these rows overflow the list by over one row, so scrolling reaches the next page.
-  const initialWeekCount = Math.floor(useWindowDimensions().height / MIN_ROW_HEIGHT);
-  const { history, queryState, setFirstVisibleIndex } = useHistory(
-    currentWeekStartDate,
-    initialWeekCount,
-  );
-  const listRef = useRef<FlatList<WeekSummary>>(null);
+  const initialWeekCount = Math.floor(useWindowDimensions().height / MINIMUM_ROW_HEIGHT);
+  const { history, queryState, setFirstVisibleIndex } = useHistory(initialWeekCount);
+  const [range, setRange] = useState<TrendRange>('3-months');
+  const { trend, queryState: trendState } = useTrend(range);
+  const listRef = useRef<FlatList<HistoryWeek>>(null);
   useScrollToTop(listRef);
   const handleViewableItemsChanged = useCallback(
     ({ viewableItems: [firstItem] }: { viewableItems: ViewToken[] }) => {
@@ -58,27 +61,42 @@ export function HistoryList({ currentWeekStartDate }: { currentWeekStartDate: st
     },
     [setFirstVisibleIndex],
   );
-  const isComplete = history !== null && history.weeks.length === history.trackedWeekCount;
-  const hasFailed = queryState.status === 'error';
+  const failedState = [queryState, trendState].find((state) => state.status === 'error');
+  // The rows wait for the chart, which would otherwise move them as they are tapped.
+  const weeks = trend || failedState ? history?.weeks : undefined;
+  const isComplete = weeks !== undefined && weeks.length === history?.weekStartDates.length;
 
   return (
     <>
-      {hasFailed && (
+      {failedState && (
         <View style={SCREEN_CONTENT_STYLE}>
-          <PendingContent state={queryState} />
+          <PendingContent state={failedState} />
         </View>
       )}
       <FlatList
         ref={listRef}
         testID="history-list"
-        data={history?.weeks}
+        data={weeks}
         keyExtractor={(week) => week.weekStartDate}
-        renderItem={({ item }) => <HistoryRow week={item} today={today} />}
+        renderItem={({ item }) => (
+          <>
+            <HistoryRow week={item} today={today} />
+            {item.precedingUntrackedCount > 0 && <UntrackedRun followingWeek={item} />}
+          </>
+        )}
         renderScrollComponent={renderScrollView}
         ItemSeparatorComponent={RowSeparator}
-        ListEmptyComponent={isComplete && !hasFailed ? EmptyHistory : null}
+        ListHeaderComponent={
+          trend && weeks?.length ? (
+            <>
+              <TrendCard trend={trend} range={range} onRangeChange={setRange} />
+              <RowSeparator />
+            </>
+          ) : null
+        }
+        ListEmptyComponent={isComplete && !failedState ? EmptyHistory : null}
         ListFooterComponent={
-          isComplete || hasFailed ? null : <PendingContent state={{ status: 'loading' }} />
+          isComplete || failedState ? null : <PendingContent state={{ status: 'loading' }} />
         }
         initialNumToRender={initialWeekCount}
         windowSize={RENDER_WINDOW_SIZE}

@@ -9,7 +9,6 @@ import { TouchTarget } from '@/components/ui/TouchTarget';
 import { OverlapChip } from '@/components/workout/OverlapChip';
 import { ZoneChip } from '@/components/zone/ZoneChip';
 import { formatWeekRange } from '@/domain/calendar/dateFormats';
-import { isDateInWeek } from '@/domain/calendar/weeks';
 import { formatCount } from '@/domain/plurals';
 import { formatMetHours } from '@/domain/scoring/rounding';
 import {
@@ -17,33 +16,59 @@ import {
   isRoundedUpToThreshold,
   ROUNDED_UP_PREFIX,
 } from '@/domain/scoring/zones';
-import { IN_PROGRESS_LABEL } from '@/domain/week/history';
-import type { WeekSummary } from '@/domain/week/weekSummary';
+import type { HistoryWeek } from '@/domain/week/history';
+import { hasKnownTotal } from '@/domain/week/weekAverage';
+import { listWeekLabelCodes, NOT_AVERAGED_LABEL, WEEK_LABELS } from '@/domain/week/weekLabels';
+import { isTargetReached, TARGET_REACHED_LABEL } from '@/domain/week/weeklyTarget';
 import { OVERLAP_LABEL } from '@/domain/workout/workoutLabels';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
 import { WeekBar } from './WeekBar';
 
 /** A row at the default text size, with the gap below it. */
-export const MIN_ROW_HEIGHT = 114;
+export const MINIMUM_ROW_HEIGHT = 114;
 
 interface HistoryRowProps {
-  week: WeekSummary;
+  week: HistoryWeek;
   today: string;
+}
+
+function formatCaption({ status, workoutCount, hasWorkout }: HistoryWeek): string {
+  if (status === 'in-progress') return WEEK_LABELS[status];
+  if (workoutCount > 0) return formatCount(workoutCount, 'workout');
+  return hasWorkout ? 'No workouts counted' : 'No workouts';
+}
+
+/** Gives "In hospital · Not averaged". The caption already says that a week is in progress. */
+function formatStatus(week: HistoryWeek): string | null {
+  const labels = listWeekLabelCodes(week).flatMap((code) =>
+    code === 'in-progress' ? [] : WEEK_LABELS[code],
+  );
+  return labels.length > 0 ? [...labels, NOT_AVERAGED_LABEL].join(' · ') : null;
 }
 
 export const HistoryRow = memo(function HistoryRow({ week, today }: HistoryRowProps): ReactNode {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const { weekStartDate, totalMetH, zone, workoutCount, hasOverlap } = week;
-  const isCurrentWeek = isDateInWeek(today, weekStartDate);
+  const { weekStartDate, totalMetH, targetMetH, zone, hasOverlap } = week;
+  const hasTotal = hasKnownTotal(week);
+  const isOnTarget = isTargetReached(totalMetH, targetMetH);
   const dates = formatWeekRange(weekStartDate, today);
-  const countText = workoutCount === 0 ? 'No workouts' : formatCount(workoutCount, 'workout');
-  const caption = isCurrentWeek ? IN_PROGRESS_LABEL : countText;
+  const caption = formatCaption(week);
+  const statusText = formatStatus(week);
+  const accessibleName = [
+    dates,
+    hasTotal && `${formatTotalWithZone(totalMetH, targetMetH)}, ${caption}`,
+    isOnTarget && TARGET_REACHED_LABEL,
+    hasOverlap && OVERLAP_LABEL,
+    statusText,
+  ]
+    .filter(Boolean)
+    .join(', ');
   const align = isLargeText ? undefined : 'right';
-  const total = (
+  const total = hasTotal && (
     <Column gap="none">
-      {isRoundedUpToThreshold(totalMetH) && (
+      {isRoundedUpToThreshold(totalMetH, targetMetH) && (
         <AppText variant="captionStrong" color="textMuted" align={align}>
           {ROUNDED_UP_PREFIX}
         </AppText>
@@ -56,26 +81,39 @@ export const HistoryRow = memo(function HistoryRow({ week, today }: HistoryRowPr
 
   return (
     <TouchTarget
-      aria-label={`${dates}, ${formatTotalWithZone(totalMetH)}, ${caption}${hasOverlap ? `, ${OVERLAP_LABEL}` : ''}`}
+      aria-label={accessibleName}
       onPress={() => navigation.navigate('Week', { weekStartDate })}
     >
-      <SectionCard isTinted={isCurrentWeek}>
+      <SectionCard isTinted={week.status === 'in-progress'}>
         <Row gap="xs">
           <Column grow gap="xs">
             <AppText variant="bodyStrong">{dates}</AppText>
             {isLargeText && total}
-            <Row wrap>
-              <ZoneChip zone={zone} />
-              <AppText variant="caption" color="textMuted">
-                {caption}
-              </AppText>
-              {hasOverlap && <OverlapChip />}
-            </Row>
+            {hasTotal && (
+              <Row wrap>
+                <ZoneChip zone={zone} />
+                <AppText variant="caption" color="textMuted">
+                  {caption}
+                </AppText>
+                {hasOverlap && <OverlapChip />}
+              </Row>
+            )}
           </Column>
           {!isLargeText && total}
           <AppIcon name="chevron-right" color="textMuted" />
         </Row>
-        <WeekBar week={week} />
+        {hasTotal && <WeekBar week={week} />}
+        {isOnTarget && (
+          <Row gap="xs">
+            <AppIcon name="check" size={18} />
+            <AppText variant="captionStrong">{TARGET_REACHED_LABEL}</AppText>
+          </Row>
+        )}
+        {statusText && (
+          <AppText variant="captionStrong" color="textMuted">
+            {statusText}
+          </AppText>
+        )}
       </SectionCard>
     </TouchTarget>
   );

@@ -4,12 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { getZoneColor } from '@/components/zone/zoneColors';
 import { SCALE_MAX_MET_H, WEEKLY_ZONES, ZONE_THRESHOLDS } from '@/domain/scoring/zones';
-import type { WeekSummary } from '@/domain/week/weekSummary';
+import type { HistoryWeek } from '@/domain/week/history';
 import { useColors } from '@/hooks/useAppearance';
 
-/** The total on the gauge's scale, with a gap at each zone threshold. */
-export function WeekBar({ week }: { week: WeekSummary }): ReactNode {
-  const backgroundColor = useColors().surface;
+function getOffset(valueMetH: number): `${number}%` {
+  return `${(valueMetH / SCALE_MAX_MET_H) * 100}%`;
+}
+
+/** The total on the gauge's scale, with a gap at each zone threshold and a tick at the target. */
+export function WeekBar({ week }: { week: HistoryWeek }): ReactNode {
+  const colors = useColors();
   return (
     <View>
       <ProgressMeter fraction={week.totalMetH / SCALE_MAX_MET_H} color={getZoneColor(week.zone)} />
@@ -18,14 +22,23 @@ export function WeekBar({ week }: { week: WeekSummary }): ReactNode {
           key={zone}
           style={[
             styles.threshold,
-            { left: `${(ZONE_THRESHOLDS[zone] / SCALE_MAX_MET_H) * 100}%`, backgroundColor },
+            { left: getOffset(ZONE_THRESHOLDS[zone]), backgroundColor: colors.surface },
           ]}
         />
       ))}
+      {week.targetMetH !== null && (
+        <View
+          style={[
+            styles.target,
+            { left: getOffset(week.targetMetH), backgroundColor: colors.text },
+          ]}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   threshold: { position: 'absolute', top: 0, bottom: 0, width: 2 },
+  target: { position: 'absolute', top: -3, bottom: -3, width: 3, marginLeft: -1, borderRadius: 2 },
 });

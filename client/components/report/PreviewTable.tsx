@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { ZoneName } from '@/components/zone/ZoneName';
 import { SPACING } from '@/constants/spacing';
+import { ANNOTATION_LABELS } from '@/domain/report/annotations';
 import type { ReportTable } from '@/domain/report/types';
 import { useColors } from '@/hooks/useAppearance';
 
@@ -23,21 +24,22 @@ export function PreviewTable({ table }: { table: ReportTable }): ReactNode {
       }
     >
       <View role="list" aria-label={table.title} style={styles.list}>
-        {table.rows.map(({ key, title, marks, zone, cells }) => (
+        {table.rows.map(({ key, title, annotations, zone, cells }) => (
           <View key={key} accessible role="listitem" style={[styles.row, { borderColor }]}>
             <Row wrap spaceBetween gap="none" style={styles.line}>
               <AppText variant="bodyStrong">{title}</AppText>
-              <AppText variant="mono">{cells?.metHours}</AppText>
+              <AppText variant="mono">{cells.metHours}</AppText>
             </Row>
             <Row wrap gap="none" style={styles.line}>
               {zone && <ZoneName zone={zone} variant="captionStrong" />}
-              {marks.map((mark) => (
-                <AppText key={mark} variant="captionStrong" color="textMuted">
-                  {mark}
+              {annotations.map((code) => (
+                <AppText key={code} variant="captionStrong" color="textMuted">
+                  {ANNOTATION_LABELS[code]}
                 </AppText>
               ))}
-              {cells &&
-                detailColumns.map((column) => (
+              {detailColumns
+                .filter((column) => cells[column.key])
+                .map((column) => (
                   <AppText key={column.key} variant="caption" color="textMuted">
                     {`${column.label}:\u00A0${cells[column.key]}`}
                   </AppText>

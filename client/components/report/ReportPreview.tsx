@@ -1,39 +1,62 @@
 import { memo, type ReactNode } from 'react';
 
+import { BarChart } from '@/components/chart/BarChart';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { ZoneChip } from '@/components/zone/ZoneChip';
 import type { Report, ReportFigure } from '@/domain/report/types';
+import { ROUNDED_UP_PREFIX } from '@/domain/scoring/zones';
+import type { TotalsChart } from '@/domain/week/totalsChart';
 
-import { PreviewChart } from './PreviewChart';
 import { PreviewTable } from './PreviewTable';
 
 const PreviewFigure = memo(function PreviewFigure({ figure }: { figure: ReportFigure }): ReactNode {
-  const { label, total, unit, detail } = figure;
+  const { label, value, zone, details } = figure;
   return (
     <Column accessible gap="none">
       <AppText variant="bodyStrong">{label}</AppText>
-      {total && (
+      {value && (
         <AppText variant="figure">
-          {total.text} <AppText color="textMuted">{unit}</AppText>
+          {value.isRoundedUp && <AppText color="textMuted">{ROUNDED_UP_PREFIX} </AppText>}
+          {value.text} <AppText color="textMuted">{value.unit}</AppText>
         </AppText>
       )}
-      <Row wrap>
-        {total && <ZoneChip zone={total.zone} />}
-        <AppText variant="caption" color="textMuted">
-          {detail}
-        </AppText>
-      </Row>
+      {details.map((detail, index) => (
+        <Row key={detail} wrap>
+          {index === 0 && zone && <ZoneChip zone={zone} />}
+          <AppText variant="caption" color="textMuted">
+            {detail}
+          </AppText>
+        </Row>
+      ))}
     </Column>
   );
 });
+
+function PreviewChart({ chart }: { chart: TotalsChart }): ReactNode {
+  return (
+    <SectionCard title={chart.title}>
+      <BarChart chart={chart} />
+    </SectionCard>
+  );
+}
 
 /** Memoized, so that typing the name renders only the first card. */
 const PreviewBody = memo(function PreviewBody({ report }: { report: Report }): ReactNode {
   return (
     <>
       <PreviewChart chart={report.chart} />
+      {report.activitySummary && (
+        <SectionCard title={report.activitySummary.title}>
+          {report.activitySummary.facts.map(({ term, text }) => (
+            <AppText key={term}>
+              <AppText variant="bodyStrong">{term}:</AppText> {text}
+            </AppText>
+          ))}
+        </SectionCard>
+      )}
+      {report.monthsChart && <PreviewChart chart={report.monthsChart} />}
       <PreviewTable table={report.weekTable} />
       {report.workoutTable && <PreviewTable table={report.workoutTable} />}
       <SectionCard title="Notes">
@@ -57,14 +80,14 @@ export function ReportPreview({ report, name }: { report: Report; name: string }
           {name !== '' && <AppText variant="bodyStrong">{name}</AppText>}
           <AppText variant="caption">{report.period}</AppText>
           <AppText variant="caption" color="textMuted">
-            {report.origin}
+            {report.creationLine}
           </AppText>
         </Column>
         {report.figures.map((figure) => (
           <PreviewFigure key={figure.label} figure={figure} />
         ))}
         <AppText variant="caption" color="textMuted">
-          {report.unitDefinition}
+          {report.figureDefinitions}
         </AppText>
       </SectionCard>
       <PreviewBody report={report} />

@@ -8,21 +8,29 @@ import {
 import type { MetMethod } from '@/domain/scoring/met';
 import { formatDecimal, formatMet, formatMetHours } from '@/domain/scoring/rounding';
 import { formatWeeklyTotal, ZONE_LABELS } from '@/domain/scoring/zones';
-import { IN_PROGRESS_LABEL } from '@/domain/week/history';
+import { TARGET_LABEL } from '@/domain/week/chartText';
+import type { ClassifiedSummary } from '@/domain/week/history';
 import { formatProtocolValue } from '@/domain/week/protocol';
-import type { WeekOverview, WeekSummary } from '@/domain/week/weekSummary';
-import { HIGH_INTENSITY_LABEL, OVERLAP_LABEL, SOURCE_LABELS } from '@/domain/workout/workoutLabels';
+import { hasKnownTotal } from '@/domain/week/weekAverage';
+import { listWeekLabelCodes } from '@/domain/week/weekLabels';
+import { isTargetReached } from '@/domain/week/weeklyTarget';
+import { findOverlappingIds } from '@/domain/workout/overlap';
+import { SOURCE_LABELS } from '@/domain/workout/workoutLabels';
 
-import type { ReportWeek } from './reportWeeks';
-import type { ReportRow, ReportTable } from './types';
+import type { AnnotationCode } from './annotations';
+import type { ReportData, ReportRow, ReportTable } from './types';
 
-export const NOT_TRACKED_LABEL = 'Not tracked';
+const NO_HEART_RATE_TEXT = 'no HR data';
 
 const WEEK_COLUMNS: ReportTable['columns'] = [
   { key: 'workouts', label: 'Workouts', isNumeric: true },
   { key: 'minutes', label: 'Minutes', isNumeric: true },
   { key: 'metHours', label: 'MET-hours', isNumeric: true },
   { key: 'zone', label: 'Zone', isNumeric: false },
+];
+
+const TARGET_COLUMNS: ReportTable['columns'] = [
+  { key: 'target', label: TARGET_LABEL, isNumeric: false },
 ];
 
 const PROTOCOL_COLUMNS: ReportTable['columns'] = [
@@ -46,71 +54,84 @@ const SHORT_METHOD_LABELS: Record<MetMethod, string> = {
   override: 'Own value',
 };
 
-function listMarks(conditionsByLabel: Record<string, boolean | undefined>): string[] {
-  return Object.keys(conditionsByLabel).filter((label) => conditionsByLabel[label]);
+function listAnnotations(...candidates: (AnnotationCode | false | undefined)[]): AnnotationCode[] {
+  return candidates.flatMap((candidate) => candidate || []);
 }
 
-function createWeekCells(summary: WeekSummary): ReportRow['cells'] {
+function createWeekCells(week: ClassifiedSummary): ReportRow['cells'] {
+  const formatZoneMinutes = (minutes: number): string =>
+    week.hasHeartRateSamples ? formatProtocolValue(minutes) : NO_HEART_RATE_TEXT;
   return {
-    workouts: String(summary.workoutCount),
-    minutes: formatDecimal(summary.totalMin, 0),
-    metHours: formatWeeklyTotal(summary.totalMetH),
-    zone: ZONE_LABELS[summary.zone],
-    hiSessions: String(summary.hiSessions),
-    z4Min: formatProtocolValue(summary.z4Min),
-    z5Min: formatProtocolValue(summary.z5Min),
+    workouts: String(week.workoutCount),
+    minutes: formatDecimal(week.totalMin, 0),
+    metHours: formatWeeklyTotal(week.totalMetH, week.targetMetH),
+    zone: ZONE_LABELS[week.zone],
+    target: week.targetMetH?.toString(),
+    hiSessions: String(week.hiSessions),
+    z4Min: formatZoneMinutes(week.z4Min),
+    z5Min: formatZoneMinutes(week.z5Min),
   };
 }
 
 export function createWeekTable(
-  weeks: readonly ReportWeek[],
+  weeks: readonly ClassifiedSummary[],
   today: string,
   includesProtocol: boolean,
 ): ReportTable {
   return {
     title: weeks.length === 1 ? 'Weekly total' : 'Week by week',
     rowTitleLabel: 'Week',
-    columns: includesProtocol ? [...WEEK_COLUMNS, ...PROTOCOL_COLUMNS] : WEEK_COLUMNS,
-    rows: weeks.map(({ weekStartDate, summary, isInProgress }) => ({
-      key: weekStartDate,
-      title: formatWeekRange(weekStartDate, today),
-      marks: listMarks({
-        [NOT_TRACKED_LABEL]: !summary,
-        [IN_PROGRESS_LABEL]: isInProgress,
-        [OVERLAP_LABEL]: summary?.hasOverlap,
-      }),
-      zone: summary?.zone,
-      cells: summary && createWeekCells(summary),
+    columns: [
+      ...WEEK_COLUMNS,
+      ...(weeks.some(({ targetMetH }) => targetMetH !== null) ? TARGET_COLUMNS : []),
+      ...(includesProtocol ? PROTOCOL_COLUMNS : []),
+    ],
+    rows: weeks.map((week) => ({
+      key: week.weekStartDate,
+      title: formatWeekRange(week.weekStartDate, today),
+      annotations: listAnnotations(
+        ...listWeekLabelCodes(week),
+        week.hasOverlap && 'overlap',
+        isTargetReached(week.totalMetH, week.targetMetH) && 'target-reached',
+      ),
+      ...(hasKnownTotal(week) ? { zone: week.zone, cells: createWeekCells(week) } : { cells: {} }),
     })),
   };
 }
 
 export function createWorkoutTable(
-  { workouts, overlappingIds }: WeekOverview,
+  { currentWeek: { workouts }, countedWorkouts }: ReportData,
   includesProtocol: boolean,
 ): ReportTable | null {
   if (workouts.length === 0) return null;
+  const countedWorkoutsById = new Map(countedWorkouts.map((workout) => [workout.id, workout]));
+  const overlappingIds = findOverlappingIds(countedWorkouts);
+  const rows = workouts.map(({ id, start, ...workout }) => {
+    const countedWorkout = countedWorkoutsById.get(id);
+    return {
+      key: id,
+      title: getActivity(workout.activityType).label,
+      annotations: listAnnotations(
+        !countedWorkout && 'not-counted',
+        includesProtocol && countedWorkout?.highIntensity && 'high-intensity',
+        overlappingIds.has(id) && 'overlap',
+      ),
+      cells: {
+        start: `${formatShortWeekday(start)} ${formatDayAndMonth(start)}, ${formatTime(start)}`,
+        source: SOURCE_LABELS[workout.source],
+        minutes: formatDecimal(workout.durationMin, 0),
+        ...(countedWorkout && {
+          met: formatMet(workout.met),
+          method: SHORT_METHOD_LABELS[workout.metMethod],
+          metHours: formatMetHours(workout.metHours),
+        }),
+      },
+    };
+  });
   return {
     title: 'Workouts',
     rowTitleLabel: 'Activity',
     columns: WORKOUT_COLUMNS,
-    rows: workouts
-      .map(({ id, start, ...workout }) => ({
-        key: id,
-        title: getActivity(workout.activityType).label,
-        marks: listMarks({
-          [HIGH_INTENSITY_LABEL]: includesProtocol && workout.highIntensity,
-          [OVERLAP_LABEL]: overlappingIds.has(id),
-        }),
-        cells: {
-          start: `${formatShortWeekday(start)} ${formatDayAndMonth(start)}, ${formatTime(start)}`,
-          source: SOURCE_LABELS[workout.source],
-          minutes: formatDecimal(workout.durationMin, 0),
-          met: formatMet(workout.met),
-          method: SHORT_METHOD_LABELS[workout.metMethod],
-          metHours: formatMetHours(workout.metHours),
-        },
-      }))
-      .reverse(),
+    rows: rows.reverse(),
   };
 }

@@ -1,44 +1,46 @@
 import type { Profile } from '@/domain/profile/profile';
 import type { WeeklyZone } from '@/domain/scoring/zones';
-import type { WeekOverview, WeekSummary } from '@/domain/week/weekSummary';
+import type { ClassifiedSummary } from '@/domain/week/history';
+import type { TotalsChart } from '@/domain/week/totalsChart';
+import type { SummaryWorkout, WeekOverview } from '@/domain/week/weekSummary';
+
+import type { AnnotationCode } from './annotations';
 
 /** The stored data from which a report of any length is built. */
 export interface ReportData {
   today: string;
   profile: Profile;
+  startingLevelMetH: number | null;
   currentWeek: WeekOverview;
-  /** The tracked weeks before the current one, newest first. */
-  completedWeeks: WeekSummary[];
+  /** The longest period, oldest first. It ends with the current week. */
+  weeks: ClassifiedSummary[];
+  /** Those of `weeks` and of the adjacent days. */
+  countedWorkouts: SummaryWorkout[];
+  /** The first averaged week of the whole history. */
+  firstAveragedWeekStartDate: string | null;
 }
 
 export interface ReportOptions {
   /** Includes the current week. */
   weekCount: number;
   includesProtocol: boolean;
+  /** Included only when an averaged week precedes the period. */
+  monthsChart?: TotalsChart | null;
+}
+
+interface FigureValue {
+  text: string;
+  unit: string;
+  /** The value displays as a threshold or target that it has not reached. */
+  isRoundedUp?: boolean;
 }
 
 export interface ReportFigure {
   label: string;
-  /** Null when there is nothing to measure; `detail` gives the reason. */
-  total: { text: string; zone: WeeklyZone } | null;
-  unit: string;
-  detail: string;
-}
-
-export interface ReportBar {
-  label: string;
-  /** Null for an interval without data, which has no bar. */
-  total: { text: string; zone: WeeklyZone; fraction: number } | null;
-  isInProgress: boolean;
-}
-
-/** Each `fraction` is a height from 0 to 1. */
-export interface ReportChart {
-  title: string;
-  legend: string;
-  description: string;
-  bars: ReportBar[];
-  bands: { zone: WeeklyZone; threshold: number; fraction: number }[];
+  /** Null when there is nothing to measure; `details` gives the reason. */
+  value: FigureValue | null;
+  zone?: WeeklyZone;
+  details: string[];
 }
 
 type ReportColumn =
@@ -50,6 +52,7 @@ type ReportColumn =
   | 'method'
   | 'metHours'
   | 'zone'
+  | 'target'
   | 'hiSessions'
   | 'z4Min'
   | 'z5Min';
@@ -57,10 +60,10 @@ type ReportColumn =
 export interface ReportRow {
   key: string;
   title: string;
-  marks: string[];
+  annotations: AnnotationCode[];
   zone?: WeeklyZone;
-  /** Null for a week that was not tracked. */
-  cells: Partial<Record<ReportColumn, string>> | null;
+  /** A column without a value has no entry. */
+  cells: Partial<Record<ReportColumn, string>>;
 }
 
 export interface ReportTable {
@@ -73,19 +76,28 @@ export interface ReportTable {
 export interface ReportNote {
   term: string;
   text: string;
+  /** The annotation that the note explains. */
+  annotation?: AnnotationCode;
 }
 
 /** Every figure and sentence of a report. The preview and the HTML document only lay it out. */
 export interface Report {
   title: string;
   period: string;
-  origin: string;
+  creationLine: string;
   fileName: string;
-  /** True when the period has no workout. */
+  /** True when the period has no counted workout. */
   isEmpty: boolean;
-  unitDefinition: string;
+  /** The weeks of the period, the current one included, that can lack watch data. */
+  importGapWeekCount: number;
+  /** True when an averaged week precedes the period. */
+  hasOlderWeeks: boolean;
   figures: ReportFigure[];
-  chart: ReportChart;
+  figureDefinitions: string;
+  chart: TotalsChart;
+  /** Null when `isEmpty`. */
+  activitySummary: { title: string; facts: ReportNote[] } | null;
+  monthsChart: TotalsChart | null;
   weekTable: ReportTable;
   /** Only a one-week report that has workouts lists them. */
   workoutTable: ReportTable | null;

@@ -1,32 +1,42 @@
-import { countCalendarDays } from '@/domain/calendar/dates';
-import { DAYS_PER_WEEK } from '@/domain/calendar/weeks';
+import { countWeeks, type ClassifiedWeek } from './tracking';
+import { filterByWeek, type SummaryWorkout, type WeekSummary } from './weekSummary';
 
-import type { WeekSummary } from './weekSummary';
+export type ClassifiedSummary = WeekSummary & ClassifiedWeek;
 
-/** Consecutive tracked weeks, newest first. Index 0 of the history is the current week. */
+export interface HistoryWeek extends ClassifiedSummary {
+  /** The length of the run of untracked weeks between this week and the previous listed one. */
+  precedingUntrackedCount: number;
+  /** Unlike `workoutCount`, includes excluded workouts. */
+  hasWorkout: boolean;
+}
+
+/** Both arrays are ordered newest first. */
 export interface HistoryPage {
-  startIndex: number;
-  weeks: WeekSummary[];
-  /** The length of the whole history. */
-  trackedWeekCount: number;
+  /** Every week that History lists. */
+  weekStartDates: string[];
+  /** The weeks that have been read. */
+  weeks: HistoryWeek[];
 }
 
-export const IN_PROGRESS_LABEL = 'In progress';
-
-/** Counts the weeks from that of `firstWorkoutDate` to the current week, both included. */
-export function countTrackedWeeks(
-  firstWorkoutDate: string | null,
-  currentWeekStartDate: string,
-): number {
-  if (firstWorkoutDate === null) return 0;
-  const dayCount = countCalendarDays(firstWorkoutDate, currentWeekStartDate);
-  return Math.max(0, Math.ceil(dayCount / DAYS_PER_WEEK) + 1);
+export function createHistoryWeek(
+  week: ClassifiedSummary,
+  previousWeekStartDate: string | undefined,
+  workouts: readonly SummaryWorkout[],
+): HistoryWeek {
+  return {
+    ...week,
+    hasWorkout: week.workoutCount > 0 || filterByWeek(workouts, week.weekStartDate).length > 0,
+    precedingUntrackedCount:
+      previousWeekStartDate && week.status !== 'future'
+        ? countWeeks(previousWeekStartDate, week.weekStartDate) - 2
+        : 0,
+  };
 }
 
-/** Overwrites or extends `loaded`, which starts at index 0, with the more recently read `page`. */
+/** Adds to the more recently read `page` the other weeks of `loaded` that are still listed. */
 export function mergeHistoryPage(loaded: HistoryPage | null, page: HistoryPage): HistoryPage {
-  const weeks = [...(loaded?.weeks ?? [])];
-  if (page.startIndex <= weeks.length)
-    weeks.splice(page.startIndex, page.weeks.length, ...page.weeks);
-  return { ...page, startIndex: 0, weeks: weeks.slice(0, page.trackedWeekCount) };
+  const weeksByDate = new Map(
+    [...(loaded?.weeks ?? []), ...page.weeks].map((week) => [week.weekStartDate, week]),
+  );
+  return { ...page, weeks: page.weekStartDates.flatMap((date) => weeksByDate.get(date) ?? []) };
 }

@@ -109,9 +109,23 @@ export function classifyWeek(tracking: Tracking, weekStartDate: string): Classif
   return { ...week, status: getWeekStatus(tracking, week) };
 }
 
+export function classifyWeeks<T extends Pick<ClassifiedWeek, 'weekStartDate'>>(
+  tracking: Tracking,
+  weeks: readonly T[],
+): (T & ClassifiedWeek)[] {
+  return weeks.map((week) => ({ ...week, ...classifyWeek(tracking, week.weekStartDate) }));
+}
+
 /** Counts both weeks. The result is 0 or negative when the last precedes the first. */
 export function countWeeks(firstWeekStartDate: string, lastWeekStartDate: string): number {
   return countCalendarDays(firstWeekStartDate, lastWeekStartDate) / DAYS_PER_WEEK + 1;
+}
+
+/** Returns the start dates of the `weekCount` weeks that end with `lastWeekStartDate`. */
+export function listWeekStartDates(lastWeekStartDate: string, weekCount: number): string[] {
+  return Array.from({ length: weekCount }, (_, index) =>
+    addCalendarWeeks(lastWeekStartDate, index + 1 - weekCount),
+  );
 }
 
 /**
@@ -125,9 +139,9 @@ export function listTrackedWeekStartDates(tracking: Tracking): string[] {
     firstWorkoutDate > firstTrackedDate ? firstWorkoutDate : firstTrackedDate,
     weekStart,
   );
-  const consecutiveDates = Array.from(
-    { length: countWeeks(firstDate, currentWeekStartDate) },
-    (_, index) => addCalendarWeeks(firstDate, index),
+  const consecutiveDates = listWeekStartDates(
+    currentWeekStartDate,
+    countWeeks(firstDate, currentWeekStartDate),
   );
   return [
     ...new Set([...tracking.outlyingWeekStartDates, ...consecutiveDates, currentWeekStartDate]),

@@ -37,8 +37,11 @@ export interface WeekOverview {
   overlappingIds: ReadonlySet<string>;
 }
 
-function sumField<K extends string>(workouts: readonly Record<K, number>[], field: K): number {
-  return workouts.reduce((sum, workout) => sum + workout[field], 0);
+export function sumField<K extends string>(
+  records: readonly Record<K, number>[],
+  field: K,
+): number {
+  return records.reduce((sum, record) => sum + record[field], 0);
 }
 
 export function sumMetHours(workouts: readonly Pick<Workout, 'metHours'>[]): number {
@@ -114,15 +117,14 @@ export function summarizeWeek(
   return createWeekSummarizer(selectCountedWorkouts(workouts))(weekStartDate);
 }
 
-/** Summarizes the `weekCount` weeks that end with `lastWeekStartDate`, newest first. */
 export function summarizeWeeks(
-  lastWeekStartDate: string,
-  weekCount: number,
+  weekStartDates: readonly string[],
   workouts: readonly SummaryWorkout[],
 ): WeekSummary[] {
-  const getSummary = createWeekSummarizer(selectCountedWorkouts(workouts));
-  return Array.from({ length: weekCount }, (_, index) =>
-    getSummary(addCalendarWeeks(lastWeekStartDate, -index)),
+  const countedWorkouts = selectCountedWorkouts(workouts);
+  const overlappingIds = findOverlappingIds(countedWorkouts);
+  return groupByWeek(weekStartDates, countedWorkouts).map(({ weekStartDate, weekWorkouts }) =>
+    createSummary(weekStartDate, weekWorkouts, overlappingIds),
   );
 }
 

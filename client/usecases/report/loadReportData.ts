@@ -1,21 +1,39 @@
-import { getWeekStartDate } from '@/domain/calendar/weeks';
+import { getSettings } from '@/db/settingsRepository';
+import { listSummaryWorkouts } from '@/db/workoutRepository';
 import type { Profile } from '@/domain/profile/profile';
 import { REPORT_WEEK_RANGE } from '@/domain/report/buildReport';
 import type { ReportData } from '@/domain/report/types';
+import { selectCountedWorkouts } from '@/domain/scoring/counting';
+import { classifyWeeks, listWeekStartDates } from '@/domain/week/tracking';
+import { listLevelWeekStartDates } from '@/domain/week/weekAverage';
+import { summarizeWeeks } from '@/domain/week/weekSummary';
 import type { AppContext } from '@/usecases/appContext';
-import { loadHistoryPage } from '@/usecases/week/loadHistoryPage';
-import { loadWeekOverview } from '@/usecases/week/loadWeekOverview';
+import { readWeekOverview } from '@/usecases/week/loadWeekOverview';
+import { readTracking } from '@/usecases/week/readTracking';
 
-/** Loads the longest period, so that a change of options needs no further read. */
-export async function loadReportData(
-  context: AppContext,
+/** Loads the longest period, so that a change of period needs no further read. */
+export function loadReportData(
+  { storage }: AppContext,
   profile: Profile,
   today: string,
 ): Promise<ReportData> {
-  const weekStartDate = getWeekStartDate(today, profile.weekStart);
-  const [currentWeek, { weeks }] = await Promise.all([
-    loadWeekOverview(context, weekStartDate),
-    loadHistoryPage(context, weekStartDate, 1, REPORT_WEEK_RANGE.max),
-  ]);
-  return { today, profile, currentWeek, completedWeeks: weeks };
+  return storage.read(async (orm) => {
+    const tracking = await readTracking(orm, today);
+    const { currentWeekStartDate } = tracking;
+    const [settings, currentWeek, workouts] = await Promise.all([
+      getSettings(orm),
+      readWeekOverview(orm, currentWeekStartDate),
+      listSummaryWorkouts(orm, currentWeekStartDate, REPORT_WEEK_RANGE.max),
+    ]);
+    const weekStartDates = listWeekStartDates(currentWeekStartDate, REPORT_WEEK_RANGE.max);
+    return {
+      today,
+      profile,
+      startingLevelMetH: settings.startingLevelMetH,
+      currentWeek,
+      weeks: classifyWeeks(tracking, summarizeWeeks(weekStartDates, workouts)),
+      countedWorkouts: selectCountedWorkouts(workouts),
+      firstAveragedWeekStartDate: listLevelWeekStartDates(tracking, 'first')[0] ?? null,
+    };
+  });
 }

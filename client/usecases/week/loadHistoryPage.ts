@@ -1,28 +1,30 @@
-import { findFirstWorkoutDate, listSummaryWorkouts } from '@/db/workoutRepository';
-import { addCalendarWeeks } from '@/domain/calendar/weeks';
-import { countTrackedWeeks, type HistoryPage } from '@/domain/week/history';
+import { listSummaryWorkouts } from '@/db/workoutRepository';
+import { createHistoryWeek, type HistoryPage } from '@/domain/week/history';
+import { classifyWeeks, countWeeks, listTrackedWeekStartDates } from '@/domain/week/tracking';
 import { summarizeWeeks } from '@/domain/week/weekSummary';
 import type { AppContext } from '@/usecases/appContext';
 
-/** Loads the tracked weeks from `startIndex` up to, but excluding, `endIndex`. */
-export async function loadHistoryPage(
+import { readTracking } from './readTracking';
+
+/** Loads the listed weeks from `startIndex` up to, but excluding, `endIndex`. 0 is the newest. */
+export function loadHistoryPage(
   { storage }: AppContext,
-  currentWeekStartDate: string,
+  today: string,
   startIndex: number,
   endIndex: number,
 ): Promise<HistoryPage> {
-  const lastWeekStartDate = addCalendarWeeks(currentWeekStartDate, -startIndex);
-  const [firstWorkoutDate, workouts] = await storage.read((orm) =>
-    Promise.all([
-      findFirstWorkoutDate(orm),
-      listSummaryWorkouts(orm, lastWeekStartDate, endIndex - startIndex),
-    ]),
-  );
-  const trackedWeekCount = countTrackedWeeks(firstWorkoutDate, currentWeekStartDate);
-  const weekCount = Math.max(0, Math.min(endIndex, trackedWeekCount) - startIndex);
-  return {
-    startIndex,
-    weeks: summarizeWeeks(lastWeekStartDate, weekCount, workouts),
-    trackedWeekCount,
-  };
+  return storage.read(async (orm) => {
+    const tracking = await readTracking(orm, today);
+    const weekStartDates = listTrackedWeekStartDates(tracking).reverse();
+    const pageDates = weekStartDates.slice(startIndex, endIndex);
+    const [lastDate, firstDate] = [pageDates[0], pageDates.at(-1)];
+    if (!firstDate || !lastDate) return { weekStartDates, weeks: [] };
+    const workouts = await listSummaryWorkouts(orm, lastDate, countWeeks(firstDate, lastDate));
+    return {
+      weekStartDates,
+      weeks: classifyWeeks(tracking, summarizeWeeks(pageDates, workouts)).map((week, index) =>
+        createHistoryWeek(week, weekStartDates[startIndex + index + 1], workouts),
+      ),
+    };
+  });
 }

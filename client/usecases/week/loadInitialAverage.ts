@@ -1,3 +1,4 @@
+import { getDeviceDate } from '@/domain/calendar/dates';
 import {
   calculateAverage,
   listLevelWeekStartDates,
@@ -11,7 +12,7 @@ import { readWeekTotals } from './readWeekTotals';
 /** Returns the mean of the first four averaged weeks, of fewer if there are no more, or null. */
 export function loadInitialAverage({ storage, services }: AppContext): Promise<WeekAverage | null> {
   return storage.read(async (orm) => {
-    const tracking = await readTracking(orm, services.clock);
+    const tracking = await readTracking(orm, getDeviceDate(services.clock.getCurrentTime()));
     const weekStartDates = listLevelWeekStartDates(tracking, 'first');
     return calculateAverage(await readWeekTotals(orm, tracking, weekStartDates));
   });

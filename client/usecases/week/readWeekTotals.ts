@@ -1,6 +1,6 @@
 import type { Orm } from '@/db/database';
 import { listCountableWorkouts } from '@/db/workoutRepository';
-import { classifyWeek, countWeeks, type Tracking } from '@/domain/week/tracking';
+import { classifyWeeks, countWeeks, type Tracking } from '@/domain/week/tracking';
 import type { WeekTotal } from '@/domain/week/weekAverage';
 import { calculateWeekTotals } from '@/domain/week/weekSummary';
 
@@ -13,8 +13,5 @@ export async function readWeekTotals(
   const [firstDate, lastDate] = [weekStartDates[0], weekStartDates.at(-1)];
   if (!firstDate || !lastDate) return [];
   const workouts = await listCountableWorkouts(orm, lastDate, countWeeks(firstDate, lastDate));
-  return calculateWeekTotals(weekStartDates, workouts).map(({ weekStartDate, totalMetH }) => ({
-    ...classifyWeek(tracking, weekStartDate),
-    totalMetH,
-  }));
+  return classifyWeeks(tracking, calculateWeekTotals(weekStartDates, workouts));
 }

@@ -62,7 +62,7 @@ describe('weekly totals', () => {
       { start: '2027-01-03T23:55:00+00:00', activityType: 'cycling', durationMin: 60, z4Min: 4 },
       { start: '2027-01-04T00:05:00+00:00' },
     ].map(createSampleWorkout);
-    expect(summarizeWeeks('2027-01-04', 3, workouts)).toMatchObject([
+    expect(summarizeWeeks(['2027-01-04', '2026-12-28', '2026-12-21'], workouts)).toMatchObject([
       {
         weekStartDate: '2027-01-04',
         totalMetH: 1.75,
@@ -76,7 +76,11 @@ describe('weekly totals', () => {
   });
 
   it('formats totals and ranges', () => {
-    expect([19.94, 19.95, 20].map(formatWeeklyTotal)).toEqual(['19.9', 'just under 20.0', '20.0']);
+    expect([19.94, 19.95, 20].map((totalMetH) => formatWeeklyTotal(totalMetH))).toEqual([
+      '19.9',
+      'just under 20.0',
+      '20.0',
+    ]);
     expect(WEEKLY_ZONES.map(formatZoneRange)).toEqual([
       'below 9',
       '9 to below 20',

@@ -1,64 +1,137 @@
-import { ZONE_LABELS } from '@/domain/scoring/zones';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import {
+  formatWeeklyTotal,
+  isRoundedUpToThreshold,
+  ROUNDED_UP_PREFIX,
+  ZONE_LABELS,
+  ZONE_THRESHOLDS,
+  type WeeklyZone,
+} from '@/domain/scoring/zones';
+import {
+  BREAK_LEGEND_LABEL,
+  describeChart,
+  getClippingNote,
+  getOutlineLabel,
+  TARGET_LABEL,
+} from '@/domain/week/chartText';
+import {
+  getPlotFraction,
+  listTargetSegments,
+  type ChartBar,
+  type TotalsChart,
+} from '@/domain/week/totalsChart';
 
-import type { ReportBar, ReportChart } from '../types';
 import { renderMarkup, type Markup } from './markup';
 
-// All lengths are in SVG user units.
-const WIDTH = 680;
-const HEIGHT = 150;
-const PLOT = { left: 22, right: 586, top: 18, bottom: 134 };
+// All lengths are in SVG user units. `left` to `bottom` are the edges of the plot.
+const FULL_WIDTH_LAYOUT = { width: 680, height: 124, left: 18, right: 596, top: 22, bottom: 110 };
+const HALF_WIDTH_LAYOUT = { width: 330, height: 76, left: 0, right: 330, top: 22, bottom: 62 };
 const MAX_BAR_WIDTH = 44;
-const LINE_HEIGHT = 11;
-const CHARACTER_WIDTH = 5.5;
+const LINE_HEIGHT = 10;
+const CHARACTER_WIDTH = 5;
+const LABEL_WIDTH = 46;
+const BREAK_FILL = '#ddd';
 
-function getY(fraction: number): number {
-  return PLOT.bottom - fraction * (PLOT.bottom - PLOT.top);
+type Plot = typeof FULL_WIDTH_LAYOUT & { chart: TotalsChart; slotWidth: number };
+
+function getY({ chart, top, bottom }: Plot, valueMetH: number): number {
+  return bottom - getPlotFraction(chart, valueMetH) * (bottom - top);
 }
 
-/** A white rectangle behind each line of text hides a threshold line that would cross it. */
-function renderValue(text: string, centerX: number, barY: number): Markup[] {
-  const linesFromBottom = text.split(/ (?=\d)/).reverse();
+function getX({ left, slotWidth }: Plot, slotIndex: number): number {
+  return left + slotIndex * slotWidth;
+}
+
+function renderTargetLine(startX: number, endX: number, y: number): Markup {
+  return renderMarkup`<line x1="${startX}" x2="${endX}" y1="${y}" y2="${y}" stroke="#000" stroke-width="1.5" stroke-dasharray="5 3"/>`;
+}
+
+function renderGridLine(plot: Plot, zone: WeeklyZone): Markup {
+  const y = getY(plot, ZONE_THRESHOLDS[zone]);
+  return renderMarkup`
+    <line x1="${plot.left}" x2="${plot.right}" y1="${y}" y2="${y}" stroke="#999" stroke-width="0.5"/>
+    <text x="${plot.left - 5}" y="${y + 3}" text-anchor="end">${ZONE_THRESHOLDS[zone]}</text>
+    <text x="${plot.right + 5}" y="${y + 3}">${ZONE_LABELS[zone]}</text>`;
+}
+
+function renderBreak(plot: Plot, index: number): Markup {
+  return renderMarkup`<rect x="${getX(plot, index)}" y="${plot.top}" width="${plot.slotWidth}" height="${plot.bottom - plot.top}" fill="${BREAK_FILL}"/>`;
+}
+
+function renderBar(plot: Plot, { totalMetH, isOutlined }: ChartBar, index: number): Markup | null {
+  if (totalMetH === null) return null;
+  const width = Math.min(MAX_BAR_WIDTH, plot.slotWidth * 0.6);
+  const y = getY(plot, totalMetH);
+  return renderMarkup`<rect x="${getX(plot, index + 0.5) - width / 2}" y="${y}" width="${width}" height="${plot.bottom - y}" fill="${isOutlined ? '#fff' : '#888'}" stroke="${isOutlined ? '#333' : 'none'}"/>`;
+}
+
+/** A rectangle behind each line of text hides a grid or target line that would cross it. */
+function renderValue(
+  plot: Plot,
+  { totalMetH, targetMetH, hasBreak }: ChartBar,
+  centerX: number,
+): Markup[] {
+  if (totalMetH === null) return [];
+  const linesFromBottom = [formatMetHours(totalMetH)];
+  if (isRoundedUpToThreshold(totalMetH, targetMetH)) linesFromBottom.push(ROUNDED_UP_PREFIX);
   return linesFromBottom.map((line, index) => {
-    const y = barY - 4 - index * LINE_HEIGHT;
-    const width = (line.length + 1) * CHARACTER_WIDTH;
+    const y = getY(plot, totalMetH) - 3 - index * LINE_HEIGHT;
+    const width = line.length * CHARACTER_WIDTH + (index === 0 ? 4 : -4);
     return renderMarkup`
-      <rect x="${centerX - width / 2}" y="${y + 2 - LINE_HEIGHT}" width="${width}" height="${LINE_HEIGHT}" fill="#fff"/>
+      <rect x="${centerX - width / 2}" y="${y + 2 - LINE_HEIGHT}" width="${width}" height="${LINE_HEIGHT}" fill="${hasBreak ? BREAK_FILL : '#fff'}"/>
       <text x="${centerX}" y="${y}" text-anchor="middle" font-weight="${index === 0 ? 700 : 400}">${line}</text>`;
   });
 }
 
-function renderBar(
-  { label, total, isInProgress }: ReportBar,
-  index: number,
-  bars: ReportBar[],
-): Markup {
-  const slotWidth = (PLOT.right - PLOT.left) / bars.length;
-  const centerX = PLOT.left + (index + 0.5) * slotWidth;
-  const width = Math.min(MAX_BAR_WIDTH, slotWidth * 0.6);
-  const y = getY(total?.fraction ?? 0);
-  const bar =
-    total &&
-    renderMarkup`
-      <rect x="${centerX - width / 2}" y="${y}" width="${width}" height="${PLOT.bottom - y}" fill="${isInProgress ? '#fff' : '#555'}" stroke="#333"/>
-      ${renderValue(total.text, centerX, y)}`;
-  return renderMarkup`${bar}<text x="${centerX}" y="${HEIGHT - 3}" text-anchor="middle" font-size="10">${label}</text>`;
+/** Labels every bar or, when the slots are too narrow, only the first and the last. */
+function renderLabels(plot: Plot): Markup[] {
+  const { bars } = plot.chart;
+  const y = plot.height - 3;
+  if (plot.slotWidth >= LABEL_WIDTH) {
+    return bars.map((bar, index) => {
+      const centerX = getX(plot, index + 0.5);
+      return renderMarkup`${renderValue(plot, bar, centerX)}<text x="${centerX}" y="${y}" text-anchor="middle">${bar.label}</text>`;
+    });
+  }
+  const [firstLabel, lastLabel] = [bars[0], bars.at(-1)].map(
+    (bar) =>
+      bar &&
+      (bar.totalMetH === null ? bar.label : `${bar.label}: ${formatWeeklyTotal(bar.totalMetH)}`),
+  );
+  return [
+    renderMarkup`<text x="${plot.left}" y="${y}">${firstLabel}</text>`,
+    renderMarkup`<text x="${plot.right}" y="${y}" text-anchor="end">${lastLabel}</text>`,
+  ];
 }
 
-function renderBand({ zone, threshold, fraction }: ReportChart['bands'][number]): Markup {
-  const y = getY(fraction);
+function renderLegendEntry(label: string, swatch: Markup): Markup {
+  return renderMarkup` <span><svg viewBox="0 0 13 9" aria-hidden="true">${swatch}</svg> ${label}</span>`;
+}
+
+function renderLegend(chart: TotalsChart): Markup {
+  const outlineLabel = getOutlineLabel(chart);
   return renderMarkup`
-    <line x1="${PLOT.left}" x2="${WIDTH}" y1="${y}" y2="${y}" stroke="#555" stroke-width="0.75" stroke-dasharray="${threshold === 0 ? 'none' : '3 3'}"/>
-    <text x="${PLOT.left - 6}" y="${y + 4}" text-anchor="end">${threshold}</text>
-    <text x="${WIDTH}" y="${y - 2.5}" text-anchor="end">${ZONE_LABELS[zone]}</text>`;
+    ${getClippingNote(chart)}
+    ${outlineLabel && renderLegendEntry(outlineLabel, renderMarkup`<rect x="4" y="0.5" width="8" height="8" fill="#fff" stroke="#333"/>`)}
+    ${chart.bars.some(({ hasBreak }) => hasBreak) && renderLegendEntry(BREAK_LEGEND_LABEL, renderMarkup`<rect width="13" height="9" fill="${BREAK_FILL}"/>`)}
+    ${listTargetSegments(chart).length > 0 && renderLegendEntry(TARGET_LABEL, renderTargetLine(0, 13, 5))}`;
 }
 
-export function renderChart({ title, legend, description, bars, bands }: ReportChart): Markup {
+/** A chart of months has half the width of the page, and no grid. */
+export function renderChart(chart: TotalsChart): Markup {
+  const { title, bars, gridZones, interval } = chart;
+  const layout = interval === 'month' ? HALF_WIDTH_LAYOUT : FULL_WIDTH_LAYOUT;
+  const plot = { ...layout, chart, slotWidth: (layout.right - layout.left) / bars.length };
   return renderMarkup`
     <section>
-      <div class="caption"><h2>${title}</h2><p>${legend}</p></div>
-      <svg viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="${description}">
-        ${bands.map(renderBand)}
-        ${bars.map(renderBar)}
+      <div class="caption"><h2>${title}</h2><p>${renderLegend(chart)}</p></div>
+      <svg class="chart" viewBox="0 0 ${plot.width} ${plot.height}" role="img" aria-label="${describeChart(chart)}">
+        ${bars.map(({ hasBreak }, index) => hasBreak && renderBreak(plot, index))}
+        ${interval !== 'month' && gridZones.map((zone) => renderGridLine(plot, zone))}
+        ${bars.map((bar, index) => renderBar(plot, bar, index))}
+        <line x1="${plot.left}" x2="${plot.right}" y1="${plot.bottom}" y2="${plot.bottom}" stroke="#333" stroke-width="0.75"/>
+        ${listTargetSegments(chart).map(({ valueMetH, startIndex, endIndex }) => renderTargetLine(getX(plot, startIndex), getX(plot, endIndex), getY(plot, valueMetH)))}
+        ${renderLabels(plot)}
       </svg>
     </section>`;
 }

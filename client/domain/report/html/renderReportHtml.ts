@@ -1,62 +1,38 @@
-import { ZONE_LABELS } from '@/domain/scoring/zones';
-import { HIGH_INTENSITY_LABEL, OVERLAP_LABEL } from '@/domain/workout/workoutLabels';
+import { ROUNDED_UP_PREFIX, ZONE_LABELS } from '@/domain/scoring/zones';
 
-import type { Report, ReportFigure, ReportRow, ReportTable } from '../types';
+import type { Report, ReportFigure, ReportNote, ReportRow, ReportTable } from '../types';
 import { renderMarkup, type Markup } from './markup';
 import { renderChart } from './renderChart';
+import { getFootnoteSymbol, renderTable } from './renderTable';
 import { REPORT_STYLES } from './reportStyles';
 
 /** Both counts fit US Letter with the longest name, the longest activity label and every note. */
 const FIRST_PAGE_WORKOUT_COUNT = 9;
 const LATER_PAGE_WORKOUT_COUNT = 30;
 
-/** Every row can have these marks, and their full labels would wrap it. */
-const FOOTNOTE_SYMBOLS: Record<string, string> = {
-  [OVERLAP_LABEL]: '†',
-  [HIGH_INTENSITY_LABEL]: '*',
-};
-
-function renderFigure({ label, total, unit, detail }: ReportFigure): Markup {
+function renderFigure({ label, value, zone, details }: ReportFigure): Markup {
   return renderMarkup`
     <div class="figure">
       <h2>${label}</h2>
-      ${total && renderMarkup`<p><strong>${total.text}</strong> ${unit}</p>`}
-      <p>${total && `${ZONE_LABELS[total.zone]} zone · `}${detail}</p>
+      ${value && renderMarkup`<p>${value.isRoundedUp && `${ROUNDED_UP_PREFIX} `}<strong>${value.text}</strong> ${value.unit}</p>`}
+      ${details.map((detail, index) => renderMarkup`<p>${index === 0 && zone && `${ZONE_LABELS[zone]} zone · `}${detail}</p>`)}
     </div>`;
 }
 
-function renderMark(mark: string): Markup {
-  const symbol = FOOTNOTE_SYMBOLS[mark];
-  return symbol
-    ? renderMarkup`&nbsp;<b>${symbol}</b>`
-    : renderMarkup` <span class="mark">${mark}</span>`;
+function renderOverview({ activitySummary, monthsChart }: Report): Markup {
+  const summary =
+    activitySummary &&
+    renderMarkup`
+      <section>
+        <h2>${activitySummary.title}</h2>
+        ${activitySummary.facts.map(({ term, text }) => renderMarkup`<p><b>${term}:</b> ${text}</p>`)}
+      </section>`;
+  return renderMarkup`<div class="overview">${summary}${monthsChart && renderChart(monthsChart)}</div>`;
 }
 
-function renderTable({ title, rowTitleLabel, columns, rows }: ReportTable): Markup {
-  const classNames = columns.map(({ key, isNumeric }) => (isNumeric ? `${key} numeric` : key));
-  function renderRow({ title: rowTitle, marks, cells }: ReportRow): Markup {
-    if (!cells) {
-      return renderMarkup`<tr class="untracked"><th scope="row">${rowTitle}</th><td colspan="${columns.length}">${marks}</td></tr>`;
-    }
-    return renderMarkup`
-      <tr>
-        <th scope="row"><span class="row-title">${rowTitle}</span>${marks.map(renderMark)}</th>
-        ${columns.map(({ key }, index) => renderMarkup`<td class="${classNames[index]}">${cells[key]}</td>`)}
-      </tr>`;
-  }
-  return renderMarkup`
-    <section>
-      <h2>${title}</h2>
-      <table>
-        <thead>
-          <tr>
-            <th scope="col">${rowTitleLabel}</th>
-            ${columns.map(({ label }, index) => renderMarkup`<th scope="col" class="${classNames[index]}">${label}</th>`)}
-          </tr>
-        </thead>
-        <tbody>${rows.map(renderRow)}</tbody>
-      </table>
-    </section>`;
+function renderNote({ term, text, annotation }: ReportNote, rows: readonly ReportRow[]): Markup {
+  const symbol = annotation && rows.map((row) => getFootnoteSymbol(row, annotation)).find(Boolean);
+  return renderMarkup`<p><b>${symbol} ${term}.</b> ${text}</p>`;
 }
 
 /** Explicit pages give each one its margins, header and column labels in every print engine. */
@@ -80,15 +56,15 @@ function renderPageContents(report: Report): Markup[] {
   const workoutPages = report.workoutTable ? paginateTable(report.workoutTable) : [];
   const [firstWorkouts = null, ...laterPages] = workoutPages.map(renderTable);
   const rows = [...report.weekTable.rows, ...(report.workoutTable?.rows ?? [])];
-  const marks = rows.flatMap((row) => row.marks);
   const firstPage = renderMarkup`
-    <section><p>${report.unitDefinition}</p></section>
     <section class="figures">${report.figures.map(renderFigure)}</section>
+    <p class="definitions">${report.figureDefinitions}</p>
     ${renderChart(report.chart)}
+    ${renderOverview(report)}
     ${renderTable(report.weekTable)}
     ${firstWorkouts}
     <section class="notes">
-      ${report.notes.map(({ term, text }) => renderMarkup`<p><b>${marks.includes(term) && FOOTNOTE_SYMBOLS[term]} ${term}.</b> ${text}</p>`)}
+      ${report.notes.map((note) => renderNote(note, rows))}
     </section>`;
   return [firstPage, ...laterPages];
 }
@@ -101,7 +77,7 @@ export function renderReportHtml(report: Report, name: string): string {
         <header>
           <div class="masthead">
             <h1>${report.title}</h1>
-            <p><b>${report.period}</b><br>${report.origin}</p>
+            <p><b>${report.period}</b><br>${report.creationLine}</p>
           </div>
           ${name !== '' && renderMarkup`<p class="name"><bdi>${name}</bdi></p>`}
         </header>

@@ -1,0 +1,131 @@
+import { formatDate, formatDayAndMonth, formatMonthAndYear } from '@/domain/calendar/dateFormats';
+import { getMidweekDate } from '@/domain/calendar/weeks';
+import { WEEKLY_ZONES, ZONE_THRESHOLDS, type WeeklyZone } from '@/domain/scoring/zones';
+
+import { calculateAverage, hasKnownTotal, isAveraged, type WeekTotal } from './weekAverage';
+
+export interface ChartBar {
+  /** The first date of the day, of the week, or of the month's first week. */
+  date: string;
+  label: string;
+  /** Null for an interval without data, which has no bar. */
+  totalMetH: number | null;
+  targetMetH: number | null;
+  /** True for a day in progress, and for a week that is not averaged. */
+  isOutlined: boolean;
+  hasBreak: boolean;
+}
+
+type ChartInterval = 'day' | 'week' | 'month';
+
+export interface TotalsChart {
+  interval: ChartInterval;
+  title: string;
+  bars: ChartBar[];
+  /** The value at the top of the plot. */
+  scaleMetH: number;
+  /** The zones whose thresholds have a grid line, lowest first. */
+  gridZones: WeeklyZone[];
+}
+
+/** A horizontal line over the bars from `startIndex` up to, but excluding, `endIndex`. */
+export interface LineSegment {
+  valueMetH: number;
+  startIndex: number;
+  endIndex: number;
+}
+
+const CHART_TITLES: Record<ChartInterval, string> = {
+  day: 'Running total of MET-hours',
+  week: 'MET-hours by week',
+  month: 'Monthly averages, MET-hours a week',
+};
+
+/** A bar above this value and twice the median is clipped, so that the others stay legible. */
+const MINIMUM_CLIPPED_MET_H = 50;
+/** The height of a grid label, as a fraction of the plot. */
+const GRID_LABEL_FRACTION = 0.125;
+/** A chart of more weeks has the year in its labels. */
+const MAX_YEARLESS_WEEK_COUNT = 26;
+
+function calculateScale(bars: readonly ChartBar[], referenceMetH: number): number {
+  const totals = bars
+    .flatMap(({ totalMetH }) => totalMetH || [])
+    .sort((left, right) => left - right);
+  const medianMetH = totals[Math.floor((totals.length - 1) / 2)] ?? 0;
+  const highestMetH = Math.max(
+    Math.min(totals.at(-1) ?? 0, Math.max(MINIMUM_CLIPPED_MET_H, Math.ceil(2 * medianMetH))),
+    referenceMetH,
+    ...bars.map(({ targetMetH }) => targetMetH ?? 0),
+  );
+  return Object.values(ZONE_THRESHOLDS).find((threshold) => threshold > highestMetH) ?? highestMetH;
+}
+
+/** The scale includes every target and `referenceMetH`. */
+export function createTotalsChart(
+  interval: ChartInterval,
+  bars: ChartBar[],
+  referenceMetH = 0,
+): TotalsChart {
+  const scaleMetH = calculateScale(bars, referenceMetH);
+  const gridZones: WeeklyZone[] = [];
+  let lowestFreeMetH = 0;
+  for (const zone of WEEKLY_ZONES) {
+    const threshold = ZONE_THRESHOLDS[zone];
+    if (threshold < lowestFreeMetH || threshold > scaleMetH) continue;
+    gridZones.push(zone);
+    lowestFreeMetH = threshold + GRID_LABEL_FRACTION * scaleMetH;
+  }
+  return { interval, title: CHART_TITLES[interval], bars, scaleMetH, gridZones };
+}
+
+/** Returns the height of `valueMetH` in the plot, from 0 to 1. */
+export function getPlotFraction({ scaleMetH }: TotalsChart, valueMetH: number): number {
+  return Math.min(1, valueMetH / scaleMetH);
+}
+
+export function createWeeksChart(weeks: readonly WeekTotal[], referenceMetH?: number): TotalsChart {
+  const formatLabel = weeks.length > MAX_YEARLESS_WEEK_COUNT ? formatDate : formatDayAndMonth;
+  const bars = weeks.map((week) => ({
+    date: week.weekStartDate,
+    label: formatLabel(week.weekStartDate),
+    totalMetH: hasKnownTotal(week) ? week.totalMetH : null,
+    targetMetH: week.targetMetH,
+    isOutlined: !isAveraged(week),
+    hasBreak: week.breakReason !== null,
+  }));
+  return createTotalsChart('week', bars, referenceMetH);
+}
+
+/** `weeks` is in ascending order. A week belongs to the month of its fourth day. */
+export function createMonthsChart(
+  weeks: readonly WeekTotal[],
+  referenceMetH?: number,
+): TotalsChart {
+  const weeksByMonth = new Map<string, [WeekTotal, ...WeekTotal[]]>();
+  for (const week of weeks) {
+    const monthDate = `${getMidweekDate(week.weekStartDate).slice(0, 7)}-01`;
+    const monthWeeks = weeksByMonth.get(monthDate);
+    if (monthWeeks) monthWeeks.push(week);
+    else weeksByMonth.set(monthDate, [week]);
+  }
+  const bars = Array.from(weeksByMonth, ([monthDate, monthWeeks]) => ({
+    date: monthWeeks[0].weekStartDate,
+    label: formatMonthAndYear(monthDate),
+    totalMetH: calculateAverage(monthWeeks)?.meanMetH ?? null,
+    targetMetH: monthWeeks.at(-1)?.targetMetH ?? null,
+    isOutlined: false,
+    hasBreak: monthWeeks.some(({ breakReason }) => breakReason !== null),
+  }));
+  return createTotalsChart('month', bars, referenceMetH);
+}
+
+/** Merges adjacent bars that have the same target. */
+export function listTargetSegments({ bars }: TotalsChart): LineSegment[] {
+  return bars.flatMap(({ targetMetH }, startIndex) => {
+    if (targetMetH === null || bars[startIndex - 1]?.targetMetH === targetMetH) return [];
+    let endIndex = startIndex + 1;
+    while (bars[endIndex]?.targetMetH === targetMetH) endIndex++;
+    return { valueMetH: targetMetH, startIndex, endIndex };
+  });
+}
