@@ -45,8 +45,7 @@ function AppContent({ services }: AppProps): ReactNode {
     <AppStoreContext value={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <SnackbarProvider>
-          {isSettled &&
-            (status === 'ready' ? <AppNavigator /> : <StorageRecoveryScreen failure={status} />)}
+          {isSettled && (status === 'ready' ? <AppNavigator /> : <StorageRecoveryScreen />)}
         </SnackbarProvider>
       </SafeAreaProvider>
     </AppStoreContext>

@@ -23,6 +23,7 @@ interface DeviceState {
 interface OverlayState {
   notifications: LocalNotification[];
   sharedReport: { fileName: string; html: string } | null;
+  sharedBackup: { fileName: string; url: string } | null;
   isAppMounted: boolean;
   isShareSheetOpen: boolean;
   settingsPage: 'healthAccess' | 'notificationAccess' | null;
@@ -49,6 +50,7 @@ useDeviceState.subscribe((state) => localStorage.setItem(DEVICE_STATE_KEY, JSON.
 export const useOverlayState = create<OverlayState>(() => ({
   notifications: [],
   sharedReport: null,
+  sharedBackup: null,
   isAppMounted: true,
   isShareSheetOpen: false,
   settingsPage: null,

@@ -1,21 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { DeleteAllDialog } from '@/components/settings/DeleteAllDialog';
 import { FAILURE_CONTENT } from '@/components/startup/failureContent';
+import { RecoverButton } from '@/components/startup/RecoverButton';
+import { StartAgainDialog } from '@/components/startup/StartAgainDialog';
+import { StatusCard } from '@/components/startup/StatusCard';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
-import { IconBadge } from '@/components/ui/IconBadge';
 import { InlineNotice } from '@/components/ui/InlineNotice';
+import { ListRow } from '@/components/ui/ListRow';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { useAppState } from '@/store/selectors';
 import { isPermanentFailure, type StorageFailure } from '@/usecases/lifecycle/storageFailure';
 
-export function StorageRecoveryScreen({ failure }: { failure: StorageFailure }): ReactNode {
+function OtherOptions({ failure }: { failure: StorageFailure }): ReactNode {
+  const navigation = useNavigation();
+  const [openDialog, setOpenDialog] = useState<'start-again' | 'delete-all' | null>(null);
+  const closeDialog = (): void => setOpenDialog(null);
+  return (
+    <SectionCard gap="md">
+      {isPermanentFailure(failure) && (
+        <>
+          <ListRow
+            icon="backup-restore"
+            title="Restore a backup"
+            onPress={() => navigation.navigate('RestoreBackup')}
+          />
+          <ListRow icon="replay" title="Start again" onPress={() => setOpenDialog('start-again')} />
+        </>
+      )}
+      {failure === 'key-missing' && (
+        <ListRow
+          icon="trash-can-outline"
+          color="danger"
+          title="Delete all data"
+          onPress={() => setOpenDialog('delete-all')}
+        />
+      )}
+      <ListRow
+        icon="cog-outline"
+        title="Technical details"
+        onPress={() => navigation.navigate('TechnicalDetails')}
+      />
+      {openDialog === 'start-again' && <StartAgainDialog onClose={closeDialog} />}
+      {openDialog === 'delete-all' && <DeleteAllDialog onClose={closeDialog} />}
+    </SectionCard>
+  );
+}
+
+export function StorageRecoveryScreen(): ReactNode {
+  const failure = useAppState((state) => state.failure);
   const refreshSnapshot = useAppState((state) => state.refreshSnapshot);
   const [hasRetried, setHasRetried] = useState(false);
-  const [isResetOpen, setIsResetOpen] = useState(false);
+  if (!failure) return null;
   const { icon, title, advice } = FAILURE_CONTENT[failure];
 
   async function retryOpen(): Promise<void> {
@@ -26,24 +66,19 @@ export function StorageRecoveryScreen({ failure }: { failure: StorageFailure }):
 
   return (
     <ScreenLayout hidesSnackbar header={<ScreenHeader title="Briskweek" />}>
-      <SectionCard isTinted gap="md">
-        <IconBadge name={icon} />
-        <AppText variant="heading" headingLevel={2}>
-          {title}
-        </AppText>
+      <StatusCard icon={icon} title={title}>
         <AppText>{advice}</AppText>
-        <AppText color="textMuted">Nothing has been changed or deleted.</AppText>
-      </SectionCard>
-      <ActionButton icon="refresh" label="Try again" onPress={retryOpen} />
-      {isPermanentFailure(failure) && (
-        <ActionButton
-          variant="danger"
-          label="Delete and start again"
-          onPress={() => setIsResetOpen(true)}
-        />
-      )}
+        <AppText color="textMuted">Briskweek has not changed or deleted anything.</AppText>
+      </StatusCard>
+      {failure === 'corrupt' && <RecoverButton />}
+      <ActionButton
+        variant={isPermanentFailure(failure) ? 'secondary' : 'primary'}
+        icon="refresh"
+        label="Try again"
+        onPress={retryOpen}
+      />
       {hasRetried && <InlineNotice tone="error" message="Your data still could not be opened." />}
-      {isResetOpen && <DeleteAllDialog onClose={() => setIsResetOpen(false)} />}
+      <OtherOptions failure={failure} />
     </ScreenLayout>
   );
 }

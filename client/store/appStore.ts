@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppContext } from '@/usecases/appContext';
 import { createKeyFailureTracker } from '@/usecases/lifecycle/keyFailureTracker';
 import { loadSnapshot, type AppSnapshot } from '@/usecases/lifecycle/loadSnapshot';
+import type { RecoveryResult } from '@/usecases/lifecycle/recoverData';
 import type { StorageFailure } from '@/usecases/lifecycle/storageFailure';
 
 export interface AppState {
@@ -13,6 +14,9 @@ export interface AppState {
   failure: StorageFailure | null;
   /** Can be true without a `failure`, when the corrupt page holds nothing of the snapshot. */
   isStorageCorrupt: boolean;
+  /** Set from the end of a recovery until the user has read it. */
+  recoveryResult: RecoveryResult | null;
+  setRecoveryResult: (result: RecoveryResult | null) => void;
   refreshSnapshot: () => Promise<void>;
 }
 
@@ -26,6 +30,8 @@ export function createAppStore(context: AppContext): AppStore {
     snapshot: null,
     failure: null,
     isStorageCorrupt: false,
+    recoveryResult: null,
+    setRecoveryResult: (recoveryResult) => setState({ recoveryResult }),
     async refreshSnapshot() {
       const requestId = ++latestRequestId;
       const result = await loadSnapshot(context);

@@ -8,7 +8,7 @@ import { App } from '@/App';
 import { useOverlayState } from '../deviceState';
 import { previewServices } from '../previewServices';
 import { ControlPanel } from './ControlPanel';
-import { NotificationBanners, SettingsSheet, ShareSheet } from './SystemOverlays';
+import { BackupShareSheet, NotificationBanners, SettingsSheet, ShareSheet } from './SystemOverlays';
 
 /** Equals the breakpoint in preview.css. */
 const MIN_PANEL_WINDOW_WIDTH = 900;
@@ -22,6 +22,7 @@ export function PreviewPage(): ReactNode {
         {isAppMounted && <App services={previewServices} />}
         <NotificationBanners />
         <ShareSheet />
+        <BackupShareSheet />
         <SettingsSheet />
       </div>
       {showsPanel && <ControlPanel />}

@@ -48,6 +48,23 @@ export function ShareSheet(): ReactNode {
   );
 }
 
+export function BackupShareSheet(): ReactNode {
+  const backup = useOverlayState((state) => state.sharedBackup);
+  if (!backup) return null;
+  return (
+    <section role="dialog" aria-label="Share sheet" className="system-card sheet">
+      <h2>Share {backup.fileName}</h2>
+      <p>This preview’s file is not encrypted, and a phone cannot restore it.</p>
+      <a href={backup.url} download={backup.fileName}>
+        Download the file
+      </a>
+      <button onClick={() => useOverlayState.setState({ sharedBackup: null })}>
+        Close share sheet
+      </button>
+    </section>
+  );
+}
+
 function closeSettings(): void {
   useOverlayState.setState({ settingsPage: null });
   void devControls.enterForeground();

@@ -7,6 +7,7 @@ import { formatGenerationName } from '@/services/generationName';
 
 import { createMemoryDiagnosticsPlatform } from './memoryDiagnosticsPlatform';
 import { createSqlCipherFileDriver } from './sqlCipherFileDriver';
+import { createTestBackupFiles } from './testBackupFiles';
 import { FakeHealthSource } from '../../dev/fakes/FakeHealthSource';
 
 /** A Thursday. */
@@ -67,6 +68,7 @@ export function createTestServices(directory: string, currentTime = DEFAULT_TIME
     notifier,
     backgroundScheduler,
     reportExporter,
+    backupFiles: createTestBackupFiles(directory),
     healthSource: new FakeHealthSource(),
     keyStore: createFileKeyStore(directory),
     databaseDriver: createSqlCipherFileDriver(getDatabasePath(directory)),

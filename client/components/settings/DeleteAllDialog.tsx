@@ -29,7 +29,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode
     <ConfirmDialog
       isDestructive
       title="Delete all data?"
-      message="This removes your workouts, profile, settings and reports from Briskweek. There is no backup, so it cannot be undone."
+      message="This removes your workouts, profile, settings and reports from this phone, and cannot be undone. Backups and reports that you have sent elsewhere are not deleted."
       confirmLabel="Delete everything"
       isConfirmDisabled={deletion.isPending}
       onConfirm={deletion.runAction}

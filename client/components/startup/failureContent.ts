@@ -57,3 +57,8 @@ export const FAILURE_CONTENT: Record<StorageFailure, FailureContent> = {
       'Usually most workouts can still be read. Briskweek can copy them to a new file, and keeps the old one.',
   },
 };
+
+/** Appends the advice for a temporary failure to `outcome`, a sentence that names the action. */
+export function formatStorageError(outcome: string): string {
+  return `${outcome} ${FAILURE_CONTENT['storage-error'].advice}`;
+}

@@ -1,4 +1,5 @@
 import { MIGRATIONS } from '@/db/migrations';
+import { DEFAULT_CHOICES } from '@/domain/workout/workoutForm';
 import { getAppContext } from '@/usecases/appContext';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
 import { deleteAllData } from '@/usecases/lifecycle/deleteAllData';
@@ -12,8 +13,11 @@ import { createTestServices } from '../../support/testServices';
 
 const SAVE_REQUEST = {
   workoutId: 'saved',
+  originalWorkout: null,
   draftId: 1,
   form: {
+    ...DEFAULT_CHOICES,
+    enteredAt: '2027-01-07T09:00:00.000Z',
     activityType: 'cycling',
     duration: '45',
     isDurationSet: true,
@@ -58,7 +62,13 @@ export function createScenarioContext(directory: string) {
   services.idGenerator.createId = () => `id-${idCount++}`;
   services.healthSource.queryWorkouts = async (anchor) => ({
     records: HEALTH_RECORDS.slice(Number(anchor)),
+    changedIds: new Set(),
+    deletedIds: new Set(),
+    malformedCount: 0,
+    isBackfill: false,
+    historyStartMs: 0,
     nextAnchor: String(HEALTH_RECORDS.length),
+    readHeartRate: async () => [],
   });
   return getAppContext(services);
 }
