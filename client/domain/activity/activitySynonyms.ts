@@ -19,6 +19,8 @@ export const SYNONYMS_BY_KEY: Record<string, string> = {
   cross_country_hike: 'hiking trek trekking trail',
   nordic_walk: 'poles',
   brisk_nordic_walk: 'poles',
+  treadmill_walk: 'treadmill indoor',
+  faster_treadmill_walk: 'treadmill indoor fast brisk',
   stick_walk: 'cane',
   rollator_walk: 'walker frame zimmer',
   slow_stairs: 'steps climbing',
