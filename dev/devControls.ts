@@ -2,6 +2,8 @@ import { flushSync } from 'react-dom';
 
 import { MIGRATIONS } from '@/db/migrations';
 import { upsertProfile } from '@/db/profileRepository';
+import { upsertWeekBreak } from '@/db/weekBreakRepository';
+import { upsertTargetChange } from '@/db/weeklyTargetRepository';
 import { insertWorkouts } from '@/db/workoutRepository';
 import { getDeviceDate } from '@/domain/calendar/dates';
 import { getWeekStartDate } from '@/domain/calendar/weeks';
@@ -60,7 +62,10 @@ async function resetDevice(): Promise<void> {
 
 async function replaceData({
   profile,
+  settings,
   workouts = [],
+  targetChanges = [],
+  breaks = [],
   healthRecords = [],
 }: Scenario): Promise<void> {
   await resetDevice();
@@ -72,11 +77,13 @@ async function replaceData({
   const trackingStartDate = firstStart
     ? getWeekStartDate(firstStart, weekStart)
     : getDeviceDate(clock.getCurrentTime());
-  await context.storage.write((orm) =>
-    upsertProfile(orm, { ...SAMPLE_PROFILE, trackingStartDate, ...profile }),
-  );
+  await context.storage.write(async (orm) => {
+    await upsertProfile(orm, { ...SAMPLE_PROFILE, trackingStartDate, ...profile });
+    for (const change of targetChanges) await upsertTargetChange(orm, change);
+    for (const weekBreak of breaks) await upsertWeekBreak(orm, weekBreak);
+  });
   await storeWorkouts(workouts);
-  await updateSettings(context, { healthImport: true });
+  await updateSettings(context, { healthImport: true, ...settings });
   await synchronizeImportTriggers(context);
   await healthSource.addRecords(healthRecords);
   useDeviceState.setState({ notificationAccess: 'granted' });
