@@ -4,6 +4,7 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import { deviceBackgroundScheduler } from '@/services/backgroundScheduler/deviceBackgroundScheduler';
+import { deviceBackupFiles } from '@/services/backupFiles/deviceBackupFiles';
 import { systemClock } from '@/services/clock/systemClock';
 import { createSqlCipherDriver } from '@/services/database/sqlCipherDriver';
 import { DateTimeDialog } from '@/services/dateTimePicker/DateTimeDialog';
@@ -23,6 +24,7 @@ const services: AppServices = {
   notifier: createDeviceNotifier(),
   keyStore: secureKeyStore,
   databaseDriver: createSqlCipherDriver(),
+  backupFiles: deviceBackupFiles,
   reportExporter: deviceReportExporter,
   backgroundScheduler: deviceBackgroundScheduler,
   systemSettings: deviceSystemSettings,

@@ -19,6 +19,7 @@ import { updateSettings } from '@/usecases/profile/updateSettings';
 import { setWeekBreak } from '@/usecases/week/setWeekBreak';
 import { setWeeklyTarget } from '@/usecases/week/setWeeklyTarget';
 
+import { backupControls, type BackupControls } from './backupControls';
 import { useDeviceState, useOverlayState, type AccessStatus } from './deviceState';
 import type { QueryMode } from './fakes/FakeHealthSource';
 import { failNextWrite } from './fakes/previewStorage';
@@ -93,6 +94,7 @@ async function replaceData({
 export const STARTUP_FAULTS = {
   'locked-keychain': async () => useDeviceState.setState({ isKeychainLocked: true }),
   'lost-key': async () => useDeviceState.setState({ databaseKey: null }),
+  'corrupt-page': async () => useDeviceState.setState({ isDatabaseCorrupt: true }),
   'newer-schema': () =>
     context.storage.write(
       async (orm) => void (await orm.run(`PRAGMA user_version = ${MIGRATIONS.length + 1}`)),
@@ -102,7 +104,7 @@ export const STARTUP_FAULTS = {
 export type StartupFault = keyof typeof STARTUP_FAULTS;
 
 /** Shared by the control panel and the browser tests. */
-export interface DevControls {
+export interface DevControls extends BackupControls {
   loadScenario(name: ScenarioName): Promise<void>;
   /** Returns to the state of a fresh install. */
   resetApp(): Promise<void>;
@@ -136,6 +138,7 @@ export interface DevControls {
 }
 
 export const devControls: DevControls = {
+  ...backupControls,
   loadScenario: (name) =>
     runWhileUnmounted(() => replaceData(SCENARIOS[name](clock.getCurrentTime()))),
   resetApp: () => runWhileUnmounted(resetDevice),

@@ -5,6 +5,7 @@ import type { AppServices } from '@/services/types';
 
 import { useDeviceState, useOverlayState } from './deviceState';
 import { FakeHealthSource } from './fakes/FakeHealthSource';
+import { previewBackupFiles } from './fakes/previewBackupFiles';
 import { PreviewDateTimeDialog } from './fakes/PreviewDateTimeDialog';
 import { previewDiagnosticsPlatform } from './fakes/previewDiagnosticsPlatform';
 import { previewNotifier } from './fakes/previewNotifier';
@@ -21,6 +22,7 @@ export const previewServices = {
   notifier: previewNotifier,
   keyStore: previewKeyStore,
   databaseDriver: previewDatabaseDriver,
+  backupFiles: previewBackupFiles,
   reportExporter: previewReportExporter,
   backgroundScheduler: previewScheduler,
   systemSettings: {

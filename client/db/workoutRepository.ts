@@ -300,3 +300,16 @@ export async function correctWeightOfWorkouts(
     .from(sql`json_each(${scoresJson}) as score`)
     .where(eq(workoutTable.id, sql`score.value ->> 'id'`));
 }
+
+/** Returns the earliest `createdAt` of a manual workout that is later than `timestamp`. */
+export async function findFirstManualEntryTime(
+  orm: Orm,
+  timestamp: string,
+): Promise<string | null> {
+  const { source, createdAt } = workoutTable;
+  const [row] = await orm
+    .select({ entryTime: min(createdAt) })
+    .from(workoutTable)
+    .where(and(eq(source, 'manual'), gt(createdAt, timestamp)));
+  return row?.entryTime ?? null;
+}

@@ -8,6 +8,9 @@ import { ActivityPickerScreen } from '@/screens/ActivityPickerScreen';
 import { ActivityTableScreen } from '@/screens/ActivityTableScreen';
 import { CalculationScreen } from '@/screens/CalculationScreen';
 import { ProfileEditorScreen } from '@/screens/ProfileEditorScreen';
+import { RestoreBackupScreen } from '@/screens/RestoreBackupScreen';
+import { SaveBackupScreen } from '@/screens/SaveBackupScreen';
+import { StorageRecoveryScreen } from '@/screens/StorageRecoveryScreen';
 import { TechnicalDetailsScreen } from '@/screens/TechnicalDetailsScreen';
 import { WeeklyTargetScreen } from '@/screens/WeeklyTargetScreen';
 import { WeekScreen } from '@/screens/WeekScreen';
@@ -40,14 +43,17 @@ function createNavigationTheme({ isDark, colors }: Appearance): Theme {
 
 /** With Metro's inline requires, `getComponent` defers a screen's module until its first visit. */
 export function AppNavigator(): ReactNode {
-  const isOnboarded = useAppState((state) => state.snapshot?.profile?.onboarded);
+  const phase = useAppState(({ snapshot }) => {
+    if (!snapshot) return 'recovery';
+    return snapshot.profile?.onboarded ? 'main' : 'onboarding';
+  });
   return (
     <NavigationContainer
       theme={createNavigationTheme(useAppearance())}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {isOnboarded ? (
+        {phase === 'main' && (
           <>
             <Stack.Screen name="Tabs" component={AppTabs} />
             <Stack.Screen name="Week" getComponent={() => WeekScreen} />
@@ -58,16 +64,24 @@ export function AppNavigator(): ReactNode {
             <Stack.Screen name="About" getComponent={() => AboutScreen} />
             <Stack.Screen name="ActivityTable" getComponent={() => ActivityTableScreen} />
             <Stack.Screen name="ProfileEditor" getComponent={() => ProfileEditorScreen} />
-            <Stack.Screen name="TechnicalDetails" getComponent={() => TechnicalDetailsScreen} />
+            <Stack.Screen name="SaveBackup" getComponent={() => SaveBackupScreen} />
             <Stack.Screen name="OnboardingReplay" getComponent={() => OnboardingNavigator} />
             <Stack.Group screenOptions={{ presentation: 'modal' }}>
               <Stack.Screen name="WorkoutEditor" getComponent={() => WorkoutEditorScreen} />
               <Stack.Screen name="ActivityPicker" getComponent={() => ActivityPickerScreen} />
             </Stack.Group>
           </>
-        ) : (
+        )}
+        {phase === 'onboarding' && (
           <Stack.Screen name="Onboarding" getComponent={() => OnboardingNavigator} />
         )}
+        {phase === 'recovery' && (
+          <Stack.Screen name="StorageRecovery" getComponent={() => StorageRecoveryScreen} />
+        )}
+        <Stack.Group navigationKey={phase}>
+          <Stack.Screen name="RestoreBackup" getComponent={() => RestoreBackupScreen} />
+          <Stack.Screen name="TechnicalDetails" getComponent={() => TechnicalDetailsScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -50,6 +50,9 @@ export type RootParams = {
   WorkoutQuestions: undefined;
   WeeklyTarget: undefined;
   TechnicalDetails: undefined;
+  SaveBackup: undefined;
+  RestoreBackup: undefined;
+  StorageRecovery: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ImportToggles } from '@/components/import/ImportToggles';
 import { ProtocolToggle } from '@/components/protocol/ProtocolToggle';
-import { DeleteAllDialog } from '@/components/settings/DeleteAllDialog';
 import { ProfileSummaryCard } from '@/components/settings/ProfileSummaryCard';
+import { YourDataCard } from '@/components/settings/YourDataCard';
 import { WeeklyTargetRow } from '@/components/target/WeeklyTargetRow';
-import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
@@ -14,7 +13,6 @@ import { SectionCard } from '@/components/ui/SectionCard';
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   return (
     <ScreenLayout header={<ScreenHeader title="Settings" />}>
       <ProfileSummaryCard onEdit={() => navigation.navigate('ProfileEditor')} />
@@ -49,18 +47,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate('TechnicalDetails')}
         />
       </SectionCard>
-      <SectionCard title="Your data">
-        <AppText color="textMuted">
-          Your data stays on this phone. There is no backup, so save a report to keep a record.
-        </AppText>
-        <ListRow
-          icon="trash-can-outline"
-          color="danger"
-          title="Delete all data"
-          onPress={() => setIsDeleteDialogOpen(true)}
-        />
-      </SectionCard>
-      {isDeleteDialogOpen && <DeleteAllDialog onClose={() => setIsDeleteDialogOpen(false)} />}
+      <YourDataCard />
     </ScreenLayout>
   );
 }

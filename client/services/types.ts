@@ -1,4 +1,5 @@
 import type { BackgroundScheduler } from './backgroundScheduler/types';
+import type { BackupFiles } from './backupFiles/types';
 import type { Clock } from './clock/types';
 import type { DatabaseDriver } from './database/types';
 import type { DateTimePicker } from './dateTimePicker/types';
@@ -16,6 +17,7 @@ export interface AppServices {
   notifier: Notifier;
   keyStore: KeyStore;
   databaseDriver: DatabaseDriver;
+  backupFiles: BackupFiles;
   reportExporter: ReportExporter;
   backgroundScheduler: BackgroundScheduler;
   systemSettings: SystemSettings;
