@@ -101,6 +101,20 @@ test('explains invalid calculator input and shows no stale total', async ({ app,
   await expect(total).toHaveText('45.2 MET-hours a week, Peak Resilience');
 });
 
+test('mounts every section in one render after the first screenful', async ({ app, page }) => {
+  const sectionCounts = await page.evaluateHandle(() => {
+    const counts = new Set();
+    new MutationObserver(() => {
+      if (!document.querySelector('[data-testid=about-total]')) return;
+      counts.add(document.querySelectorAll('[data-testid^=about-]:has(h2)').length);
+    }).observe(document.body, { childList: true, subtree: true });
+    return counts;
+  });
+  await openAbout(app);
+
+  expect(await sectionCounts.evaluate((counts) => [...counts])).toEqual([0, SECTION_TITLES.length]);
+});
+
 test('scrolls and moves focus between the contents and each section', async ({ app, page }) => {
   await app.getButton('What are MET-hours?').click();
 
@@ -174,7 +188,7 @@ test('states the worked examples, the trial, the answers and the version', async
   await expect(app.getScreen().getByRole('link')).toHaveCount(0);
 });
 
-test('opens from Settings and uses the profile of the reader', async ({ app, page }) => {
+test('opens from Settings and uses the stored profile', async ({ app, page }) => {
   await app.openTab('Settings');
   await app.getButton('Edit profile').click();
   await app.getChip(/^(lb|pounds)/i).click();

@@ -10,6 +10,7 @@ import { useIsLargeText } from '@/hooks/useAppearance';
 
 import { ActivitiesSection } from './ActivitiesSection';
 import { AnchorHeading } from './AnchorHeading';
+import { CountingSection } from './CountingSection';
 import { HeartRateSection } from './HeartRateSection';
 import { MethodsSection } from './MethodsSection';
 import { QuestionsSection } from './QuestionsSection';
@@ -24,6 +25,7 @@ const SECTION_COMPONENTS: Record<AboutSectionSpec['id'], ComponentType> = {
   zones: ZonesSection,
   methods: MethodsSection,
   activities: ActivitiesSection,
+  counting: CountingSection,
   trial: TrialSection,
   heartRate: HeartRateSection,
   questions: QuestionsSection,

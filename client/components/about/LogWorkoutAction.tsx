@@ -21,7 +21,7 @@ function useIsAboveEditor(): boolean {
 
 /**
  * Opens the editor with `prefill`, which is null for invalid input. Above an open editor it returns
- * to that editor instead, because a second one would overwrite the stored draft.
+ * to that editor instead, so that its unsaved workout is not logged twice.
  */
 export function LogWorkoutAction({ prefill }: { prefill: WorkoutPrefill | null }): ReactNode {
   const navigation = useNavigation();

@@ -40,9 +40,11 @@ export function SafetySection(): ReactNode {
           <StatementList group={group} />
         </TopicCard>
       ))}
-      <TopicCard title="Not medical advice">
+      <TopicCard title="What this app cannot do">
         <MedicalDisclaimer />
-        <AppText>These lists are not complete. If anything worries you, ask them.</AppText>
+        <AppText>
+          These lists are not complete. If anything worries you, call your care team.
+        </AppText>
       </TopicCard>
     </>
   );

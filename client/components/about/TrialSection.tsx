@@ -90,8 +90,8 @@ export function TrialSection(): ReactNode {
           walking. They had {TRIAL.adoptionMonths} months to get there.
         </AppText>
         <AppText>
-          After that, they kept it up or added more. Weekly totals of {laterWeeklyMetH.min} and{' '}
-          {laterWeeklyMetH.max} were upper limits, not goals for everyone. On average, they did{' '}
+          After that, the aim was to keep it up or add more. Weekly totals of {laterWeeklyMetH.min}{' '}
+          and {laterWeeklyMetH.max} were upper limits, not goals for everyone. On average, they did{' '}
           {sustainedDifferenceMetH.min} to {sustainedDifferenceMetH.max} MET-hours a week more than
           the advice group.
         </AppText>

@@ -72,7 +72,7 @@ function GuidelineRow({ activityType, durationMin }: Omit<WeeklyRoutine, 'dayCou
 }
 
 export function ZonesSection(): ReactNode {
-  const { moderateMin, vigorousMin, strengthDayCount } = ACTIVITY_GUIDELINE;
+  const { moderateMinutes, vigorousMinutes, strengthDayCount } = ACTIVITY_GUIDELINE;
   return (
     <>
       <SectionCard gap="md">
@@ -106,17 +106,17 @@ export function ZonesSection(): ReactNode {
           <ExampleWeek key={zone} zone={zone} />
         ))}
       </TopicCard>
-      <TopicCard title={`What about ${moderateMin.min} minutes a week?`}>
+      <TopicCard title={`What about ${moderateMinutes.min} minutes a week?`}>
         <AppText>
-          The usual advice for adults is {moderateMin.min} to {moderateMin.max} minutes of moderate
-          exercise a week. If it is hard exercise, the advice is {vigorousMin.min} to{' '}
-          {vigorousMin.max} minutes. It adds strength work on {strengthDayCount} days.
+          The usual advice for adults is {moderateMinutes.min} to {moderateMinutes.max} minutes of
+          moderate exercise a week. If it is hard exercise, the advice is {vigorousMinutes.min} to{' '}
+          {vigorousMinutes.max} minutes. It adds strength work on {strengthDayCount} days.
         </AppText>
-        <GuidelineRow activityType={WALKING_KEY} durationMin={moderateMin.min} />
-        <GuidelineRow activityType={BRISK_WALK_KEY} durationMin={moderateMin.min} />
-        <GuidelineRow activityType={BRISK_WALK_KEY} durationMin={moderateMin.max} />
+        <GuidelineRow activityType={WALKING_KEY} durationMin={moderateMinutes.min} />
+        <GuidelineRow activityType={BRISK_WALK_KEY} durationMin={moderateMinutes.min} />
+        <GuidelineRow activityType={BRISK_WALK_KEY} durationMin={moderateMinutes.max} />
         <AppText>
-          So {moderateMin.min} minutes is close to where {ZONE_LABELS.Active} begins.
+          So {moderateMinutes.min} minutes is close to where {ZONE_LABELS.Active} begins.
         </AppText>
       </TopicCard>
     </>

@@ -6,6 +6,7 @@ export const ABOUT_SECTIONS = [
   { id: 'zones', title: 'The four zones', icon: 'gauge' },
   { id: 'methods', title: 'How the app picks a MET', icon: 'calculator-variant-outline' },
   { id: 'activities', title: 'The activity table', icon: 'table-search' },
+  { id: 'counting', title: 'What counts', icon: 'watch' },
   { id: 'trial', title: 'The trial', icon: 'account-group-outline' },
   { id: 'heartRate', title: 'Heart-rate zones', icon: 'heart-pulse' },
   { id: 'questions', title: 'Common questions', icon: 'help-circle-outline' },

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { TagChip } from '@/components/ui/TagChip';
 import { getDefaultMaxHeartRate } from '@/domain/profile/profileForm';
+import { getRestingHeartRateNote } from '@/domain/profile/restingHeartRateNote';
 import { DEFAULT_RESTING_HR } from '@/domain/scoring/heartRate';
 import { useCurrentYear } from '@/store/selectors';
 
@@ -12,6 +13,10 @@ import type { ProfileEditor } from './useProfileEditor';
 
 export function HeartRateCard({ editor }: { editor: ProfileEditor }): ReactNode {
   const defaultMaxHr = getDefaultMaxHeartRate(editor.form, useCurrentYear());
+  const restingNote = getRestingHeartRateNote({
+    restingHr: DEFAULT_RESTING_HR,
+    restingHrSource: editor.form.restingHr.trim() ? 'entered' : 'default',
+  });
   return (
     <SectionCard title="Heart rate" gap="md" accessory={<TagChip label="Optional" />}>
       <AppText variant="caption" color="textMuted">
@@ -23,7 +28,7 @@ export function HeartRateCard({ editor }: { editor: ProfileEditor }): ReactNode 
         field="restingHr"
         label="Resting heart rate"
         unit="bpm"
-        hint={`If left blank, ${DEFAULT_RESTING_HR} is assumed.`}
+        hint={restingNote ?? 'Leave it blank if you are not sure.'}
       />
       <ProfileField
         editor={editor}

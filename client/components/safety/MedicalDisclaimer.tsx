@@ -6,7 +6,7 @@ import { PRODUCT_DISCLAIMER } from '@/domain/education/disclaimers';
 export function MedicalDisclaimer(): ReactNode {
   return (
     <AppText>
-      {PRODUCT_DISCLAIMER} Its figures are estimates.{' '}
+      {PRODUCT_DISCLAIMER} It gives estimates, not medical advice.{' '}
       <AppText variant="bodyStrong">Ask your care team before you change how you exercise</AppText>,
       above all after surgery, or with a stoma or nerve damage.
     </AppText>

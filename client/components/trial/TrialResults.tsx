@@ -82,12 +82,16 @@ export function TrialResults({ isCompact = false }: { isCompact?: boolean }): Re
     <Column gap="md">
       {isCompact && (
         <AppText color="textMuted">
-          A trial followed {TRIAL_PARTICIPANT_COUNT} people treated for colon cancer. Those offered
-          coached exercise had:
+          A trial followed {TRIAL_PARTICIPANT_COUNT} people treated for colon cancer.
         </AppText>
       )}
       <SectionCard isTinted>
-        {!isCompact && (
+        {isCompact ? (
+          <AppText variant="caption">
+            <AppText variant="captionStrong">{TRIAL_DISCLAIMER}</AppText> Those offered coached
+            exercise had:
+          </AppText>
+        ) : (
           <>
             <AppText variant="overline" color="textMuted" headingLevel={3}>
               What the trial found
@@ -101,9 +105,7 @@ export function TrialResults({ isCompact = false }: { isCompact?: boolean }): Re
           detail="counting the cancer returning, a new cancer or death"
         />
         <RiskReduction hazardRatio={overallSurvival.hazardRatio} title="lower risk of death" />
-        {isCompact ? (
-          <AppText variant="captionStrong">{TRIAL_DISCLAIMER}</AppText>
-        ) : (
+        {!isCompact && (
           <AppText>
             These figures compare one group’s risk with the other’s. The pictures below show what
             that meant for {POPULATION_SIZE} people.

@@ -11,8 +11,8 @@ export interface WeeklyRoutine {
 
 /** The weekly guideline of the WHO (2020) and the American Cancer Society. */
 export const ACTIVITY_GUIDELINE = {
-  moderateMin: { min: 150, max: 300 },
-  vigorousMin: { min: 75, max: 150 },
+  moderateMinutes: { min: 150, max: 300 },
+  vigorousMinutes: { min: 75, max: 150 },
   strengthDayCount: 2,
   /** The CDC's minimum speed of a brisk walk. */
   briskWalkMph: 3,

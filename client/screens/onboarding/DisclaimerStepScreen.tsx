@@ -57,7 +57,7 @@ export function DisclaimerStepScreen({
       <EmergencyCard headingLevel={2}>
         <BulletList items={EMERGENCY_ADVICE.statements.map(({ subject }) => subject)} />
         <AppText variant="caption" color="textMuted">
-          There is more safety advice in Settings.
+          For other warning signs, see “Safety advice” in Settings.
         </AppText>
       </EmergencyCard>
       <SelectionRow

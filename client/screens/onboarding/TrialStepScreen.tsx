@@ -8,7 +8,7 @@ import type { OnboardingScreenProps } from '@/navigation/onboardingRoutes';
 export function TrialStepScreen({ navigation }: OnboardingScreenProps<'TrialStep'>): ReactNode {
   return (
     <StepLayout
-      greeting="Welcome to your weekly exercise tracker."
+      greeting="Welcome to your exercise tracker."
       title="Exercise made a difference"
       footer={
         <ActionButton

@@ -35,17 +35,17 @@ describe('createWorkedExamples', () => {
   it('gives a plausible energy result that differs from the table at every weight', () => {
     for (let weightKg = WEIGHT_RANGE_KG.min; weightKg <= WEIGHT_RANGE_KG.max; weightKg += 0.5) {
       const { energy, table } = createWorkedExamples(weightKg);
-      const figures = getDisplayedOperands(energy);
-      expect(figures.weightKg).toBe(weightKg);
-      expect(getEnergyWarning(figures)).toBeNull();
-      expect(formatMetHours(figures.metHours)).not.toBe(
+      const operands = getDisplayedOperands(energy);
+      expect(operands.weightKg).toBe(weightKg);
+      expect(getEnergyWarning(operands)).toBeNull();
+      expect(formatMetHours(operands.metHours)).not.toBe(
         formatMetHours(getDisplayedOperands(table).metHours),
       );
     }
   });
 });
 
-it('gives Shield the range of the later phases of the trial', () => {
+it('bounds Shield by the upper limits of the trial', () => {
   const { min, max } = TRIAL.laterWeeklyMetH;
   expect(getZoneInterval('Shield')).toEqual({ start: min, end: max });
 });
