@@ -40,7 +40,7 @@ test('shows a manual workout, and Log again copies only activity and duration', 
     'Peak heart rate 140 bpm',
     'From calories and weight',
     '8.0 MET × 45 min ÷ 60 = 6.0 MET-hours',
-    'No HR data',
+    'Heart-rate zones Only from a watch',
     'High intensity YesIts MET is 6 or more.',
   ]);
 
@@ -48,7 +48,7 @@ test('shows a manual workout, and Log again copies only activity and duration', 
   await editor.saveWorkout();
   await app.expectHomeWeek('11.3', 'Active');
   await editor.rows.first().click();
-  await expectScreenTexts(app, ['Today at 17:55', '7.0 MET × 45 min']);
+  await expectScreenTexts(app, ['Today at 17:55', '7.0 MET × 45 min', 'No HR data']);
   await expect(app.getScreen()).not.toContainText(/kcal|bpm/);
 });
 
@@ -114,8 +114,8 @@ test('offers the table value for an unlikely result', async ({ app, editor }) =>
   await app.launchApp();
   await app.controls.addWorkouts([{ start: MANUAL_RIDE.start, energyKcal: 315 }]);
   await editor.rows.click();
-  await app.getButton('Use the table’s 3.5 MET').click();
-  await expectScreenTexts(app, ['From your own MET', '= 1.8 MET-hours']);
+  await app.getButton('Ignore the calories').click();
+  await expectScreenTexts(app, ['From the activity table', '= 1.8 MET-hours']);
 
   await app.getButton('Undo').click();
   await expectScreenTexts(app, ['give 9.0 MET, which is unusually high', '= 4.5 MET-hours']);
@@ -149,7 +149,7 @@ test('hides a deleted import from later imports', async ({ app, editor }) => {
   await app.controls.addHealthRecords([WATCH_WALK]);
   await editor.rows.click();
   await app.getButton('Delete workout').click();
-  await expect(editor.snackbar).toHaveText('Workout deleted.');
+  await expect(editor.snackbar).toHaveText('Deleted Walking on Thu 7 Jan.');
 
   const laterRecord = createSampleRecord({ endTime: '2027-01-07T15:00:00Z', durationMin: 60 });
   await app.controls.addHealthRecords([WATCH_WALK, laterRecord]);
@@ -164,4 +164,16 @@ test('says that a workout is removed when its save is undone', async ({ app, edi
   await expect(app.getButton('Edit')).toBeVisible();
   await app.getButton('Undo').click();
   await expect(app.getScreen()).toContainText('This workout has been removed.');
+});
+
+test('keeps the message about one workout off the screen of another', async ({ app, editor }) => {
+  await app.launchApp();
+  await app.controls.addWorkouts([MANUAL_RIDE]);
+  await editor.openNewWorkout();
+  await editor.saveWorkout();
+  await app.getButton(/^Cycling, Tue/).click();
+  await expect(app.getButton('Edit')).toBeVisible();
+  await expect(app.getButton('Undo')).toHaveCount(0);
+  await app.getButton('Back').click();
+  await expect(app.getButton('Undo')).toBeVisible();
 });
