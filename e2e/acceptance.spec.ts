@@ -77,7 +77,8 @@ test('4. Energy method', async ({ app, editor }) => {
   await app.expectHomeWeek('3.5', 'Baseline');
   await editor.rows.click();
   await expect(app.getScreen()).toContainText('From calories and weight');
-  await expect(app.getScreen()).toContainText('7.0 MET × 30 min ÷ 60 = 3.5 MET-hours');
+  await expect(app.getScreen()).toContainText('245 kcal ÷ 70 kg ÷ 30 min × 60 = 7.0 MET');
+  await expect(app.getScreen()).toContainText('245 kcal ÷ 70 kg = 3.5 MET-hours');
 });
 
 test('5. Deleting an entry', async ({ app, editor }) => {

@@ -41,6 +41,9 @@ test('shows a manual workout, and Log again copies only activity and duration', 
     'From calories and weight',
     '8.0 MET × 45 min ÷ 60 = 6.0 MET-hours',
     'Heart-rate zones Only from a watch',
+    '× 60 = 8.0 MET',
+    '420 kcal ÷ 70 kg = 6.0 MET-hours',
+    'No HR data',
     'High intensity YesIts MET is 6 or more.',
   ]);
 
