@@ -1,7 +1,8 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { useAppContext, useSettings } from '@/store/selectors';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/profile/settings';
+import { useAppContext, useAppState } from '@/store/selectors';
 import { useImportStatus } from '@/store/useImportStatus';
 import { usePermissionStates } from '@/store/usePermissionStates';
 
@@ -20,10 +21,15 @@ const STATE_LABELS = {
 
 type AccessState = keyof typeof STATE_LABELS;
 
+/** The recovery screen opens these details while no settings can be read. */
+function useStoredSettings(): Settings {
+  return useAppState((state) => state.snapshot?.settings ?? DEFAULT_SETTINGS);
+}
+
 /** Only the outcome of an import tells whether the store can be read. */
 function useReadAccess(): AccessState {
   const { reportsDenial } = useAppContext().services.healthSource;
-  const { healthImport, lastImportAt } = useSettings();
+  const { healthImport, lastImportAt } = useStoredSettings();
   const failure = useImportStatus((status) => status.failure);
   if (failure === 'denied') return 'denied';
   if (!reportsDenial) return 'hidden';
@@ -32,7 +38,7 @@ function useReadAccess(): AccessState {
 
 export function useStatusEntries(): StatusEntry[] {
   const storeName = useAppContext().services.healthSource.displayName;
-  const { healthImport, lastImportAt, notify } = useSettings();
+  const { healthImport, lastImportAt, notify } = useStoredSettings();
   const readAccess = useReadAccess();
   const { healthAvailability, hasBackgroundAccess, notificationAccess } = usePermissionStates();
   const backgroundAccess = hasBackgroundAccess ? 'granted' : 'denied';
@@ -41,9 +47,13 @@ export function useStatusEntries(): StatusEntry[] {
     android: `Android API ${Platform.Version}`,
     default: Platform.OS,
   });
-  return [
+  const appEntries = [
     { label: 'Version', value: Constants.expoConfig?.version ?? STATE_LABELS.unknown },
     { label: 'System', value: system },
+  ];
+  if (useAppState((state) => state.snapshot === null)) return appEntries;
+  return [
+    ...appEntries,
     { label: storeName, value: STATE_LABELS[healthAvailability ?? 'unknown'] },
     { label: 'Import', value: healthImport ? 'On' : 'Off' },
     { label: 'Reading workouts', value: STATE_LABELS[readAccess] },
