@@ -32,7 +32,7 @@ test(
     await expect(app.getButton(/to check/)).toHaveCount(0);
     await app.getButton(/^Running.*Not counted/).click();
     await expect(app.getScreen()).toContainText(
-      'This recording of 1 hour 1 minute overlaps Running at 17:44 from Sample watch, which counts instead with 8.7 MET-hours.',
+      'This recording of 61 minutes overlaps Running at 17:44 from Sample watch, which counts instead with 8.7 MET-hours.',
     );
     await expectAccessibleScreen(app);
 

@@ -25,7 +25,7 @@ export function WorkoutQuestionsScreen({
         />
       ) : (
         <>
-          <AppText color="textMuted">Nothing here adds to your totals unless you say so.</AppText>
+          <AppText color="textMuted">Nothing here is in your totals yet.</AppText>
           {state.data.map((question) => (
             <QuestionCard key={question.id} question={question} />
           ))}

@@ -14,14 +14,13 @@ import type { Workout } from './workout';
 const SECONDS_PER_MINUTE = 60;
 const LEFT_RUNNING_CLAUSE = 'so it may have been left running';
 
-/** Gives "45 minutes", "2 hours" or "6 hours 54 minutes". */
+/** Gives "90 minutes", "2 hours" or "6 hours 54 minutes". */
 function formatHoursAndMinutes(durationMin: number): string {
   const totalMinutes = roundHalfUp(durationMin, 0);
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  if (hours < 2) return formatCount(totalMinutes, 'minute');
   const minutes = totalMinutes % MINUTES_PER_HOUR;
-  return [hours > 0 && formatCount(hours, 'hour'), minutes > 0 && formatCount(minutes, 'minute')]
-    .filter(Boolean)
-    .join(' ');
+  return `${hours} hours${minutes > 0 ? ` ${formatCount(minutes, 'minute')}` : ''}`;
 }
 
 /** Gives "Running at 17:44", with the source app when it is known. */
