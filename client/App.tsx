@@ -5,13 +5,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand/react';
 
 import { CrashBoundary } from '@/components/startup/CrashBoundary';
+import { RecoveryResultDialog } from '@/components/startup/RecoveryResultDialog';
 import { AppearanceProvider } from '@/components/ui/AppearanceProvider';
 import { ICON_FONT_SOURCES } from '@/components/ui/AppIcon';
 import { SnackbarProvider } from '@/components/ui/SnackbarProvider';
 import { FONT_SOURCES } from '@/constants/typography';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { CrashScreen } from '@/screens/CrashScreen';
-import { StorageRecoveryScreen } from '@/screens/StorageRecoveryScreen';
 import type { AppServices } from '@/services/types';
 import { createAppStore } from '@/store/appStore';
 import { AppStoreContext } from '@/store/selectors';
@@ -28,10 +28,9 @@ function AppContent({ services }: AppProps): ReactNode {
   const [store] = useState(() => createAppStore(getAppContext(services)));
   useEffect(() => synchronizeStore(store), [store]);
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_SOURCES, ...ICON_FONT_SOURCES });
-  const status = useStore(store, (state) =>
-    state.snapshot ? 'ready' : (state.failure ?? 'loading'),
-  );
-  const isSettled = status !== 'loading' && (areFontsLoaded || fontError !== null);
+  const hasLoadEnded = useStore(store, (state) => Boolean(state.snapshot ?? state.failure));
+  const recoveryResult = useStore(store, (state) => state.recoveryResult);
+  const isSettled = hasLoadEnded && (areFontsLoaded || fontError !== null);
   useEffect(() => {
     if (!isSettled) return;
     hideSplashScreen();
@@ -45,7 +44,8 @@ function AppContent({ services }: AppProps): ReactNode {
     <AppStoreContext value={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <SnackbarProvider>
-          {isSettled && (status === 'ready' ? <AppNavigator /> : <StorageRecoveryScreen />)}
+          {isSettled && <AppNavigator />}
+          {recoveryResult && <RecoveryResultDialog {...recoveryResult} />}
         </SnackbarProvider>
       </SafeAreaProvider>
     </AppStoreContext>

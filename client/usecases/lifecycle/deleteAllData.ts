@@ -9,6 +9,7 @@ export async function deleteAllData({
   triggerRegistry,
 }: AppContext): Promise<void> {
   await services.reportExporter.deletePdfs();
+  await services.backupFiles.deleteFiles();
   await triggerRegistry.unregisterTriggers();
   services.diagnostics.deleteEvents();
   // No await separates these calls, so an import that is not cancelled opens the new database.
