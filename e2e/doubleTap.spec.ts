@@ -45,10 +45,11 @@ async function doubleTap(locator, nextElement, position = {}) {
   return secondClick.evaluate(({ targetName }) => targetName);
 }
 
-test('a double tap on Save does not press Undo', async ({ app, editor }) => {
+test('a double tap on Save presses neither a tab nor Undo', async ({ app, editor }) => {
   await app.launchApp();
   await editor.openNewWorkout();
-  await editor.saveWorkout();
+  expect(await doubleTap(editor.saveButton, editor.snackbar, { x: 340 })).toContain('Settings');
+  await app.expectHomeWeek('1.8', 'Baseline');
   const undoCenter = await getCenter(app.getButton('Undo'));
   await editor.openStoredWorkout();
   await app.getChip('60 minutes').click();

@@ -134,7 +134,7 @@ export function ActivityList({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, paddingBottom: 0 },
   card: { padding: SPACING.lg - 1, borderRadius: RADIUS.card, borderWidth: 1 },
   heading: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

@@ -91,7 +91,7 @@ export function NumberField({
         readings.length > 0 && (
           <Row wrap>
             {readings.map(({ label, text }) => (
-              <ChoiceChip key={text} label={label} onPress={() => onChangeText?.(text)} />
+              <ChoiceChip key={text} grow label={label} onPress={() => onChangeText?.(text)} />
             ))}
           </Row>
         )

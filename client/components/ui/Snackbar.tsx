@@ -57,12 +57,13 @@ interface SnackbarProps {
 /** Without a message, an empty view of the same size keeps late taps from the controls below. */
 function SnackbarOverlay({ onHeightChange }: SnackbarProps): ReactNode {
   const message = useSnackbarMessage();
+  const colors = useColors();
   const [height, setHeight] = useState(0);
   if (!useIsFocused()) return null;
   return (
     <View
       collapsable={false}
-      style={[styles.overlay, !message && { height }]}
+      style={[styles.overlay, message ? { backgroundColor: colors.backgroundEnd } : { height }]}
       onLayout={({ nativeEvent }) => {
         setHeight(nativeEvent.layout.height);
         onHeightChange(nativeEvent.layout.height);

@@ -4,7 +4,7 @@ import { KG_PER_LB, LB_PER_STONE, type WeightUnit } from '@/domain/profile/profi
 export const ENERGY_UNITS = ['kcal', 'kJ'] as const;
 export type EnergyUnit = (typeof ENERGY_UNITS)[number];
 
-export const KJ_PER_KCAL = 4.184;
+const KJ_PER_KCAL = 4.184;
 export const KCAL_PER_UNIT = { kcal: 1, kJ: 1 / KJ_PER_KCAL };
 
 export const KG_PER_UNIT = { kg: 1, lb: KG_PER_LB, st: LB_PER_STONE * KG_PER_LB };
