@@ -77,13 +77,14 @@ test(
     await app.getButton('Why this number?').click();
 
     await expect(app.getScreen()).toContainText(
-      '900 total calories would make it 19.3 MET. Over 18 MET is too high',
+      '900 total calories would make it 19.3 MET. They are ignored',
     );
     await expect(page.getByRole('listitem')).toContainText([
       '900 kcal ÷ 70 kg ÷ 40 min × 60 = 19.3 MET',
       'Look up the MET',
       '5.0 MET × 40 min ÷ 60 = 3.3 MET-hours',
     ]);
+    await expect(page.getByRole('listitem').first()).toContainText('Over 18 MET is too high');
     await expectAccessibleScreen(app);
     await app.getButton(/^When calories are ignored/).click();
     await expect(page.getByRole('heading', { name: 'Calories that are ignored' })).toBeInViewport();

@@ -22,8 +22,7 @@ export function ActivityTableScreen({ navigation }: RootScreenProps<'ActivityTab
         onSelect={openCalculator}
         introduction={
           <AppText variant="caption" color="textMuted">
-            Tap an activity to try it in the calculator. The source is the Compendium of Physical
-            Activities. Its Older Adult values are converted to standard METs.
+            Tap an activity to try it in the calculator.
           </AppText>
         }
       />

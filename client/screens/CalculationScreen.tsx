@@ -11,10 +11,9 @@ import { formatCount } from '@/domain/plurals';
 import { calculateEnergyResults, getDisplayedOperands } from '@/domain/scoring/calculationOperands';
 import { formatMetOperand } from '@/domain/scoring/calculationSteps';
 import { getEnergyFault } from '@/domain/scoring/energyFault';
-import type { CalculationInput } from '@/domain/workout/workout';
-import { getIgnoredEnergyReason } from '@/components/calculation/ignoredEnergyText';
 import type { MetMethod } from '@/domain/scoring/met';
 import { formatMetHours } from '@/domain/scoring/rounding';
+import type { CalculationInput } from '@/domain/workout/workout';
 import type { RootScreenProps } from '@/navigation/routes';
 
 const LINK_TITLES: Record<MetMethod, string> = {
@@ -29,7 +28,7 @@ function getMethodReason(input: CalculationInput): string {
   const energy = calculateEnergyResults(operands);
   if (!energy) return 'This workout has no calories, so its MET comes from the activity table.';
   if (operands.metMethod === 'table') {
-    return `This workout’s ${operands.energyKcal} total calories would make it ${formatMetOperand(energy.displayedMet)}\u00A0MET. ${getIgnoredEnergyReason(input)} Its MET comes from the activity table instead.`;
+    return `This workout’s ${operands.energyKcal} total calories would make it ${formatMetOperand(energy.displayedMet)}\u00A0MET. They are ignored, so its MET comes from the activity table.`;
   }
   return input.energyChoice === 'use'
     ? 'You chose to use this workout’s calories, so its MET comes from them and your weight.'
@@ -51,7 +50,9 @@ export function CalculationScreen({
         <AppText variant="figure">
           {formatMetHours(metHours)} <AppText>MET-hours</AppText>
         </AppText>
-        <AppText>A MET says how hard you worked, compared with sitting still. {getMethodReason(input)}</AppText>
+        <AppText>
+          A MET says how hard you worked, compared with sitting still. {getMethodReason(input)}
+        </AppText>
       </SectionCard>
       <SectionCard title="Step by step" gap="md">
         <CalculationSteps input={input} />

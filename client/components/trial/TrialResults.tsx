@@ -82,14 +82,13 @@ export function TrialResults({ isCompact = false }: { isCompact?: boolean }): Re
     <Column gap="md">
       {isCompact && (
         <AppText color="textMuted">
-          A trial followed {TRIAL_PARTICIPANT_COUNT} people treated for colon cancer.
+          A trial followed {TRIAL_PARTICIPANT_COUNT} colon cancer survivors.
         </AppText>
       )}
       <SectionCard isTinted>
         {isCompact ? (
           <AppText variant="caption">
-            <AppText variant="captionStrong">{TRIAL_DISCLAIMER}</AppText> Those offered coached
-            exercise had:
+            <AppText variant="captionStrong">{TRIAL_DISCLAIMER}</AppText> With coached exercise:
           </AppText>
         ) : (
           <>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useOnboardingFlow } from '@/components/onboarding/OnboardingFlowProvider';
 import { NEXT_BUTTON_PROPS, StepLayout } from '@/components/onboarding/StepLayout';
@@ -43,7 +43,10 @@ export function TrialStepScreen({ navigation }: OnboardingScreenProps<'TrialStep
         </>
       }
     >
-      <TrialResults isCompact />
+      {/* The results hold no control, so keyboard scrolling in a browser needs a tab stop. */}
+      <View tabIndex={Platform.OS === 'web' ? 0 : undefined}>
+        <TrialResults isCompact />
+      </View>
       {!isLinkPinned && <RestoreLink />}
     </StepLayout>
   );
