@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/FlexLayout';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/ScreenLayout';
+import { renderScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { SPACING } from '@/constants/spacing';
 import { getWeekEndDate } from '@/domain/calendar/weeks';
@@ -79,6 +80,7 @@ export function WeekView({
       testID="screen-content"
       data={week.workouts}
       renderItem={renderWorkout}
+      renderScrollComponent={renderScreenScrollView}
       contentContainerStyle={[SCREEN_CONTENT_STYLE, !isEmpty && styles.joinedCells]}
       ListHeaderComponent={
         <Column gap="md">
