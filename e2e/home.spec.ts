@@ -96,6 +96,23 @@ test('keeps the row of a duplicate, marked as not counted, and names both apps',
   );
 });
 
+test('reaches the oldest row of a long week, also after leaving Home', async ({ app }) => {
+  await app.launchApp();
+  await app.openTab('Settings');
+  await app.controls.addWorkouts(
+    Array.from({ length: 36 }, (_, index) => ({
+      start: `2027-01-0${4 + (index % 3)}T${10 + Math.floor(index / 3)}:00:00+00:00`,
+    })),
+  );
+  await app.openTab('Home');
+  const oldestRow = app.getButton(/^Walking, Mon 10:00/);
+
+  await oldestRow.click();
+  await app.getButton('Back').click();
+
+  await expect(oldestRow).toBeInViewport();
+});
+
 test('opens the editor on the day of a tapped bar', async ({ app, page }) => {
   await app.launchApp();
 

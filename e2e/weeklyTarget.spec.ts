@@ -47,6 +47,8 @@ test(
     await app.getButton(/^Weekly target ?7 MET-hours/).click();
     await app.getButton('Remove target').click();
     await expect(app.getButton(/^Weekly target ?Not set/)).toBeVisible();
+    await app.getButton('Undo').click();
+    await expect(app.getButton(/^Weekly target ?7 MET-hours/)).toBeVisible();
   },
 );
 

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useDeferredValue, useRef, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 
@@ -22,6 +22,7 @@ export function HomeScreen(): ReactNode {
   const isImportOn = useAppState((state) => state.snapshot?.settings.healthImport);
   const hasReadFailed = useAppState((state) => state.failure !== null);
   const listRef = useRef<FlatList<Workout>>(null);
+  useScrollToTop(listRef);
   // Connect can be below the viewport, and its results appear in and below the gauge.
   const scrollToTop = (): void => listRef.current?.scrollToOffset({ offset: 0, animated: false });
 

@@ -35,14 +35,16 @@ export function WeeklyTargetScreen({ navigation }: RootScreenProps<'WeeklyTarget
     setEnteredMetH(null),
   );
 
+  const restoreTarget = useReportedAction('setWeeklyTarget', () =>
+    setWeeklyTarget(context, storedMetH),
+  );
   const saveTarget = useReportedAction('setWeeklyTarget', async (metHours: number | null) => {
     await setWeeklyTarget(context, metHours);
-    setSnackbar({
-      text:
-        metHours === null
-          ? 'Weekly target removed.'
-          : `Your weekly target is ${formatCount(metHours, 'MET-hour')}.`,
-    });
+    setSnackbar(
+      metHours === null
+        ? { text: 'Weekly target removed.', action: { label: 'Undo', onPress: restoreTarget } }
+        : { text: `Your weekly target is ${formatCount(metHours, 'MET-hour')}.` },
+    );
     exitScreen(CommonActions.goBack());
   });
 

@@ -38,7 +38,7 @@ export function NoticeCard({ notices }: { notices: HomeNotice[] }): ReactNode {
           testID="home-notices-toggle"
           icon="bell-outline"
           title={`${notices.length} things to look at`}
-          subtitle={isExpanded ? undefined : notices.map(({ title }) => title).join(' · ')}
+          subtitle={isExpanded ? undefined : notices.map(({ title }) => title).join('\n')}
           aria-expanded={isExpanded}
           trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
           onPress={() => setIsExpanded(!isExpanded)}

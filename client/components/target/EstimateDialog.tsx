@@ -8,6 +8,7 @@ import { formatMetHours } from '@/domain/scoring/rounding';
 import { parseWeeklyWalking, WEEKLY_WALKING_RANGE_MINUTES } from '@/domain/week/startingLevel';
 import { calculateWalkingMetHours, calculateWalkingMinutes } from '@/domain/week/weekProgress';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { bindField, useFormFields } from '@/hooks/useFormFields';
 import { SAVE_FAILURE_MESSAGE } from '@/hooks/useReportedAction';
 
 interface EstimateDialogProps {
@@ -27,12 +28,13 @@ function getErrorMessage(error: InputErrorCode): string {
 export function EstimateDialog({ storedMetH, onSave, onClose }: EstimateDialogProps): ReactNode {
   const initialText = storedMetH === null ? '' : String(calculateWalkingMinutes(storedMetH));
   const [text, setText] = useState(initialText);
-  const [isSubmitted, setIsSubmitted] = useState(false);
   const minutes = parseWeeklyWalking(text);
   const levelMetH = minutes.ok ? calculateWalkingMetHours(minutes.value) : null;
+  const { visibleErrors, controller, validateForm } = useFormFields(['minutes'], {
+    minutes: minutes.ok ? undefined : getErrorMessage(minutes.error),
+  });
   const { runAction, hasFailed } = useAsyncAction('setStartingLevel', async () => {
-    setIsSubmitted(true);
-    if (levelMetH === null) return;
+    if (!validateForm() || levelMetH === null) return;
     // `initialText` is rounded to whole minutes, so saving it would change the stored level.
     if (text !== initialText) await onSave(levelMetH);
     onClose();
@@ -51,13 +53,13 @@ export function EstimateDialog({ storedMetH, onSave, onClose }: EstimateDialogPr
         unit="minutes"
         keyboardType="number-pad"
         value={text}
-        error={isSubmitted && !minutes.ok ? getErrorMessage(minutes.error) : null}
+        error={visibleErrors.minutes}
         hint={
           levelMetH === null
             ? 'Enter 0 if you did none.'
             : `That is ${formatMetHours(levelMetH)} MET-hours a week.`
         }
-        onChangeText={setText}
+        {...bindField(controller, 'minutes', setText)}
         onSubmitEditing={runAction}
       />
       {hasFailed && <InlineNotice tone="error" message={SAVE_FAILURE_MESSAGE} />}

@@ -20,9 +20,9 @@ export function TrialGoalCard({ levelMetH }: { levelMetH: number | null }): Reac
     <SectionCard title="In the trial">
       <AppText>
         People aimed to add {TRIAL.addedWeeklyMetH} MET-hours a week to their own starting level.
-        They had a coach, and {TRIAL.adoptionMonths} months to get there.
+        They had a coach, and six months to get there.
       </AppText>
-      {goal && <AppText variant="bodyStrong">{formatTrialGoal(goal)}</AppText>}
+      {goal && <AppText>{formatTrialGoal(goal)}</AppText>}
     </SectionCard>
   );
 }

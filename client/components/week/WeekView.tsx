@@ -77,7 +77,6 @@ export function WeekView({
   return (
     <FlatList
       ref={listRef}
-      testID="screen-content"
       data={week.workouts}
       renderItem={renderWorkout}
       renderScrollComponent={renderScreenScrollView}
