@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { useBackupNotice } from '@/components/backup/useBackupNotice';
 import { useUnsavedWorkoutNotice } from '@/components/editor/useUnsavedWorkoutNotice';
 import { HealthAccessNotice } from '@/components/import/HealthAccessNotice';
 import { ImportProgress } from '@/components/import/ImportProgress';
 import { useImportNotice } from '@/components/import/useImportNotice';
 import { useQuestionsNotice } from '@/components/question/useQuestionsNotice';
+import { useCorruptionNotice } from '@/components/startup/useCorruptionNotice';
 import { useAfterBreakNotice } from '@/components/target/useAfterBreakNotice';
 import { useSettings } from '@/store/selectors';
 
@@ -14,10 +16,12 @@ import { NoticeCard } from './NoticeCard';
 export function HomeNotices(): ReactNode {
   const { healthImport } = useSettings();
   const notices = [
+    useCorruptionNotice(),
     useUnsavedWorkoutNotice(),
     useAfterBreakNotice(),
     useImportNotice(),
     useQuestionsNotice(),
+    useBackupNotice(),
   ];
   return (
     <>
