@@ -17,6 +17,7 @@ test('a keychain failure offers a retry that finds the data intact', async ({ ap
   await app.getButton('Try again').click();
 
   await app.expectHomeWeek('10.3', 'Active');
+  await expect(app.getScreen()).not.toContainText('space');
 });
 
 test(
@@ -27,7 +28,7 @@ test(
     await expect(app.getScreen()).toContainText('Your data cannot be opened');
     await expectAccessibleScreen(app);
 
-    await app.getButton('Delete and start again').click();
+    await app.getButton('Delete all data').click();
     await app.getButton('Delete everything').click();
     await expect(page.getByRole('alert')).toHaveText('Type the word DELETE first.');
     await expectAccessibleScreen(app);
@@ -38,11 +39,34 @@ test(
   },
 );
 
+test(
+  'a corrupt page offers recovery, which states its result',
+  { tag: '@accessibility' },
+  async ({ app, page }) => {
+    await restartWithFault(app, 'corrupt-page');
+    await expect(app.getScreen()).toContainText('Some of your data is damaged');
+    await expectAccessibleScreen(app);
+    await app.getButton('Start again').click();
+    await expect(page.getByRole('dialog')).toContainText('The old file stays on this phone');
+    await expectAccessibleScreen(app);
+    await app.getButton('Cancel').click();
+
+    await app.getButton('Recover what can be read').click();
+    await expect(page.getByRole('dialog')).toContainText(
+      /[1-9]\d* workouts recoveredNothing was lost/,
+    );
+    await expectAccessibleScreen(app);
+    await app.getButton('Continue').click();
+
+    await app.expectHomeWeek('10.3', 'Active');
+  },
+);
+
 test('a newer format version asks for an update and offers no reset', async ({ app }) => {
   await restartWithFault(app, 'newer-schema');
 
   await expect(app.getScreen()).toContainText('Please update Briskweek');
-  await expect(app.page.getByRole('button')).toHaveText([/Try again/]);
+  await expect(app.page.getByRole('button')).toHaveText([/Try again/, /Technical details/]);
 });
 
 test('a second preview tab explains that the database is in use', async ({ app, context }) => {

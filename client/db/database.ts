@@ -11,7 +11,9 @@ import { runTransaction } from './transaction';
 export type Orm = SqliteRemoteDatabase;
 
 /** Must not call `read` or `write`: it would wait for itself. */
-export type DatabaseOperation<T> = (orm: Orm) => Promise<T>;
+type DatabaseOperation<T> = (orm: Orm) => Promise<T>;
+/** `connection` is the one behind `orm`, for bulk statements. */
+export type WriteOperation<T> = (orm: Orm, connection: SqlConnection) => Promise<T>;
 
 interface WriteOptions {
   /** Skips change listeners, for data that no other screen displays. */
@@ -21,7 +23,7 @@ interface WriteOptions {
 export interface DatabaseAccess {
   read<T>(operation: DatabaseOperation<T>): Promise<T>;
   /** Runs `operation` in one transaction. */
-  write<T>(operation: DatabaseOperation<T>, options?: WriteOptions): Promise<T>;
+  write<T>(operation: WriteOperation<T>, options?: WriteOptions): Promise<T>;
 }
 
 export interface Database extends DatabaseAccess {
@@ -55,9 +57,11 @@ async function runWithOrm<T>(
 
 export function runOrmTransaction<T>(
   connection: SqlConnection,
-  operation: DatabaseOperation<T>,
+  operation: WriteOperation<T>,
 ): Promise<T> {
-  return runTransaction(connection, () => runWithOrm(connection, operation));
+  return runTransaction(connection, () =>
+    runWithOrm(connection, (orm) => operation(orm, connection)),
+  );
 }
 
 /**

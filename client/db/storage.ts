@@ -6,7 +6,7 @@ import {
   runOrmTransaction,
   type Database,
   type DatabaseAccess,
-  type DatabaseOperation,
+  type WriteOperation,
 } from './database';
 import {
   createGeneration,
@@ -23,7 +23,7 @@ export interface Storage extends DatabaseAccess {
   /** True once a statement has found corruption in the current file. Other pages stay usable. */
   isCorrupt(): boolean;
   /** Switches to a new generation that `populate` fills. Earlier files and keys do not change. */
-  replaceDatabase<T>(populate: DatabaseOperation<T>): Promise<T>;
+  replaceDatabase<T>(populate: WriteOperation<T>): Promise<T>;
   /** Deletes every generation. An interruption leaves all current data or none. */
   destroy(): Promise<void>;
   /**

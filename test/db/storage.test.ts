@@ -1,13 +1,13 @@
-import { existsSync, readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { describe, expect, it, vi } from 'vitest';
 
 import { MIGRATIONS } from '@/db/migrations';
 import journal from '@/db/migrations/meta/_journal.json';
 import { insertWorkouts } from '@/db/workoutRepository';
-import { getAppContext } from '@/usecases/appContext';
 import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
 
 import { copyFormatFixture } from './formatFixtures';
+import { createRelaunchedContext, readStoredFiles } from './storageFiles';
 import { createSampleWorkout, createWorkoutHistory } from '../../dev/scenarios/sampleData';
 import { openUnkeyedConnection } from '../support/sqlCipherFileDriver';
 import {
@@ -15,12 +15,7 @@ import {
   createTestContext,
   listStoredWorkouts,
 } from '../support/testContext';
-import {
-  createTestServices,
-  DEFAULT_TIME,
-  getDatabasePath,
-  getKeyPath,
-} from '../support/testServices';
+import { DEFAULT_TIME, getDatabasePath, getKeyPath } from '../support/testServices';
 
 const SWIM = { start: '2027-01-05T09:00:00+00:00', activityType: 'swimming', durationMin: 40 };
 
@@ -28,14 +23,6 @@ async function createStoredDirectory() {
   const { storage, directory } = await createTestContext({ workouts: [SWIM] });
   await (await storage.getDatabase()).close();
   return directory;
-}
-
-const createContext = (directory) => getAppContext(createTestServices(directory));
-
-function readStoredFiles(directory) {
-  return [getDatabasePath(directory), getKeyPath(directory)].map(
-    (path) => existsSync(path) && readFileSync(path, 'hex'),
-  );
 }
 
 /** Makes SQLite report SQLITE_FULL when the file would exceed `pageCount` or its current size. */
@@ -66,7 +53,7 @@ describe('encryption', () => {
 describe('start-up', () => {
   it('creates a key and a database when neither exists', async () => {
     const directory = createTemporaryDirectory();
-    expect(await loadSnapshot(createContext(directory))).toMatchObject({
+    expect(await loadSnapshot(createRelaunchedContext(directory))).toMatchObject({
       value: { profile: null, settings: { healthImport: false } },
     });
     expect(readStoredFiles(directory)).not.toContain(false);
@@ -76,7 +63,7 @@ describe('start-up', () => {
     const directory = await createStoredDirectory();
     const [, key] = readStoredFiles(directory);
     rmSync(getDatabasePath(directory));
-    expect(await loadSnapshot(createContext(directory))).toMatchObject({
+    expect(await loadSnapshot(createRelaunchedContext(directory))).toMatchObject({
       value: { profile: null },
     });
     expect(readStoredFiles(directory)[1]).toBe(key);
@@ -114,7 +101,7 @@ describe('start-up', () => {
       'a newer schema',
       'newer-schema',
       (directory) =>
-        createContext(directory).storage.write((orm) =>
+        createRelaunchedContext(directory).storage.write((orm) =>
           orm.run(`PRAGMA user_version = ${MIGRATIONS.length + 1}`),
         ),
     ],
@@ -122,14 +109,14 @@ describe('start-up', () => {
     const directory = await createStoredDirectory();
     await injectFault(directory);
     const expectedFiles = readStoredFiles(directory);
-    expect(await loadSnapshot(createContext(directory))).toEqual({ ok: false, error });
+    expect(await loadSnapshot(createRelaunchedContext(directory))).toEqual({ ok: false, error });
     expect(readStoredFiles(directory)).toEqual(expectedFiles);
   });
 
   it('changes nothing when the keychain throws, and succeeds on retry', async () => {
     const directory = await createStoredDirectory();
     const expectedFiles = readStoredFiles(directory);
-    const context = createContext(directory);
+    const context = createRelaunchedContext(directory);
     vi.spyOn(context.services.keyStore, 'readKey').mockRejectedValueOnce(new Error('locked'));
     expect(await loadSnapshot(context)).toEqual({ ok: false, error: 'key-unavailable' });
     expect(readStoredFiles(directory)).toEqual(expectedFiles);
@@ -137,7 +124,7 @@ describe('start-up', () => {
   });
 
   it('reports a full disk during a migration, and migrates on retry', async () => {
-    const context = createContext(copyFormatFixture(1));
+    const context = createRelaunchedContext(copyFormatFixture(1));
     const sizeLimit = limitFileSize(context, 4);
     expect(await loadSnapshot(context)).toEqual({ ok: false, error: 'storage-error' });
     sizeLimit.mockRestore();
@@ -151,7 +138,7 @@ describe('start-up', () => {
 
 describe('writes', () => {
   it('rejects on a full disk and keeps the stored rows', async () => {
-    const context = createContext(await createStoredDirectory());
+    const context = createRelaunchedContext(await createStoredDirectory());
     limitFileSize(context, 1);
     const workouts = createWorkoutHistory(new Date(DEFAULT_TIME), 200, 1);
     await expect(context.storage.write((orm) => insertWorkouts(orm, workouts))).rejects.toThrow(

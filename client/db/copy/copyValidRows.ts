@@ -11,8 +11,8 @@ import type { Profile } from '@/domain/profile/profile';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/profile/settings';
 import type { DatabaseDriver, SqlConnection, SqlValue } from '@/services/database/types';
 
-import { splitIntoBatches } from './batches';
 import { parseRow } from './parseRow';
+import { insertRows } from './rowBatches';
 import { listColumns, readLists } from './userDataTables';
 import { migrateSchema } from '../migrateSchema';
 import { MIGRATIONS } from '../migrations';
@@ -89,11 +89,7 @@ async function fillTables(target: SqlConnection, readRows: RowReader): Promise<v
     [],
   );
   for (const [tableName, columnList] of layouts as [string, string][]) {
-    for (const rows of splitIntoBatches(await readRows(tableName, columnList))) {
-      const placeholders = rows.map((values) => `(${values.map(() => '?').join()})`).join();
-      const sql = `INSERT INTO ${tableName} (${columnList}) VALUES ${placeholders}`;
-      await target.executeQuery(sql, rows.flat());
-    }
+    await insertRows(target, tableName, columnList, await readRows(tableName, columnList));
   }
 }
 

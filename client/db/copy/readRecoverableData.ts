@@ -1,8 +1,8 @@
 import type { UserData } from '@/domain/backup/userData';
 import type { SqlConnection, SqlValue } from '@/services/database/types';
 
-import { BATCH_ROW_COUNT } from './batches';
 import { copyValidRows } from './copyValidRows';
+import { BATCH_ROW_COUNT } from './rowBatches';
 import { isCorruptionError } from '../corruption';
 import { MIGRATIONS } from '../migrations';
 import {

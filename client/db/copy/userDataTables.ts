@@ -1,11 +1,13 @@
 import { inArray } from 'drizzle-orm/sql';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableName } from 'drizzle-orm/table';
 import { getTableColumns } from 'drizzle-orm/utils';
 
 import type { UserData, UserDataLists } from '@/domain/backup/userData';
 import { requireValue } from '@/domain/requireValue';
+import type { SqlConnection, SqlValue } from '@/services/database/types';
 
-import { splitIntoBatches } from './batches';
+import { insertRows, splitIntoBatches } from './rowBatches';
 import type { Orm } from '../database';
 import { findProfile, upsertProfile } from '../profileRepository';
 import * as schema from '../schema';
@@ -45,9 +47,15 @@ async function readUserData(orm: Orm): Promise<UserData> {
   };
 }
 
+function encodeValue(column: SQLiteColumn, row: TableRow): SqlValue {
+  const value = row[column.name] ?? null;
+  return value === null ? null : (column.mapToDriverValue(value) as SqlValue);
+}
+
 /** Deletes every changed row before it inserts any, so that no unique value exists twice. */
 async function writeRowChanges(
   orm: Orm,
+  connection: SqlConnection,
   table: SQLiteTable,
   storedRows: readonly object[],
   nextRows: readonly object[],
@@ -68,12 +76,19 @@ async function writeRowChanges(
   for (const keys of splitIntoBatches([...obsoleteRows.keys()])) {
     await orm.delete(table).where(inArray(keyColumn, keys));
   }
-  for (const rows of splitIntoBatches(newRows)) await orm.insert(table).values(rows);
+  const valueRows = newRows.map((row) => columns.map((column) => encodeValue(column, row)));
+  await insertRows(
+    connection,
+    getTableName(table),
+    columns.map(({ name }) => name).join(),
+    valueRows,
+  );
 }
 
 /** Makes the database hold the result of `getNextData`. Run it in a transaction. */
 export async function updateUserData(
   orm: Orm,
+  connection: SqlConnection,
   getNextData: (storedData: UserData) => UserData,
 ): Promise<{ storedData: UserData; nextData: UserData }> {
   const storedData = await readUserData(orm);
@@ -81,7 +96,13 @@ export async function updateUserData(
   if (nextData.profile) await upsertProfile(orm, nextData.profile);
   await upsertSettings(orm, nextData.settings);
   for (const name of LIST_NAMES) {
-    await writeRowChanges(orm, TABLES_BY_LIST_NAME[name], storedData[name], nextData[name]);
+    await writeRowChanges(
+      orm,
+      connection,
+      TABLES_BY_LIST_NAME[name],
+      storedData[name],
+      nextData[name],
+    );
   }
   return { storedData, nextData };
 }

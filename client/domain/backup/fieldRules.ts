@@ -12,11 +12,11 @@ import {
   type NumberRange,
 } from '@/domain/input/limits';
 import type { Profile } from '@/domain/profile/profile';
-import { convertActiveEnergy } from '@/domain/scoring/met';
+import { calculateMetHours, convertActiveEnergy } from '@/domain/scoring/met';
 import { quantizeValue } from '@/domain/scoring/rounding';
 import { PROTOCOL_TARGET_RANGES } from '@/domain/week/protocol';
 import { TARGET_RANGE_MET_H } from '@/domain/week/weeklyTarget';
-import { scoreWorkout, type Workout } from '@/domain/workout/workout';
+import type { Workout } from '@/domain/workout/workout';
 
 const DATE_PATTERN = /^(19[6-9]|2[01]\d)\d-\d\d-\d\d$/;
 const TIME_SUFFIX_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{3})?(Z|[+-]\d\d:\d\d)$/;
@@ -76,11 +76,10 @@ export function isConsistentTarget({ metHours }: { metHours: number | null }): b
 
 /** The stored MET stands, because an earlier version can have had another activity table. */
 export function isConsistentWorkout(workout: Workout): boolean {
-  const expected = scoreWorkout({ ...workout, metOverride: workout.met });
   return (
     isInRange(workout.durationMin, DURATION_RANGE_MINUTES) &&
     (workout.source === 'manual') === (workout.externalId === null) &&
-    workout.localDate === expected.localDate &&
-    quantizeValue(workout.metHours - expected.metHours) === 0
+    workout.localDate === getLocalDate(workout.start) &&
+    quantizeValue(workout.metHours - calculateMetHours(workout.met, workout.durationMin)) === 0
   );
 }

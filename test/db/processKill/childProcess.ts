@@ -16,10 +16,11 @@ const context = createScenarioContext(directory);
 const { services } = context;
 const steps: string[] = [];
 let acknowledgedCount = 0;
+let lastResult;
 
 function printReport() {
   const platformState = getPlatformState(services);
-  writeSync(1, JSON.stringify({ steps, acknowledgedCount, platformState }));
+  writeSync(1, JSON.stringify({ steps, acknowledgedCount, lastResult, platformState }));
 }
 
 function completeStep(name: string) {
@@ -53,16 +54,20 @@ function instrumentConnection(connection) {
 
 async function runScenario() {
   for (const runOperation of OPERATIONS_BY_SCENARIO[scenarioName]) {
-    await runOperation(context);
+    lastResult = await runOperation(context);
     acknowledgedCount++;
     completeStep('acknowledgement');
   }
   printReport();
 }
 
-const { openDatabase } = services.databaseDriver;
-services.databaseDriver.openDatabase = (key) => openDatabase(key).then(instrumentConnection);
-instrumentMethods(services.databaseDriver, 'hasDatabase', 'openDatabase', 'deleteDatabase');
+const { openDatabase, createDatabase } = services.databaseDriver;
+services.databaseDriver.openDatabase = (...args) =>
+  openDatabase(...args).then(instrumentConnection);
+services.databaseDriver.createDatabase = (key, generation, initialize) =>
+  createDatabase(key, generation, (connection) => initialize(instrumentConnection(connection)));
+instrumentMethods(services.databaseDriver, 'createDatabase', 'openDatabase', 'deleteDatabase');
+instrumentMethods(services.backupFiles, 'shareFile', 'deleteFiles');
 instrumentMethods(services.keyStore, 'readKey', 'createKey', 'deleteKey');
 instrumentMethods(services.healthSource, 'queryWorkouts', 'unsubscribeBackground');
 instrumentMethods(services.notifier, 'sendNotification', 'dismissAll');

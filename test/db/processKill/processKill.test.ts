@@ -1,132 +1,24 @@
-import { build } from 'esbuild';
-import { spawnSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
-import { beforeAll, expect, it, onTestFinished } from 'vitest';
+import { readFileSync } from 'node:fs';
+import { expect, it, onTestFinished } from 'vitest';
 
-import { synchronizeImportTriggers } from '@/usecases/import/importTriggers';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
-import { deleteResidualData } from '@/usecases/lifecycle/deleteResidualData';
-import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
 
-import { createTemporaryDirectory, createTestContext } from '../../support/testContext';
-import { getDatabasePath, getKeyPath } from '../../support/testServices';
+import { createTemporaryDirectory } from '../../support/testContext';
+import { getKeyPath } from '../../support/testServices';
+import { copyFormatFixture } from '../formatFixtures';
 import { readTables } from '../readTables';
 import {
+  countRollbacks,
+  createSeedDirectory,
+  launchAfterEachKill,
+  listDistinctValues,
+} from './killHarness';
+import {
   appendNextMigration,
-  createScenarioContext,
   getPlatformState,
   HEALTH_RECORDS,
   INITIAL_PLATFORM_STATE,
-  OPERATIONS_BY_SCENARIO,
-  setPlatformState,
 } from './scenarios';
-import { copyFormatFixture } from '../formatFixtures';
-
-/** SQLite writes this header to a journal just before it modifies the database file. */
-const HOT_JOURNAL_HEADER = 'd9d505f920a163d7';
-
-let bundlePath: string;
-
-beforeAll(async () => {
-  const outputDirectory = mkdtempSync(join(tmpdir(), 'briskweek-'));
-  bundlePath = join(outputDirectory, 'childProcess.cjs');
-  await build({
-    entryPoints: [join(import.meta.dirname, 'childProcess.ts')],
-    outfile: bundlePath,
-    bundle: true,
-    platform: 'node',
-    loader: { '.sql': 'text' },
-    external: ['@signalapp/sqlcipher'],
-  });
-  return () => rmSync(outputDirectory, { recursive: true });
-});
-
-const closeStorage = async ({ storage }) => (await storage.getDatabase()).close();
-
-async function createSeedDirectory() {
-  const context = await createTestContext({
-    settings: { lastImportAnchor: '0', lastImportAt: '2027-01-05T12:00:00.000Z' },
-    workouts: [{ id: 'stored', start: '2027-01-05T09:00:00+00:00', durationMin: 40 }],
-  });
-  await closeStorage(context);
-  return context.directory;
-}
-
-function copyDirectory(sourceDirectory: string) {
-  const directory = createTemporaryDirectory();
-  cpSync(sourceDirectory, directory, { recursive: true });
-  return directory;
-}
-
-/** A `killStepCount` of 0 lets the child finish. */
-function runChild(seedDirectory: string, scenarioName: string, killStepCount: number) {
-  const directory = copyDirectory(seedDirectory);
-  const { signal, status, stdout, stderr } = spawnSync(
-    process.execPath,
-    [bundlePath, directory, scenarioName, String(killStepCount)],
-    { encoding: 'utf8', env: { ...process.env, NODE_PATH: resolve('node_modules') } },
-  );
-  expect(signal ?? status, stderr).toBe(killStepCount === 0 ? 0 : 'SIGKILL');
-  return { directory, ...JSON.parse(stdout) };
-}
-
-function hasHotJournal(directory: string) {
-  const path = `${getDatabasePath(directory)}-journal`;
-  return existsSync(path) && readFileSync(path, 'hex').startsWith(HOT_JOURNAL_HEADER);
-}
-
-/** Element n is the content of the tables after n uninterrupted operations. */
-async function listCommittedStates(seedDirectory: string, scenarioName: string) {
-  const context = createScenarioContext(copyDirectory(seedDirectory));
-  const states = [await readTables(context)];
-  for (const runOperation of OPERATIONS_BY_SCENARIO[scenarioName]) {
-    await runOperation(context);
-    states.push(await readTables(context));
-  }
-  await closeStorage(context);
-  return states;
-}
-
-/**
- * Kills one child after each step and launches on its files. The tables must hold every
- * acknowledged operation, and either all or none of the interrupted one.
- */
-async function launchAfterEachKill(seedDirectory: string, scenarioName: string) {
-  const committedStates = await listCommittedStates(seedDirectory, scenarioName);
-  const launches = [];
-  for (const [index, step] of runChild(seedDirectory, scenarioName, 0).steps.entries()) {
-    const message = `SIGKILL after step ${index + 1}: ${step}`;
-    const { directory, acknowledgedCount, platformState } = runChild(
-      seedDirectory,
-      scenarioName,
-      index + 1,
-    );
-    const needsRollback = hasHotJournal(directory);
-
-    const context = createScenarioContext(directory);
-    setPlatformState(context.services, platformState);
-    const [snapshot] = await Promise.all([
-      loadSnapshot(context),
-      synchronizeImportTriggers(context),
-      deleteResidualData(context),
-    ]);
-    expect(snapshot, message).toMatchObject({ ok: true });
-    onTestFinished(() => closeStorage(context));
-
-    const integrity = await context.storage.read((orm) => orm.values('PRAGMA integrity_check'));
-    expect(integrity, message).toEqual([['ok']]);
-    const tables = await readTables(context);
-    const allowedStates = committedStates.slice(acknowledgedCount, acknowledgedCount + 2);
-    expect(allowedStates, message).toContainEqual(tables);
-    launches.push({ context, tables, needsRollback, message });
-  }
-  return launches;
-}
-
-const listDistinctValues = (launches, getValue) => [...new Set(launches.map(getValue))];
-const countRollbacks = (launches) => launches.filter(({ needsRollback }) => needsRollback).length;
 
 it('keeps either the draft or the saved workout after a kill during a save', async () => {
   const launches = await launchAfterEachKill(await createSeedDirectory(), 'save');
@@ -190,7 +82,7 @@ it('keeps all data or none after a kill during deleteAllData', async () => {
   expect(listDistinctValues(launches, countRows)).toEqual([3, 0]);
 
   const keys = await Promise.all(
-    launches.map(({ context }) => context.services.keyStore.readKey()),
+    launches.map(({ context }) => context.services.keyStore.readKey(0)),
   );
   // The key is deleted in the step after the file, so it never leaves a file unreadable.
   const fileDeletionIndex = launches.findIndex((launch) => countRows(launch) === 0);

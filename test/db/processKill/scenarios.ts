@@ -1,8 +1,15 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { MIGRATIONS } from '@/db/migrations';
 import { DEFAULT_CHOICES } from '@/domain/workout/workoutForm';
 import { getAppContext } from '@/usecases/appContext';
+import { createBackup, shareBackup } from '@/usecases/backup/createBackup';
+import { restoreBackup } from '@/usecases/backup/restoreBackup';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
 import { deleteAllData } from '@/usecases/lifecycle/deleteAllData';
+import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
+import { recoverData } from '@/usecases/lifecycle/recoverData';
 import { saveProfile } from '@/usecases/profile/saveProfile';
 import { deleteWorkouts } from '@/usecases/workout/deleteWorkouts';
 import { saveWorkout } from '@/usecases/workout/saveWorkout';
@@ -70,7 +77,7 @@ export function createScenarioContext(directory: string) {
     nextAnchor: String(HEALTH_RECORDS.length),
     readHeartRate: async () => [],
   });
-  return getAppContext(services);
+  return Object.assign(getAppContext(services), { directory });
 }
 
 /** The state that the operating system keeps for the app after its process ends. */
@@ -96,6 +103,13 @@ export const INITIAL_PLATFORM_STATE = {
 
 const openDatabase = (context) => context.storage.getDatabase();
 
+export const BACKUP_PASSWORD = 'three random words';
+export const getBackupDataPath = (directory: string) => join(directory, 'backup.json');
+
+/** Starts from the result of `readBackup`, which never opens the app's database. */
+const restoreStoredBackup = (context) =>
+  restoreBackup(context, JSON.parse(readFileSync(getBackupDataPath(context.directory), 'utf8')));
+
 /** An operation is acknowledged when its promise resolves. */
 export const OPERATIONS_BY_SCENARIO = {
   save: [
@@ -107,5 +121,9 @@ export const OPERATIONS_BY_SCENARIO = {
   firstLaunch: [openDatabase, (context) => saveProfile(context, SAMPLE_PROFILE)],
   open: [openDatabase],
   migration: [openDatabase],
+  launch: [loadSnapshot],
+  backup: [async (context) => shareBackup(context, await createBackup(context, BACKUP_PASSWORD))],
+  restore: [restoreStoredBackup],
+  recovery: [recoverData],
   deleteAll: [openDatabase, deleteAllData],
 };

@@ -10,8 +10,11 @@ import {
   enterWorkout,
   expectHomeTotal,
   FIRST_STEP_TITLE,
+  IS_IOS,
   openTab,
 } from './support/userFlows';
+import { flipPageBit } from '../../db/pages';
+import { File, Paths } from '../../services/fakes/fakeFileSystem';
 
 const fixture = setUpDevice();
 
@@ -23,14 +26,26 @@ async function launchWithWorkout() {
   return app;
 }
 
-function setNewerVersion({ databasePath, keychain }) {
+function runStatement({ databasePath, keychain }, sql: string) {
   const database = new Database(databasePath);
   database.exec(`PRAGMA key = "x'${keychain.get('databaseKey')}'"`);
-  database.exec(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
+  const row = database.prepare(sql).get();
   database.close();
+  return row;
 }
 
-const readStoredState = (device) => ({ files: device.readFiles(), keys: [...device.keychain] });
+const setNewerVersion = (device) =>
+  runStatement(device, `PRAGMA user_version = ${MIGRATIONS.length + 1}`);
+
+function corruptDateIndex(device) {
+  const sql = "SELECT rootpage FROM sqlite_schema WHERE name = 'workouts_localDate'";
+  flipPageBit(device.databasePath, runStatement(device, sql).rootpage);
+}
+
+const readStoredState = (device) => ({
+  file: device.readFiles()['briskweek.db'],
+  key: device.keychain.get('databaseKey'),
+});
 
 /** Stores a workout, applies `injectFault`, and checks that a launch and a retry change nothing. */
 async function launchWithFault(injectFault, expectedHeading: string) {
@@ -51,27 +66,87 @@ async function launchWithFault(injectFault, expectedHeading: string) {
 it.each([
   ['a lost key', (device) => device.keychain.clear()],
   ['a truncated file', (device) => truncateSync(device.databasePath, 1000)],
-])('explains %s and deletes the file only after confirmation', async (_, injectFault) => {
+  ['an emptied file', (device) => truncateSync(device.databasePath)],
+])('explains %s, and keeps the file and key when the user starts again', async (_, injectFault) => {
   const app = await launchWithFault(injectFault, 'Your data cannot be opened');
-  await app.pressButton('Delete and start again');
-  await confirmDeletion(app);
+  const expectedState = readStoredState(fixture.device);
+  await app.pressButton('Start again');
+  await app.pressButton('Start with no workouts');
   app.expectHeading(FIRST_STEP_TITLE);
+  expect(readStoredState(fixture.device)).toEqual(expectedState);
+  expect(fixture.device.keychain.has('databaseKey-1')).toBe(true);
 });
 
-it('explains a keychain that throws, and opens the data once it answers', async () => {
+it('recovers the workouts of a corrupt file, and deletes both generations later', async () => {
+  const app = await launchWithFault(corruptDateIndex, 'Some of your data is damaged');
+  await app.pressButton('Recover what can be read');
+  app.expectHeading('1 workout recovered');
+  await app.pressButton('Continue');
+  expectHomeTotal(app, '2.6');
+
+  const previousKeys = [...fixture.device.keychain.values()];
+  await openTab(app, 'Settings');
+  await app.pressButton('Delete all data');
+  await confirmDeletion(app);
+  expect(Object.keys(fixture.device.readFiles())).toEqual(['briskweek.db']);
+  expect([...fixture.device.keychain.keys()]).toEqual(['databaseKey']);
+  expect(previousKeys).not.toContain(fixture.device.keychain.get('databaseKey'));
+});
+
+it('shares an encrypted backup, and restores it after the key is lost', async () => {
+  const { device } = fixture;
+  const password = `it's "mine" 🚶`;
+  const firstApp = await launchWithWorkout();
+  await openTab(firstApp, 'Settings');
+  await firstApp.pressButton(/^Save a backup/);
+  await firstApp.enterText('Choose a password', password);
+  await firstApp.enterText('Type it again', password);
+  await firstApp.pressButton('Make the backup');
+  expect(device.sharedFiles.map(({ name }) => name)).toEqual([
+    'briskweek-backup-2027-01-07.briskweek',
+  ]);
+  expect(Object.values(device.readFiles()).join()).not.toContain('walking');
+  const userFile = new File(Paths.cache, '..', 'download');
+  await device.sharedFiles[0].copy(userFile);
+
+  device.keychain.clear();
+  const app = await launchApp(device);
+  expect(device.sharedFiles[0].exists).toBe(false);
+  await app.pressButton('Restore a backup');
+  await app.pressButton('Choose the file');
+  app.expectHeading('Find your backup');
+  File.pickedFile = new File(userFile);
+  await app.pressButton('Choose the file');
+  await app.enterText('Backup password', password);
+  await app.pressButton('Open the backup');
+  await app.pressButton('Restore this backup');
+
+  expectHomeTotal(app, '2.6');
+  expect(Paths.cache.list()).toEqual([]);
+  // The picker of iOS returns a temporary copy, and that of Android the user's own file.
+  expect(userFile.exists).toBe(!IS_IOS);
+});
+
+it('offers recovery at the third launch with a failing keychain, and still retries', async () => {
   const app = await launchWithFault(
     (device) => (device.isKeychainLocked = true),
     'Your data is locked for now',
   );
-  expect(app.screen.queryByRole('button', { name: /Delete/ })).toBeNull();
+  expect(app.screen.queryByRole('button', { name: /Delete|Start again|Restore/ })).toBeNull();
+
+  await launchApp(fixture.device);
+  const thirdApp = await launchApp(fixture.device);
+  thirdApp.expectHeading('Your data is still locked');
+  thirdApp.expectText('Start again');
+
   fixture.device.isKeychainLocked = false;
-  await app.pressButton('Try again');
-  expectHomeTotal(app, '2.6');
+  await thirdApp.pressButton('Try again');
+  expectHomeTotal(thirdApp, '2.6');
 });
 
 it('asks for an update when the schema is newer, and offers no deletion', async () => {
   const app = await launchWithFault(setNewerVersion, 'Please update Briskweek');
-  expect(app.screen.queryByRole('button', { name: /Delete/ })).toBeNull();
+  expect(app.screen.queryByRole('button', { name: /Delete|Start again|Restore/ })).toBeNull();
 });
 
 it('explains a full disk at the first launch and at a save, and succeeds on retry', async () => {
