@@ -1,4 +1,5 @@
 import { expectAccessibleScreen } from './support/accessibility';
+import { DEFAULT_TIME } from './support/AppPage';
 import { expect, test } from './support/fixtures';
 
 const getWeekRows = (app) => app.getButton(/MET-hours, .* zone/);
@@ -19,7 +20,8 @@ test(
   'shows the empty state, then every week since the first workout',
   { tag: '@accessibility' },
   async ({ app, page }) => {
-    await app.launchApp();
+    await app.launchApp('empty', '2026-12-20T08:00:00Z');
+    await app.controls.setCurrentTime(DEFAULT_TIME);
     await app.openTab('History');
     await expect(app.getScreen()).toContainText('No weeks yet');
     await expectAccessibleScreen(app);
@@ -29,6 +31,8 @@ test(
         start: `2026-12-29T${hour}:00:00+00:00`,
         durationMin: 57,
       })),
+      { start: '2025-12-30T09:00:00+00:00' },
+      { start: '2027-03-02T09:00:00+00:00' },
       { start: '2026-12-20T09:00:00+00:00', activityType: 'cycling', durationMin: 120 },
       { start: '2026-12-20T09:10:00+00:00', activityType: 'cycling', durationMin: 120 },
     ]);
@@ -36,15 +40,22 @@ test(
     await expect
       .poll(() => listRowLabels(app))
       .toEqual([
+        '1 – 7 Mar, 1.8 MET-hours, Baseline zone, 1 workout, After today · Not averaged',
         '4 – 10 Jan, 0.0 MET-hours, Baseline zone, In progress',
         '28 Dec – 3 Jan, just under 20.0 MET-hours, Active zone, 6 workouts',
         '21 – 27 Dec 2026, 0.0 MET-hours, Baseline zone, No workouts',
-        '14 – 20 Dec 2026, 28.0 MET-hours, Peak Resilience zone, 2 workouts, Overlap',
+        '14 – 20 Dec 2026, 28.0 MET-hours, Peak Resilience zone, 2 workouts, Overlap, Partly tracked · Not averaged',
+        '29 Dec – 4 Jan 2026, 1.8 MET-hours, Baseline zone, 1 workout, Partly tracked · Not averaged',
       ]);
-    await expect(getWeekRows(app).nth(1)).toContainText('just under');
+    await expect(getWeekRows(app).nth(2)).toContainText('just under');
+    await expect(app.getScreen()).toContainText('Not tracked: 49 weeks');
+    await expect(page.getByTestId('history-trend')).toContainText('Latest 2-week average10.0');
     await expectAccessibleScreen(app);
 
-    await getWeekRows(app).last().click();
+    await getWeekRows(app).first().click();
+    await expect(page.getByTestId('week-total')).toHaveText('1.8');
+    await app.getButton('Back').click();
+    await app.getButton(/^14 – 20 Dec/).click();
     await expect(page.getByTestId('week-total')).toHaveText('28.0');
     await expect(page.getByTestId('week-zone')).toHaveText('Peak Resilience');
     await expect(page.getByTestId('week-hint')).toHaveCount(0);
@@ -77,12 +88,10 @@ test('scrolls to the first week of ten years and returns to it after an edit', a
   expect(await getWeekRows(app).count()).toBeLessThan(60);
 
   await firstWeek.click();
-  await page.getByTestId('week-add').click();
+  await expect(page.getByTestId('week-total')).toHaveText('3.2');
   // A tap directly after scrolling delivers the last scroll event to the hidden list.
   await page.getByTestId('history-list').dispatchEvent('scroll');
-  await page.getByTestId('editor-duration').fill('60');
-  await app.getChip('Walking').click();
-  await page.getByTestId('editor-save').click();
+  await app.controls.addWorkouts([{ start: '2017-01-03T09:00:00+00:00', durationMin: 60 }]);
   await expect(page.getByTestId('week-total')).toHaveText('6.7');
   await app.getButton('Back').click();
 
@@ -94,7 +103,8 @@ test('shows a change that was made while its week was scrolled out of view', asy
   app,
   page,
 }) => {
-  await app.launchApp();
+  await app.launchApp('empty', '2025-12-01T08:00:00Z');
+  await app.controls.setCurrentTime(DEFAULT_TIME);
   await app.controls.addWorkouts([{ start: '2025-12-02T09:00:00+00:00' }]);
   await app.openTab('History');
   await scrollUntilRendered(page, '1 – 7 Dec 2025');

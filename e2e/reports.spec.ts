@@ -1,11 +1,14 @@
 import { addCalendarWeeks } from '@/domain/calendar/weeks';
 
 import { expectAccessibleScreen } from './support/accessibility';
+import { DEFAULT_TIME } from './support/AppPage';
 import { expect, test } from './support/fixtures';
 import { readReportPdf, shareReport } from './support/reportPdf';
+import { createSampleRecord } from '../dev/scenarios/sampleData';
 
 const MARKUP_NAME = "<img src=x> & O'Brien 李";
 const WIDEST_NAME = '李'.repeat(80);
+const LONGEST_ACTIVITIES = ['downhill_skiing', 'stroll', 'gentle_video_workout'];
 
 /** Each paper size as Chromium prints it, and with the allowance for other engines and fonts. */
 const PRINT_OPTIONS = ['A4', 'Letter'].flatMap((format) => [
@@ -14,13 +17,45 @@ const PRINT_OPTIONS = ['A4', 'Letter'].flatMap((format) => [
 ]);
 
 const getProtocolSwitch = (page) => page.getByRole('switch', { name: 'Include protocol data' });
+const getMonthsSwitch = (page) => page.getByRole('switch', { name: 'Include monthly averages' });
 const getPreviewRows = (page, name) => page.getByRole('list', { name }).getByRole('listitem');
+
+/** Imports a 30-minute walk on Monday 21 December, after which health access is denied. */
+async function createImportGap(app) {
+  await app.controls.setCurrentTime('2026-12-21T12:00:00Z');
+  await app.controls.addHealthRecords([
+    createSampleRecord({ endTime: '2026-12-21T10:00:00Z', durationMin: 30 }),
+  ]);
+  await app.controls.setHealthAccess('denied');
+  await app.controls.setCurrentTime(DEFAULT_TIME);
+}
+
+/** Shares a report with a target, a starting level, the widest name and both options. */
+async function shareFullestReport(app, periodLabel) {
+  await app.controls.addWorkouts(
+    Array.from({ length: 100 }, (_, index) => ({
+      start: `${addCalendarWeeks('2024-09-02', index)}T06:00:00+00:00`,
+      durationMin: 60 + 3 * index,
+    })),
+  );
+  await app.controls.setWeeklyTarget(35);
+  await app.controls.setWeekBreak('2027-01-04', 'hospital');
+  await app.controls.updateSettings({ startingLevelMetH: 12.3 });
+  await app.openTab('Reports');
+  await app.getChip(periodLabel).click();
+  await app.getField('Name').fill(WIDEST_NAME);
+  await getProtocolSwitch(app.page).click();
+  await getMonthsSwitch(app.page).click();
+  await shareReport(app);
+}
 
 test('offers 1 to 12 weeks and explains an empty period', async ({ app, page }) => {
   await app.launchApp();
   await app.openTab('Reports');
   await expect(app.getScreen()).toContainText('No workouts in this period');
   await expect(app.getScreen()).toContainText('No average yet');
+
+  await expect(getMonthsSwitch(page)).toHaveCount(0);
 
   await app.getChip('This week').click();
   await expect(app.getButton('One week fewer')).toBeDisabled();
@@ -55,14 +90,35 @@ test(
     expect(text).toContain(MARKUP_NAME);
     expect(text).toContain('14 Dec 2026 – 10 Jan 2027 (4 weeks) Made on 7 Jan 2027');
     expect(text).toContain('Average of 3 completed weeks 19.3 MET-hours a week');
-    expect(text).toContain('14 – 20 Dec 2026 9 275 20.7 Shield 2 0 0');
-    expect(text).toContain('4 – 10 Jan In progress 5 160 12.2 Active 1 0 0');
+    expect(text).toContain('14 – 20 Dec 2026 9 275 20.7 Shield 2 no HR data');
+    expect(text).toContain('4 – 10 Jan In progress 5 160 12.2 Active 1 no HR data');
     expect(text).toContain('Active 9 to below 20; Shield 20 to below 27');
     expect(text).toContain('not a medical device');
 
-    await app.restartApp();
+    await app.openTab('Home');
     await app.openTab('Reports');
     await expect(app.getField('Name')).toHaveValue('');
+  },
+);
+
+test(
+  'warns of missing watch data and labels its weeks',
+  { tag: '@accessibility' },
+  async ({ app }) => {
+    await app.launchApp('empty', '2026-12-14T12:00:00Z');
+    await app.controls.addWorkouts([{ start: '2026-12-14T06:00:00+00:00', durationMin: 180 }]);
+    await createImportGap(app);
+
+    await app.openTab('History');
+    await expect(app.getButton('28 Dec – 3 Jan, Watch data missing · Not averaged')).toBeVisible();
+    await app.openTab('Reports');
+    await expect(app.getScreen().getByText('Watch data is missing for 3 weeks')).toBeInViewport();
+    await expectAccessibleScreen(app);
+    await shareReport(app);
+
+    const { text } = await readReportPdf(app);
+    expect(text).toContain('Average of 1 completed week 10.5');
+    expect(text).toContain('28 Dec – 3 Jan Watch data missing – – – –');
   },
 );
 
@@ -99,57 +155,62 @@ test('keeps the PDF when sharing is unavailable and shares it on retry', async (
 });
 
 test.describe('page layout', () => {
-  // This locale has long dates: "26 de out. – 1 de nov. de 2026".
-  test.use({ locale: 'pt-BR' });
+  // This locale has the longest dates: "Oct 26 – Nov 1, 2026".
+  test.use({ locale: 'en-US' });
 
-  test('fits the longest 12-week report on one page', async ({ app, page }) => {
-    await app.launchApp();
-    // 11 tracked weeks, each with an overlap, alternating between 26.96 and 120 MET-hours.
-    const workouts = Array.from({ length: 11 }, (_, index) => ({
-      start: `${addCalendarWeeks('2027-01-05', -index)}T06:00:00+00:00`,
-      ...(index % 2
-        ? { durationMin: 60, metOverride: 13.48 }
-        : { durationMin: 600, metOverride: 6 }),
-      z4Min: 55.3,
-      z5Min: 4.4,
-    }));
-    await app.controls.addWorkouts([...workouts, ...workouts]);
-    await app.openTab('Reports');
-    await app.getChip('12 weeks').click();
-    await app.getField('Name').fill(WIDEST_NAME);
-    await getProtocolSwitch(page).click();
-    await shareReport(app);
+  test('fits the fullest 12-week report on one page', async ({ app }) => {
+    await app.launchApp('empty', '2026-10-27T12:00:00Z');
+    await app.controls.setWeeklyTarget(35);
+    await createImportGap(app);
+    // 11 weeks, each with 34.98 MET-hours from overlapping activities that have the longest labels.
+    await app.controls.addWorkouts(
+      Array.from({ length: 33 }, (_, index) => ({
+        start: `${addCalendarWeeks('2027-01-05', -Math.floor(index / 3))}T06:00:00+00:00`,
+        activityType: LONGEST_ACTIVITIES[index % 3],
+        durationMin: 400,
+        metOverride: 1.749,
+        z4Min: 55.3,
+        z5Min: 44.4,
+        hrSampleCount: index < 15 ? 0 : 400,
+      })),
+    );
+    for (const date of ['2026-10-26', '2026-12-14', '2026-12-21'])
+      await app.controls.setWeekBreak(date, 'hospital');
+    await shareFullestReport(app, '12 weeks');
 
     for (const options of PRINT_OPTIONS) {
       const { text, pageCount } = await readReportPdf(app, options);
       expect(pageCount, JSON.stringify(options)).toBe(1);
-      expect(text.match(/† 2 120 just under 27\.0 Shield/g)).toHaveLength(5);
+      expect(text.match(/† 3 1200 just under 35\.0 Peak Resilience/g)).toHaveLength(10);
+      expect(text).toMatch(/Monthly averages.*Not tracked.*Partly tracked.*‡ Watch data missing\./);
     }
+
+    // Without the protocol columns, the table has larger type.
+    await getProtocolSwitch(app.page).click();
+    await shareReport(app);
+    expect((await readReportPdf(app, PRINT_OPTIONS.at(-1))).pageCount).toBe(1);
   });
 
   test('gives each page of a long workout list its header, labels and number', async ({
     app,
     page,
   }) => {
-    await app.launchApp();
+    await app.launchApp('empty', '2026-12-14T12:00:00Z');
+    await createImportGap(app);
     await app.controls.addWorkouts(
-      Array(45).fill({
+      Array.from({ length: 45 }, (_, index) => ({
         start: '2027-01-06T10:00:00+00:00',
-        activityType: 'downhill_skiing',
-        source: 'health',
+        activityType: LONGEST_ACTIVITIES[index % 3],
+        source: index % 2 ? 'health' : 'manual',
         metOverride: 10,
-      }),
+      })),
     );
-    await app.openTab('Reports');
-    await app.getChip('This week').click();
-    await app.getField('Name').fill(WIDEST_NAME);
-    await getProtocolSwitch(page).click();
+    await shareFullestReport(app, 'This week');
     await expect(getPreviewRows(page, 'Workouts')).toHaveCount(45);
-    await shareReport(app);
 
     for (const options of PRINT_OPTIONS) {
       const { text, pageTexts } = await readReportPdf(app, options);
-      expect(text.match(/Downhill skiing/g)).toHaveLength(45);
+      expect(text.match(/Wed Jan 6/g)).toHaveLength(45);
       expect(pageTexts, JSON.stringify(options)).toEqual(
         [1, 2, 3].map((pageNumber) =>
           expect.stringMatching(`^Exercise report .* Activity Started .* Page ${pageNumber} of 3$`),

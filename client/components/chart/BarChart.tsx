@@ -5,7 +5,7 @@ import { Line, Rect, Svg } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { getZoneColor } from '@/components/zone/zoneColors';
-import { getWeeklyZone, ZONE_THRESHOLDS } from '@/domain/scoring/zones';
+import { getWeeklyZone } from '@/domain/scoring/zones';
 import { describeChart } from '@/domain/week/chartText';
 import { getPlotFraction, listTargetSegments, type TotalsChart } from '@/domain/week/totalsChart';
 import { useColors } from '@/hooks/useAppearance';
@@ -32,10 +32,10 @@ interface BarChartProps {
 
 export function BarChart({ chart, referenceLines = [] }: BarChartProps): ReactNode {
   const colors = useColors();
-  const { bars, gridZones } = chart;
+  const { bars, gridLines } = chart;
   const slotPercent = 100 / bars.length;
   const barPercent = Math.min(MAX_BAR_PERCENT, slotPercent * BAR_SLOT_FRACTION);
-  const thresholds = gridZones.map((zone) => ZONE_THRESHOLDS[zone]);
+  const gridValues = gridLines.map(({ valueMetH }) => valueMetH);
   const lines = [
     ...listTargetSegments(chart).map((segment): ChartLine => ({ kind: 'target', ...segment })),
     ...referenceLines,
@@ -62,18 +62,18 @@ export function BarChart({ chart, referenceLines = [] }: BarChartProps): ReactNo
   return (
     <Column accessible role="img" aria-label={describeChart(chart)}>
       <View style={styles.plot}>
-        {thresholds.map((threshold) => (
-          <View key={threshold} style={[styles.gridLabel, { top: getY(threshold) - PLOT_TOP }]}>
+        {gridValues.map((gridValue) => (
+          <View key={gridValue} style={[styles.gridLabel, { top: getY(gridValue) - PLOT_TOP }]}>
             <AppText variant="label" color="textMuted">
-              {threshold}
+              {gridValue}
             </AppText>
           </View>
         ))}
         <Svg width="100%" height={PLOT_BOTTOM + 4}>
-          {thresholds.map((threshold) => (
+          {gridValues.map((gridValue) => (
             <Rect
-              key={threshold}
-              y={getY(threshold)}
+              key={gridValue}
+              y={getY(gridValue)}
               width="100%"
               height={1}
               fill={colors.border}

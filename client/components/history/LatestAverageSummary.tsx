@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { FigureText } from '@/components/chart/FigureText';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { ZoneChip } from '@/components/zone/ZoneChip';
 import { formatCount } from '@/domain/plurals';
 import { formatMetHours } from '@/domain/scoring/rounding';
-import { formatWeeklyTotal, getWeeklyZone } from '@/domain/scoring/zones';
+import { getWeeklyZone, isRoundedUpToThreshold } from '@/domain/scoring/zones';
 import { countWeeks } from '@/domain/week/tracking';
 import type { LatestAverage, Trend } from '@/domain/week/trend';
 import { calculateLevelChange } from '@/domain/week/weekAverage';
@@ -53,10 +54,14 @@ export function LatestAverageSummary({ trend }: { trend: Trend }): ReactNode {
       {average ? (
         <Column accessible gap="none">
           <Row wrap spaceBetween gap="none">
-            <AppText variant="figure">
-              {formatWeeklyTotal(average.meanMetH)}{' '}
-              <AppText color="textMuted">MET-hours a week</AppText>
-            </AppText>
+            <FigureText
+              text={formatMetHours(average.meanMetH)}
+              unit="MET-hours"
+              isRoundedUp={isRoundedUpToThreshold(
+                average.meanMetH,
+                trend.chart.bars.at(-1)?.targetMetH,
+              )}
+            />
             <ZoneChip zone={getWeeklyZone(average.meanMetH)} />
           </Row>
           {startingLevelMetH !== null && (
@@ -67,7 +72,7 @@ export function LatestAverageSummary({ trend }: { trend: Trend }): ReactNode {
           </AppText>
         </Column>
       ) : (
-        <AppText>Your average appears after your first full week.</AppText>
+        <AppText>Your average appears after a fully tracked week with no break.</AppText>
       )}
     </Column>
   );

@@ -8,6 +8,7 @@ import { ZoneName } from '@/components/zone/ZoneName';
 import { SPACING } from '@/constants/spacing';
 import { ANNOTATION_LABELS } from '@/domain/report/annotations';
 import type { ReportTable } from '@/domain/report/types';
+import { ROUNDED_UP_PREFIX } from '@/domain/scoring/zones';
 import { useColors } from '@/hooks/useAppearance';
 
 /** A phone is too narrow for the document's columns, so each row lists its cells as text. */
@@ -24,11 +25,14 @@ export function PreviewTable({ table }: { table: ReportTable }): ReactNode {
       }
     >
       <View role="list" aria-label={table.title} style={styles.list}>
-        {table.rows.map(({ key, title, annotations, zone, cells }) => (
+        {table.rows.map(({ key, title, annotations, zone, isRoundedUp, cells }) => (
           <View key={key} accessible role="listitem" style={[styles.row, { borderColor }]}>
             <Row wrap spaceBetween gap="none" style={styles.line}>
               <AppText variant="bodyStrong">{title}</AppText>
-              <AppText variant="mono">{cells.metHours}</AppText>
+              <AppText variant="mono">
+                {isRoundedUp && `${ROUNDED_UP_PREFIX} `}
+                {cells.metHours}
+              </AppText>
             </Row>
             <Row wrap gap="none" style={styles.line}>
               {zone && <ZoneName zone={zone} variant="captionStrong" />}

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 
 import { BarChart } from '@/components/chart/BarChart';
+import { FigureText } from '@/components/chart/FigureText';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { ZoneChip } from '@/components/zone/ZoneChip';
 import type { Report, ReportFigure } from '@/domain/report/types';
-import { ROUNDED_UP_PREFIX } from '@/domain/scoring/zones';
 import type { TotalsChart } from '@/domain/week/totalsChart';
 
 import { PreviewTable } from './PreviewTable';
@@ -16,12 +16,7 @@ const PreviewFigure = memo(function PreviewFigure({ figure }: { figure: ReportFi
   return (
     <Column accessible gap="none">
       <AppText variant="bodyStrong">{label}</AppText>
-      {value && (
-        <AppText variant="figure">
-          {value.isRoundedUp && <AppText color="textMuted">{ROUNDED_UP_PREFIX} </AppText>}
-          {value.text} <AppText color="textMuted">{value.unit}</AppText>
-        </AppText>
-      )}
+      {value && <FigureText {...value} />}
       {details.map((detail, index) => (
         <Row key={detail} wrap>
           {index === 0 && zone && <ZoneChip zone={zone} />}

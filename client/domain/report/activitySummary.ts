@@ -1,6 +1,6 @@
 import { getActivity } from '@/domain/activity/activities';
 import { formatCount } from '@/domain/plurals';
-import { formatDecimal, roundHalfUp } from '@/domain/scoring/rounding';
+import { formatDecimal } from '@/domain/scoring/rounding';
 import type { ClassifiedSummary } from '@/domain/week/history';
 import { isAveraged } from '@/domain/week/weekAverage';
 import { filterByWeek, sumMetHours, type SummaryWorkout } from '@/domain/week/weekSummary';
@@ -27,10 +27,7 @@ function createActivitiesFact(workouts: readonly SummaryWorkout[]): ReportNote {
   return {
     term: 'Main activities',
     text: mainActivities
-      .map(
-        ([key, minutes]) =>
-          `${getActivity(key).label} ${formatCount(roundHalfUp(minutes, 0), 'minute')}`,
-      )
+      .map(([key, minutes]) => `${getActivity(key).label} ${formatDecimal(minutes, 0)} min`)
       .join('; '),
   };
 }

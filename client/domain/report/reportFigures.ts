@@ -58,7 +58,7 @@ function createCurrentWeekFigure(week: ClassifiedSummary): ReportFigure {
   };
 }
 
-function createAverageFigure(weeks: Weeks): ReportFigure {
+function createAverageFigure(weeks: Weeks, targetMetH: number | null): ReportFigure {
   const average = calculateAverage(weeks);
   const averageWithBreaks = calculateAverage(weeks, ['averaged', 'break']);
   const breakCount = (averageWithBreaks?.weekCount ?? 0) - (average?.weekCount ?? 0);
@@ -77,7 +77,7 @@ function createAverageFigure(weeks: Weeks): ReportFigure {
   }
   return {
     label: `Average of ${formatCount(average.weekCount, 'completed week')}`,
-    ...createTotal(average.meanMetH, WEEKLY_UNIT, null),
+    ...createTotal(average.meanMetH, WEEKLY_UNIT, targetMetH),
     details: [formatVolume(weeks.filter(isAveraged)), ...breakDetails],
   };
 }
@@ -118,7 +118,10 @@ function createTargetFigure(
     );
     return {
       label: 'Weeks on target',
-      value: { text: `${reachedWeeks.length} of ${targetWeeks.length}`, unit: 'with a target' },
+      value: {
+        text: `${reachedWeeks.length} of ${targetWeeks.length}`,
+        unit: `averaged ${targetWeeks.length === 1 ? 'week' : 'weeks'}`,
+      },
       details: [
         targetMetH === null
           ? 'No target now'
@@ -144,8 +147,9 @@ export function listReportFigures(weeks: Weeks, startingLevelMetH: number | null
   ].filter((figure) => figure !== null);
   return weeks.length === 1
     ? [currentWeekFigure, ...progressFigures]
-    : [createAverageFigure(weeks), ...progressFigures, currentWeekFigure].slice(
-        0,
-        MAX_FIGURE_COUNT,
-      );
+    : [
+        createAverageFigure(weeks, currentWeek.targetMetH),
+        ...progressFigures,
+        currentWeekFigure,
+      ].slice(0, MAX_FIGURE_COUNT);
 }

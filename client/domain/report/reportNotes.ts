@@ -28,13 +28,13 @@ const METHOD_NOTE: ReportNote = {
 
 const TARGET_NOTE: ReportNote = {
   term: 'Target and starting level',
-  text: 'The person sets both. The starting level is from their first weeks in the app, or their own estimate.',
+  text: 'The person sets both; the level is from their first weeks or their own estimate. Each week keeps the target it had.',
 };
 
 /** In the order of the note. */
 const EXCLUDED_WEEK_PHRASES: [WeekStatus, string][] = [
   ['in-progress', 'The week in progress'],
-  ['not-tracked', 'weeks before tracking began'],
+  ['not-tracked', 'weeks before tracking'],
   ['partly-tracked', 'partly tracked weeks'],
   ['watch-data-missing', 'weeks with watch data missing'],
   ['break', 'breaks marked by the person'],

@@ -7,7 +7,7 @@ import {
 } from '@/domain/calendar/dateFormats';
 import type { MetMethod } from '@/domain/scoring/met';
 import { formatDecimal, formatMet, formatMetHours } from '@/domain/scoring/rounding';
-import { formatWeeklyTotal, ZONE_LABELS } from '@/domain/scoring/zones';
+import { isRoundedUpToThreshold, ZONE_LABELS } from '@/domain/scoring/zones';
 import { TARGET_LABEL } from '@/domain/week/chartText';
 import type { ClassifiedSummary } from '@/domain/week/history';
 import { formatProtocolValue } from '@/domain/week/protocol';
@@ -35,8 +35,7 @@ const TARGET_COLUMNS: ReportTable['columns'] = [
 
 const PROTOCOL_COLUMNS: ReportTable['columns'] = [
   { key: 'hiSessions', label: 'High-intensity sessions', isNumeric: true },
-  { key: 'z4Min', label: 'HR zone 4 minutes', isNumeric: true },
-  { key: 'z5Min', label: 'HR zone 5 minutes', isNumeric: true },
+  { key: 'zoneMinutes', label: 'Minutes in HR zone 4 / 5', isNumeric: true },
 ];
 
 const WORKOUT_COLUMNS: ReportTable['columns'] = [
@@ -59,17 +58,16 @@ function listAnnotations(...candidates: (AnnotationCode | false | undefined)[]):
 }
 
 function createWeekCells(week: ClassifiedSummary): ReportRow['cells'] {
-  const formatZoneMinutes = (minutes: number): string =>
-    week.hasHeartRateSamples ? formatProtocolValue(minutes) : NO_HEART_RATE_TEXT;
   return {
     workouts: String(week.workoutCount),
     minutes: formatDecimal(week.totalMin, 0),
-    metHours: formatWeeklyTotal(week.totalMetH, week.targetMetH),
+    metHours: formatMetHours(week.totalMetH),
     zone: ZONE_LABELS[week.zone],
     target: week.targetMetH?.toString(),
     hiSessions: String(week.hiSessions),
-    z4Min: formatZoneMinutes(week.z4Min),
-    z5Min: formatZoneMinutes(week.z5Min),
+    zoneMinutes: week.hasHeartRateSamples
+      ? [week.z4Min, week.z5Min].map(formatProtocolValue).join(' / ')
+      : NO_HEART_RATE_TEXT,
   };
 }
 
@@ -94,6 +92,7 @@ export function createWeekTable(
         week.hasOverlap && 'overlap',
         isTargetReached(week.totalMetH, week.targetMetH) && 'target-reached',
       ),
+      isRoundedUp: isRoundedUpToThreshold(week.totalMetH, week.targetMetH),
       ...(hasKnownTotal(week) ? { zone: week.zone, cells: createWeekCells(week) } : { cells: {} }),
     })),
   };

@@ -28,7 +28,7 @@ export interface ReportOptions {
   monthsChart?: TotalsChart | null;
 }
 
-interface FigureValue {
+export interface FigureValue {
   text: string;
   unit: string;
   /** The value displays as a threshold or target that it has not reached. */
@@ -43,7 +43,7 @@ export interface ReportFigure {
   details: string[];
 }
 
-type ReportColumn =
+export type ReportColumn =
   | 'start'
   | 'source'
   | 'workouts'
@@ -54,14 +54,15 @@ type ReportColumn =
   | 'zone'
   | 'target'
   | 'hiSessions'
-  | 'z4Min'
-  | 'z5Min';
+  | 'zoneMinutes';
 
 export interface ReportRow {
   key: string;
   title: string;
   annotations: AnnotationCode[];
   zone?: WeeklyZone;
+  /** As in `FigureValue`, for the `metHours` cell. */
+  isRoundedUp?: boolean;
   /** A column without a value has no entry. */
   cells: Partial<Record<ReportColumn, string>>;
 }

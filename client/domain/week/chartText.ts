@@ -1,4 +1,4 @@
-import { formatDecimal } from '@/domain/scoring/rounding';
+import { isAbove } from '@/domain/scoring/rounding';
 import { formatWeeklyTotal } from '@/domain/scoring/zones';
 
 import type { TotalsChart } from './totalsChart';
@@ -16,8 +16,8 @@ export function getOutlineLabel({ interval, bars }: TotalsChart): string | null 
 
 /** Returns null when every bar has its full height. */
 export function getClippingNote({ bars, scaleMetH }: TotalsChart): string | null {
-  return bars.some(({ totalMetH }) => (totalMetH ?? 0) > scaleMetH)
-    ? `Bars stop at ${formatDecimal(scaleMetH, 0)}.`
+  return bars.some(({ totalMetH }) => isAbove(totalMetH ?? 0, scaleMetH))
+    ? `Bars stop at ${scaleMetH}.`
     : null;
 }
 

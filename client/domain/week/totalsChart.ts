@@ -1,5 +1,6 @@
 import { formatDate, formatDayAndMonth, formatMonthAndYear } from '@/domain/calendar/dateFormats';
 import { getMidweekDate } from '@/domain/calendar/weeks';
+import { roundUp } from '@/domain/scoring/rounding';
 import { WEEKLY_ZONES, ZONE_THRESHOLDS, type WeeklyZone } from '@/domain/scoring/zones';
 
 import { calculateAverage, hasKnownTotal, isAveraged, type WeekTotal } from './weekAverage';
@@ -16,6 +17,12 @@ export interface ChartBar {
   hasBreak: boolean;
 }
 
+export interface GridLine {
+  valueMetH: number;
+  /** The zone that starts at this line. */
+  zone?: WeeklyZone;
+}
+
 type ChartInterval = 'day' | 'week' | 'month';
 
 export interface TotalsChart {
@@ -24,8 +31,8 @@ export interface TotalsChart {
   bars: ChartBar[];
   /** The value at the top of the plot. */
   scaleMetH: number;
-  /** The zones whose thresholds have a grid line, lowest first. */
-  gridZones: WeeklyZone[];
+  /** Lowest first. */
+  gridLines: GridLine[];
 }
 
 /** A horizontal line over the bars from `startIndex` up to, but excluding, `endIndex`. */
@@ -43,6 +50,7 @@ const CHART_TITLES: Record<ChartInterval, string> = {
 
 /** A bar above this value and twice the median is clipped, so that the others stay legible. */
 const MINIMUM_CLIPPED_MET_H = 50;
+const SCALE_STEP_MET_H = 5;
 /** The height of a grid label, as a fraction of the plot. */
 const GRID_LABEL_FRACTION = 0.125;
 /** A chart of more weeks has the year in its labels. */
@@ -54,11 +62,26 @@ function calculateScale(bars: readonly ChartBar[], referenceMetH: number): numbe
     .sort((left, right) => left - right);
   const medianMetH = totals[Math.floor((totals.length - 1) / 2)] ?? 0;
   const highestMetH = Math.max(
-    Math.min(totals.at(-1) ?? 0, Math.max(MINIMUM_CLIPPED_MET_H, Math.ceil(2 * medianMetH))),
+    Math.min(totals.at(-1) ?? 0, Math.max(MINIMUM_CLIPPED_MET_H, 2 * medianMetH)),
     referenceMetH,
     ...bars.map(({ targetMetH }) => targetMetH ?? 0),
   );
-  return Object.values(ZONE_THRESHOLDS).find((threshold) => threshold > highestMetH) ?? highestMetH;
+  return (
+    Object.values(ZONE_THRESHOLDS).find((threshold) => threshold > highestMetH) ??
+    roundUp(highestMetH / SCALE_STEP_MET_H) * SCALE_STEP_MET_H
+  );
+}
+
+/** Lists the zone thresholds and `scaleMetH`, except one whose label would overlap the one below. */
+function listGridLines(scaleMetH: number): GridLine[] {
+  const zoneLines = WEEKLY_ZONES.map((zone) => ({ zone, valueMetH: ZONE_THRESHOLDS[zone] }));
+  const gridLines: GridLine[] = [];
+  for (const line of [...zoneLines, { valueMetH: scaleMetH }]) {
+    const distanceMetH = line.valueMetH - (gridLines.at(-1)?.valueMetH ?? -Infinity);
+    if (line.valueMetH <= scaleMetH && distanceMetH >= GRID_LABEL_FRACTION * scaleMetH)
+      gridLines.push(line);
+  }
+  return gridLines;
 }
 
 /** The scale includes every target and `referenceMetH`. */
@@ -68,15 +91,13 @@ export function createTotalsChart(
   referenceMetH = 0,
 ): TotalsChart {
   const scaleMetH = calculateScale(bars, referenceMetH);
-  const gridZones: WeeklyZone[] = [];
-  let lowestFreeMetH = 0;
-  for (const zone of WEEKLY_ZONES) {
-    const threshold = ZONE_THRESHOLDS[zone];
-    if (threshold < lowestFreeMetH || threshold > scaleMetH) continue;
-    gridZones.push(zone);
-    lowestFreeMetH = threshold + GRID_LABEL_FRACTION * scaleMetH;
-  }
-  return { interval, title: CHART_TITLES[interval], bars, scaleMetH, gridZones };
+  return {
+    interval,
+    title: CHART_TITLES[interval],
+    bars,
+    scaleMetH,
+    gridLines: listGridLines(scaleMetH),
+  };
 }
 
 /** Returns the height of `valueMetH` in the plot, from 0 to 1. */

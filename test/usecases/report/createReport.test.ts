@@ -65,10 +65,11 @@ describe('buildReport', () => {
   it('says "just under" in the row, the chart and the average', async () => {
     const report = await loadReport([createWorkout('2026-12-29', 8.96)]);
 
-    expect(report.weekTable.rows[2].cells).toMatchObject({
-      metHours: 'just under 9.0',
-      zone: 'Baseline',
+    expect(report.weekTable.rows[2]).toMatchObject({
+      isRoundedUp: true,
+      cells: { metHours: '9.0', zone: 'Baseline' },
     });
+    expect(renderReportHtml(report, '')).toContain('<small>just under</small> 9.0');
     expect(report.figures[0]).toMatchObject({
       value: { text: '9.0', isRoundedUp: true },
       zone: 'Baseline',
@@ -137,7 +138,7 @@ describe('buildReport', () => {
       value: { text: '9.8' },
       details: ['1 workout, 60 minutes'],
     });
-    expect(report.activitySummary.facts[0].text).toBe('Running 60 minutes');
+    expect(report.activitySummary.facts[0].text).toBe('Running 60 min');
     expect(listTerms(report)).toContain('Not counted');
     expect(listTerms(report)).not.toContain('Overlap');
   });
@@ -154,7 +155,7 @@ describe('buildReport', () => {
     ]);
 
     expect(activitySummary.facts.map(({ text }) => text)).toEqual([
-      'Walking 180 minutes; Cycling 60 minutes; Swimming 30 minutes',
+      'Walking 180 min; Cycling 60 min; Swimming 30 min',
       '1.3 a week, on average',
       '70% of MET-hours (5 of 6 workouts)',
     ]);
@@ -202,8 +203,8 @@ describe('buildReport', () => {
       { weekCount: 2, includesProtocol: true },
     );
     expect(weekTable.rows).toMatchObject([
-      { cells: { z4Min: 'no HR data', z5Min: 'no HR data' } },
-      { cells: { z4Min: '0', z5Min: '0' } },
+      { cells: { zoneMinutes: 'no HR data' } },
+      { cells: { zoneMinutes: '0 / 0' } },
     ]);
   });
 
@@ -214,8 +215,7 @@ describe('buildReport', () => {
 
     expect(included.weekTable.rows[0].cells).toMatchObject({
       hiSessions: '1',
-      z4Min: '15',
-      z5Min: '3',
+      zoneMinutes: '15 / 3',
     });
     expect(renderReportHtml(included, '')).toContain(
       'resting 60 and maximum 170: zone 4 from 148 bpm (80%), zone 5 from 159 bpm (90%)',

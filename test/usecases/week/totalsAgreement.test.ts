@@ -4,7 +4,8 @@ import { expect, it } from 'vitest';
 import { MS_PER_MINUTE } from '@/domain/calendar/dates';
 import { getWeekStartDate } from '@/domain/calendar/weeks';
 import { findExclusions } from '@/domain/scoring/counting';
-import { formatTotalWithZone, formatWeeklyTotal } from '@/domain/scoring/zones';
+import { formatMetHours } from '@/domain/scoring/rounding';
+import { formatTotalWithZone } from '@/domain/scoring/zones';
 import { createSavePlan } from '@/domain/workout/workoutSavePlan';
 import { loadHistoryPage } from '@/usecases/week/loadHistoryPage';
 import { loadTrend } from '@/usecases/week/loadTrend';
@@ -68,7 +69,7 @@ async function expectEqualTotals(context, weekStart) {
       afterMetH - 3.5,
     ]).toEqual(Array(5).fill(expect.closeTo(expected, 9)));
     expect(report.weekTable.rows.find(({ key }) => key === weekStartDate).cells.metHours).toBe(
-      formatWeeklyTotal(expected),
+      formatMetHours(expected),
     );
   }
 

@@ -4,8 +4,6 @@ import {
   isRoundedUpToThreshold,
   ROUNDED_UP_PREFIX,
   ZONE_LABELS,
-  ZONE_THRESHOLDS,
-  type WeeklyZone,
 } from '@/domain/scoring/zones';
 import {
   BREAK_LEGEND_LABEL,
@@ -18,13 +16,14 @@ import {
   getPlotFraction,
   listTargetSegments,
   type ChartBar,
+  type GridLine,
   type TotalsChart,
 } from '@/domain/week/totalsChart';
 
 import { renderMarkup, type Markup } from './markup';
 
 // All lengths are in SVG user units. `left` to `bottom` are the edges of the plot.
-const FULL_WIDTH_LAYOUT = { width: 680, height: 124, left: 18, right: 596, top: 22, bottom: 110 };
+const FULL_WIDTH_LAYOUT = { width: 680, height: 124, left: 23, right: 596, top: 22, bottom: 110 };
 const HALF_WIDTH_LAYOUT = { width: 330, height: 76, left: 0, right: 330, top: 22, bottom: 62 };
 const MAX_BAR_WIDTH = 44;
 const LINE_HEIGHT = 10;
@@ -46,12 +45,12 @@ function renderTargetLine(startX: number, endX: number, y: number): Markup {
   return renderMarkup`<line x1="${startX}" x2="${endX}" y1="${y}" y2="${y}" stroke="#000" stroke-width="1.5" stroke-dasharray="5 3"/>`;
 }
 
-function renderGridLine(plot: Plot, zone: WeeklyZone): Markup {
-  const y = getY(plot, ZONE_THRESHOLDS[zone]);
+function renderGridLine(plot: Plot, { valueMetH, zone }: GridLine): Markup {
+  const y = getY(plot, valueMetH);
   return renderMarkup`
     <line x1="${plot.left}" x2="${plot.right}" y1="${y}" y2="${y}" stroke="#999" stroke-width="0.5"/>
-    <text x="${plot.left - 5}" y="${y + 3}" text-anchor="end">${ZONE_THRESHOLDS[zone]}</text>
-    <text x="${plot.right + 5}" y="${y + 3}">${ZONE_LABELS[zone]}</text>`;
+    <text x="${plot.left - 5}" y="${y + 3}" text-anchor="end">${valueMetH}</text>
+    <text x="${plot.right + 5}" y="${y + 3}">${zone && ZONE_LABELS[zone]}</text>`;
 }
 
 function renderBreak(plot: Plot, index: number): Markup {
@@ -119,7 +118,7 @@ function renderLegend(chart: TotalsChart): Markup {
 
 /** A chart of months has half the width of the page, and no grid. */
 export function renderChart(chart: TotalsChart): Markup {
-  const { title, bars, gridZones, interval } = chart;
+  const { title, bars, gridLines, interval } = chart;
   const layout = interval === 'month' ? HALF_WIDTH_LAYOUT : FULL_WIDTH_LAYOUT;
   const plot = { ...layout, chart, slotWidth: (layout.right - layout.left) / bars.length };
   return renderMarkup`
@@ -127,7 +126,7 @@ export function renderChart(chart: TotalsChart): Markup {
       <div class="caption"><h2>${title}</h2><p>${renderLegend(chart)}</p></div>
       <svg class="chart" viewBox="0 0 ${plot.width} ${plot.height}" role="img" aria-label="${describeChart(chart)}">
         ${bars.map(({ hasBreak }, index) => hasBreak && renderBreak(plot, index))}
-        ${interval !== 'month' && gridZones.map((zone) => renderGridLine(plot, zone))}
+        ${interval !== 'month' && gridLines.map((line) => renderGridLine(plot, line))}
         ${bars.map((bar, index) => renderBar(plot, bar, index))}
         <line x1="${plot.left}" x2="${plot.right}" y1="${plot.bottom}" y2="${plot.bottom}" stroke="#333" stroke-width="0.75"/>
         ${listTargetSegments(chart).map(({ valueMetH, startIndex, endIndex }) => renderTargetLine(getX(plot, startIndex), getX(plot, endIndex), getY(plot, valueMetH)))}

@@ -1,5 +1,7 @@
+import { ROUNDED_UP_PREFIX } from '@/domain/scoring/zones';
+
 import { ANNOTATION_LABELS, type AnnotationCode } from '../annotations';
-import type { ReportRow, ReportTable } from '../types';
+import type { ReportColumn, ReportRow, ReportTable } from '../types';
 import { renderMarkup, type Markup } from './markup';
 
 /** Every row can have these annotations, and their labels would wrap it. */
@@ -26,21 +28,31 @@ function renderAnnotation(row: ReportRow, code: AnnotationCode): Markup {
     : renderMarkup` <span class="annotation">${ANNOTATION_LABELS[code]}</span>`;
 }
 
+function renderCellContent(
+  { cells, annotations, isRoundedUp }: ReportRow,
+  column: ReportColumn,
+): Markup {
+  const prefix =
+    column === 'metHours' && isRoundedUp && renderMarkup`<small>${ROUNDED_UP_PREFIX}</small> `;
+  const suffix =
+    column === 'target' && annotations.includes('target-reached') && ` ${TARGET_SYMBOL}`;
+  return renderMarkup`${prefix}${cells[column] ?? EMPTY_CELL_TEXT}${suffix}`;
+}
+
 export function renderTable({ title, rowTitleLabel, columns, rows }: ReportTable): Markup {
   const classNames = columns.map(({ key, isNumeric }) => (isNumeric ? `${key} numeric` : key));
   function renderRow(row: ReportRow): Markup {
     const titleAnnotations = row.annotations.filter((code) => code !== 'target-reached');
-    const targetSuffix = row.annotations.includes('target-reached') && ` ${TARGET_SYMBOL}`;
     return renderMarkup`
       <tr>
         <th scope="row"><span class="row-title">${row.title}</span>${titleAnnotations.map((code) => renderAnnotation(row, code))}</th>
-        ${columns.map(({ key }, index) => renderMarkup`<td class="${classNames[index]}">${row.cells[key] ?? EMPTY_CELL_TEXT}${key === 'target' && targetSuffix}</td>`)}
+        ${columns.map(({ key }, index) => renderMarkup`<td class="${classNames[index]}">${renderCellContent(row, key)}</td>`)}
       </tr>`;
   }
   return renderMarkup`
     <section>
       <h2>${title}</h2>
-      <table>
+      <table class="${columns.some(({ key }) => key === 'zoneMinutes') && 'dense'}">
         <thead>
           <tr>
             <th scope="col">${rowTitleLabel}</th>

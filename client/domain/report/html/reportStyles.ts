@@ -30,17 +30,20 @@ section { margin-top: 10px; }
 .chart { display: block; width: 100%; font-size: 10px; fill: #111; }
 .caption span { margin-left: 8px; }
 .caption svg { width: 13px; height: 9px; }
-table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
+table { width: 100%; font-size: 12px; line-height: 15px; border-collapse: collapse; font-variant-numeric: tabular-nums; }
 tr { break-inside: avoid; }
 th, td { padding: 1px 0 1px 6px; text-align: left; font-weight: 400; border-bottom: 1px solid #ccc; }
 th:first-child { padding-left: 0; }
 thead th { font-size: 10px; line-height: 11px; font-weight: 700; vertical-align: bottom; padding-bottom: 3px; border-color: #111; }
-thead small { font-size: 9px; font-weight: 400; }
+small { font-size: 9px; line-height: 1; font-weight: 400; }
 td, .row-title, .annotation, .metHours, .method, .page-number { white-space: nowrap; }
 .numeric { text-align: right; }
 td.metHours { font-weight: 700; }
 .zone, .method { padding-left: 10px; }
-th.hiSessions, th.z4Min, th.z5Min { width: 56px; }
+th.hiSessions { width: 48px; }
+th.zoneMinutes { width: 72px; }
+.dense { font-size: 10px; line-height: 12px; }
+.dense thead th, .dense .annotation { font-size: 9px; line-height: 10px; }
 .annotation, .caption p { font-size: 10px; line-height: 12px; color: #333; }
 .annotation { padding: 0 2px; border: 1px solid #888; border-radius: 3px; }
 .notes, footer { font-size: 10px; line-height: 12px; }
