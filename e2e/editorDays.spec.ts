@@ -8,7 +8,7 @@ test(
     await app.launchApp();
     await app.controls.addWorkouts([
       { start: '2027-01-05T11:30:00+00:00' },
-      { start: '2027-01-06T09:00:00+00:00', activityType: 'yoga' },
+      { start: '2027-01-04T09:00:00+00:00', activityType: 'yoga' },
     ]);
     await app.controls.setWeeklyTarget(6);
     await editor.openNewWorkout();
@@ -52,6 +52,8 @@ test('offers the days of an old week that it was opened from, and asks nothing',
   await app.controls.addWorkouts([{ start: '2026-11-03T09:00:00+00:00' }]);
   await app.controls.setCurrentTime('2027-01-07T18:40:00Z');
   await app.openTab('History');
+  await app.getButton(/^28 Dec/).hover();
+  await page.mouse.wheel(0, 1000);
   await app.getButton(/^2 – 8 Nov/).click();
   await editor.openNewWorkout();
   await expect(editor.startButton).toContainText('Sun 8 Nov 2026 at 11:30');

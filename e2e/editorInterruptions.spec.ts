@@ -79,3 +79,12 @@ test('refuses to save an import that was deleted during its edit', async ({
   await editor.killApp();
   await app.expectHomeWeek('0.0', 'Baseline');
 });
+
+test('can be closed while its read waits', async ({ app, page }) => {
+  // The database runs in a worker, which receives no further statement.
+  await page.evaluate(() => void (Worker.prototype.postMessage = () => undefined));
+  await app.getButton('Add workout').click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await app.getButton('Close').click();
+  await app.expectHomeWeek('0.0', 'Baseline');
+});

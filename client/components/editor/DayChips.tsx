@@ -79,7 +79,7 @@ export function DayChips({
       <Row wrap role="group" aria-label="Days" style={styles.grid}>
         {dates.map(renderChip)}
         {/* An eighth cell gives the last row the same column widths. */}
-        <View style={cellStyle} />
+        <View style={[styles.chip, cellStyle, styles.emptyCell]} />
       </Row>
       {dates.some((date) => loggedDates.includes(date)) && (
         <Row aria-hidden gap="xs">
@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   quarterCell: { flexGrow: 1, flexBasis: '21%' },
   halfCell: { flexGrow: 1, flexBasis: '40%' },
+  emptyCell: { opacity: 0 },
   chip: {
     alignItems: 'center',
     paddingVertical: SPACING.xs,

@@ -16,7 +16,7 @@ import type { UpdateForm } from './types';
 /** Gives "Today at 18:10" or "5 days at 11:30". */
 function formatStarts(workouts: readonly Workout[], today: string): string {
   const [firstWorkout] = workouts;
-  if (!firstWorkout) return 'A day that is not shown';
+  if (!firstWorkout) return 'Another date';
   if (workouts.length === 1) return formatWorkoutStart(firstWorkout, today);
   const times = [...new Set(workouts.map(({ start }) => formatTime(start)))];
   return `${workouts.length} days at ${times.length > 2 ? 'various times' : times.join(' and ')}`;
