@@ -39,7 +39,7 @@ export function StartTimeRow({
   now,
   updateForm,
 }: StartTimeRowProps): ReactNode {
-  const { Dialog } = useAppContext().services.dateTimePicker;
+  const { dateTimePicker, diagnostics } = useAppContext().services;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const today = getDeviceDate(now);
   const hasSeveralDays = workouts.length > 1;
@@ -71,7 +71,7 @@ export function StartTimeRow({
         onPress={openPicker}
       />
       {isPickerOpen && (
-        <Dialog
+        <dateTimePicker.Dialog
           Frame={StartDialogFrame}
           initialValue={workouts[0] ? getWallClockTime(workouts[0].start) : now}
           dateRange={
@@ -84,6 +84,9 @@ export function StartTimeRow({
           }
           onConfirm={selectTime}
           onCancel={() => setIsPickerOpen(false)}
+          onError={(error) =>
+            diagnostics.recordEvent({ operation: 'openDatePicker', trigger: 'user', error })
+          }
         />
       )}
     </>

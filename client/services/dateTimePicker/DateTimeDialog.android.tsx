@@ -5,16 +5,16 @@ import type { DateRange, DateTimeDialogProps } from './types';
 
 type PickerMode = 'date' | 'time';
 
-/** Resolves `value` with its date or its time replaced, or null if the dialog gave no answer. */
+/** Resolves `value` with its date or its time replaced, or null if the dialog was dismissed. */
 function openPicker(mode: PickerMode, value: Date, dateRange?: DateRange): Promise<Date | null> {
-  return new Promise((resolve) => {
+  return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode,
       value,
       ...dateRange,
       onValueChange: (_event, selectedValue) => resolve(selectedValue),
       onDismiss: () => resolve(null),
-      onError: () => resolve(null),
+      onError: reject,
     });
   });
 }
@@ -25,6 +25,7 @@ export function DateTimeDialog({
   dateRange,
   onConfirm,
   onCancel,
+  onError,
 }: DateTimeDialogProps): null {
   const pickDate = useEffectEvent(() =>
     dateRange ? openPicker('date', initialValue, dateRange) : initialValue,
@@ -32,6 +33,10 @@ export function DateTimeDialog({
   const reportResult = useEffectEvent((value: Date | null) =>
     value ? onConfirm(value) : onCancel(),
   );
+  const reportError = useEffectEvent((error: unknown) => {
+    onError(error);
+    onCancel();
+  });
 
   useEffect(() => {
     /** Null once the result is reported or the component is unmounted. */
@@ -47,7 +52,10 @@ export function DateTimeDialog({
       reportResult(value);
     }
 
-    void pickDateAndTime();
+    pickDateAndTime().catch((error: unknown) => {
+      openMode = null;
+      reportError(error);
+    });
     return () => {
       if (openMode) void DateTimePickerAndroid.dismiss(openMode);
       openMode = null;

@@ -22,6 +22,8 @@ export interface DateTimeDialogProps {
   /** `value` can exceed `maximumDate`: Android's time dialog has no upper bound. */
   onConfirm: (value: Date) => void;
   onCancel: () => void;
+  /** Precedes `onCancel` when a system dialog fails to open. */
+  onError: (error: unknown) => void;
 }
 
 export interface DateTimePicker {

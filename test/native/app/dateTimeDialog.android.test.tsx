@@ -19,7 +19,13 @@ const selectValue = (value) => act(async () => getOpenPicker().onValueChange({},
 const dismissPicker = () => act(async () => getOpenPicker().onDismiss());
 
 function renderDialog(dateRange = { minimumDate, maximumDate }) {
-  const props = { initialValue, dateRange, onConfirm: jest.fn(), onCancel: jest.fn() };
+  const props = {
+    initialValue,
+    dateRange,
+    onConfirm: jest.fn(),
+    onCancel: jest.fn(),
+    onError: jest.fn(),
+  };
   return { props, ...render(<DateTimeDialog {...props} />) };
 }
 
@@ -67,9 +73,10 @@ it('discards the date when the time dialog is dismissed', async () => {
   expect(props.onConfirm).not.toHaveBeenCalled();
 });
 
-it('cancels when the system dialog fails to open', async () => {
+it('reports the error and cancels when the system dialog fails to open', async () => {
   const { props } = renderDialog();
   await act(async () => getOpenPicker().onError(new Error('no activity')));
+  expect(props.onError.mock.calls).toEqual([[new Error('no activity')]]);
   expect(props.onCancel).toHaveBeenCalledTimes(1);
 });
 
