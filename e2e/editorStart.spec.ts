@@ -1,3 +1,4 @@
+import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/EditorPage';
 
 test('puts a walk logged at 00:10 on Monday into the previous week', async ({ app, editor }) => {

@@ -40,6 +40,7 @@ export function WorkoutEditor({ setup, header }: WorkoutEditorProps): ReactNode 
   const { workoutId, originalWorkout, suggestions, initialForm } = setup;
   const navigation = useNavigation<RootScreenProps<'WorkoutEditor'>['navigation']>();
   const now = useCurrentMinute();
+  const today = getDeviceDate(now);
   const formState = useWorkoutForm(setup);
   const { request, updateForm, earlierDraft } = formState;
   const { form } = request;
@@ -61,11 +62,12 @@ export function WorkoutEditor({ setup, header }: WorkoutEditorProps): ReactNode 
   const { requestSave, hasSaveFailed, oldDateDialog } = useWorkoutSave(
     formState,
     initialForm,
+    today,
     (weekStartDate) =>
       exitScreen(
         originalWorkout
           ? StackActions.pop()
-          : getActionAfterAdd(navigation.getState(), weekStartDate, getDeviceDate(now)),
+          : getActionAfterAdd(navigation.getState(), weekStartDate, today),
       ),
   );
 

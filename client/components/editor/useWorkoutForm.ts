@@ -46,10 +46,10 @@ export function useWorkoutForm(setup: EditorSetup): WorkoutFormState {
   const request = { workoutId, originalWorkout, form, draftId };
 
   // Setting an equal value can still render the editor, once more for each keystroke.
-  const lastWriteFailed = useRef(false);
+  const lastWriteFailedRef = useRef(false);
   function reportWriteResult(hasFailed: boolean): void {
-    if (hasFailed !== lastWriteFailed.current) setHasDraftWriteFailed(hasFailed);
-    lastWriteFailed.current = hasFailed;
+    if (hasFailed !== lastWriteFailedRef.current) setHasDraftWriteFailed(hasFailed);
+    lastWriteFailedRef.current = hasFailed;
   }
 
   function trackWrite(operation: string, write: Promise<void>): void {
@@ -73,10 +73,10 @@ export function useWorkoutForm(setup: EditorSetup): WorkoutFormState {
     );
   }
 
-  const writtenForm = useRef(form);
+  const writtenFormRef = useRef(form);
   const writeDraft = useEffectEvent(() => {
-    if (form === writtenForm.current) return;
-    writtenForm.current = form;
+    if (form === writtenFormRef.current) return;
+    writtenFormRef.current = form;
     if (hasChanges) trackWrite('saveDraft', saveDraft(context, request));
     else deleteDraft(draftId);
   });

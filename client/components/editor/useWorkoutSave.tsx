@@ -12,7 +12,7 @@ import {
   UNCONFIRMED_START_AGE_WEEKS,
 } from '@/domain/workout/workoutStartLimits';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useAppContext, useProfile, useToday } from '@/store/selectors';
+import { useAppContext, useProfile } from '@/store/selectors';
 import { saveWorkout } from '@/usecases/workout/saveWorkout';
 
 import { formatSaveMessage } from './editorText';
@@ -28,29 +28,29 @@ interface WorkoutSave {
 export function useWorkoutSave(
   { request, keepDraft }: WorkoutFormState,
   initialForm: WorkoutForm,
+  today: string,
   onSaved: (weekStartDate: string) => void,
 ): WorkoutSave {
   const context = useAppContext();
-  const today = useToday();
   const { weekStart } = useProfile();
   const offerUndo = useUndoMessage();
   const [dateToConfirm, setDateToConfirm] = useState<string>();
   // Save can be pressed again before the editor has closed.
-  const isSaved = useRef(false);
+  const isSavedRef = useRef(false);
 
   const saveAction = useAsyncAction('saveWorkout', async () => {
     const { plan, changes } = await saveWorkout(context, request).catch((error: unknown) => {
       keepDraft();
       throw error;
     });
-    isSaved.current = true;
+    isSavedRef.current = true;
     void impactAsync(ImpactFeedbackStyle.Light);
     offerUndo(formatSaveMessage(plan, today), changes);
     onSaved(getWeekStartDate((plan.workouts.at(-1) ?? plan.workout).start, weekStart));
   });
 
   function requestSave({ workouts }: SavePlan): void {
-    if (isSaved.current) return;
+    if (isSavedRef.current) return;
     const date = findDateToConfirm(
       workouts.map(({ localDate }) => localDate),
       getWeekStartDate(getFormDate(initialForm), weekStart),

@@ -32,7 +32,7 @@ export interface DraftRequest {
   /** The draft to restore, whatever its age. */
   draftId?: number;
   isPrefilled: boolean;
-  /** The stored drafts are then left alone, because the other editor may hold one of them. */
+  /** True selects no stored draft, because an editor lower in the stack may be writing it. */
   isAboveEditor?: boolean;
 }
 
