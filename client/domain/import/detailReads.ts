@@ -6,7 +6,7 @@ import type { HealthRecord } from './healthRecord';
 /** Every import reads the details of this period again, because watches deliver values late. */
 const REREAD_HOURS = 72;
 /** A repeated read leaves no progress to resume from, so all of them must fit in one read quota. */
-export const MAX_REREAD_COUNT = 50;
+const MAX_REREAD_COUNT = 50;
 
 /** A listed record to import, and the values that need store calls. */
 export interface DetailRead {

@@ -12,6 +12,8 @@ export type HealthAccess = 'granted' | 'denied' | 'unknown';
 export interface QueryOptions {
   /** Also lists the unchanged records of the last `BACKFILL_WEEK_COUNT` weeks. */
   isReconciliation?: boolean;
+  /** Receives each error that the query or its `DetailReader` handles without rejecting. */
+  onRecoveredError?(operation: string, error: unknown): void;
 }
 
 /** Each method takes a record of the same query, and uses the store's read quota. */
@@ -74,7 +76,7 @@ export interface HealthSource {
    * an earlier version of the workout in the store.
    */
   queryWorkouts(anchor: string | null, options?: QueryOptions): Promise<WorkoutQueryResult>;
-  /** Sets the single callback for background delivery. No effect where the store has none. */
+  /** Sets the single callback, which must not reject. No effect without background delivery. */
   subscribeBackground(onChange: () => Promise<void>): Promise<void>;
   /** Removes the callback and disables background delivery. */
   unsubscribeBackground(): Promise<void>;

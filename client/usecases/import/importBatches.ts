@@ -64,9 +64,10 @@ export async function importBatches(
       else outcome.skippedRecordCount++;
       if (entry.ok && entry.value.kind === 'workout')
         sampleCount += entry.value.value.hrSampleCount;
-      context.reportProgress({ completedCount: ++completedCount, totalCount: reads.length });
+      completedCount++;
       if (sampleCount >= SAMPLES_PER_TASK || completedCount % RECORDS_PER_TASK === 0) {
         sampleCount = 0;
+        context.reportProgress({ completedCount, totalCount: reads.length });
         await yieldToEventLoop(database);
       }
     }

@@ -10,11 +10,19 @@ import { isReconciliationDue, writeImportFailure, writeImportSuccess } from './i
 import { selectDetailReads } from './selectDetailReads';
 import { sendImportNotifications } from './sendImportNotifications';
 
-async function importChanges(context: ImportContext): Promise<void> {
+async function importChanges(
+  context: ImportContext,
+  recordEvent: (operation: string, error: unknown) => void,
+): Promise<void> {
   const { services, initialSettings, outcome } = context;
+  const recordedOperations = new Set<string>();
   const query = await awaitSourceCall(
     services.healthSource.queryWorkouts(initialSettings.lastImportAnchor, {
       isReconciliation: isReconciliationDue(context),
+      onRecoveredError(operation, error) {
+        if (!recordedOperations.has(operation)) recordEvent(operation, error);
+        recordedOperations.add(operation);
+      },
     }),
   );
   outcome.isBackfill ||= query.isBackfill;
@@ -48,7 +56,7 @@ async function runImport(appContext: AppContext, run: ImportRun): Promise<Import
   try {
     context = await createImportContext(appContext, run);
     if (!context) return null;
-    await importChanges(context);
+    await importChanges(context, recordEvent);
   } catch (error) {
     ({ failure, cause } = classifyImportError(error));
   }

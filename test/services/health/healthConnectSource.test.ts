@@ -131,7 +131,7 @@ describe('paging and changes tokens', () => {
     const { store, source } = await connectHealthConnect();
     const { nextAnchor } = await source.queryWorkouts(null);
     addOldWorkouts(store, ['edited', 'deleted', 'added-again']);
-    store.addWorkout({ id: 'edited', start: getTimeDaysAgo(10), elapsedMin: 45 });
+    store.addWorkout({ id: 'edited', start: getTimeDaysAgo(10), elapsedMinutes: 45 });
     store.deleteWorkout('deleted');
     store.deleteWorkout('added-again');
     store.addWorkout({ id: 'added-again', start: getTimeDaysAgo(12) });
@@ -148,7 +148,7 @@ describe('records that fail native validation', () => {
     const { nextAnchor } = await source.queryWorkouts(null);
     const start = getTimeDaysAgo(10);
     store.addWorkout({ id: 'a', start: addMinutes(start, -2) });
-    store.addWorkout({ id: 'invalid', start, elapsedMin: 0 });
+    store.addWorkout({ id: 'invalid', start, elapsedMinutes: 0 });
     store.addWorkout({ id: 'b', start: addMinutes(start, 2) });
     store.state.invalidRecordIds.add('invalid');
     const result = await source.queryWorkouts(nextAnchor);
@@ -217,14 +217,14 @@ describe('session times', () => {
 });
 
 describe('energy of a 30-minute session', () => {
-  const createEnergy = (offsetMin, elapsedMin, energyKcal, fields = {}) => ({
-    start: addMinutes(START, offsetMin),
-    elapsedMin,
+  const createEnergy = (offsetMinutes, elapsedMinutes, energyKcal, fields = {}) => ({
+    start: addMinutes(START, offsetMinutes),
+    elapsedMinutes,
     energyKcal,
     ...fields,
   });
-  const createMinuteRecords = (offsetMin, length) =>
-    Array.from({ length }, (_, index) => createEnergy(offsetMin + index, 1, 10));
+  const createMinuteRecords = (offsetMinutes, length) =>
+    Array.from({ length }, (_, index) => createEnergy(offsetMinutes + index, 1, 10));
   const activeEnergy = createEnergy(0, 30, 250, { recordType: 'ActiveCaloriesBurned' });
 
   it.each([
@@ -262,7 +262,7 @@ describe('energy of a 30-minute session', () => {
     ['keeps all of a session total that spans a pause', [createEnergy(0, 30, 210)], 210],
   ])('%s', async (_, energyRecords, expected) => {
     const { store, readFirstRecord } = await connectHealthConnect();
-    store.addWorkout({ id: 'a', start: START, pausedMin: 10 });
+    store.addWorkout({ id: 'a', start: START, pausedMinutes: 10 });
     energyRecords.forEach(store.addEnergy);
     expect((await readFirstRecord()).totalEnergyBurned).toBe(expected);
   });

@@ -54,7 +54,13 @@ describe.each(PLATFORMS)('importWorkouts from $platform', ({ connectStore }) => 
 
   it('counts 40 minutes of 60 with a 20-minute pause', async () => {
     const { store, context, listNewRows } = await createImportFixture(connectStore);
-    store.addWorkout({ id: 'a', start: START, elapsedMin: 60, pausedMin: 20, energyKcal: 420 });
+    store.addWorkout({
+      id: 'a',
+      start: START,
+      elapsedMinutes: 60,
+      pausedMinutes: 20,
+      energyKcal: 420,
+    });
     await importWorkouts(context);
     expect(await listNewRows()).toMatchObject([
       { durationMin: 40, metMethod: 'energy', met: expect.closeTo(9) },
@@ -119,17 +125,27 @@ describe.each(PLATFORMS)('importWorkouts from $platform', ({ connectStore }) => 
     expect(await listNewRows()).toMatchObject([{ externalId: 'a' }]);
   });
 
+  it('records an anchor that the store rejects, and succeeds with a backfill', async () => {
+    const { context } = await createImportFixture(connectStore);
+    await context.storage.write((orm) => upsertSettings(orm, { lastImportAnchor: '123:AAAA' }));
+    await importWorkouts(context);
+    expect(context.services.diagnostics.listEvents().slice(1)).toMatchObject([
+      { errorCode: expect.any(String) },
+      { operation: 'importWorkouts', errorCode: null },
+    ]);
+  });
+
   it('reads no details of a forgotten recording', async () => {
     const { store, context } = await createImportFixture(connectStore);
     const emptyImportCalls = await traceCalls(store, () => importWorkouts(context));
-    store.addWorkout({ id: 'a', start: getTimeDaysAgo(10), elapsedMin: 5760 });
+    store.addWorkout({ id: 'a', start: getTimeDaysAgo(10), elapsedMinutes: 5760 });
     expect(await traceCalls(store, () => importWorkouts(context))).toEqual(emptyImportCalls);
     expect(await listQuestionRecords(context)).toMatchObject([{ elapsedMinutes: 5760 }]);
   });
 
   it('skips a workout that ends before it starts', async () => {
     const { store, context, listNewRows } = await createImportFixture(connectStore);
-    store.addWorkout({ id: 'reversed', start: addMinutes(START, -60), elapsedMin: -120 });
+    store.addWorkout({ id: 'reversed', start: addMinutes(START, -60), elapsedMinutes: -120 });
     store.addWorkout({ id: 'a', start: START });
     await importWorkouts(context);
     expect(await listNewRows()).toMatchObject([{ externalId: 'a' }]);
@@ -203,6 +219,22 @@ describe('importWorkouts from Health Connect only', () => {
     },
   );
 
+  it('records invalid heart rate once per import', async () => {
+    const { store, context } = await createImportFixture(connectHealthConnect);
+    for (const start of [START, getTimeDaysAgo(1)]) {
+      store.addWorkout({ id: start, start });
+      store.state.invalidRecordIds.add(store.addHeartRate(createSamples(start, [1, 2], 0)));
+    }
+    await importWorkouts(context);
+    expect(context.services.diagnostics.listEvents().slice(1)).toMatchObject([
+      {
+        operation: 'readHeartRate',
+        errorCode: expect.stringContaining('ARGUMENT_VALIDATION_ERROR'),
+      },
+      { operation: 'importWorkouts', errorCode: null },
+    ]);
+  });
+
   it('keeps the part of a gap that lies before the 12 weeks read for an expired token', async () => {
     const { store, clock, context } = await createImportFixture(connectHealthConnect);
     store.state.grantedTypes.delete('ExerciseSession');
@@ -232,8 +264,8 @@ describe('importWorkouts from Health Connect only', () => {
   it('uses the activity table when total energy is only a basal estimate', async () => {
     const { store, context, listNewRows } = await createImportFixture(connectHealthConnect);
     store.addWorkout({ id: 'a', start: START });
-    store.addEnergy({ start: START, elapsedMin: 30, energyKcal: 32.6, sourceId: '_platform' });
-    store.addEnergy({ start: START, elapsedMin: 1440, energyKcal: 1564.5 });
+    store.addEnergy({ start: START, elapsedMinutes: 30, energyKcal: 32.6, sourceId: '_platform' });
+    store.addEnergy({ start: START, elapsedMinutes: 1440, energyKcal: 1564.5 });
     await importWorkouts(context);
     expect(await listNewRows()).toMatchObject([{ energyKcal: null, metMethod: 'table', met: 9.8 }]);
   });
@@ -241,9 +273,9 @@ describe('importWorkouts from Health Connect only', () => {
 
 it('keeps the pauses of a Health Connect session that is rewritten without segments', async () => {
   const { store, context, listNewRows } = await createImportFixture(connectHealthConnect);
-  store.addWorkout({ id: 'a', start: START, elapsedMin: 60, pausedMin: 20 });
+  store.addWorkout({ id: 'a', start: START, elapsedMinutes: 60, pausedMinutes: 20 });
   await importWorkouts(context);
-  store.addWorkout({ id: 'a', start: START, elapsedMin: 60 });
+  store.addWorkout({ id: 'a', start: START, elapsedMinutes: 60 });
   await importWorkouts(context);
   expect(await listNewRows()).toMatchObject([{ durationMin: 40 }]);
 });

@@ -100,8 +100,8 @@ describe.each(PLATFORMS)('reconciliation with $platform', ({ connectStore }) => 
     addHistory(store, 8);
     for (const id of ['superseded', 'without-details'])
       store.addWorkout({ id, start: getTimeDaysAgo(20) });
-    store.addWorkout({ id: 'too-long', start: getTimeDaysAgo(21), elapsedMin: 700 });
-    store.addWorkout({ id: 'too-short', start: getTimeDaysAgo(22), elapsedMin: 0.5 });
+    store.addWorkout({ id: 'too-long', start: getTimeDaysAgo(21), elapsedMinutes: 700 });
+    store.addWorkout({ id: 'too-short', start: getTimeDaysAgo(22), elapsedMinutes: 0.5 });
     await importWorkouts(context);
     const normalCalls = await traceCalls(store, () => importWorkouts(context));
 

@@ -8,7 +8,7 @@ import { addMinutes } from './fakes/workoutInput';
 import { createImportFixture } from './importFixture';
 import { editWorkout, listQuestionRecords } from '../../usecases/import/importHelpers';
 
-const RIDE = { id: 'ride', activityType: 'cycling', start: getTimeDaysAgo(1), elapsedMin: 90 };
+const RIDE = { id: 'ride', activityType: 'cycling', start: getTimeDaysAgo(1), elapsedMinutes: 90 };
 
 describe.each(PLATFORMS)('corrections in $platform', ({ connectStore }) => {
   it.each([
@@ -17,7 +17,7 @@ describe.each(PLATFORMS)('corrections in $platform', ({ connectStore }) => {
   ])('a run with the edits %j that is corrected to a walk gives %s', async (edits, expected) => {
     const { store, context, listNewRows, importWeekTotal } =
       await createImportFixture(connectStore);
-    const workout = { id: 'a', start: START, elapsedMin: 60 };
+    const workout = { id: 'a', start: START, elapsedMinutes: 60 };
     store.addWorkout(workout);
     expect(await importWeekTotal()).toBe('9.8');
     await editWorkout(context, (await listNewRows())[0].id, edits);
@@ -31,7 +31,7 @@ describe.each(PLATFORMS)('corrections in $platform', ({ connectStore }) => {
       id: 'a',
       activityType: 'walking',
       start: '2027-01-04T01:30:00Z',
-      elapsedMin: 60,
+      elapsedMinutes: 60,
     };
     store.addWorkout({ ...walk, utcOffset: '+00:00' });
     expect(await importWeekTotal()).toBe('3.5');
@@ -45,7 +45,7 @@ describe.each(PLATFORMS)('corrections in $platform', ({ connectStore }) => {
       id: 'a',
       activityType: 'strength',
       start: START,
-      elapsedMin: 40,
+      elapsedMinutes: 40,
       energyKcal: 900,
     });
     expect(await importWeekTotal()).toBe('3.3');
@@ -58,7 +58,7 @@ describe.each(PLATFORMS)('corrections in $platform', ({ connectStore }) => {
     'asks about %s that ends in four hours, also after that',
     async (activityType, recordFault) => {
       const { store, clock, context, importWeekTotal } = await createImportFixture(connectStore);
-      store.addWorkout({ id: 'a', activityType, start: addMinutes(NOW, -30), elapsedMin: 270 });
+      store.addWorkout({ id: 'a', activityType, start: addMinutes(NOW, -30), elapsedMinutes: 270 });
       for (const time of [NOW, addMinutes(NOW, 300)]) {
         clock.time = time;
         expect(await importWeekTotal()).toBe('0.0');
@@ -71,7 +71,7 @@ describe.each(PLATFORMS)('corrections in $platform', ({ connectStore }) => {
 
   it('asks about 30 elapsed minutes with 25 active seconds', async () => {
     const { store, context, importWeekTotal } = await createImportFixture(connectStore);
-    store.addWorkout({ id: 'a', start: START, pausedMin: 30 - 25 / 60 });
+    store.addWorkout({ id: 'a', start: START, pausedMinutes: 30 - 25 / 60 });
     expect(await importWeekTotal()).toBe('0.0');
     expect(await listQuestionRecords(context)).toMatchObject([
       { durationMin: expect.closeTo(25 / 60), elapsedMinutes: 30 },
@@ -92,7 +92,12 @@ describe.each(PLATFORMS)('corrections in $platform', ({ connectStore }) => {
 
   it('converts the active energy of a third-party watch app', async () => {
     const { store, importWeekTotal } = await createImportFixture(connectStore);
-    const walk = { activityType: 'walking', elapsedMin: 50, energyKcal: 175, energyKind: 'active' };
+    const walk = {
+      activityType: 'walking',
+      elapsedMinutes: 50,
+      energyKcal: 175,
+      energyKind: 'active',
+    };
     for (const dayCount of [1, 2, 3]) {
       store.addWorkout({ ...walk, id: `day-${dayCount}`, start: getTimeDaysAgo(dayCount) });
     }

@@ -1,7 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { getTimeZoneOffsetMinutes } from '@/services/health/healthKit/timeZoneOffset';
-
 const { DateTimeFormat } = Intl;
 
 afterEach(() => vi.restoreAllMocks());
@@ -18,7 +16,10 @@ describe.each(['h12', 'h23', 'h24'])('getTimeZoneOffsetMinutes with hour cycle %
     ['GMT+0100', '2027-01-04T12:00:00Z', 60],
     ['GMT-0330', '2027-01-04T12:00:00Z', -210],
     ['Invalid/Zone', '2027-01-04T12:00:00Z', null],
-  ])('returns for %s at %s the offset %s', (timeZone, time, expected) => {
+  ])('returns for %s at %s the offset %s', async (timeZone, time, expected) => {
+    // The module caches one formatter per time zone.
+    vi.resetModules();
+    const { getTimeZoneOffsetMinutes } = await import('@/services/health/healthKit/timeZoneOffset');
     vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
       return new DateTimeFormat(locale, { ...options, hourCycle });
     });

@@ -58,6 +58,7 @@ export function createHealthConnectSource(
       const createDetailQuery = ({ uuid }: HealthRecord): DetailQuery => ({
         library,
         readableTypes,
+        onRecoveredError: options.onRecoveredError,
         session: requireValue(sessionsById.get(uuid), `session ${uuid}`),
       });
       return {

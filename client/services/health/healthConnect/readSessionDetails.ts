@@ -5,13 +5,14 @@ import type { RecordEnergy } from '@/domain/import/healthRecord';
 import type { HeartRateSample } from '@/domain/scoring/heartRate';
 
 import { selectHeartRateSeries } from '../heartRateSeries';
+import type { QueryOptions } from '../types';
 import { hasErrorCode, type ExerciseSession, type HealthConnectLibrary } from './library';
 import type { ReadableTypes } from './permissions';
 import { readAllPages } from './readAllPages';
 import { ENERGY_EDGE_TOLERANCE_MS, sumSessionEnergy } from './sessionEnergy';
 import { parseInterval } from './sessionTime';
 
-export interface DetailQuery {
+export interface DetailQuery extends Pick<QueryOptions, 'onRecoveredError'> {
   library: HealthConnectLibrary;
   readableTypes: ReadableTypes;
   session: ExerciseSession;
@@ -28,7 +29,7 @@ const ENERGY_TYPES = [
 
 /** The time filter tests a record's start, so the range opens `lookbackMs` before the session. */
 async function readDetailRecords<Type extends RecordType>(
-  { library, readableTypes, session }: DetailQuery,
+  { library, readableTypes, session, onRecoveredError }: DetailQuery,
   recordType: Type,
   lookbackMs: number,
   dataOriginFilter?: string[],
@@ -40,8 +41,9 @@ async function readDetailRecords<Type extends RecordType>(
     return await readAllPages(library, recordType, range, dataOriginFilter);
   } catch (error) {
     // A stored record that fails validation fails at every retry, and would block all imports.
-    if (hasErrorCode(error, 'ARGUMENT_VALIDATION_ERROR')) return [];
-    throw error;
+    if (!hasErrorCode(error, 'ARGUMENT_VALIDATION_ERROR')) throw error;
+    onRecoveredError?.(`read${recordType}`, error);
+    return [];
   }
 }
 

@@ -27,6 +27,7 @@ function readChangesPage(
 async function readChanges(
   library: HealthConnectLibrary,
   token: string,
+  options: QueryOptions,
 ): Promise<SessionChanges | null> {
   const changes: SessionChanges = {
     startMsByUpsertedId: new Map(),
@@ -49,9 +50,11 @@ async function readChanges(
     return changes;
   } catch (error) {
     // An invalid token has no error code of its own.
-    if (hasErrorCode(error, 'ARGUMENT_VALIDATION_ERROR') || /token/i.test(String(error)))
-      return null;
-    throw error;
+    if (!hasErrorCode(error, 'ARGUMENT_VALIDATION_ERROR') && !/token/i.test(String(error))) {
+      throw error;
+    }
+    options.onRecoveredError?.('readChanges', error);
+    return null;
   }
 }
 
@@ -76,7 +79,7 @@ export async function readSessions(
   options: QueryOptions,
 ): Promise<SessionListing> {
   const scope = parseAnchor(anchor, now);
-  const changes = scope.cursor === null ? null : await readChanges(library, scope.cursor);
+  const changes = scope.cursor === null ? null : await readChanges(library, scope.cursor, options);
   if (!changes) return readBackfill(library, now);
 
   // The library loses the order of upserts and deletions, so the changes only select sessions.

@@ -27,10 +27,7 @@ export function createBackgroundDelivery(
         await withStoreTimeout(
           library.configureBackgroundTypes([WORKOUT_TYPE], FREQUENCY_IMMEDIATE),
         );
-        subscription = library.subscribeToChanges(WORKOUT_TYPE, () => {
-          // The library takes no result. A failed import keeps its anchor for the next trigger.
-          onChange().catch(() => {});
-        });
+        subscription = library.subscribeToChanges(WORKOUT_TYPE, () => void onChange());
       }),
 
     unsubscribeBackground: () =>

@@ -65,6 +65,7 @@ export async function readWorkouts(
     return await readScope(parseAnchor(anchor, now));
   } catch (error) {
     if (!INVALID_ANCHOR_PATTERN.test(String(error))) throw error;
+    options.onRecoveredError?.('decodeAnchor', error);
     return await readScope(createBackfillScope(now));
   } finally {
     for (const proxy of proxies) proxy.dispose();

@@ -25,7 +25,7 @@ type StoredRecord = Extract<HealthConnectRecordResult, { startTime: string }>;
 
 interface EnergyInput {
   start: string;
-  elapsedMin: number;
+  elapsedMinutes: number;
   energyKcal: number;
   recordType?: 'TotalCaloriesBurned' | 'ActiveCaloriesBurned';
   sourceId?: string;
@@ -127,7 +127,7 @@ export function createFakeHealthConnect() {
 
   function addEnergy({
     start,
-    elapsedMin,
+    elapsedMinutes,
     energyKcal,
     recordType = 'TotalCaloriesBurned',
     sourceId = DEFAULT_SOURCE_ID,
@@ -139,7 +139,7 @@ export function createFakeHealthConnect() {
       inJoules: energyKcal * 4184,
     };
     return upsertRecord(
-      { recordType, startTime: start, endTime: addMinutes(start, elapsedMin), energy },
+      { recordType, startTime: start, endTime: addMinutes(start, elapsedMinutes), energy },
       sourceId,
     );
   }
@@ -256,31 +256,31 @@ export function createFakeHealthConnect() {
         start,
         utcOffset,
         energyKind,
-        elapsedMin,
-        pausedMin,
+        elapsedMinutes,
+        pausedMinutes,
         energyKcal,
         sourceId,
       } = applyWorkoutDefaults(input);
       const pause = {
-        startTime: addMinutes(start, (elapsedMin - pausedMin) / 2),
-        endTime: addMinutes(start, (elapsedMin + pausedMin) / 2),
+        startTime: addMinutes(start, (elapsedMinutes - pausedMinutes) / 2),
+        endTime: addMinutes(start, (elapsedMinutes + pausedMinutes) / 2),
         segmentType: 39,
         repetitions: 0,
       };
       const session = {
         startTime: start,
-        endTime: addMinutes(start, elapsedMin),
+        endTime: addMinutes(start, elapsedMinutes),
         exerciseType: EXERCISE_TYPES[activityType],
         ...(utcOffset && {
           startZoneOffset: { id: utcOffset, totalSeconds: getOffsetMinutes(`T${utcOffset}`) * 60 },
         }),
-        segments: pausedMin > 0 ? [pause] : [],
+        segments: pausedMinutes > 0 ? [pause] : [],
         ...overrides,
       };
       upsertRecord({ recordType: 'ExerciseSession', ...session }, sourceId, id);
       const recordType = energyKind === 'active' ? 'ActiveCaloriesBurned' : 'TotalCaloriesBurned';
       if (energyKcal !== undefined)
-        addEnergy({ start, elapsedMin, energyKcal, recordType, sourceId });
+        addEnergy({ start, elapsedMinutes, energyKcal, recordType, sourceId });
     },
 
     /** A source updates a session under its id. */

@@ -224,8 +224,8 @@ export function createFakeHealthKit() {
         start,
         utcOffset,
         energyKind,
-        elapsedMin,
-        pausedMin,
+        elapsedMinutes,
+        pausedMinutes,
         energyKcal,
         sourceId,
       } = applyWorkoutDefaults(input);
@@ -239,9 +239,9 @@ export function createFakeHealthKit() {
         },
         workoutActivityType: ACTIVITY_TYPES[activityType],
         startDate: new Date(start),
-        endDate: new Date(addMinutes(start, elapsedMin)),
+        endDate: new Date(addMinutes(start, elapsedMinutes)),
         hasUndeterminedDuration: false,
-        duration: { quantity: (elapsedMin - pausedMin) * 60, unit: 's' },
+        duration: { quantity: (elapsedMinutes - pausedMinutes) * 60, unit: 's' },
         totalEnergyBurned:
           energyKcal === undefined ? undefined : { quantity: energyKcal, unit: 'kcal' },
         sourceRevision: createSourceRevision(

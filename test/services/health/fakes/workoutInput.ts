@@ -6,9 +6,9 @@ export interface WorkoutInput {
   activityType?: 'running' | 'walking' | 'cycling' | 'strength';
   /** The workout's own UTC offset, such as "-06:00". */
   utcOffset?: string;
-  elapsedMin?: number;
+  elapsedMinutes?: number;
   /** One pause, centred in the workout. */
-  pausedMin?: number;
+  pausedMinutes?: number;
   energyKcal?: number;
   /** 'active' is a recording by a third-party watch app on iOS. */
   energyKind?: 'active' | 'total';
@@ -25,8 +25,8 @@ export const DEFAULT_SOURCE_ID = 'com.example.watch';
 export function applyWorkoutDefaults(input: WorkoutInput) {
   return {
     activityType: 'running' as const,
-    elapsedMin: 30,
-    pausedMin: 0,
+    elapsedMinutes: 30,
+    pausedMinutes: 0,
     sourceId: DEFAULT_SOURCE_ID,
     ...input,
   };
@@ -36,7 +36,7 @@ export function addMinutes(time: string, minutes: number) {
   return new Date(Date.parse(time) + minutes * 60_000).toISOString();
 }
 
-/** Returns one sample at each of `offsetsMin` after `start`. */
-export function createSamples(start: string, offsetsMin: number[], bpm: number): SampleInput[] {
-  return offsetsMin.map((offsetMin) => ({ time: addMinutes(start, offsetMin), bpm }));
+/** Returns one sample at each of `offsetsMinutes` after `start`. */
+export function createSamples(start: string, offsetsMinutes: number[], bpm: number): SampleInput[] {
+  return offsetsMinutes.map((offsetMinutes) => ({ time: addMinutes(start, offsetMinutes), bpm }));
 }
