@@ -62,7 +62,7 @@ export class FakeHealthSource implements HealthSource {
       deletedIds,
       malformedCount: 0,
       isBackfill,
-      historyStartMs: 0,
+      coveredStartMs: 0,
       nextAnchor,
       readHeartRate: async ({ uuid }) => {
         if (unpausedReadCount-- <= 0) await this.applyQueryMode();

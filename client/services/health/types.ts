@@ -34,8 +34,8 @@ export interface WorkoutQueryResult extends DetailReader {
   malformedCount: number;
   /** True when the anchor was null, invalid or expired. */
   isBackfill: boolean;
-  /** This query and those that produced its anchor have covered every start from this instant on. */
-  historyStartMs: number;
+  /** This query and those that produced its anchor have listed every workout from this instant on. */
+  coveredStartMs: number;
   /** Opaque cursor for the next query. Null makes the next query a backfill. */
   nextAnchor: string | null;
 }

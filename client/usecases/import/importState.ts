@@ -45,7 +45,7 @@ export function isReconciliationDue(context: ImportContext): boolean {
 export async function writeImportSuccess(
   orm: Orm,
   context: ImportContext,
-  { nextAnchor, historyStartMs }: WorkoutQueryResult,
+  { nextAnchor, coveredStartMs }: WorkoutQueryResult,
 ): Promise<void> {
   const timestamp = context.startTime.toISOString();
   // A correction made during this import has not reached the earlier batches.
@@ -61,7 +61,7 @@ export async function writeImportSuccess(
   });
   await endOpenImportGap(orm, getDeviceDate(context.startTime));
   // A result without an anchor can be a denied HealthKit read, which covers no date.
-  if (nextAnchor !== null) await truncateImportGaps(orm, getDeviceDate(new Date(historyStartMs)));
+  if (nextAnchor !== null) await truncateImportGaps(orm, getDeviceDate(new Date(coveredStartMs)));
 }
 
 /** Returns `now` for a null `timestamp`, and for one stored while the clock was ahead. */

@@ -235,21 +235,24 @@ describe('importWorkouts from Health Connect only', () => {
     ]);
   });
 
-  it('keeps the part of a gap that lies before the 12 weeks read for an expired token', async () => {
+  it('keeps the part of a gap that is not known to be readable', async () => {
     const { store, clock, context } = await createImportFixture(connectHealthConnect);
+    const readGaps = () => context.storage.read(listImportGaps);
     store.state.grantedTypes.delete('ExerciseSession');
+    store.addWorkout({ id: 'a', start: '2027-02-20T09:00:00Z' });
     clock.time = '2027-05-07T12:00:00Z';
     await importWorkouts(context);
+
     store.expireTokens();
     store.state.grantedTypes.add('ExerciseSession');
+    store.setHistoryLimit('2027-04-07T12:00:00Z');
+    await importWorkouts(context);
+    await importWorkouts(context);
+    expect(await readGaps()).toEqual([{ startDate: '2027-01-07', endDate: '2027-04-07' }]);
 
-    for (const time of ['2027-05-07T12:00:00Z', '2027-05-20T12:00:00Z']) {
-      clock.time = time;
-      expect(await importWorkouts(context)).toBeNull();
-      expect(await context.storage.read(listImportGaps)).toEqual([
-        { startDate: '2027-01-07', endDate: '2027-02-12' },
-      ]);
-    }
+    store.setHistoryLimit(null);
+    await importWorkouts(context, 'user');
+    expect(await readGaps()).toEqual([{ startDate: '2027-01-07', endDate: '2027-02-20' }]);
   });
 
   it('imports without energy or heart rate when only sessions are granted', async () => {

@@ -1,5 +1,7 @@
 import type { GetChangesResults } from 'react-native-health-connect';
 
+import { MS_PER_DAY } from '@/domain/calendar/dates';
+
 import { createBackfillScope, formatAnchor, getListStartMs, parseAnchor } from '../queryScope';
 import { withStoreTimeout } from '../storeTimeout';
 import type { DetailReader, QueryOptions, WorkoutQueryResult } from '../types';
@@ -13,6 +15,20 @@ interface SessionChanges {
   startMsByUpsertedId: Map<string, number>;
   deletedIds: Set<string>;
   nextToken: string;
+}
+
+/** The history that is readable without the history permission. */
+const DEFAULT_HISTORY_MS = 30 * MS_PER_DAY;
+
+/** The library never reports the history permission, so only an older session proves that access. */
+function getCoveredStartMs({ sessions }: SessionRange, listStartMs: number, now: Date): number {
+  return sessions
+    .map(({ startTime }) => Date.parse(startTime))
+    .filter((startMs) => startMs >= listStartMs)
+    .reduce(
+      (earliestMs, startMs) => Math.min(earliestMs, startMs),
+      now.getTime() - DEFAULT_HISTORY_MS,
+    );
 }
 
 /** Without `changesToken`, the library creates one at the present time. */
@@ -62,12 +78,13 @@ async function readBackfill(library: HealthConnectLibrary, now: Date): Promise<S
   const scope = createBackfillScope(now);
   // The token comes first, so that it covers a session written during the read.
   const { nextChangesToken } = await readChangesPage(library);
+  const range = await readSessionsSince(library, scope.historyStartMs, now);
   return {
-    ...(await readSessionsSince(library, scope.historyStartMs, now)),
+    ...range,
     changedIds: new Set(),
     deletedIds: new Set(),
     isBackfill: true,
-    historyStartMs: scope.historyStartMs,
+    coveredStartMs: getCoveredStartMs(range, scope.historyStartMs, now),
     nextAnchor: formatAnchor(scope, nextChangesToken),
   };
 }
@@ -89,7 +106,8 @@ export async function readSessions(
   const earliestStartMs = [...startMsByUpsertedId.values()]
     .filter((startMs) => startMs >= scope.historyStartMs)
     .reduce((earliestMs, startMs) => Math.min(earliestMs, startMs), listStartMs);
-  const { sessions, invalidCount } = await readSessionsSince(library, earliestStartMs, now);
+  const range = await readSessionsSince(library, earliestStartMs, now);
+  const { sessions, invalidCount } = range;
   const existingIds = new Set(sessions.map(({ metadata }) => metadata?.id));
   return {
     sessions: sessions.filter(
@@ -100,7 +118,7 @@ export async function readSessions(
     changedIds: new Set(startMsByUpsertedId.keys()),
     deletedIds: new Set([...deletedIds].filter((id) => !existingIds.has(id))),
     isBackfill: false,
-    historyStartMs: scope.historyStartMs,
+    coveredStartMs: getCoveredStartMs(range, listStartMs, now),
     nextAnchor: formatAnchor(scope, nextToken),
   };
 }

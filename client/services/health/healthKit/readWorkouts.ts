@@ -56,7 +56,7 @@ export async function readWorkouts(
       changedIds: new Set(isBackfill ? [] : workouts.map(({ uuid }) => uuid)),
       deletedIds: new Set(deletedSamples.map(({ uuid }) => uuid)),
       isBackfill,
-      historyStartMs,
+      coveredStartMs: historyStartMs,
       nextAnchor: nextCursor === null ? null : formatAnchor(scope, nextCursor),
     };
   }
