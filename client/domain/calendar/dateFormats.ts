@@ -45,14 +45,14 @@ export const formatMonthAndYear = createFormatter({ month: 'short', year: 'numer
 export const formatDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
 /**
- * Gives "4 – 10 Jan" or "28 Dec – 3 Jan", with the year when the week ends before the year of
+ * Gives "4 – 10 Jan" or "28 Dec – 3 Jan", with the year when the week lies outside the year of
  * `today`. Hermes has no `Intl.DateTimeFormat.formatRange`.
  */
 export function formatWeekRange(weekStartDate: string, today: string): string {
   const endDate = getWeekEndDate(weekStartDate);
-  const isEarlierYear = getYear(endDate) < getYear(today);
+  const isOtherYear = getYear(endDate) < getYear(today) || getYear(weekStartDate) > getYear(today);
   const startText = formatDayAndMonth(weekStartDate);
-  const endText = isEarlierYear ? formatDate(endDate) : formatDayAndMonth(endDate);
+  const endText = isOtherYear ? formatDate(endDate) : formatDayAndMonth(endDate);
   const isSameMonth = weekStartDate.slice(0, 7) === endDate.slice(0, 7);
   const leadingDay = isSameMonth ? /^\d+\.?(?= )/.exec(startText)?.[0] : undefined;
   return `${leadingDay ?? startText} – ${endText}`;
