@@ -1,13 +1,15 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { useColors } from '@/hooks/useAppearance';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+import iconGlyphs from '../../../assets/generated/iconGlyphs.json';
 
-export const ICON_FONT_SOURCES = MaterialCommunityIcons.font;
+/** The MaterialCommunityIcons in the font subset. After using a new name, run `npm run icon-font`. */
+export type IconName = keyof typeof iconGlyphs;
+
+export const ICON_FONT_SOURCES = { AppIcons: require('../../../assets/generated/iconFont.ttf') };
 
 interface AppIconProps {
   name: IconName;
@@ -15,10 +17,7 @@ interface AppIconProps {
   color?: ColorName;
 }
 
-/**
- * Decorative: the adjacent text or the enclosing control carries the accessible name. `App` loads
- * the font once, so this omits the library component's font check in every instance.
- */
+/** Decorative: the adjacent text or the enclosing control carries the accessible name. */
 export function AppIcon({ name, size = 24, color = 'text' }: AppIconProps): ReactNode {
   const colors = useColors();
   return (
@@ -27,11 +26,11 @@ export function AppIcon({ name, size = 24, color = 'text' }: AppIconProps): Reac
       allowFontScaling={false}
       style={[styles.icon, { fontSize: size, color: colors[color] }]}
     >
-      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+      {iconGlyphs[name]}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  icon: { fontFamily: MaterialCommunityIcons.getFontFamily(), userSelect: 'none' },
+  icon: { fontFamily: 'AppIcons', userSelect: 'none' },
 });

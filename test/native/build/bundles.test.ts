@@ -6,7 +6,7 @@ import { EXPO_TIMEOUT_MS, runExpo } from './expoCli';
 import { createTemporaryDirectory, PROJECT_ROOT } from './projectCopy';
 
 const BYTECODE_BUDGET_BYTES = 5_000_000;
-const ASSET_BUDGET_BYTES = 2_300_000;
+const ASSET_BUDGET_BYTES = 700_000;
 
 let outputDirectory;
 let bundles;
@@ -62,6 +62,11 @@ describe.each([
     const endpointPattern =
       /exp\.host\/--\/api|(u|api)\.expo\.dev|googleapis\.com|push\.apple\.com/g;
     expect(bundles[platform].code.match(endpointPattern)).toBeNull();
+  });
+
+  it("contains the icon subset and not the library's name table", () => {
+    expect(findModules(/generated\/iconGlyphs/)).toHaveLength(1);
+    expect(findModules(/@expo\/vector-icons/)).toEqual([]);
   });
 
   it('keeps its assets within the budget', () => {
