@@ -121,7 +121,7 @@ test(
     await expect(page.getByTestId('home-notices')).toBeHidden();
 
     await app.controls.setCurrentTime('2027-01-09T10:20:00Z');
-    await expect(page.getByText('No check has finished since 8 Jan')).toBeInViewport();
+    await expect(page.getByText('Every check since 8 Jan has failed')).toBeInViewport();
     await expectAccessibleScreen(app);
 
     await app.getButton('Technical details').click();

@@ -29,14 +29,11 @@ export function TechnicalDetailsScreen(): ReactNode {
   return (
     <ScreenLayout
       header={<ScreenHeader title="Technical details" onBack={navigation.goBack} />}
-      footer={
-        <ActionButton icon="share-variant-outline" label="Share details" onPress={shareDetails} />
-      }
     >
       <AppText color="textMuted">
-        These help someone find out why something is not working. They hold no workouts or health
-        details, and stay on this phone unless you share them.
+        These can help someone find a fault. They hold no health details, and stay on this phone unless you share them.
       </AppText>
+      <ActionButton icon="share-variant-outline" label="Share details" onPress={shareDetails} />
       <SectionCard title="App and access">
         {statusEntries.map((entry) => (
           <ValueRow key={entry.label} {...entry} />

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/profile/settings';
+import type { Settings } from '@/domain/profile/settings';
 import { useAppContext, useAppState } from '@/store/selectors';
 import { useImportStatus } from '@/store/useImportStatus';
 import { usePermissionStates } from '@/store/usePermissionStates';
@@ -21,25 +21,19 @@ const STATE_LABELS = {
 
 type AccessState = keyof typeof STATE_LABELS;
 
-/** The recovery screen opens these details while no settings can be read. */
-function useStoredSettings(): Settings {
-  return useAppState((state) => state.snapshot?.settings ?? DEFAULT_SETTINGS);
-}
-
 /** Only the outcome of an import tells whether the store can be read. */
-function useReadAccess(): AccessState {
+function useReadAccess(settings: Settings | undefined): AccessState {
   const { reportsDenial } = useAppContext().services.healthSource;
-  const { healthImport, lastImportAt } = useStoredSettings();
   const failure = useImportStatus((status) => status.failure);
   if (failure === 'denied') return 'denied';
   if (!reportsDenial) return 'hidden';
-  return healthImport && lastImportAt && !failure ? 'granted' : 'unknown';
+  return settings?.healthImport && settings.lastImportAt && !failure ? 'granted' : 'unknown';
 }
 
 export function useStatusEntries(): StatusEntry[] {
   const storeName = useAppContext().services.healthSource.displayName;
-  const { healthImport, lastImportAt, notify } = useStoredSettings();
-  const readAccess = useReadAccess();
+  const settings = useAppState((state) => state.snapshot?.settings);
+  const readAccess = useReadAccess(settings);
   const { healthAvailability, hasBackgroundAccess, notificationAccess } = usePermissionStates();
   const backgroundAccess = hasBackgroundAccess ? 'granted' : 'denied';
   const system = Platform.select({
@@ -51,7 +45,9 @@ export function useStatusEntries(): StatusEntry[] {
     { label: 'Version', value: Constants.expoConfig?.version ?? STATE_LABELS.unknown },
     { label: 'System', value: system },
   ];
-  if (useAppState((state) => state.snapshot === null)) return appEntries;
+  // The recovery screen opens these details while no settings can be read.
+  if (!settings) return appEntries;
+  const { healthImport, lastImportAt, notify } = settings;
   return [
     ...appEntries,
     { label: storeName, value: STATE_LABELS[healthAvailability ?? 'unknown'] },

@@ -40,7 +40,7 @@ function useFailureNotice(): HomeNotice | null {
   return {
     title: 'Import is not working',
     icon: 'alert-outline',
-    message: `No check has finished since ${day}, so workouts from your watch may be missing.`,
+    message: `Every check since ${day} has failed, so workouts from your watch may be missing.`,
     actions: [
       { label: 'Try again', onPress: retryImport },
       { label: 'Technical details', onPress: () => navigation.navigate('TechnicalDetails') },
