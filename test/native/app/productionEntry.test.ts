@@ -13,8 +13,8 @@ import {
   openTab,
 } from './support/userFlows';
 
-/** The week of 4 to 10 January, in the order of any locale. */
-const WEEK_TITLE = /^\D*4\D+10\D*$/;
+/** The week of 7 January, with the first day and the date order of the process locale. */
+const WEEK_TITLE = /^\D*(3\D+9|4\D+10)\D*$/;
 
 const fixture = setUpDevice();
 
@@ -128,6 +128,10 @@ it('opens every screen', async () => {
   await openTab(app, 'Settings');
   await openScreen('Edit profile', 'Your profile');
   await openScreen('Back', 'Settings');
+  for (const title of ['Weekly target', 'Technical details', 'Save a backup', 'Restore a backup']) {
+    await openScreen(new RegExp(`^${title}`), title);
+    await openScreen('Back', 'Settings');
+  }
   await app.pressControl('switch', /^Visceral fat protocol/);
   for (const tabName of ['Protocol', 'Reports', 'Settings']) {
     await openTab(app, tabName);
