@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/FlexLayout';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { TextButton } from '@/components/ui/TextButton';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/spacing';
-import { useIsLargeText } from '@/hooks/useAppearance';
+import { useColors, useIsLargeText } from '@/hooks/useAppearance';
 
 import type { HomeNotice } from './types';
 
@@ -28,6 +28,7 @@ function NoticeRow({ title, icon, message, onPress, actions }: HomeNotice): Reac
 
 /** Displays one notice in full, and collapses several into a row that expands. */
 export function NoticeCard({ notices }: { notices: HomeNotice[] }): ReactNode {
+  const borderColor = useColors().border;
   const [isExpanded, setIsExpanded] = useState(false);
   if (notices.length === 0) return null;
   const isCollapsible = notices.length > 1;
@@ -45,12 +46,17 @@ export function NoticeCard({ notices }: { notices: HomeNotice[] }): ReactNode {
         />
       )}
       {(isExpanded || !isCollapsible) &&
-        notices.map((notice) => <NoticeRow key={notice.title} {...notice} />)}
+        notices.map((notice) => (
+          <View key={notice.title} style={isCollapsible && [styles.listItem, { borderColor }]}>
+            <NoticeRow {...notice} />
+          </View>
+        ))}
     </SectionCard>
   );
 }
 
 const styles = StyleSheet.create({
+  listItem: { borderTopWidth: 1, paddingTop: SPACING.md },
   actions: { columnGap: SPACING.xl, marginBottom: -SPACING.sm },
   indented: { paddingLeft: MIN_TARGET_SIZE + SPACING.md },
 });

@@ -28,23 +28,27 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
   };
   return (
     <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
-      <View style={[styles.background, backgroundStyle]} />
+      <View style={styles.clip}>
+        <View style={[styles.background, backgroundStyle]} />
+      </View>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The negative margin keeps the shadow inside the clipped area.
-  segment: {
-    overflow: 'hidden',
-    gap: SPACING.sm,
-    marginHorizontal: -SPACING.lg,
-    paddingHorizontal: 2 * SPACING.lg,
-    paddingVertical: SPACING.xs,
-  },
+  segment: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   first: { paddingTop: SPACING.md + SPACING.lg },
   last: { paddingBottom: SPACING.md + SPACING.lg },
+  // Wider than the card, so that its shadow is inside the clipped area.
+  clip: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -SPACING.lg,
+    right: -SPACING.lg,
+    overflow: 'hidden',
+  },
   background: {
     position: 'absolute',
     left: SPACING.lg,
