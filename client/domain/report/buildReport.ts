@@ -30,7 +30,7 @@ export function buildReport(
 ): Report {
   if (!Number.isInteger(weekCount) || !isInRange(weekCount, REPORT_WEEK_RANGE)) {
     throw new RangeError(
-      `weekCount must be an integer in REPORT_WEEK_RANGE, received ${weekCount}`,
+      `weekCount must be an integer from ${REPORT_WEEK_RANGE.min} to ${REPORT_WEEK_RANGE.max}, received ${weekCount}`,
     );
   }
   const { today, firstAveragedWeekStartDate } = data;

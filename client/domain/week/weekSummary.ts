@@ -1,4 +1,9 @@
-import { addCalendarWeeks, getWeekEndDate, listWeekDates } from '@/domain/calendar/weeks';
+import {
+  addCalendarWeeks,
+  getWeekEndDate,
+  listWeekDates,
+  MS_PER_WEEK,
+} from '@/domain/calendar/weeks';
 import { selectCountedWorkouts, type CountableWorkout } from '@/domain/scoring/counting';
 import { getWeeklyZone, type WeeklyZone } from '@/domain/scoring/zones';
 import { findOverlappingIds } from '@/domain/workout/overlap';
@@ -61,13 +66,17 @@ function groupByWeek<T extends Pick<Workout, 'localDate'>>(
   weekStartDates: readonly string[],
   workouts: readonly T[],
 ): { weekStartDate: string; weekWorkouts: T[] }[] {
-  const workoutsByDate = new Map<string, T[]>();
-  const groups = weekStartDates.map((weekStartDate) => {
-    const weekWorkouts: T[] = [];
-    listWeekDates(weekStartDate).forEach((date) => workoutsByDate.set(date, weekWorkouts));
-    return { weekStartDate, weekWorkouts };
-  });
-  workouts.forEach((workout) => workoutsByDate.get(workout.localDate)?.push(workout));
+  const referenceMs = Date.parse(weekStartDates[0] ?? '');
+  const getWeekIndex = (date: string): number =>
+    Math.floor((Date.parse(date) - referenceMs) / MS_PER_WEEK);
+  const groups = weekStartDates.map((weekStartDate) => ({
+    weekStartDate,
+    weekWorkouts: [] as T[],
+  }));
+  const groupsByIndex = new Map(groups.map((group) => [getWeekIndex(group.weekStartDate), group]));
+  for (const workout of workouts) {
+    groupsByIndex.get(getWeekIndex(workout.localDate))?.weekWorkouts.push(workout);
+  }
   return groups;
 }
 

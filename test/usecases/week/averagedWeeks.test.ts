@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { upsertImportGap } from '@/db/importGapRepository';
 import { addCalendarDays } from '@/domain/calendar/dates';
 import { addCalendarWeeks, getWeekStartDate, listWeekDates } from '@/domain/calendar/weeks';
-import { classifyWeek } from '@/domain/week/tracking';
+import { classifyWeeks } from '@/domain/week/tracking';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
 import { loadHistoryPage } from '@/usecases/week/loadHistoryPage';
 import { loadInitialAverage } from '@/usecases/week/loadInitialAverage';
@@ -120,7 +120,7 @@ describe('the average of a 4-week report', () => {
   });
 });
 
-describe('classifyWeek', () => {
+describe('classifyWeeks', () => {
   const WEEK = '2026-12-14';
   const imported = { source: 'health' };
 
@@ -140,7 +140,7 @@ describe('classifyWeek', () => {
       workouts: entries.map(([date, fields]) => createWorkout(date, 4, fields)),
     });
     const tracking = await context.storage.read((orm) => readTracking(orm, TODAY));
-    expect(classifyWeek(tracking, WEEK).status).toBe(expected);
+    expect(classifyWeeks(tracking, [{ weekStartDate: WEEK }])[0].status).toBe(expected);
   });
 
   it('keeps the label of each week that an ended gap touches', async () => {

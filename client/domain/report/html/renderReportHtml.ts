@@ -75,7 +75,7 @@ export function renderReportHtml(report: Report, name: string): string {
     (content, index, { length: pageCount }) => renderMarkup`
       <div class="page">
         <header>
-          <div class="masthead">
+          <div class="title-row">
             <h1>${report.title}</h1>
             <p><b>${report.period}</b><br>${report.creationLine}</p>
           </div>

@@ -12,9 +12,9 @@ body { font: 11px/14px -apple-system, Roboto, Helvetica, Arial, sans-serif; colo
 .page { padding: 10mm 12mm 0; }
 .page + .page { break-before: page; }
 header { padding-bottom: 5px; border-bottom: 2px solid #111; }
-.masthead, footer, .caption { display: flex; justify-content: space-between; align-items: baseline; gap: 16px; }
-.masthead { align-items: center; }
-.masthead p { text-align: right; }
+.title-row, footer, .caption { display: flex; justify-content: space-between; align-items: baseline; gap: 16px; }
+.title-row { align-items: center; }
+.title-row p { text-align: right; }
 h1 { font-size: 22px; line-height: 28px; letter-spacing: -0.3px; }
 h2 { font-size: 12px; line-height: 16px; }
 .name { font-size: 13px; line-height: 16px; font-weight: 700; overflow-wrap: anywhere; }
