@@ -1,30 +1,30 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
+import type { WorkoutEntry } from '@/domain/workout/workoutSavePlan';
 import { useReportedAction } from '@/hooks/useReportedAction';
 import { useSetSnackbar } from '@/hooks/useSnackbar';
 import type { RootParams } from '@/navigation/routes';
 import { useAppContext, useToday } from '@/store/selectors';
-import type { SaveRequest } from '@/usecases/workout/saveWorkout';
-import { saveDraft } from '@/usecases/workout/workoutDrafts';
+import { saveClosedEntry } from '@/usecases/workout/workoutDrafts';
 
 import { formatDiscardMessage } from './editorText';
 
 /** Returns a function that reports a discarded entry, with an Undo that reopens its editor. */
-export function useDiscardMessage(): (request: SaveRequest) => void {
+export function useDiscardMessage(): (entry: WorkoutEntry) => void {
   const context = useAppContext();
   const today = useToday();
   const navigation = useNavigation();
   const setSnackbar = useSetSnackbar();
-  const reopenEditor = useReportedAction('saveDraft', async (request: SaveRequest) => {
-    const { workoutId, originalWorkout, draftId } = request;
+  const reopenEditor = useReportedAction('saveClosedEntry', async (entry: WorkoutEntry) => {
+    const { workoutId, originalWorkout } = entry;
+    const draftId = await saveClosedEntry(context, entry);
     const params: RootParams['WorkoutEditor'] = originalWorkout ? { workoutId } : { draftId };
-    await saveDraft(context, request);
     navigation.dispatch(StackActions.push('WorkoutEditor', params));
   });
-  return (request) =>
+  return (entry) =>
     setSnackbar({
-      text: formatDiscardMessage(request.form, request.originalWorkout !== null, today),
-      workoutIds: [request.workoutId],
-      action: { label: 'Undo', onPress: () => reopenEditor(request) },
+      text: formatDiscardMessage(entry.form, entry.originalWorkout !== null, today),
+      workoutIds: [entry.workoutId],
+      action: { label: 'Undo', onPress: () => reopenEditor(entry) },
     });
 }

@@ -13,7 +13,7 @@ import type { UpdateForm } from './types';
  * The state of the draft that was stored when the editor opened. 'declined' is a discarded
  * 'offered' draft, and 'reset' a discarded 'restored' one.
  */
-export type DraftStatus = 'offered' | 'declined' | 'restored' | 'reset';
+type DraftStatus = 'offered' | 'declined' | 'restored' | 'reset';
 
 export interface EarlierDraft extends WorkoutDraft {
   status: DraftStatus;

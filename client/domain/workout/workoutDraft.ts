@@ -32,7 +32,7 @@ export interface DraftRequest {
   /** The draft to restore, whatever its age. */
   draftId?: number;
   isPrefilled: boolean;
-  /** True selects no stored draft, because an editor lower in the stack may be writing it. */
+  /** True selects no draft but `draftId`: an editor lower in the stack may be writing any other. */
   isAboveEditor?: boolean;
 }
 
@@ -63,7 +63,7 @@ function readForm(content: unknown, defaults: Partial<WorkoutForm>): WorkoutForm
   return isReadableForm(form) ? form : null;
 }
 
-function getUnusedId(storedDrafts: readonly WorkoutDraft<unknown>[]): number {
+export function getUnusedDraftId(storedDrafts: readonly WorkoutDraft<unknown>[]): number {
   return Math.max(0, ...storedDrafts.map(({ id }) => id)) + 1;
 }
 
@@ -83,11 +83,13 @@ export function selectNewWorkoutDraft(
   { draftId, isPrefilled, isAboveEditor }: DraftRequest,
   now: Date,
 ): DraftSelection {
-  const drafts = isAboveEditor ? [] : listUnsavedWorkouts(storedDrafts);
+  const drafts = listUnsavedWorkouts(storedDrafts).filter(
+    ({ id }) => !isAboveEditor || id === draftId,
+  );
   const draft = drafts.find(({ id }) => id === draftId) ?? drafts[0] ?? null;
   const isFromToday = draft && getDeviceDate(new Date(draft.savedAt)) === getDeviceDate(now);
   const isRestored = draft && (draft.id === draftId || (isFromToday && !isPrefilled));
-  return { draftId: isRestored ? draft.id : getUnusedId(storedDrafts), draft };
+  return { draftId: isRestored ? draft.id : getUnusedDraftId(storedDrafts), draft };
 }
 
 /** Restores the unsaved changes of `workout` on top of its current values. */
@@ -96,7 +98,7 @@ export function selectEditDraft(
   workout: Workout,
 ): DraftSelection {
   const draft = storedDrafts.find(({ workoutId }) => workoutId === workout.id);
-  if (!draft) return { draftId: getUnusedId(storedDrafts), draft: null };
+  if (!draft) return { draftId: getUnusedDraftId(storedDrafts), draft: null };
   const form = readForm(draft.form, createEditForm(workout));
   return { draftId: draft.id, draft: form && { ...draft, form } };
 }

@@ -3,9 +3,11 @@ import { deleteDraftRow, listDrafts, upsertDraft } from '@/db/draftRepository';
 import { findWorkout } from '@/db/workoutRepository';
 import {
   createDraftContent,
+  getUnusedDraftId,
   listUnsavedWorkouts,
   type WorkoutDraft,
 } from '@/domain/workout/workoutDraft';
+import type { WorkoutEntry } from '@/domain/workout/workoutSavePlan';
 import type { AppContext } from '@/usecases/appContext';
 
 import type { SaveRequest } from './saveWorkout';
@@ -30,6 +32,13 @@ export function saveDraft({ services, storage }: AppContext, request: SaveReques
     },
     { isSilent: true },
   );
+}
+
+/** Stores a closed editor's entry and returns its new draft id: the former one can be in use. */
+export async function saveClosedEntry(context: AppContext, entry: WorkoutEntry): Promise<number> {
+  const draftId = getUnusedDraftId(await context.storage.read(listDrafts));
+  await saveDraft(context, { ...entry, draftId });
+  return draftId;
 }
 
 export function discardDraft({ storage }: AppContext, draftId: number): Promise<void> {

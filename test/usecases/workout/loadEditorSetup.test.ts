@@ -4,7 +4,7 @@ import { listDrafts, upsertDraft } from '@/db/draftRepository';
 import { upsertWorkout } from '@/db/workoutRepository';
 import { loadEditorSetup } from '@/usecases/workout/loadEditorSetup';
 import { saveWorkout } from '@/usecases/workout/saveWorkout';
-import { saveDraft } from '@/usecases/workout/workoutDrafts';
+import { saveClosedEntry, saveDraft } from '@/usecases/workout/workoutDrafts';
 
 import { createSaveRequest, failInsertsOnDate } from './saveRequest';
 import { createTestContext } from '../../support/testContext';
@@ -105,6 +105,18 @@ describe('drafts', () => {
       draftId: 2,
       draft: null,
     });
+  });
+
+  it('reopens a discarded entry above an editor that has taken its draft id', async () => {
+    const context = await createTestContext();
+    const discardedRequest = await createSaveRequest(context, { duration: '20' });
+    await saveDraft(context, await createSaveRequest(context, { duration: '45' }));
+    const draftId = await saveClosedEntry(context, discardedRequest);
+    expect(await loadSelection(context, { draftId, isAboveEditor: true })).toMatchObject({
+      draftId,
+      draft: { id: draftId, form: { duration: '20' } },
+    });
+    expect(await context.storage.read(listDrafts)).toHaveLength(2);
   });
 
   it('keeps the replaced record', async () => {
