@@ -3,6 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 
 const UI_LAYERS = ['screens', 'navigation', 'components', 'hooks'];
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const LOCAL_TIME_METHODS = ['getFullYear', 'getMonth', 'getDate', 'getDay', 'getHours', 'setHours'];
 const NETWORK_MESSAGE = 'client/ contains no network code.';
 
 const PLATFORM_IMPORTS = {
@@ -63,6 +64,10 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...NETWORK_GLOBALS.map((property) => ({ property, message: NETWORK_MESSAGE })),
+        ...LOCAL_TIME_METHODS.map((property) => ({
+          property,
+          message: 'Hermes keeps the time zone of its launch. Use domain/calendar/dates.',
+        })),
         { property: 'withExclusiveTransactionAsync', message: 'It opens an unkeyed connection.' },
       ],
       'import/no-restricted-paths': [
