@@ -10,7 +10,7 @@ import { formatDecimal, formatMet, formatMetHours } from '@/domain/scoring/round
 import { isRoundedUpToThreshold, ZONE_LABELS } from '@/domain/scoring/zones';
 import { TARGET_LABEL } from '@/domain/week/chartText';
 import type { ClassifiedSummary } from '@/domain/week/history';
-import { formatProtocolValue } from '@/domain/week/protocol';
+import { formatProtocolValue, NO_HEART_RATE_LABEL } from '@/domain/week/protocol';
 import { hasKnownTotal } from '@/domain/week/weekAverage';
 import { listWeekLabelCodes } from '@/domain/week/weekLabels';
 import { isTargetReached } from '@/domain/week/weeklyTarget';
@@ -19,8 +19,6 @@ import { SOURCE_LABELS } from '@/domain/workout/workoutLabels';
 
 import type { AnnotationCode } from './annotations';
 import type { ReportData, ReportRow, ReportTable } from './types';
-
-const NO_HEART_RATE_TEXT = 'no HR data';
 
 const WEEK_COLUMNS: ReportTable['columns'] = [
   { key: 'workouts', label: 'Workouts', isNumeric: true },
@@ -67,7 +65,7 @@ function createWeekCells(week: ClassifiedSummary): ReportRow['cells'] {
     hiSessions: String(week.hiSessions),
     zoneMinutes: week.hasHeartRateSamples
       ? [week.z4Min, week.z5Min].map(formatProtocolValue).join(' / ')
-      : NO_HEART_RATE_TEXT,
+      : NO_HEART_RATE_LABEL,
   };
 }
 
