@@ -19,7 +19,7 @@ export async function connectHealthSource(context: AppContext): Promise<ConnectO
 
   const isDenied = (await healthSource.requestPermission()) === 'denied';
   // The prompt comes before any import can start, so that the backfill's summary is delivered.
-  if (!isDenied) await offerNotifications(context);
+  if (!isDenied) await offerNotifications(context, { isConnecting: true });
   await context.storage.write(enableImport);
   void importWorkouts(context, 'user');
   return isDenied ? 'denied' : 'connected';

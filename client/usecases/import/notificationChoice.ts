@@ -24,11 +24,18 @@ export async function openNotificationSettings(context: AppContext): Promise<voi
   await context.services.systemSettings.openNotificationSettings();
 }
 
-/** Call it when health access is granted. Prompts unless the user has chosen; never rejects. */
-export async function offerNotifications(context: AppContext): Promise<void> {
+/**
+ * Call it when health access is granted. Prompts unless the user has chosen, or import is off and
+ * is not being turned on. Never rejects.
+ */
+export async function offerNotifications(
+  context: AppContext,
+  { isConnecting = false } = {},
+): Promise<void> {
   try {
-    const { notify, isNotifyChosen } = await context.storage.read(getSettings);
-    if (!notify && !isNotifyChosen) await setNotificationsEnabled(context, true);
+    const { healthImport, notify, isNotifyChosen } = await context.storage.read(getSettings);
+    if (notify || isNotifyChosen) return;
+    if (healthImport || isConnecting) await setNotificationsEnabled(context, true);
   } catch (error) {
     context.services.diagnostics.recordEvent({ operation: 'offerNotifications', error });
   }

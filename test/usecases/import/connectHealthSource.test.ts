@@ -1,7 +1,7 @@
 import { expect, it, vi } from 'vitest';
 
 import { connectHealthSource, disconnectHealthSource } from '@/usecases/import/connectHealthSource';
-import { setNotificationsEnabled } from '@/usecases/import/notificationChoice';
+import { offerNotifications, setNotificationsEnabled } from '@/usecases/import/notificationChoice';
 
 import {
   createConnectedContext,
@@ -91,4 +91,18 @@ it('keeps notifications off through reconnections whose imports fail', async () 
     await connectHealthSource(context);
   }
   expect(await readSettings(context)).toMatchObject({ healthImport: true, notify: false });
+});
+
+it('offers notifications once after a late grant, and never while import is off', async () => {
+  const { context, healthSource, requestAccess } = await createUnconnectedContext();
+  await offerNotifications(context);
+  healthSource.access = 'denied';
+  await connectHealthSource(context);
+  expect(requestAccess).not.toHaveBeenCalled();
+
+  await offerNotifications(context);
+  await offerNotifications(context);
+
+  expect(requestAccess).toHaveBeenCalledOnce();
+  expect(await readSettings(context)).toMatchObject({ notify: true });
 });

@@ -17,7 +17,9 @@ export async function completeOnboarding(app, healthChoice: 'Connect' | 'Skip fo
   }
   await app.pressControl('checkbox', 'I understand and accept this');
   await app.pressButton('Next');
-  await app.enterText(/^Weight(?! unit)/, '70');
+  // The default unit and first day of the week follow the process locale.
+  for (const name of ['kg', 'Monday']) await app.pressControl('radio', name);
+  await app.enterText(/^Weight/, '70');
   await app.enterText('Birth year', '1960');
   await app.pressButton('Next');
   await app.pressButton(healthChoice);
