@@ -14,8 +14,9 @@ interface DeviceState {
   isKeychainLocked: boolean;
   failedLaunchCount: number;
   /** The preview keeps only the current generation and its key. */
-  databaseGeneration: number | null;
+  databaseGeneration: number;
   databaseKey: string | null;
+  hasDatabase: boolean;
   isDatabaseCorrupt: boolean;
 }
 
@@ -39,8 +40,9 @@ export const useDeviceState = create<DeviceState>(() => ({
   isSharingAvailable: true,
   isKeychainLocked: false,
   failedLaunchCount: 0,
-  databaseGeneration: null,
+  databaseGeneration: 0,
   databaseKey: null,
+  hasDatabase: false,
   isDatabaseCorrupt: false,
   ...JSON.parse(localStorage.getItem(DEVICE_STATE_KEY) ?? '{}'),
 }));

@@ -26,15 +26,12 @@ export interface StorageServices {
   databaseDriver: DatabaseDriver;
 }
 
-/** Returns -1 when no database file exists. */
 export async function findCurrentGeneration(driver: DatabaseDriver): Promise<number> {
-  return Math.max(-1, ...(await driver.listGenerations()));
+  return Math.max(0, ...(await driver.listGenerations()));
 }
 
-function readKey(keyStore: KeyStore, generation: number): Promise<string | null> {
-  return keyStore.readKey(generation).catch((error: unknown) => {
-    throw new DatabaseOpenError('key-unavailable', error);
-  });
+function throwKeyUnavailable(error: unknown): never {
+  throw new DatabaseOpenError('key-unavailable', error);
 }
 
 /** Creates a file at the current format version. It exists only once `populate` has resolved. */
@@ -44,7 +41,9 @@ export async function createGeneration<T>(
   populate: (connection: SqlConnection) => Promise<T>,
 ): Promise<T> {
   // A stored key is never replaced: one wrong result of `listGenerations` would lose all data.
-  const key = (await readKey(keyStore, generation)) ?? (await keyStore.createKey(generation));
+  const key =
+    (await keyStore.readKey(generation).catch(throwKeyUnavailable)) ??
+    (await keyStore.createKey(generation).catch(throwKeyUnavailable));
   return databaseDriver.createDatabase(key, generation, async (connection) => {
     await migrateSchema(connection, 0);
     return populate(connection);
@@ -56,7 +55,7 @@ export async function openGeneration(
   { keyStore, databaseDriver }: StorageServices,
   generation: number,
 ): Promise<SqlConnection> {
-  const key = await readKey(keyStore, generation);
+  const key = await keyStore.readKey(generation).catch(throwKeyUnavailable);
   if (key === null) throw new DatabaseOpenError('key-missing');
   return databaseDriver.openDatabase(key, generation);
 }
@@ -76,9 +75,9 @@ async function prepareConnection(connection: SqlConnection): Promise<void> {
 
 /** Returns a keyed connection at the current format version. A failure changes no stored data. */
 export async function openConnection(services: StorageServices): Promise<SqlConnection> {
-  const generation = await findCurrentGeneration(services.databaseDriver);
-  if (generation < 0) await createGeneration(services, 0, async () => undefined);
-  const connection = await openGeneration(services, Math.max(generation, 0));
+  const generations = await services.databaseDriver.listGenerations();
+  if (generations.length === 0) await createGeneration(services, 0, async () => undefined);
+  const connection = await openGeneration(services, Math.max(0, ...generations));
   try {
     await prepareConnection(connection);
     return connection;

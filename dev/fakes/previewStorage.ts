@@ -41,8 +41,8 @@ function throwSimulatedFault(sql: string): void {
 /** expo-sqlite on web has no encryption, so this driver ignores the key. */
 export const previewDatabaseDriver: DatabaseDriver = {
   async listGenerations() {
-    const { databaseGeneration } = useDeviceState.getState();
-    return databaseGeneration === null ? [] : [databaseGeneration];
+    const { hasDatabase, databaseGeneration } = useDeviceState.getState();
+    return hasDatabase ? [databaseGeneration] : [];
   },
   async openDatabase(_key, generation) {
     currentDatabase = await openDatabaseAsync(getFileName(generation));
@@ -59,14 +59,18 @@ export const previewDatabaseDriver: DatabaseDriver = {
     await deleteDatabaseAsync(getFileName(generation));
     const connection = createExpoSqliteConnection(await openDatabaseAsync(getFileName(generation)));
     const result = await initialize(connection).finally(() => connection.close());
-    useDeviceState.setState({ databaseGeneration: generation, isDatabaseCorrupt: false });
+    useDeviceState.setState({
+      hasDatabase: true,
+      databaseGeneration: generation,
+      isDatabaseCorrupt: false,
+    });
     // The file system of expo-sqlite on web holds only six files.
     if (generation > 0) await deleteDatabaseAsync(getFileName(generation - 1));
     return result;
   },
   async deleteDatabase(generation) {
     await deleteDatabaseAsync(getFileName(generation));
-    useDeviceState.setState({ databaseGeneration: null });
+    useDeviceState.setState({ hasDatabase: false });
   },
   openMemoryDatabase,
 };
@@ -74,7 +78,7 @@ export const previewDatabaseDriver: DatabaseDriver = {
 export const previewKeyStore: KeyStore = {
   async readKey(generation) {
     const { isKeychainLocked, databaseKey, databaseGeneration } = useDeviceState.getState();
-    if (generation !== (databaseGeneration ?? 0)) return null;
+    if (generation !== databaseGeneration) return null;
     if (isKeychainLocked) throw new Error('Simulated keychain failure');
     return databaseKey;
   },

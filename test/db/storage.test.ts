@@ -7,7 +7,7 @@ import { insertWorkouts } from '@/db/workoutRepository';
 import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
 
 import { copyFormatFixture } from './formatFixtures';
-import { createRelaunchedContext, readStoredFiles } from './storageFiles';
+import { closeStorage, createRelaunchedContext, readStoredFiles } from './storageFiles';
 import { createSampleWorkout, createWorkoutHistory } from '../../dev/scenarios/sampleData';
 import { openUnkeyedConnection } from '../support/sqlCipherFileDriver';
 import {
@@ -20,9 +20,9 @@ import { DEFAULT_TIME, getDatabasePath, getKeyPath } from '../support/testServic
 const SWIM = { start: '2027-01-05T09:00:00+00:00', activityType: 'swimming', durationMin: 40 };
 
 async function createStoredDirectory() {
-  const { storage, directory } = await createTestContext({ workouts: [SWIM] });
-  await (await storage.getDatabase()).close();
-  return directory;
+  const context = await createTestContext({ workouts: [SWIM] });
+  await closeStorage(context);
+  return context.directory;
 }
 
 /** Makes SQLite report SQLITE_FULL when the file would exceed `pageCount` or its current size. */

@@ -22,7 +22,10 @@ interface BackupFileFlow {
 export function useBackupFile(): BackupFileFlow {
   const context = useAppContext();
   const [state, setState] = useState<BackupFileState>({ step: 'file' });
-  useEffect(() => () => void deleteBackupFiles(context), [context]);
+  const hasPickedFile = state.step !== 'file' || state.failure !== undefined;
+  useEffect(() => {
+    if (hasPickedFile) return () => void deleteBackupFiles(context);
+  }, [context, hasPickedFile]);
 
   const picking = useAsyncAction('pickBackupFile', async () => {
     const file = await context.services.backupFiles.pickFile(MAX_BACKUP_BYTE_COUNT);

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import type { HomeNotice } from '@/components/home/types';
-import { BACKUP_REMINDER_WEEK_COUNT } from '@/domain/backup/backupReminder';
 import { useReportedAction } from '@/hooks/useReportedAction';
 import { useAppContext, useSettings, useToday } from '@/store/selectors';
 import { useStorageQuery } from '@/store/useStorageQuery';
@@ -32,7 +31,7 @@ export function useBackupNotice(): HomeNotice | null {
   return {
     title: 'No recent backup',
     icon: 'content-save-outline',
-    message: `The workouts that you logged in the last ${BACKUP_REMINDER_WEEK_COUNT} weeks are only on this phone.`,
+    message: 'Your latest workouts are only on this phone.',
     actions: [
       { label: 'Save a backup', onPress: () => navigation.navigate('SaveBackup') },
       { label: 'Not now', onPress: () => dismissReminder() },

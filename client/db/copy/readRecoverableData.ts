@@ -108,7 +108,10 @@ export async function readRecoverableData(services: StorageServices): Promise<Re
         return rows;
       },
     );
-    return { userData, isComplete: areTablesComplete && invalidRowCount === 0 };
+    return {
+      userData,
+      isComplete: formatVersion > 0 && areTablesComplete && invalidRowCount === 0,
+    };
   } finally {
     await connection?.close();
   }

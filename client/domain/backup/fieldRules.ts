@@ -63,7 +63,8 @@ export function isValidNumber(fieldName: string, value: number): boolean {
 export function isValidText(fieldName: string, text: string): boolean {
   if (/(^start|At|Since)$/.test(fieldName)) return isTimestamp(text);
   if (fieldName.endsWith('Date')) return isDate(text);
-  return /activityType$/i.test(fieldName) ? isActivityKey(text) : text !== '';
+  if (/activityType$/i.test(fieldName)) return isActivityKey(text);
+  return text !== '' || !/id$/i.test(fieldName);
 }
 
 export function isConsistentProfile({ restingHr, maxHr }: Profile): boolean {

@@ -10,6 +10,7 @@ import {
   createSeedDirectory,
   launchAfterEachKill,
   listDistinctValues,
+  listKillSteps,
   runChild,
 } from './killHarness';
 import { getBackupDataPath } from './scenarios';
@@ -60,7 +61,7 @@ it('offers recovery again, or has completed it, after a kill during a recovery',
   const expectedFiles = readStoredFiles(seedDirectory);
 
   const failures = new Set();
-  for (const [index, step] of runChild(seedDirectory, 'recovery', 0).steps.entries()) {
+  for (const [index, step] of listKillSteps(seedDirectory, 'recovery')) {
     const context = createRelaunchedContext(
       runChild(seedDirectory, 'recovery', index + 1).directory,
     );

@@ -1,6 +1,7 @@
 // Usage: node <bundle> <directory> <scenarioName> <killStepCount>
 // Runs a scenario, prints a JSON report, and sends itself SIGKILL after `killStepCount` steps.
-import { writeSync } from 'node:fs';
+import { readdirSync, readFileSync, writeSync } from 'node:fs';
+import { join } from 'node:path';
 
 import {
   appendNextMigration,
@@ -15,15 +16,33 @@ const [directory, scenarioName, killStepCount] = process.argv.slice(2);
 const context = createScenarioContext(directory);
 const { services } = context;
 const steps: string[] = [];
+const changingStepIndexes: number[] = [];
+let previousState;
 let acknowledgedCount = 0;
 let lastResult;
 
 function printReport() {
   const platformState = getPlatformState(services);
-  writeSync(1, JSON.stringify({ steps, acknowledgedCount, lastResult, platformState }));
+  writeSync(
+    1,
+    JSON.stringify({ steps, changingStepIndexes, acknowledgedCount, lastResult, platformState }),
+  );
+}
+
+/** Returns everything that outlasts this process. */
+function readDurableState() {
+  const files = readdirSync(directory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map(({ parentPath, name }) => [name, readFileSync(join(parentPath, name), 'base64')]);
+  return JSON.stringify([files, acknowledgedCount, getPlatformState(services)]);
 }
 
 function completeStep(name: string) {
+  if (killStepCount === '0') {
+    const state = readDurableState();
+    if (state !== previousState) changingStepIndexes.push(steps.length);
+    previousState = state;
+  }
   if (steps.push(name.slice(0, 60)) !== Number(killStepCount)) return;
   printReport();
   process.kill(process.pid, 'SIGKILL');

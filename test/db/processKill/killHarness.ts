@@ -69,6 +69,12 @@ export function runChild(seedDirectory: string, scenarioName: string, killStepCo
   return { directory, ...JSON.parse(stdout) };
 }
 
+/** Returns `[index, name]` pairs. A kill after any other step leaves the state of the previous one. */
+export function listKillSteps(seedDirectory: string, scenarioName: string) {
+  const { steps, changingStepIndexes } = runChild(seedDirectory, scenarioName, 0);
+  return changingStepIndexes.map((index) => [index, steps[index]]);
+}
+
 export function hasHotJournal(directory: string) {
   return readdirSync(directory)
     .filter((name) => name.endsWith('-journal'))
@@ -98,7 +104,7 @@ export async function launchAfterEachKill(
 ) {
   const committedStates = await listCommittedStates(seedDirectory, scenarioName);
   const launches = [];
-  for (const [index, step] of runChild(seedDirectory, scenarioName, 0).steps.entries()) {
+  for (const [index, step] of listKillSteps(seedDirectory, scenarioName)) {
     const message = `SIGKILL after step ${index + 1}: ${step}`;
     const { directory, acknowledgedCount, platformState } = runChild(
       seedDirectory,

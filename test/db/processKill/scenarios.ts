@@ -73,7 +73,7 @@ export function createScenarioContext(directory: string) {
     deletedIds: new Set(),
     malformedCount: 0,
     isBackfill: false,
-    historyStartMs: 0,
+    coveredStartMs: 0,
     nextAnchor: String(HEALTH_RECORDS.length),
     readHeartRate: async () => [],
   });

@@ -180,6 +180,9 @@ it('shows the recovery screen after a render error, and restarts with the stored
   app.expectHeading('Something went wrong');
   // React reports every error that a boundary catches.
   expect(fixture.consoleCalls.splice(0)).toEqual([expect.arrayContaining([renderError])]);
+  const diagnosticsLog = fixture.device.readFiles()['diagnostics.jsonl'];
+  expect(diagnosticsLog).toContain('"operation":"renderScreen"');
+  expect(diagnosticsLog).not.toContain(renderError.message);
 
   await app.pressButton('Restart Briskweek');
   expectHomeTotal(app, '2.6');

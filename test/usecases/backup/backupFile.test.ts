@@ -46,7 +46,7 @@ describe('createBackup', () => {
   it.each([
     ["'; DETACH backup; --", "'; DETACH backup; --", undefined],
     ['12345678', '12345678', undefined],
-    ['cafe\u0301 au lait ', 'caf\u00e9 au lait', undefined],
+    ['“cafe\u0301”—it’s ', `"caf\u00e9"--it's`, undefined],
     ['password 😀', 'password 😁', 'wrong-password'],
   ])(
     'with the password %j, opened with %j, gives the error %s',

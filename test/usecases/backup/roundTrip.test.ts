@@ -41,7 +41,7 @@ const scenarioArbitrary = fc.record({
         fc.integer({ min: 1, max: 5000 }).map((value) => value ** 2 / 5000),
       ),
       energyKind: fc.constantFrom('active', 'total'),
-      bpm: fc.constantFrom(undefined, 100, 160),
+      bpm: fc.constantFrom(undefined, 100.4, 160),
     }),
     { minLength: 40, maxLength: 40 },
   ),

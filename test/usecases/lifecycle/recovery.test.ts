@@ -19,7 +19,7 @@ import { readTables } from '../../db/readTables';
 import { createRelaunchedContext, readStoredFiles } from '../../db/storageFiles';
 import { createTestContext, listStoredWorkouts } from '../../support/testContext';
 import { DEFAULT_TIME, getDatabasePath, getKeyPath } from '../../support/testServices';
-import { createBackupData, PASSWORD } from '../backup/backupHelpers';
+import { createBackupData, createNewInstallation, PASSWORD } from '../backup/backupHelpers';
 
 const WORKOUTS = createWorkoutHistory(new Date(DEFAULT_TIME), 200, 1).reverse();
 const NEW_WORKOUT = createSampleWorkout({ start: '2027-01-07T11:00:00+00:00' });
@@ -262,6 +262,16 @@ describe('a failing key store', () => {
       'key-unavailable',
     );
     expect(await restoreBackup(context, backup, 'key-store-broken')).toBe(1);
+  });
+
+  it('starts again under another key when the first cannot be stored', async () => {
+    const context = createNewInstallation();
+    const { createKey } = context.services.keyStore;
+    context.services.keyStore.createKey = (generation) =>
+      generation === 0 ? Promise.reject(new Error()) : createKey(generation);
+    expect((await loadSnapshot(context)).error).toBe('key-unavailable');
+    await createEmptyDatabase(context);
+    expect((await loadSnapshot(context)).ok).toBe(true);
   });
 
   it('notifies subscribers when the key can be read again', async () => {
