@@ -24,8 +24,7 @@ export function PastWeightDialog({ usage, onSaved, onClose }: PastWeightDialogPr
   const context = useAppContext();
   const { weightUnit } = useProfile();
   const [form, setForm] = useState(() => createWeightForm(null, weightUnit));
-  const formProps = { form, storedKg: null, onChange: setForm };
-  const result = validateWeightForm(form, null);
+  const result = validateWeightForm(form);
   const fields = useFormFields(WEIGHT_FIELDS, result.ok ? {} : result.error);
 
   const submission = useAsyncAction('correctPastWeight', async () => {
@@ -48,8 +47,8 @@ export function PastWeightDialog({ usage, onSaved, onClose }: PastWeightDialogPr
         if (!submission.isPending) onClose();
       }}
     >
-      <WeightUnitChoice {...formProps} />
-      <WeightFields {...formProps} fields={fields} />
+      <WeightUnitChoice form={form} onChange={setForm} />
+      <WeightFields form={form} onChange={setForm} fields={fields} />
       <FieldError message={submission.hasFailed ? SAVE_FAILURE_MESSAGE : null} />
     </ConfirmDialog>
   );

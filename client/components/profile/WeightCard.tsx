@@ -6,11 +6,10 @@ import type { ProfileEditor } from './useProfileEditor';
 import { WeightFields, WeightUnitChoice } from './WeightFields';
 
 export function WeightCard({ editor }: { editor: ProfileEditor }): ReactNode {
-  const { form, setForm, stored, fields } = editor;
-  const formProps = { form, storedKg: stored?.weightKg ?? null, onChange: setForm };
+  const { form, setForm, fields } = editor;
   return (
-    <SectionCard title="Weight" accessory={<WeightUnitChoice {...formProps} />}>
-      <WeightFields {...formProps} fields={fields} />
+    <SectionCard title="Weight" accessory={<WeightUnitChoice form={form} onChange={setForm} />}>
+      <WeightFields form={form} onChange={setForm} fields={fields} />
     </SectionCard>
   );
 }

@@ -25,8 +25,6 @@ const UNIT_LABELS = { st: 'stone' };
 
 interface WeightFormProps<Form extends WeightForm> {
   form: Form;
-  /** The weight that `form` was created from. */
-  storedKg: number | null;
   onChange: (form: Form) => void;
 }
 
@@ -36,7 +34,6 @@ interface WeightFieldsProps<Form extends WeightForm> extends WeightFormProps<For
 
 export function WeightUnitChoice<Form extends WeightForm>({
   form,
-  storedKg,
   onChange,
 }: WeightFormProps<Form>): ReactNode {
   return (
@@ -45,7 +42,7 @@ export function WeightUnitChoice<Form extends WeightForm>({
       units={WEIGHT_UNITS}
       unitLabels={UNIT_LABELS}
       value={form.weightUnit}
-      onChange={(unit) => onChange(setWeightUnit(form, unit, storedKg))}
+      onChange={(unit) => onChange(setWeightUnit(form, unit))}
     />
   );
 }
@@ -53,13 +50,12 @@ export function WeightUnitChoice<Form extends WeightForm>({
 /** Stones and pounds have a field each, because a number pad has no separator for them. */
 export function WeightFields<Form extends WeightForm>({
   form,
-  storedKg,
   onChange,
   fields,
 }: WeightFieldsProps<Form>): ReactNode {
   const isInline = !useIsLargeText();
   const { weightUnit } = form;
-  const weight = validateWeightForm(form, storedKg);
+  const weight = validateWeightForm(form);
   const unitNotice =
     weight.ok && isWeightReinterpreted(form)
       ? `The number you typed now means ${formatWeight(weight.value, weightUnit)}.`

@@ -31,7 +31,7 @@ export function useProfileEditor(
 ): ProfileEditor {
   const context = useAppContext();
   const [impact, setImpact] = useState<ProfileImpact | null>(null);
-  const result = validateProfileForm(draft.form, draft.stored, useCurrentYear());
+  const result = validateProfileForm(draft.form, useCurrentYear());
   const fields = useFormFields(PROFILE_TEXT_FIELDS, result.ok ? {} : result.error);
 
   const submission = useAsyncAction('saveProfile', async (editKinds?: EditKinds) => {

@@ -85,10 +85,9 @@ function getHeartRateErrors(resting: OptionalHeartRate, max: OptionalHeartRate):
 
 export function validateProfileForm(
   form: ProfileForm,
-  stored: ProfileValues | null,
   currentYear: number,
 ): Result<ProfileValues, ProfileErrors> {
-  const weight = validateWeightForm(form, stored?.weightKg ?? null);
+  const weight = validateWeightForm(form);
   const birthYear = parseBirthYear(form.birthYear, currentYear);
   const resting = parseOptionalHeartRate(form.restingHr, DEFAULT_RESTING_HR);
   const max = parseOptionalHeartRate(form.maxHr, getDefaultMaxHeartRate(form, currentYear));
@@ -119,6 +118,6 @@ export function hasUnsavedChanges(
   currentYear: number,
 ): boolean {
   const serializeForm = (candidate: ProfileForm): string =>
-    JSON.stringify(validateProfileForm(candidate, stored, currentYear));
+    JSON.stringify(validateProfileForm(candidate, currentYear));
   return serializeForm(form) !== serializeForm(createProfileForm(stored));
 }

@@ -1,6 +1,7 @@
 import { getWeightMessage } from '@/domain/input/inputMessages';
 import { parseWeight } from '@/domain/input/inputParsers';
-import { normalizeText } from '@/domain/input/numberText';
+import { normalizeText, type Interpretation } from '@/domain/input/numberText';
+import { interpretWeight } from '@/domain/input/weightText';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 
 import { LB_PER_STONE, type WeightUnit } from './profile';
@@ -14,14 +15,16 @@ export interface WeightForm extends Record<WeightField, string> {
   weightUnit: WeightUnit;
   /** The unit that was selected when the weight was typed. Null while it is unedited. */
   typedWeightUnit: WeightUnit | null;
+  /** The unrounded weight from which the fields were last filled. */
+  exactKg: number | null;
 }
 
 type WeightErrors = Partial<Record<WeightField, string>>;
 
-export function createWeightForm(storedKg: number | null, weightUnit: WeightUnit): WeightForm {
+export function createWeightForm(exactKg: number | null, weightUnit: WeightUnit): WeightForm {
   const [weight, weightPounds = ''] =
-    storedKg === null ? [''] : formatWeightParts(storedKg, weightUnit);
-  return { weight, weightPounds, weightUnit, typedWeightUnit: null };
+    exactKg === null ? [''] : formatWeightParts(exactKg, weightUnit);
+  return { weight, weightPounds, weightUnit, typedWeightUnit: null, exactKg };
 }
 
 export function setWeightText<Form extends WeightForm>(
@@ -30,17 +33,6 @@ export function setWeightText<Form extends WeightForm>(
   text: string,
 ): Form {
   return { ...form, [field]: text, typedWeightUnit: form.weightUnit };
-}
-
-/** Converts an unedited stored weight. A typed number stays: the user is now selecting its unit. */
-export function setWeightUnit<Form extends WeightForm>(
-  form: Form,
-  weightUnit: WeightUnit,
-  storedKg: number | null,
-): Form {
-  return form.typedWeightUnit === null
-    ? { ...form, ...createWeightForm(storedKg, weightUnit) }
-    : { ...form, weightUnit };
 }
 
 /** False when `weight` states the whole weight, as "11 st 4" does. */
@@ -53,29 +45,44 @@ function joinWeightText(form: WeightForm): string {
   return hasPounds ? `${form.weight} st ${form.weightPounds}` : form.weight;
 }
 
-/** Returns kilograms. The rounded text of `storedKg` gives exactly `storedKg`. */
-export function validateWeightForm(
-  form: WeightForm,
-  storedKg: number | null,
-): Result<number, WeightErrors> {
-  const text = joinWeightText(form);
-  if (storedKg !== null && text === joinWeightText(createWeightForm(storedKg, form.weightUnit))) {
-    return createSuccess(storedKg);
+function interpretWeightForm(form: WeightForm): Interpretation {
+  return interpretWeight(normalizeText(joinWeightText(form)), form.weightUnit);
+}
+
+/** Returns kilograms. The rounded value of `exactKg`, in any notation, gives `exactKg`. */
+export function validateWeightForm(form: WeightForm): Result<number, WeightErrors> {
+  const { exactKg, weightUnit } = form;
+  const uneditedForm = createWeightForm(exactKg, weightUnit);
+  if (exactKg !== null && interpretWeightForm(form) === interpretWeightForm(uneditedForm)) {
+    return createSuccess(exactKg);
   }
-  const result = parseWeight(text, form.weightUnit);
+  const result = parseWeight(joinWeightText(form), weightUnit);
   if (result.ok) return result;
   return createFailure(
     result.error === 'malformed' && hasPoundsField(form)
       ? { weightPounds: `Enter a number of pounds below ${LB_PER_STONE}.` }
-      : { weight: getWeightMessage(result.error, form.weightUnit) },
+      : { weight: getWeightMessage(result.error, weightUnit) },
   );
+}
+
+/**
+ * Keeps a typed number, because the user may be selecting its unit. Converts an unedited weight,
+ * and a typed one that is valid only in the previous unit.
+ */
+export function setWeightUnit<Form extends WeightForm>(form: Form, weightUnit: WeightUnit): Form {
+  const weight = validateWeightForm(form);
+  const relabelledForm = { ...form, weightUnit };
+  const keepsText = form.typedWeightUnit !== null && validateWeightForm(relabelledForm).ok;
+  return weight.ok && !keepsText
+    ? { ...form, ...createWeightForm(weight.value, weightUnit) }
+    : relabelledForm;
 }
 
 /** True when a unit selected after typing has turned the text into a different valid weight. */
 export function isWeightReinterpreted(form: WeightForm): boolean {
   const [current, original] = [form.weightUnit, form.typedWeightUnit ?? form.weightUnit].map(
     (weightUnit) => {
-      const result = validateWeightForm({ ...form, weightUnit }, null);
+      const result = validateWeightForm({ ...form, weightUnit, exactKg: null });
       return result.ok ? result.value : null;
     },
   );

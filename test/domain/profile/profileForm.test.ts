@@ -16,11 +16,7 @@ function fillForm(texts, stored = null) {
 }
 
 function validateTexts(texts) {
-  return validateProfileForm(
-    fillForm({ weight: '70', birthYear: '1960', ...texts }),
-    null,
-    CURRENT_YEAR,
-  );
+  return validateProfileForm(fillForm({ weight: '70', birthYear: '1960', ...texts }), CURRENT_YEAR);
 }
 
 describe('validateProfileForm', () => {
@@ -91,7 +87,7 @@ describe('validateProfileForm', () => {
 
   it('keeps an age-based maximum in step with the current year', () => {
     const stored = { ...SAMPLE_PROFILE, maxHr: 153, maxHrSource: 'age' };
-    expect(validateProfileForm(createProfileForm(stored), stored, 2030).value).toMatchObject({
+    expect(validateProfileForm(createProfileForm(stored), 2030).value).toMatchObject({
       maxHr: 150,
       maxHrSource: 'age',
     });
@@ -104,7 +100,7 @@ it.each([
   ['EG', { weightUnit: 'kg', weightKg: 165, weekStart: 6 }],
 ])('takes the unit of "165" and the week start from region %s', (region, expected) => {
   const form = { ...createEmptyProfileForm(region), weight: '165', birthYear: '1960' };
-  expect(validateProfileForm(form, null, CURRENT_YEAR).value).toMatchObject(expected);
+  expect(validateProfileForm(form, CURRENT_YEAR).value).toMatchObject(expected);
 });
 
 describe('hasUnsavedChanges', () => {
