@@ -115,6 +115,7 @@ test('a small phone shows the caveat, the playing gauge and the whole disclaimer
   await expect(page.getByRole('img', { name: /^Weekly gauge/ })).toBeInViewport({ ratio: 1 });
 
   for (const stepNumber of [3, 4]) await advanceToStep(app, stepNumber);
+  await page.setViewportSize({ width: 360, height: 640 });
   await expect(app.getScreen().getByRole('checkbox')).toBeInViewport({ ratio: 1 });
 });
 

@@ -7,8 +7,7 @@ export function MedicalDisclaimer(): ReactNode {
   return (
     <AppText>
       {PRODUCT_DISCLAIMER} It gives estimates, not medical advice.{' '}
-      <AppText variant="bodyStrong">Ask your care team before you change how you exercise</AppText>,
-      above all after surgery, or with a stoma or nerve damage.
+      <AppText variant="bodyStrong">Ask your care team before you change how you exercise.</AppText>
     </AppText>
   );
 }
