@@ -28,7 +28,7 @@ export const EXCLUSION_FACTS: Fact[] = [
   {
     icon: 'timer-sand',
     title: 'Left running',
-    text: `The app asks you about a long recording with low effort. That means ${LOW_ENERGY_CONDITIONS}. With no calories, it means over ${formatHours(TABLE_RECORDING_LIMITS.minutes)}, or over ${TABLE_RECORDING_LIMITS.metHours} MET-hours. It does not ask if your heart rate was high, or if you set the MET.`,
+    text: `The app asks you about a long recording with low effort. That means ${LOW_ENERGY_CONDITIONS}. If calories are missing or ignored, it asks about one over ${formatHours(TABLE_RECORDING_LIMITS.minutes)}, or over ${TABLE_RECORDING_LIMITS.metHours} MET-hours. It does not ask if your heart rate was high, or if you set the MET.`,
   },
   {
     icon: 'calendar-clock',
@@ -62,7 +62,7 @@ export const UNAVERAGED_WEEK_FACTS: Fact[] = [
   {
     icon: 'calendar-start',
     title: WEEK_LABELS['partly-tracked'],
-    text: 'A first week, when your records start part of the way through it.',
+    text: 'A week that starts before you began tracking, if your records start part of the way through it.',
   },
   {
     icon: 'watch',
