@@ -55,7 +55,7 @@ export function ProfileImpactDialog({
           ))}
         </Column>
       ))}
-      {impact.weekStart && (
+      {impact.isWeekStartChanged && (
         <InlineNotice
           message={`Every week will start on ${formatWeekStart(editor.form.weekStart)}, past weeks too. Their totals and zones may change. No workout is lost.`}
         />

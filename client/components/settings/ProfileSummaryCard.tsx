@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { Column } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { formatWeekStart } from '@/domain/calendar/weekStartName';
+import { getRestingHeartRateNote } from '@/domain/profile/restingHeartRateNote';
 import { formatWeight } from '@/domain/profile/weight';
 import { getHeartRateProfile } from '@/domain/scoring/heartRate';
 import { useCurrentYear, useProfile } from '@/store/selectors';
-import { AppText } from '@/components/ui/AppText';
-import { Column } from '@/components/ui/FlexLayout';
-import { getRestingHeartRateNote } from '@/domain/profile/restingHeartRateNote';
 
 export function ProfileSummaryCard({ onEdit }: { onEdit: () => void }): ReactNode {
   const profile = useProfile();

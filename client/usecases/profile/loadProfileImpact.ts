@@ -28,7 +28,7 @@ export interface HeartRateImpact {
 export interface ProfileImpact {
   weight: WeightImpact | null;
   heartRate: HeartRateImpact | null;
-  weekStart: boolean;
+  isWeekStartChanged: boolean;
 }
 
 /** Returns null when `values` can be saved without confirmation. */
@@ -49,7 +49,7 @@ export function loadProfileImpact(
     const impact = {
       weight: usage ? { previous: stored, next: values, usage } : null,
       heartRate: workoutCount > 0 ? { changes, workoutCount } : null,
-      weekStart: stored.onboarded && values.weekStart !== stored.weekStart,
+      isWeekStartChanged: stored.onboarded && values.weekStart !== stored.weekStart,
     };
     return Object.values(impact).some(Boolean) ? impact : null;
   });

@@ -38,11 +38,14 @@ function evaluateExpression(expression) {
   const [firstOperand, ...tokens] = expression.match(/[\d.]+|[×÷+]/g);
   let [numerator, denominator] = parseFraction(firstOperand);
   for (let index = 0; index < tokens.length; index += 2) {
-    const [top, bottom] = parseFraction(tokens[index + 1]);
+    const [rightNumerator, rightDenominator] = parseFraction(tokens[index + 1]);
     [numerator, denominator] = {
-      '×': [numerator * top, denominator * bottom],
-      '÷': [numerator * bottom, denominator * top],
-      '+': [numerator * bottom + top * denominator, denominator * bottom],
+      '×': [numerator * rightNumerator, denominator * rightDenominator],
+      '÷': [numerator * rightDenominator, denominator * rightNumerator],
+      '+': [
+        numerator * rightDenominator + rightNumerator * denominator,
+        denominator * rightDenominator,
+      ],
     }[tokens[index]];
   }
   return [numerator, denominator];
@@ -73,7 +76,9 @@ function formatSteps(input) {
 }
 
 function createScaledArbitrary(min, max, divisor) {
-  return fc.noBias(fc.integer({ min: min * divisor, max: max * divisor })).map((n) => n / divisor);
+  return fc
+    .noBias(fc.integer({ min: min * divisor, max: max * divisor }))
+    .map((scaled) => scaled / divisor);
 }
 
 /** Typed values, and the recurring or long decimals that imports and pounds produce. */

@@ -248,7 +248,7 @@ describe('loadProfileImpact', () => {
       { ...ageBased, maxHr: 153 },
       [],
     ],
-    ['a new week start', {}, { weekStart: 0 }, ['weekStart']],
+    ['a new week start', {}, { weekStart: 0 }, ['isWeekStartChanged']],
   ])('lists the confirmations for %s', async (_, state, changes, expected) => {
     const impact = await loadProfileImpact(await createTestContext(state), {
       ...VALUES,
