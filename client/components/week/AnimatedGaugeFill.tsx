@@ -17,7 +17,7 @@ const AnimatedLayer = memo(function AnimatedLayer({
   total,
   createPath,
   ...pathProps
-}: GaugeLayer & { total: SharedValue<number> }): ReactNode {
+}: Omit<GaugeLayer, 'key'> & { total: SharedValue<number> }): ReactNode {
   const animatedProps = useAnimatedProps(() => ({ d: createPath(total.get()) }));
   return <AnimatedPath animatedProps={animatedProps} {...pathProps} />;
 });
@@ -34,5 +34,5 @@ export function AnimatedGaugeFill({ layers, totalMetH }: AnimatedGaugeFillProps)
     () => total.set(withTiming(totalMetH, { duration: ANIMATION_DURATION_MS })),
     [total, totalMetH],
   );
-  return layers.map((layer, index) => <AnimatedLayer key={index} total={total} {...layer} />);
+  return layers.map(({ key, ...layer }) => <AnimatedLayer key={key} total={total} {...layer} />);
 }

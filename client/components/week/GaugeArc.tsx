@@ -62,8 +62,8 @@ export function GaugeArc({
       {isAnimated ? (
         <AnimatedGaugeFill layers={layers} totalMetH={totalMetH} />
       ) : (
-        layers.map(({ createPath, ...pathProps }, index) => (
-          <Path key={index} d={createPath(totalMetH)} {...pathProps} />
+        layers.map(({ key, createPath, ...pathProps }) => (
+          <Path key={key} d={createPath(totalMetH)} {...pathProps} />
         ))
       )}
       {targetMetH !== null && <TargetMarker {...getGaugePoint(geometry, targetMetH, 0)} />}

@@ -8,6 +8,7 @@ import { createArcPath, createTickPath, ZONE_BANDS, type GaugeGeometry } from '.
 
 /** A stroke of the gauge's fill. */
 export interface GaugeLayer extends PathProps {
+  key: string;
   /** A worklet that returns the path for a weekly total. */
   createPath: (totalMetH: number) => string;
 }
@@ -21,6 +22,7 @@ export function createGaugeLayers(
   showsNextWalk: boolean,
 ): GaugeLayer[] {
   const zoneLayers = ZONE_BANDS.map(({ zone, start, end }): GaugeLayer => ({
+    key: zone,
     stroke: colors[getZoneColor(zone)],
     createPath: (totalMetH) => {
       'worklet';
@@ -28,6 +30,7 @@ export function createGaugeLayers(
     },
   }));
   const nextWalkLayer: GaugeLayer = {
+    key: 'next-walk',
     stroke: colors.accent,
     strokeDasharray: [3.5, 2],
     createPath: (totalMetH) => {
@@ -36,6 +39,7 @@ export function createGaugeLayers(
     },
   };
   const markerLayer: GaugeLayer = {
+    key: 'marker',
     stroke: colors.text,
     strokeWidth: 4,
     strokeLinecap: 'round',
