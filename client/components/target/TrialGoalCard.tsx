@@ -19,8 +19,8 @@ export function TrialGoalCard({ levelMetH }: { levelMetH: number | null }): Reac
   return (
     <SectionCard title="In the trial">
       <AppText>
-        People aimed to add {TRIAL.addedWeeklyMetH} MET-hours a week to their own starting level.
-        They had a coach, and six months to get there.
+        People aimed to add at least {TRIAL.addedWeeklyMetH} MET-hours of aerobic exercise a week to
+        their own starting level. They had a coach, and six months to get there.
       </AppText>
       {goal && <AppText>{formatTrialGoal(goal)}</AppText>}
     </SectionCard>

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Column } from '@/components/ui/FlexLayout';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { SelectionRow } from '@/components/ui/SelectionRow';
 import { formatWeekRange } from '@/domain/calendar/dateFormats';
+import { isDateInWeek } from '@/domain/calendar/weeks';
 import { BREAK_LABELS, BREAK_REASONS } from '@/domain/week/weekBreak';
 import type { PlannedWeek } from '@/domain/week/weekPlan';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -22,7 +24,8 @@ export function BreakDialog({ week, onClose }: BreakDialogProps): ReactNode {
   const context = useAppContext();
   const setSnackbar = useSetSnackbar();
   const { weekStartDate } = week.summary;
-  const weekRange = formatWeekRange(weekStartDate, useToday());
+  const today = useToday();
+  const weekRange = formatWeekRange(weekStartDate, today);
   const [reason, setReason] = useState(week.breakReason);
   const { runAction, hasFailed } = useAsyncAction('setWeekBreak', async () => {
     await setWeekBreak(context, weekStartDate, reason);
@@ -50,6 +53,11 @@ export function BreakDialog({ week, onClose }: BreakDialogProps): ReactNode {
           />
         ))}
       </Column>
+      {isDateInWeek(today, weekStartDate) && (
+        <AppText variant="caption" color="textMuted">
+          For an earlier week, open it from History.
+        </AppText>
+      )}
       {hasFailed && <InlineNotice tone="error" message={SAVE_FAILURE_MESSAGE} />}
     </ConfirmDialog>
   );
