@@ -1,4 +1,4 @@
-import { expectAccessibleScreen } from './support/accessibility';
+import { expectAccessibleScreen, forEachDisplayMode } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { createSampleRecord } from '../dev/scenarios/sampleData';
 import watchFixture from '../test/fixtures/health-records.json';
@@ -120,10 +120,28 @@ test('opens the editor on the day of a tapped bar', async ({ app, page }) => {
   await page.getByTestId('editor-save').click();
 
   await expect(app.getButton(/^Tuesday 1.8/)).toBeVisible();
+  await expect(app.getScreen()).not.toContainText('Last week');
+});
+
+test('offers to add a workout only on dates of the last five years', async ({ app, page }) => {
+  await app.launchApp();
+  await app.controls.addWorkouts(
+    ['2021-12-28', '2022-01-04'].map((date) => ({ start: `${date}T09:00:00+00:00` })),
+  );
+  await app.openTab('History');
+
+  await app.getButton(/^3 – 9 Jan 2022/).click();
+  await expect(app.getButton(/Add/)).toHaveText([/Add workout/, 'Fri', 'Sat', 'Sun']);
+  await app.getButton('Back').click();
+
+  await app.getButton(/^27 Dec.* 2 Jan 2022/).click();
+  await expect(page.getByTestId('week-total')).toHaveText('1.8');
+  await expect(app.getButton(/Add/)).toHaveCount(0);
+  await expect(app.getScreen()).not.toContainText('Tap a day');
 });
 
 test(
-  'collapses several notices into one row and never moves Add',
+  'collapses several notices below Add, and keeps the access banner in the viewport',
   { tag: '@accessibility' },
   async ({ app, page }) => {
     await app.launchApp('four-weeks');
@@ -136,14 +154,21 @@ test(
     ]);
     await expect(app.getButton('1 workout to check')).toBeVisible();
     await app.controls.setWeekBreak('2026-12-28', 'unwell');
-    await app.controls.setHealthAccess('denied');
 
     const toggle = page.getByTestId('home-notices-toggle');
-    await expect(app.getButton('Open settings')).toBeInViewport({ ratio: 1 });
     await expect(toggle).toContainText('2 things to look at');
     await expect(toggle).toBeInViewport();
     await expect(app.getButton('1 workout to check')).toBeHidden();
     expect(await addButton.boundingBox()).toEqual(initialBox);
+    await forEachDisplayMode(app, () => expect(addButton).toBeInViewport({ ratio: 1 }));
+
+    await app.controls.setHealthAccess('denied');
+    await expect(app.getButton('Open settings')).toBeInViewport({ ratio: 1 });
+    await expect(addButton).toBeInViewport({ ratio: 1 });
+    await expect(toggle).toBeInViewport();
+    await forEachDisplayMode(app, () =>
+      expect(app.getScreen().getByText('Briskweek is not allowed')).toBeInViewport({ ratio: 1 }),
+    );
 
     await toggle.click();
     await expect(app.getButton('1 workout to check')).toBeVisible();
@@ -181,11 +206,21 @@ test('moves to the new week at midnight', async ({ app }) => {
   await app.controls.addWorkouts(WEEK_OF_18_5);
   await app.expectHomeWeek('18.5', 'Active');
 
+  const renderedTexts = await app.getScreen().evaluateHandle((screen) => {
+    const texts = [];
+    const observer = new MutationObserver(() => texts.push(screen.textContent));
+    observer.observe(screen, { subtree: true, childList: true });
+    return texts;
+  });
+
   await app.controls.setCurrentTime('2027-01-10T23:59:58Z');
 
   await app.expectHomeWeek('0.0', 'Baseline');
+  // Only the current week has the hint, so no frame displayed the ended week as a past one.
+  for (const text of await renderedTexts.jsonValue()) expect(text).toContain('One more');
   await expect(app.getScreen()).toContainText('11 – 17 Jan');
   await expect(app.getScreen()).toContainText('Last week: 3 workouts, 200 minutes, 18.5 MET-hours');
+  await expect(app.getScreen().getByText('Last week')).toHaveCount(1);
 });
 
 test('keeps imported watch records through a repeated import and a restart', async ({ app }) => {

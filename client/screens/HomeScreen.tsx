@@ -4,6 +4,7 @@ import type { FlatList } from 'react-native';
 
 import { HomeNotices } from '@/components/home/HomeNotices';
 import { ConnectButton } from '@/components/import/ConnectButton';
+import { HealthAccessNotice } from '@/components/import/HealthAccessNotice';
 import { ImportStatusCard } from '@/components/import/ImportStatusCard';
 import { SnapshotBoundary } from '@/components/startup/SnapshotBoundary';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,18 +13,25 @@ import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { WeekView } from '@/components/week/WeekView';
 import { formatWeekRange } from '@/domain/calendar/dateFormats';
 import type { Workout } from '@/domain/workout/workout';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { useAppState, useCurrentWeek, useToday } from '@/store/selectors';
+
+/** The tallest phones display no more rows below the cards. */
+const INITIAL_ROW_COUNT = 2;
 
 export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   // A changed week renders in interruptible steps, so that an import never blocks input.
   const week = useDeferredValue(useCurrentWeek());
-  const today = useToday();
+  // Deferred with `week`, which a newer date would display as a past week.
+  const today = useDeferredValue(useToday());
+  // The first frame omits the notices, which await their queries, and the off-screen footer.
+  const hasPainted = useHasPainted();
   const isImportOn = useAppState((state) => state.snapshot?.settings.healthImport);
   const hasReadFailed = useAppState((state) => state.failure !== null);
   const listRef = useRef<FlatList<Workout>>(null);
   useScrollToTop(listRef);
-  // Connect can be below the viewport, and its results appear in and below the gauge.
+  // Connect can be below the viewport, and its results appear at the top.
   const scrollToTop = (): void => listRef.current?.scrollToOffset({ offset: 0, animated: false });
 
   return (
@@ -46,11 +54,14 @@ export function HomeScreen(): ReactNode {
       <SnapshotBoundary>
         <WeekView
           week={week}
+          today={today}
           testIdPrefix="home"
           listRef={listRef}
-          notices={<HomeNotices />}
+          initialRowCount={INITIAL_ROW_COUNT}
+          banner={isImportOn && <HealthAccessNotice />}
+          notices={hasPainted && <HomeNotices />}
           emptyAction={!isImportOn && <ConnectButton onImportEnabled={scrollToTop} />}
-          footer={isImportOn && <ImportStatusCard />}
+          footer={hasPainted && isImportOn && <ImportStatusCard />}
         />
       </SnapshotBoundary>
     </ScreenLayout>

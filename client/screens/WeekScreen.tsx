@@ -29,6 +29,7 @@ export function WeekScreen({ navigation, route }: RootScreenProps<'Week'>): Reac
       {week.status === 'ready' ? (
         <WeekView
           week={week.data}
+          today={today}
           testIdPrefix="week"
           notices={
             getWeekTense(weekStartDate, today) === 'future' && (

@@ -2,19 +2,16 @@ import type { ReactNode } from 'react';
 
 import { useBackupNotice } from '@/components/backup/useBackupNotice';
 import { useUnsavedWorkoutNotice } from '@/components/editor/useUnsavedWorkoutNotice';
-import { HealthAccessNotice } from '@/components/import/HealthAccessNotice';
 import { ImportProgress } from '@/components/import/ImportProgress';
 import { useImportNotice } from '@/components/import/useImportNotice';
 import { useQuestionsNotice } from '@/components/question/useQuestionsNotice';
 import { useCorruptionNotice } from '@/components/startup/useCorruptionNotice';
 import { useAfterBreakNotice } from '@/components/target/useAfterBreakNotice';
-import { useSettings } from '@/store/selectors';
 
 import { NoticeCard } from './NoticeCard';
 
 /** Render it below the gauge card, so that a notice that appears late never moves Add. */
 export function HomeNotices(): ReactNode {
-  const { healthImport } = useSettings();
   const notices = [
     useCorruptionNotice(),
     useUnsavedWorkoutNotice(),
@@ -25,7 +22,6 @@ export function HomeNotices(): ReactNode {
   ];
   return (
     <>
-      {healthImport && <HealthAccessNotice />}
       <ImportProgress />
       <NoticeCard notices={notices.filter((notice) => notice !== null)} />
     </>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { HomeNotice } from '@/components/home/types';
-import { getRecoveryReason, shouldOfferLowerTarget } from '@/domain/week/weekPlan';
+import { getEndedMedicalBreak, shouldOfferLowerTarget } from '@/domain/week/weekPlan';
 import { useCurrentWeek } from '@/store/selectors';
 
 const REASON_SENTENCES = {
@@ -13,7 +13,7 @@ const REASON_SENTENCES = {
 export function useAfterBreakNotice(): HomeNotice | null {
   const navigation = useNavigation();
   const week = useCurrentWeek();
-  const reason = getRecoveryReason(week);
+  const reason = getEndedMedicalBreak(week);
   if (!reason) return null;
   return {
     icon: 'stethoscope',

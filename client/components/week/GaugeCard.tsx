@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
@@ -18,11 +18,15 @@ import { NextWalkHint } from './NextWalkHint';
 import { TargetStatus } from './TargetStatus';
 import { WeekGauge } from './WeekGauge';
 
+/** In a shorter window, as with large text, the notes would push Add out of the viewport. */
+const MINIMUM_NOTES_FIRST_HEIGHT = 640;
+
 interface GaugeCardProps {
   week: PlannedWeek;
   tense: WeekTense;
   testIdPrefix: string;
-  onAdd: () => void;
+  /** Null for a week to which no workout can be added. */
+  onAdd: (() => void) | null;
 }
 
 function PlanLinks({ week, tense }: Pick<GaugeCardProps, 'week' | 'tense'>): ReactNode {
@@ -53,7 +57,8 @@ function PlanLinks({ week, tense }: Pick<GaugeCardProps, 'week' | 'tense'>): Rea
 }
 
 export function GaugeCard({ week, tense, testIdPrefix, onAdd }: GaugeCardProps): ReactNode {
-  const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  const isAddFirst = useIsLargeText() || height < MINIMUM_NOTES_FIRST_HEIGHT;
   const { targetMetH, breakReason } = week;
   const { totalMetH } = week.summary;
   const suggestsWalking = tense === 'current' && !breakReason;
@@ -93,8 +98,8 @@ export function GaugeCard({ week, tense, testIdPrefix, onAdd }: GaugeCardProps):
         showsNextWalk={suggestsWalking}
         testIdPrefix={testIdPrefix}
       />
-      {!isLargeText && notes}
-      {tense !== 'future' && (
+      {!isAddFirst && notes}
+      {onAdd && (
         <ActionButton
           testID={`${testIdPrefix}-add`}
           variant="accent"
@@ -103,7 +108,7 @@ export function GaugeCard({ week, tense, testIdPrefix, onAdd }: GaugeCardProps):
           onPress={onAdd}
         />
       )}
-      {isLargeText && notes}
+      {isAddFirst && notes}
       {(tense !== 'future' || breakReason) && <PlanLinks week={week} tense={tense} />}
     </SectionCard>
   );

@@ -10,9 +10,8 @@ import { SectionCard } from '@/components/ui/SectionCard';
 import { SPACING } from '@/constants/spacing';
 import { getWeekEndDate } from '@/domain/calendar/weeks';
 import { formatWeeklyTotal } from '@/domain/scoring/zones';
-import { getWeekTense, type PlannedWeek } from '@/domain/week/weekPlan';
+import { canAddWorkoutOnDate, getWeekTense, type PlannedWeek } from '@/domain/week/weekPlan';
 import type { Workout } from '@/domain/workout/workout';
-import { useToday } from '@/store/selectors';
 
 import { CardSegment } from './CardSegment';
 import { DayBars } from './DayBars';
@@ -22,8 +21,12 @@ import { WorkoutRow } from './WorkoutRow';
 
 interface WeekViewProps {
   week: PlannedWeek;
+  today: string;
   testIdPrefix: string;
   listRef?: Ref<FlatList<Workout>>;
+  initialRowCount?: number;
+  /** Displayed above the gauge card. */
+  banner?: ReactNode;
   /** Displayed below the gauge card. */
   notices?: ReactNode;
   /** A second action for the empty state. */
@@ -35,17 +38,23 @@ interface WeekViewProps {
 /** One week as a virtualized list. Render it in a `ScreenLayout` with `hasOwnScrollView`. */
 export function WeekView({
   week,
+  today,
   testIdPrefix,
   listRef,
+  initialRowCount,
+  banner,
   notices,
   emptyAction,
   footer,
 }: WeekViewProps): ReactNode {
   const navigation = useNavigation();
-  const today = useToday();
   const { weekStartDate } = week.summary;
   const tense = getWeekTense(weekStartDate, today);
+  const weekEndDate = getWeekEndDate(weekStartDate);
+  const canAdd = tense === 'current' || canAddWorkoutOnDate(weekEndDate, today);
   const isEmpty = week.workouts.length === 0;
+  // A week without workouts may not have been tracked, and the empty state has its own figures.
+  const showsPreviousTotal = !isEmpty && week.previousSummary.workoutCount > 0;
 
   function addWorkoutOnDate(date: string): void {
     navigation.navigate('WorkoutEditor', { prefill: { date } });
@@ -53,7 +62,7 @@ export function WeekView({
 
   function addWorkout(): void {
     if (tense === 'current') navigation.navigate('WorkoutEditor', {});
-    else addWorkoutOnDate(getWeekEndDate(weekStartDate));
+    else addWorkoutOnDate(weekEndDate);
   }
 
   function renderWorkout({ item, index }: ListRenderItemInfo<Workout>): ReactElement {
@@ -79,11 +88,18 @@ export function WeekView({
       ref={listRef}
       data={week.workouts}
       renderItem={renderWorkout}
+      initialNumToRender={initialRowCount}
       renderScrollComponent={renderScreenScrollView}
       contentContainerStyle={[SCREEN_CONTENT_STYLE, !isEmpty && styles.joinedCells]}
       ListHeaderComponent={
         <Column gap="md">
-          <GaugeCard week={week} tense={tense} testIdPrefix={testIdPrefix} onAdd={addWorkout} />
+          {banner}
+          <GaugeCard
+            week={week}
+            tense={tense}
+            testIdPrefix={testIdPrefix}
+            onAdd={canAdd ? addWorkout : null}
+          />
           {notices}
           {isEmpty && (
             <EmptyWeekCard week={week} tense={tense} onAdd={addWorkout}>
@@ -93,10 +109,12 @@ export function WeekView({
           <SectionCard
             title="Day by day"
             accessory={
-              <AppText variant="caption" color="textMuted">
-                {tense === 'current' ? 'Last week' : 'Week before'}{' '}
-                {formatWeeklyTotal(week.previousSummary.totalMetH, week.previousTargetMetH)}
-              </AppText>
+              showsPreviousTotal && (
+                <AppText variant="caption" color="textMuted">
+                  {tense === 'current' ? 'Last week' : 'Week before'}{' '}
+                  {formatWeeklyTotal(week.previousSummary.totalMetH, week.previousTargetMetH)}
+                </AppText>
+              )
             }
           >
             <DayBars days={week.days} today={today} onSelectDate={addWorkoutOnDate} />

@@ -1,10 +1,11 @@
 import { addCalendarWeeks, isDateInWeek } from '@/domain/calendar/weeks';
+import { getEarliestStartDate } from '@/domain/workout/workoutStartLimits';
 
 import { getBreakReason, type BreakReason, type WeekBreak } from './weekBreak';
 import { getWeekTarget, TARGET_RANGE_MET_H, type TargetChange } from './weeklyTarget';
 import type { WeekOverview } from './weekSummary';
 
-/** The target and the break of a week and of its neighbours. */
+/** The target and the break of a week and of the adjacent weeks. */
 export interface WeekPlan {
   targetMetH: number | null;
   previousTargetMetH: number | null;
@@ -24,6 +25,11 @@ export function getWeekTense(weekStartDate: string, today: string): WeekTense {
   return weekStartDate < today ? 'past' : 'future';
 }
 
+/** True when the editor accepts a manual start on `date`. */
+export function canAddWorkoutOnDate(date: string, today: string): boolean {
+  return date >= getEarliestStartDate(today) && date <= today;
+}
+
 export function getWeekPlan(
   weekStartDate: string,
   changes: readonly TargetChange[],
@@ -40,7 +46,7 @@ export function getWeekPlan(
 }
 
 /** Returns the previous week's reason when it is medical and this week is not a break itself. */
-export function getRecoveryReason(plan: WeekPlan): Exclude<BreakReason, 'away'> | null {
+export function getEndedMedicalBreak(plan: WeekPlan): Exclude<BreakReason, 'away'> | null {
   return plan.breakReason || plan.previousBreakReason === 'away' ? null : plan.previousBreakReason;
 }
 

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 
 import { weekBreakTable, weeklyTargetTable } from '@/db/schema';
 import { BREAK_REASONS } from '@/domain/week/weekBreak';
-import { getRecoveryReason, shouldOfferLowerTarget } from '@/domain/week/weekPlan';
+import { getEndedMedicalBreak, shouldOfferLowerTarget } from '@/domain/week/weekPlan';
 import { deleteAllData } from '@/usecases/lifecycle/deleteAllData';
 import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
 import { saveProfile } from '@/usecases/profile/saveProfile';
@@ -53,13 +53,13 @@ it.each([
   ['away', null, null],
   ['hospital', 'unwell', null],
 ])(
-  'gives a week after %s, itself marked %s, the recovery reason %s',
+  'gives a week after %s, itself marked %s, the ended medical break %s',
   async (previous, current, expected) => {
     const context = await createTestContext({ currentTime: CURRENT_TIME });
     await setWeekBreak(context, '2026-12-28', previous);
     await setWeekBreak(context, '2027-01-04', current);
 
-    expect(getRecoveryReason(await loadWeekOverview(context, '2027-01-04'))).toBe(expected);
+    expect(getEndedMedicalBreak(await loadWeekOverview(context, '2027-01-04'))).toBe(expected);
   },
 );
 
