@@ -62,9 +62,7 @@ export function CalculatorCard(): ReactNode {
           onStep: (direction) => setDayCountText(stepDayCountText(dayCountText, direction)),
         }}
       />
-      <CalculatorResults
-        routine={workout && dayCount.ok ? { ...workout, dayCount: dayCount.value } : null}
-      />
+      <CalculatorResults workout={workout} dayCount={dayCount.ok ? dayCount.value : null} />
       <LogWorkoutAction prefill={workout} />
     </SectionCard>
   );

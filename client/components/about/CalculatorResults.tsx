@@ -19,13 +19,24 @@ import {
 } from '@/domain/scoring/zones';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
+type RoutineWorkout = Omit<WeeklyRoutine, 'dayCount'>;
+
+/** Each is null while its field is empty or invalid. */
+interface CalculatorResultsProps {
+  workout: RoutineWorkout | null;
+  dayCount: number | null;
+}
+
+function formatWorkoutResult(workout: RoutineWorkout): string {
+  return `${formatMetHours(sumRoutineMetHours([{ ...workout, dayCount: 1 }]))} MET-hours`;
+}
+
 function RoutineResults({ routine }: { routine: WeeklyRoutine }): ReactNode {
   const { activityType, durationMin, dayCount } = routine;
   const totalMetH = sumRoutineMetHours([routine]);
   const zone = getWeeklyZone(totalMetH);
-  const workoutResult = `${formatMetHours(sumRoutineMetHours([{ ...routine, dayCount: 1 }]))} MET-hours`;
   useAnnouncement(
-    `${formatWeeklyTotal(totalMetH)} MET-hours a week, ${ZONE_LABELS[zone]}. ${workoutResult} each time.`,
+    `${formatWeeklyTotal(totalMetH)} MET-hours a week, ${ZONE_LABELS[zone]}. ${formatWorkoutResult(routine)} each time.`,
   );
   return (
     <>
@@ -41,21 +52,22 @@ function RoutineResults({ routine }: { routine: WeeklyRoutine }): ReactNode {
           MET-hours a week, <ZoneName zone={zone} />
         </AppText>
       </AppText>
-      <AppText testID="about-workout">
-        One workout earns <AppText variant="bodyStrong">{workoutResult}</AppText>.
-      </AppText>
     </>
   );
 }
 
-/** `routine` is null while a field is empty or invalid. */
-export function CalculatorResults({ routine }: { routine: WeeklyRoutine | null }): ReactNode {
+export function CalculatorResults({ workout, dayCount }: CalculatorResultsProps): ReactNode {
   return (
     <Column aria-live="polite" gap="none" style={styles.results}>
-      {routine ? (
-        <RoutineResults routine={routine} />
+      {workout && dayCount !== null ? (
+        <RoutineResults routine={{ ...workout, dayCount }} />
       ) : (
         <AppText color="textMuted">Enter the minutes and the days to see a total.</AppText>
+      )}
+      {workout && (
+        <AppText testID="about-workout">
+          One workout earns <AppText variant="bodyStrong">{formatWorkoutResult(workout)}</AppText>.
+        </AppText>
       )}
     </Column>
   );
