@@ -11,9 +11,9 @@ import {
 
 import { MIN_TARGET_SIZE } from '@/constants/spacing';
 
-import { registerTap } from './tapGuard';
+import { registerTap, registerTapStart } from './tapGuard';
 
-export interface TouchTargetProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchTargetProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'> {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   /** Set on a control that is meant to be tapped in quick succession, such as minus and plus. */
@@ -40,6 +40,7 @@ export function TouchTarget({
     <Pressable
       role={role}
       testID={isRepeatable ? 'repeatable-control' : undefined}
+      onPressIn={registerTapStart}
       onPress={(event) => {
         if (registerTap(event, isRepeatable)) onPress();
       }}

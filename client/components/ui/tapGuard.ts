@@ -1,5 +1,6 @@
 import type { GestureResponderEvent, NativeTouchEvent } from 'react-native';
 
+/** From the end of one tap to the start of the next, however long each is held. */
 export const DOUBLE_TAP_INTERVAL_MS = 500;
 /** In points. Less than the distance between the centres of two adjacent touch targets. */
 export const DOUBLE_TAP_RADIUS = 30;
@@ -7,7 +8,7 @@ export const DOUBLE_TAP_RADIUS = 30;
 interface Tap {
   x: number;
   y: number;
-  timeMs: number;
+  endTimeMs: number;
   isRepeatable: boolean;
 }
 
@@ -16,20 +17,30 @@ type TapEventData = Partial<NativeTouchEvent & Record<'screenX' | 'screenY' | 'd
 
 /** Module state, because the second tap can land on another screen, a dialog or a message. */
 let previousTap: Tap | null = null;
+/** Null for a browser's click that no press event preceded. */
+let tapStartTimeMs: number | null = null;
+
+/** The event's own time is unaffected by the render that the first tap causes. */
+function getEventTimeMs(event: GestureResponderEvent): number {
+  const { timestamp }: TapEventData = event.nativeEvent;
+  return timestamp ?? event.timeStamp;
+}
 
 /** Returns null for an activation by a keyboard or a screen reader, which has no position. */
 function readTap(event: GestureResponderEvent | undefined, isRepeatable: boolean): Tap | null {
-  const { pageX, pageY, screenX, screenY, detail, timestamp }: TapEventData =
-    event?.nativeEvent ?? {};
+  const { pageX, pageY, screenX, screenY, detail }: TapEventData = event?.nativeEvent ?? {};
   if (!event || pageX === undefined || pageY === undefined || detail === 0) return null;
   return {
     // On iOS, page coordinates are relative to the sheet that contains the control.
     x: screenX ?? pageX,
     y: screenY ?? pageY,
-    // The event's own time is unaffected by the render that the first tap causes.
-    timeMs: timestamp ?? event.timeStamp,
+    endTimeMs: getEventTimeMs(event),
     isRepeatable,
   };
+}
+
+export function registerTapStart(event: GestureResponderEvent): void {
+  tapStartTimeMs = getEventTimeMs(event);
 }
 
 /**
@@ -43,11 +54,13 @@ export function registerTap(
   const firstTap = previousTap;
   const tap = readTap(event, isRepeatable);
   if (!tap) return true;
+  const startTimeMs = tapStartTimeMs ?? tap.endTimeMs;
+  tapStartTimeMs = null;
   previousTap = tap;
   return (
     !firstTap ||
     (firstTap.isRepeatable && tap.isRepeatable) ||
-    tap.timeMs - firstTap.timeMs > DOUBLE_TAP_INTERVAL_MS ||
+    startTimeMs - firstTap.endTimeMs > DOUBLE_TAP_INTERVAL_MS ||
     Math.hypot(tap.x - firstTap.x, tap.y - firstTap.y) > DOUBLE_TAP_RADIUS
   );
 }

@@ -19,8 +19,10 @@ function createTouchEvent(name, delayMs, y) {
   return { nativeEvent: { ...position, timestamp } };
 }
 
-function tapButton(name, delayMs, y = 800) {
-  fireEvent.press(screen.getByRole('button', { name }), createTouchEvent(name, delayMs, y));
+function tapButton(name, delayMs, y = 800, durationMs = 80) {
+  const button = screen.getByRole('button', { name });
+  fireEvent(button, 'pressIn', createTouchEvent(name, delayMs, y));
+  fireEvent.press(button, createTouchEvent(name, durationMs, y));
 }
 
 beforeEach(() => {
@@ -50,6 +52,12 @@ it.each([
     expect(onPress.mock.calls.flat()).toEqual(expected);
   },
 );
+
+it('ignores a second tap that starts within the interval and ends after it', () => {
+  tapButton('Save', 0);
+  tapButton('Undo', 300, 800, 350);
+  expect(onPress.mock.calls.flat()).toEqual(['Save']);
+});
 
 it('ignores a button that the keyboard moves under the second tap on a field', () => {
   fireEvent(screen.getByLabelText('Name'), 'touchEnd', createTouchEvent('Name', 0, 800));
