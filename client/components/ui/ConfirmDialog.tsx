@@ -11,6 +11,7 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isConfirmDisabled?: boolean;
+  hasTextField?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
   /** Displayed between the message and the buttons. */
@@ -25,12 +26,13 @@ export function ConfirmDialog({
   cancelLabel = 'Cancel',
   isDestructive,
   isConfirmDisabled,
+  hasTextField,
   onConfirm,
   onCancel,
   children,
 }: ConfirmDialogProps): ReactNode {
   return (
-    <DialogFrame title={title} onDismiss={onCancel}>
+    <DialogFrame title={title} hasTextField={hasTextField} onDismiss={onCancel}>
       {message !== undefined && <AppText>{message}</AppText>}
       {children}
       <ActionButton

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BUTTON_HEIGHT, SPACING } from '@/constants/spacing';
@@ -12,9 +12,19 @@ import { SectionCard } from './SectionCard';
 
 interface DialogFrameProps {
   title: string;
+  /** Keeps the focused field and the button below it above the keyboard. */
+  hasTextField?: boolean;
   /** Called for the Android back button, the Escape key and VoiceOver's escape gesture. */
   onDismiss: () => void;
   children: ReactNode;
+}
+
+function DialogFormScrollView(scrollProps: ScrollViewProps): ReactNode {
+  return (
+    <KeyboardScope>
+      <FormScrollView footerHeight={BUTTON_HEIGHT + SPACING.md} {...scrollProps} />
+    </KeyboardScope>
+  );
 }
 
 /**
@@ -22,13 +32,19 @@ interface DialogFrameProps {
  * view controller. It has no animation, because UIKit ignores a dismissal of that screen while the
  * dialog's own transition is running.
  */
-export function DialogFrame({ title, onDismiss, children }: DialogFrameProps): ReactNode {
+export function DialogFrame({
+  title,
+  hasTextField,
+  onDismiss,
+  children,
+}: DialogFrameProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const insetStyle = {
     paddingTop: insets.top + SPACING.lg,
     paddingBottom: insets.bottom + SPACING.lg,
   };
+  const ScrollComponent = hasTextField ? DialogFormScrollView : ScrollView;
   return (
     <Modal
       transparent
@@ -37,21 +53,19 @@ export function DialogFrame({ title, onDismiss, children }: DialogFrameProps): R
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <KeyboardScope>
-        <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
-          <FormScrollView
-            footerHeight={BUTTON_HEIGHT + SPACING.md}
-            contentContainerStyle={[styles.content, insetStyle]}
-          >
-            <SectionCard gap="md" style={styles.card} onAccessibilityEscape={onDismiss}>
-              <AppText variant="heading" headingLevel={2}>
-                {title}
-              </AppText>
-              {children}
-            </SectionCard>
-          </FormScrollView>
-        </View>
-      </KeyboardScope>
+      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+        <ScrollComponent
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, insetStyle]}
+        >
+          <SectionCard gap="md" style={styles.card} onAccessibilityEscape={onDismiss}>
+            <AppText variant="heading" headingLevel={2}>
+              {title}
+            </AppText>
+            {children}
+          </SectionCard>
+        </ScrollComponent>
+      </View>
     </Modal>
   );
 }

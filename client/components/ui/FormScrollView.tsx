@@ -1,4 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
+import { Platform } from 'react-native';
 import {
   KeyboardAwareScrollView,
   useKeyboardState,
@@ -38,6 +39,8 @@ export function FormScrollView({
     <FeedbackHeightContext value={setFeedbackHeight}>
       <KeyboardAwareScrollView
         ref={ref as Ref<KeyboardAwareScrollViewRef>}
+        // With 'insets', Android ignores a drag on content that is shorter than the scroll view.
+        mode={Platform.OS === 'android' ? 'layout' : 'insets'}
         keyboardShouldPersistTaps="handled"
         // Scrolling back would move the controls while the user reaches for one.
         disableScrollOnKeyboardHide

@@ -5,13 +5,14 @@ import {
   KeyboardController,
   KeyboardProvider,
   useKeyboardController,
+  useReanimatedKeyboardAnimation,
 } from 'react-native-keyboard-controller';
 
 const HasProviderContext = createContext(false);
 
 /**
  * On iOS, each enabled provider replaces and restores the delegate of every focused input, so only
- * the focused screen's may be enabled. Android deactivates the provider of a covered screen itself.
+ * the focused screen's may be enabled.
  */
 function ProviderActivation(): null {
   const navigation = useContext(NavigationContext);
@@ -30,6 +31,24 @@ function ProviderActivation(): null {
 }
 
 /**
+ * Android detaches the provider of a covered screen, which can precede the end of the keyboard's
+ * closing. The provider then keeps that height, and the footer would stay raised on return.
+ */
+function KeyboardHeightReset(): null {
+  const navigation = useContext(NavigationContext);
+  const { height, progress } = useReanimatedKeyboardAnimation();
+  useEffect(
+    () =>
+      navigation?.addListener('focus', () => {
+        height.set(0);
+        progress.set(0);
+      }),
+    [navigation, height, progress],
+  );
+  return null;
+}
+
+/**
  * Mounts the keyboard provider for one screen or dialog; at the root it would load Reanimated at
  * launch. A dialog reuses its screen's provider: on Android, a second one would replace the dismiss
  * listener that resumes the first.
@@ -40,6 +59,7 @@ export function KeyboardScope({ children }: { children: ReactNode }): ReactNode 
     // Preloading focuses a hidden input, which would take the focus from a visible one.
     <KeyboardProvider preload={false}>
       {Platform.OS === 'ios' && <ProviderActivation />}
+      {Platform.OS === 'android' && <KeyboardHeightReset />}
       <HasProviderContext value>{children}</HasProviderContext>
     </KeyboardProvider>
   );

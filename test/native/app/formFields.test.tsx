@@ -5,6 +5,7 @@ import {
   KeyboardController,
   useKeyboardController,
   useKeyboardState,
+  useReanimatedKeyboardAnimation,
 } from 'react-native-keyboard-controller';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -47,6 +48,23 @@ function renderScreen(element) {
     instance.setSelection = setSelection;
 }
 
+function renderCoveredForm() {
+  const listeners = {};
+  const navigation = {
+    isFocused: jest.fn(() => false),
+    addListener(type, listener) {
+      listeners[type] = listener;
+      return jest.fn();
+    },
+  };
+  renderScreen(
+    <NavigationContext value={navigation}>
+      <TestForm />
+    </NavigationContext>,
+  );
+  return { listeners, navigation };
+}
+
 const getInput = () => screen.getByLabelText('Weight');
 const getScrollView = () => screen.UNSAFE_getByType(ScrollView);
 
@@ -86,36 +104,40 @@ it('leaves no bottom inset between the footer and the keyboard', () => {
   expect(getScrollView().props.extraKeyboardSpace).toBe(-INSETS.bottom);
 });
 
+it('adds the keyboard height to the content on Android, and to the insets on iOS', () => {
+  renderScreen(<TestForm />);
+  expect(getScrollView().props.mode).toBe(isAndroid ? 'layout' : 'insets');
+});
+
 it.each([
-  { Layout: ScreenLayout, hasDialog: false, expectedCount: 0 },
-  { Layout: ScreenLayout, hasDialog: true, expectedCount: 1 },
-  { Layout: FormLayout, hasDialog: true, expectedCount: 1 },
+  { Layout: ScreenLayout, hasTextField: false, expectedCount: 0 },
+  { Layout: ScreenLayout, hasTextField: true, expectedCount: 1 },
+  { Layout: FormLayout, hasTextField: true, expectedCount: 1 },
 ])(
-  'mounts $expectedCount keyboard providers in $Layout.name (dialog: $hasDialog)',
-  ({ Layout, hasDialog, expectedCount }) => {
+  'mounts $expectedCount keyboard providers for a dialog in $Layout.name (hasTextField: $hasTextField)',
+  ({ Layout, hasTextField, expectedCount }) => {
     renderScreen(
       <Layout hidesSnackbar header={null}>
-        {hasDialog && <DialogFrame title="Question" onDismiss={jest.fn()} />}
+        <DialogFrame title="Question" hasTextField={hasTextField} onDismiss={jest.fn()} />
       </Layout>,
     );
     expect(screen.UNSAFE_queryAllByType('KeyboardProvider')).toHaveLength(expectedCount);
   },
 );
 
-it("disables a covered screen's provider after the keyboard has closed, on iOS only", async () => {
-  const listeners = {};
-  const navigation = {
-    isFocused: jest.fn(() => false),
-    addListener(type, listener) {
-      listeners[type] = listener;
-      return jest.fn();
-    },
-  };
-  renderScreen(
-    <NavigationContext value={navigation}>
-      <TestForm />
-    </NavigationContext>,
+it('resets the keyboard height when the screen is focused again, on Android only', () => {
+  const { listeners } = renderCoveredForm();
+  const { height, progress } = useReanimatedKeyboardAnimation.getMockImplementation()();
+
+  listeners.focus();
+
+  expect([...height.set.mock.calls, ...progress.set.mock.calls]).toEqual(
+    isAndroid ? [[0], [0]] : [],
   );
+});
+
+it("disables a covered screen's provider after the keyboard has closed, on iOS only", async () => {
+  const { listeners, navigation } = renderCoveredForm();
   const { setEnabled } = useKeyboardController.getMockImplementation()();
 
   listeners.blur?.();
