@@ -31,22 +31,23 @@ export function TargetSlider({ name, label, unit }: TargetSliderProps): ReactNod
   const range = PROTOCOL_TARGET_RANGES[name];
   const storedValue = useSettings()[name];
   // Displayed at once, so that a tap made before the previous commit is not lost.
-  const [enteredValue, setEnteredValue] = useState<number | null>(null);
-  const value = enteredValue ?? storedValue;
+  const [pendingValue, setPendingValue] = useState<number | null>(null);
+  if (pendingValue === storedValue) setPendingValue(null);
+  const value = pendingValue ?? storedValue;
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const isSlidingRef = useRef(false);
   const valueText = formatCount(value, unit);
   const sliderLabel = `Weekly target in ${unit}s`;
-  useAnnouncement(enteredValue === null ? null : valueText);
+  useAnnouncement(pendingValue === null ? null : valueText);
 
   const saveTarget = useReportedAction('updateSettings', async (requestedValue: number) => {
     const target = clampToRange(Math.round(requestedValue), range);
-    setEnteredValue(target);
+    setPendingValue(target);
     setDraggedValue(null);
     try {
       await updateSettings(context, { [name]: target });
     } catch (error) {
-      setEnteredValue(null);
+      setPendingValue(null);
       throw error;
     }
   });
