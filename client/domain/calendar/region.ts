@@ -1,7 +1,5 @@
 /** Language, optional script, region. Hermes has no `Intl.Locale`. */
 const REGION_SUBTAG = /^[a-z]{2,3}(?:[-_][a-z]{4})?[-_]([a-z]{2})(?![a-z])/i;
-/** iOS adds this keyword when the region setting differs from the language's own region. */
-const REGION_OVERRIDE = /[-@;]rg[-=]([a-z]{2})/i;
 
 /** The territories whose `firstDay` is not Monday in Unicode CLDR 48. 0 is Sunday. */
 const WEEK_START_REGIONS = [
@@ -19,9 +17,10 @@ const MONDAY = 1;
 export type Region = string | undefined;
 
 export function getLocaleRegion(locale: string): Region {
-  return (REGION_OVERRIDE.exec(locale) ?? REGION_SUBTAG.exec(locale))?.[1]?.toUpperCase();
+  return REGION_SUBTAG.exec(locale)?.[1]?.toUpperCase();
 }
 
+/** On iOS, Hermes drops a region override: "en_US@rg=gbzzzz" gives "US". */
 export function getDeviceRegion(): Region {
   return getLocaleRegion(new Intl.DateTimeFormat().resolvedOptions().locale);
 }

@@ -11,7 +11,7 @@ export const DURATION_STEP_LABELS = {
 };
 
 /** Returns the duration after one press of minus or plus. */
-export function stepDurationMinutes(durationMin: number, direction: -1 | 1): number {
+function stepDurationMinutes(durationMin: number, direction: -1 | 1): number {
   // The minimum counts as 0, so that plus leads from 1 back to a multiple of the step.
   const baseMin = durationMin === DURATION_RANGE_MINUTES.min ? 0 : durationMin;
   return clampToRange(baseMin + direction * DURATION_STEP_MINUTES, DURATION_RANGE_MINUTES);

@@ -23,8 +23,6 @@ it.each([
   ['fr-CA', 'lb', 0],
   ['ar-EG-u-nu-arab', 'kg', 6],
   ['zh-Hant-TW', 'kg', 0],
-  ['en-US-u-rg-dezzzz', 'kg', 1],
-  ['en_GB@rg=uszzzz', 'lb', 0],
   ['zh-Hans', 'kg', 1],
 ])('the locale %s defaults to %s and week start %d', (locale, weightUnit, weekStart) => {
   const region = getLocaleRegion(locale);
