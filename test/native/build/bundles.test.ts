@@ -69,6 +69,11 @@ describe.each([
     expect(findModules(/@expo\/vector-icons/)).toEqual([]);
   });
 
+  it("contains Drizzle's SQLite tables and not its PostgreSQL tables", () => {
+    expect(findModules(/drizzle-orm\/sqlite-core\/table/)).toHaveLength(1);
+    expect(findModules(/drizzle-orm\/pg-core\/table/)).toEqual([]);
+  });
+
   it('keeps its assets within the budget', () => {
     const sizes = bundles[platform].assetPaths.map((path) => statSync(path).size);
     expect(sizes.reduce((total, size) => total + size)).toBeLessThanOrEqual(ASSET_BUDGET_BYTES);
