@@ -6,7 +6,6 @@ import {
   createEditForm,
   DEFAULT_CHOICES,
   getFormChanges,
-  getFormDate,
   TEXT_FIELDS,
   type WorkoutForm,
 } from './workoutForm';
@@ -36,14 +35,9 @@ export interface DraftRequest {
   isAboveEditor?: boolean;
 }
 
-/**
- * Returns the JSON of a draft row. An edit stores only its changed fields. A new workout stores its
- * displayed date, which a later change of time zone must not move.
- */
+/** Returns the JSON of a draft row. An edit stores only its changed fields. */
 export function createDraftContent({ originalWorkout, form }: WorkoutEntry): Partial<WorkoutForm> {
-  return originalWorkout
-    ? getFormChanges(form, createEditForm(originalWorkout))
-    : { ...form, date: getFormDate(form) };
+  return originalWorkout ? getFormChanges(form, createEditForm(originalWorkout)) : form;
 }
 
 /** False for JSON that this version of the form cannot display. */

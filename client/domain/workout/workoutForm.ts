@@ -1,3 +1,4 @@
+import { formatDeviceStart } from '@/domain/calendar/dates';
 import { stepDurationText } from '@/domain/input/durationStep';
 import { formatDurationText } from '@/domain/input/durationText';
 import { parseDuration } from '@/domain/input/inputParsers';
@@ -69,7 +70,7 @@ export function createNewForm(
         DEFAULT_DURATION_MINUTES,
     ),
     isDurationSet: prefill.durationMin !== undefined,
-    enteredAt: now.toISOString(),
+    enteredAt: formatDeviceStart(now),
     date: prefill.date ?? null,
     start: prefill.start ?? null,
     energy: '',

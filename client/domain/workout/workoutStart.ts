@@ -1,13 +1,16 @@
 import {
   addCalendarDays,
   formatDeviceStart,
+  formatStartAtOffset,
   getDeviceDate,
   getLocalDate,
+  getOffsetMinutes,
   isFutureStart,
   MS_PER_MINUTE,
   parseDeviceTime,
 } from '@/domain/calendar/dates';
 import { getOverlapMs, type TimeInterval } from '@/domain/calendar/timeInterval';
+import { getDeviceOffsetMinutes } from '@/domain/calendar/timeZone';
 import { DAYS_PER_WEEK } from '@/domain/calendar/weeks';
 
 import { getWorkoutInterval, isOverlapping } from './overlap';
@@ -22,7 +25,7 @@ export interface DaySelection {
 
 /** The user's choices so far. Without any, the workout ends at `enteredAt`. */
 export interface StartChoice {
-  /** UTC ISO timestamp at which the entry began. The start does not move with the clock after it. */
+  /** When the entry began, with the UTC offset of that time. Neither the clock nor travel moves it. */
   enteredAt: string;
   /** A calendar date, within which the time is automatic. */
   date: string | null;
@@ -32,8 +35,12 @@ export interface StartChoice {
   otherDays: DaySelection | null;
 }
 
+type TimedWorkout = Pick<Workout, 'source' | 'start' | 'durationMin'>;
+
 /** The length of "2027-01-04T18:10". */
 const WALL_CLOCK_LENGTH = 16;
+/** The length of "+01:00". */
+const OFFSET_LENGTH = 6;
 
 /** Returns the latest whole minute at which a workout can start and still end by `endMs`. */
 function subtractDuration(endMs: number, durationMin: number): number {
@@ -44,43 +51,60 @@ function isIntersecting(left: TimeInterval, right: TimeInterval): boolean {
   return getOverlapMs(left, right) > 0;
 }
 
-function getDefaultDate({ enteredAt }: StartChoice, durationMin: number): string {
-  return getDeviceDate(new Date(subtractDuration(Date.parse(enteredAt), durationMin)));
+/** Returns the UTC offset of `timestamp` in minutes if the device's zone has another at that time. */
+function getForeignOffset(timestamp: string): number | null {
+  const offsetMinutes = getOffsetMinutes(timestamp);
+  return offsetMinutes === getDeviceOffsetMinutes(new Date(timestamp)) ? null : offsetMinutes;
+}
+
+/** Returns the start of a workout that ends at `enteredAt`, in the time zone of the entry. */
+function getDefaultStart({ enteredAt }: StartChoice, durationMin: number): string {
+  const startMs = subtractDuration(Date.parse(enteredAt), durationMin);
+  const offsetMinutes = getForeignOffset(enteredAt) ?? getDeviceOffsetMinutes(new Date(startMs));
+  return formatStartAtOffset(startMs, offsetMinutes);
 }
 
 /** Returns the calendar date of the start, ignoring `otherDays`. Other workouts never change it. */
 export function resolveStartDate(choice: StartChoice, durationMin: number): string {
-  if (choice.start !== null) return getLocalDate(choice.start);
-  return choice.date ?? getDefaultDate(choice, durationMin);
-}
-
-/** Returns `enteredAt` on the date of the entry, `now` on today's date, and otherwise noon. */
-function getAutomaticEnd(choice: StartChoice, date: string, durationMin: number, now: Date): Date {
-  const entryTime = new Date(Math.min(Date.parse(choice.enteredAt), now.getTime()));
-  if ([getDeviceDate(entryTime), getDefaultDate(choice, durationMin)].includes(date)) {
-    return entryTime;
-  }
-  return date === getDeviceDate(now) ? now : parseDeviceTime(`${date}T12:00`);
+  return getLocalDate(choice.start ?? choice.date ?? getDefaultStart(choice, durationMin));
 }
 
 /**
- * Returns the chosen start, or else an automatic one, moved earlier within its date until it does
- * not overlap the manual workouts in `otherWorkouts`.
+ * Returns the chosen start, or else an automatic one. That ends at `enteredAt` on the date of the
+ * entry, at `now` on today's date, and otherwise at noon.
  */
 export function resolveStart(
   choice: StartChoice,
   durationMin: number,
-  otherWorkouts: readonly Pick<Workout, 'source' | 'start' | 'durationMin'>[],
+  otherWorkouts: readonly TimedWorkout[],
   now: Date,
 ): string {
   if (choice.start !== null) return choice.start;
-  const date = resolveStartDate(choice, durationMin);
-  const endMs = getAutomaticEnd(choice, date, durationMin, now).getTime();
+  const defaultStart = getDefaultStart(choice, durationMin);
+  const defaultDate = getLocalDate(defaultStart);
+  const date = choice.date ?? defaultDate;
+  if (date === defaultDate && getForeignOffset(choice.enteredAt) !== null) return defaultStart;
+
+  const entryTime = new Date(Math.min(Date.parse(choice.enteredAt), now.getTime()));
+  const isEntryDate = date === defaultDate || date === getDeviceDate(entryTime);
+  if (!isEntryDate && date !== getDeviceDate(now)) {
+    return findFreeStart(date, parseDeviceTime(`${date}T12:00`), durationMin, otherWorkouts);
+  }
+  // An import that has just ended may be the same workout, so its overlap must be reported.
+  const manualWorkouts = otherWorkouts.filter(({ source }) => source === 'manual');
+  return findFreeStart(date, isEntryDate ? entryTime : now, durationMin, manualWorkouts);
+}
+
+/** Returns the latest start on `date` that ends by `endTime` and, if possible, avoids `workouts`. */
+function findFreeStart(
+  date: string,
+  endTime: Date,
+  durationMin: number,
+  workouts: readonly TimedWorkout[],
+): string {
   const earliestMs = parseDeviceTime(`${date}T00:00`).getTime();
-  const latestMs = Math.max(earliestMs, subtractDuration(endMs, durationMin));
-  const occupiedIntervals = otherWorkouts
-    .filter(({ source }) => source === 'manual')
-    .map(getWorkoutInterval);
+  const latestMs = Math.max(earliestMs, subtractDuration(endTime.getTime(), durationMin));
+  const occupiedIntervals = workouts.map(getWorkoutInterval);
   const candidates = occupiedIntervals
     .map(({ startMs }) => subtractDuration(startMs, durationMin))
     .concat(latestMs, earliestMs)
@@ -101,10 +125,18 @@ export function getWallClockTime(start: string): Date {
   return parseDeviceTime(start.slice(0, WALL_CLOCK_LENGTH));
 }
 
-/** Returns `time` as a start. The clock reading of `originalStart` keeps its offset and seconds. */
+/**
+ * Returns the clock reading of `time` as a start. On the date of `originalStart` it keeps the time
+ * zone in which that workout happened, and an unchanged reading also keeps its seconds.
+ */
 export function createExactStart(time: Date, originalStart: string | null): string {
   const start = formatDeviceStart(new Date(subtractDuration(time.getTime(), 0)));
-  return originalStart?.startsWith(start.slice(0, WALL_CLOCK_LENGTH)) ? originalStart : start;
+  if (!originalStart?.startsWith(getLocalDate(start))) return start;
+  const wallClockTime = start.slice(0, WALL_CLOCK_LENGTH);
+  if (originalStart.startsWith(wallClockTime)) return originalStart;
+  return getForeignOffset(originalStart) === null
+    ? start
+    : `${wallClockTime}:00${originalStart.slice(-OFFSET_LENGTH)}`;
 }
 
 /**

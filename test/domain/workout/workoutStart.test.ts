@@ -55,6 +55,32 @@ describe('workout start', () => {
     expect(resolveStart(NO_CHOICE, 30, workouts, NOW)).toBe(createWalk(expectedTime).start);
   });
 
+  it('avoids an import on an earlier day, where the automatic time is arbitrary', () => {
+    const now = new Date('2027-01-09T18:40:00Z');
+    const choice = { ...NO_CHOICE, enteredAt: now.toISOString(), date: '2027-01-07' };
+    expect(resolveStart(choice, 30, [createWalk('11:20', 'health')], now)).toBe(
+      createWalk('10:50').start,
+    );
+  });
+
+  it.each([
+    ['2027-01-03T20:00:00-08:00', '2027-01-03T19:30:00-08:00'],
+    ['2027-01-04T07:00:00+09:00', '2027-01-04T06:30:00+09:00'],
+    ['2026-03-29T02:10:00+01:00', '2026-03-29T00:40:00+00:00'],
+    ['2026-10-25T01:10:00+00:00', '2026-10-25T01:40:00+01:00'],
+  ])('after a change of UTC offset, an entry made at %s starts at %s', (enteredAt, expectedStart) => {
+    const choice = { ...NO_CHOICE, enteredAt };
+    expect(resolveStart(choice, 30, [], NOW)).toBe(expectedStart);
+    expect(resolveStartDate(choice, 30)).toBe(getLocalDate(expectedStart));
+  });
+
+  it.each([
+    ['2027-01-04T09:00:17+09:00', '2027-01-04T09:15:00Z', '2027-01-04T09:15:00+09:00'],
+    ['2026-03-29T00:30:00+00:00', '2026-03-29T08:15:00Z', '2026-03-29T09:15:00+01:00'],
+  ])('corrects the time of %s within its own time zone', (originalStart, time, expectedStart) => {
+    expect(createExactStart(new Date(time), originalStart)).toBe(expectedStart);
+  });
+
   it('stays within the day when no interval is free', () => {
     const start = resolveStart(NO_CHOICE, 30, [createWalk('00:20')], new Date('2027-01-07T00:50Z'));
     expect(start).toBe('2027-01-07T00:00:00+00:00');

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { listDrafts, upsertDraft } from '@/db/draftRepository';
 import { upsertWorkout } from '@/db/workoutRepository';
@@ -87,15 +87,50 @@ describe('drafts', () => {
   it('restores invalid text until midnight, then only on request', async () => {
     const context = await createTestContext({ currentTime: '2027-01-07T23:59:00Z' });
     await saveDraft(context, await createSaveRequest(context, { duration: '1.30' }));
-    const draft = {
-      id: 1,
-      form: { duration: '1.30', date: '2027-01-07', enteredAt: '2027-01-07T23:59:00.000Z' },
-    };
+    const draft = { id: 1, form: { duration: '1.30', enteredAt: '2027-01-07T23:59:00+00:00' } };
     expect(await loadSelection(context)).toMatchObject({ draftId: 1, draft });
 
     context.services.clock.currentTime = '2027-01-08T00:00:00Z';
     expect(await loadSelection(context)).toMatchObject({ draftId: 2, draft });
     expect(await loadSelection(context, { draftId: 1 })).toMatchObject({ draftId: 1, draft });
+  });
+
+  async function saveStoredDraft(context) {
+    const { draft } = await loadSelection(context, { draftId: 1 });
+    const request = await createSaveRequest(context, draft.form, { draftId: 1 });
+    return (await saveWorkout(context, request)).plan.workout;
+  }
+
+  it('keeps its day and time after travel', async () => {
+    const context = await createTestContext({ currentTime: '2027-01-04T04:00:00Z' });
+    vi.stubEnv('TZ', 'America/Los_Angeles');
+    await saveDraft(context, await createSaveRequest(context, { duration: '45' }));
+    vi.stubEnv('TZ', 'Europe/London');
+    context.services.clock.currentTime = DEFAULT_TIME;
+    expect((await saveStoredDraft(context)).start).toBe('2027-01-03T19:15:00-08:00');
+  });
+
+  it('saves a draft of format version 1 at the time of its last change', async () => {
+    const context = await createTestContext();
+    const form = {
+      activityType: 'cycling',
+      duration: '1h',
+      isDurationSet: true,
+      date: null,
+      start: null,
+      energy: '350',
+      energyKind: 'active',
+      avgHr: '',
+      peakHr: '',
+      metOverride: '',
+    };
+    await context.storage.write((orm) =>
+      upsertDraft(orm, { id: 1, form, savedAt: '2027-01-03T20:00:00.000Z' }),
+    );
+    expect(await saveStoredDraft(context)).toMatchObject({
+      start: '2027-01-03T19:00:00+00:00',
+      metHours: 6,
+    });
   });
 
   it('leaves the draft of an open editor to that editor', async () => {
