@@ -58,6 +58,21 @@ test('saves from a second editor and returns to the entry of the first', async (
   await app.expectHomeWeek('9.5', 'Active');
 });
 
+test('saves above a changed profile and keeps its changes', async ({ app, editor, page }) => {
+  await app.openTab('Settings');
+  await app.getButton('Edit profile').click();
+  await app.getField('Weight').fill('66');
+  await app.controls.addHealthRecords([SWIM_RECORD]);
+  await tapNotification(page);
+  await app.getButton('Log again').click();
+  await editor.saveWorkout();
+  await expect(page.getByTestId('week-total')).toHaveText('6.0');
+
+  await app.getButton('Back').click();
+  await app.getButton('Back').click();
+  await expect(app.getField('Weight')).toHaveValue('66');
+});
+
 test('refuses to save an import that was deleted during its edit', async ({
   app,
   editor,

@@ -7,6 +7,16 @@ import {
 import { isDateInWeek } from '@/domain/calendar/weeks';
 import type { RootParams } from '@/navigation/routes';
 
+/** The screens that hold no input. A notification can open a workout above any other screen too. */
+const READ_ONLY_ROUTES: readonly (keyof RootParams)[] = [
+  'Week',
+  'WorkoutDetail',
+  'WorkoutQuestions',
+  'Calculation',
+  'About',
+  'ActivityTable',
+];
+
 /** Returns the action that leads from the editor to the total of a new workout's week. */
 export function getActionAfterAdd(
   { routes }: StackNavigationState<RootParams>,
@@ -20,7 +30,10 @@ export function getActionAfterAdd(
   const callerName = callerRoutes.at(-1)?.name;
   // The user continues on these screens, where the snackbar gives the total.
   if (callerName === 'Tabs' || callerName === 'WorkoutQuestions') return StackActions.pop();
-  return callerName !== 'Week' && isDateInWeek(today, weekStartDate)
+  if (callerName === 'Week') return StackActions.popTo('Week', { weekStartDate });
+  const hasOpenForm = callerRoutes.slice(1).some(({ name }) => !READ_ONLY_ROUTES.includes(name));
+  if (hasOpenForm) return StackActions.replace('Week', { weekStartDate });
+  return isDateInWeek(today, weekStartDate)
     ? StackActions.popTo('Tabs', { screen: 'Home' })
     : StackActions.popTo('Week', { weekStartDate });
 }
