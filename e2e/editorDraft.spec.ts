@@ -14,12 +14,15 @@ test('restores a draft from today and can undo starting again', async ({ app, ed
   await expect(app.getScreen()).toContainText('Your unsaved workout is restored: Cycling · Today');
   await expect(editor.duration).toHaveValue('1:15');
 
+  await app.getButton('5 minutes more').click();
   await app.getButton('Start again').click();
   await expect(editor.result).toContainText('3.5 MET × 30 min');
   await app.getButton('Undo').click();
-  await expect(editor.duration).toHaveValue('1:15');
+  await expect(editor.duration).toHaveValue('80');
   await app.getButton('Start again').click();
   await app.getButton('Close').click();
+  await app.expectHomeWeek('0.0', 'Baseline');
+  await expect(app.getButton('Finish it')).toBeHidden();
   await editor.openNewWorkout();
   await expect(app.getScreen()).not.toContainText('unsaved');
 });

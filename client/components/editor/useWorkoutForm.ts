@@ -34,8 +34,8 @@ export interface WorkoutFormState {
 /** Holds the form, and writes each change to its draft row. */
 export function useWorkoutForm(setup: EditorSetup): WorkoutFormState {
   const { workoutId, originalWorkout, initialForm, draftSelection } = setup;
-  const { draft } = draftSelection;
   const context = useAppContext();
+  const [draft, setDraft] = useState(draftSelection.draft);
   const isRestored = draft?.id === draftSelection.draftId;
   const [status, setStatus] = useState<DraftStatus>(isRestored ? 'restored' : 'offered');
   const [form, setForm] = useState(isRestored ? draft.form : initialForm);
@@ -64,7 +64,7 @@ export function useWorkoutForm(setup: EditorSetup): WorkoutFormState {
 
   /** A draft that cannot be deleted loses nothing: it is offered again. */
   function deleteDraft(id: number): void {
-    discardDraft(context, id).catch((error: unknown) =>
+    discardDraft(context, id, { isSilent: true }).catch((error: unknown) =>
       context.services.diagnostics.recordEvent({
         operation: 'discardDraft',
         trigger: 'user',
@@ -95,6 +95,8 @@ export function useWorkoutForm(setup: EditorSetup): WorkoutFormState {
         setDraftId(draft.id);
         return setForm(draft.form);
       case 'reset':
+        // Undo also restores the changes made since the editor opened.
+        setDraft({ ...draft, form });
         setIsKept(false);
         return setForm(initialForm);
     }

@@ -41,8 +41,13 @@ export async function saveClosedEntry(context: AppContext, entry: WorkoutEntry):
   return draftId;
 }
 
-export function discardDraft({ storage }: AppContext, draftId: number): Promise<void> {
-  return storage.write((orm) => deleteDraftRow(orm, draftId));
+/** An editor sets `isSilent`: a keystroke can cause this write, and Home reads again on focus. */
+export function discardDraft(
+  { storage }: AppContext,
+  draftId: number,
+  { isSilent = false } = {},
+): Promise<void> {
+  return storage.write((orm) => deleteDraftRow(orm, draftId), { isSilent });
 }
 
 /** Reverts `discardDraft`. */
