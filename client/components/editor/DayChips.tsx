@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -33,7 +33,7 @@ interface DayChipsProps {
   onToggle: (date: string) => void;
 }
 
-export function DayChips({
+export const DayChips = memo(function DayChips({
   selection,
   today,
   activityType,
@@ -91,7 +91,7 @@ export function DayChips({
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { paddingTop: SPACING.xs },

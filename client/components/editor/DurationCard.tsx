@@ -50,12 +50,8 @@ export const DurationCard = memo(function DurationCard({
 }: DurationCardProps): ReactNode {
   const isNarrow = useIsNarrowWindow();
   const duration = parseDuration(text);
-
-  function applyStep(direction: -1 | 1): void {
+  const applyStep = (direction: -1 | 1): void =>
     updateForm((form) => stepDuration(form, direction));
-    // Invalid text stays unchanged, and its error gives the reason.
-    controller.setErrorVisible('duration', true);
-  }
 
   return (
     <SectionCard title="How long">
