@@ -27,14 +27,15 @@ test(
     );
     await expect(editor.result).toBeInViewport({ ratio: 1 });
     await app.getButton(/Change the time$/).click();
-    await page.getByLabel('Time', { exact: true }).fill('07:15');
+    await page.getByLabel('Time', { exact: true }).fill('09:10');
     await app.getButton('Done').click();
-    await expect(app.getScreen()).toContainText(/3 days at 0?7:15/);
+    await expect(app.getScreen()).toContainText(/3 days at 0?9:10/);
+    await expect(app.getScreen()).toContainText(/overlaps with Yoga on Mon 4 Jan at 0?9:00/);
     await expectAccessibleScreen(app);
 
     await app.controls.failNextWrite();
     await editor.saveButton.click();
-    await expect(page.getByRole('alert')).toContainText('could not be saved');
+    await expect(page.getByRole('alert')).toContainText('None of these workouts could be saved');
     await editor.saveWorkout();
     await expect(editor.snackbar).toHaveText(
       'Saved Walking on 3 days. You have reached your target. Last week is now 1.8.',

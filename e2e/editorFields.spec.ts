@@ -55,6 +55,8 @@ test.describe('more details', () => {
     await app.getField('Calories').fill('245');
     await expect(app.getScreen()).toContainText('give 7.0 MET, the same as the table.');
 
+    await app.getField('Calories').fill('520 kJ');
+    await expect(editor.result).toContainText('1.8 MET-hours');
     await app.getField('Calories').fill('520');
     await app.getChip('kJ').click();
     await app.getButton('Why this number?').click();
@@ -81,8 +83,16 @@ test.describe('validation', () => {
     async ({ app, editor, page }) => {
       await app.launchApp();
       await editor.openNewWorkout();
-      await editor.duration.fill('32:15');
-      await expect(editor.result).toContainText('3.5 MET × 32.25 min');
+      for (const [text, expectedText] of [
+        ['32:15', '× 32.25 min'],
+        ['45:00', '× 45 min'],
+        ['5:30', 'Check the minutes'],
+        ['0:32:15', '× 32.25 min'],
+        ['1 1/2 hours', '× 90 min'],
+      ]) {
+        await editor.duration.fill(text);
+        await expect(editor.result).toContainText(expectedText);
+      }
       await editor.duration.fill('10:00');
       await expect(editor.result).toHaveText('Check the minutes to see your result.');
       await expect(page.getByRole('alert')).toHaveCount(0);

@@ -13,10 +13,11 @@ import { LiveResult } from './LiveResult';
 import type { EditorLayout } from './useEditorLayout';
 import type { WorkoutPreview } from './useWorkoutPreview';
 
-function getFailureMessage(isDeleted: boolean, isShort: boolean): string {
+function getFailureMessage({ isDeleted, workouts }: WorkoutPreview, isShort: boolean): string {
   if (isShort) return 'Not saved.';
-  return isDeleted
-    ? 'This workout could not be saved, because it has been deleted.'
+  if (isDeleted) return 'This workout could not be saved, because it has been deleted.';
+  return workouts.length > 1
+    ? 'None of these workouts could be saved. Please try again.'
     : 'This workout could not be saved. It is still here, so please try again.';
 }
 
@@ -49,7 +50,7 @@ export function EditorFooter({
           <LiveResult preview={preview} />
         </Column>
       )}
-      {hasSaveFailed && <FieldError message={getFailureMessage(isDeleted, isMessageShort)} />}
+      {hasSaveFailed && <FieldError message={getFailureMessage(preview, isMessageShort)} />}
       <Row gap="md">
         {showsFigure && (
           <Column accessible aria-live="polite" gap="none">

@@ -92,8 +92,12 @@ export function WorkoutEditor({ setup, header }: WorkoutEditorProps): ReactNode 
   }
 
   const sectionProps = { form, evaluation: preview, visibleErrors, updateForm, controller };
-  const overlapNotice = preview.overlappingWorkout && !preview.errors.duration && (
-    <InlineNotice tone="warning" message={formatOverlapMessage(preview.overlappingWorkout)} />
+  const { overlappingWorkout, workouts } = preview;
+  const overlapNotice = overlappingWorkout && !preview.errors.duration && (
+    <InlineNotice
+      tone="warning"
+      message={formatOverlapMessage(overlappingWorkout, { includesDate: workouts.length > 1 })}
+    />
   );
 
   return (

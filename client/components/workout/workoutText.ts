@@ -8,6 +8,7 @@ import {
 import { addCalendarDays, getYear } from '@/domain/calendar/dates';
 import type { MetMethod } from '@/domain/scoring/met';
 import type { Workout } from '@/domain/workout/workout';
+import { formatWorkoutName } from '@/domain/workout/workoutName';
 
 export const METHOD_LABELS: Record<MetMethod, string> = {
   table: 'From the activity table',
@@ -31,6 +32,7 @@ export function formatWorkoutStart({ localDate, start }: Workout, today: string)
   return `${formatRelativeDay(localDate, today)} at ${formatTime(start)}`;
 }
 
-export function formatOverlapMessage({ activityType, start }: Workout): string {
-  return `This overlaps with ${getActivity(activityType).label} at ${formatTime(start)}. Both workouts count.`;
+export function formatOverlapMessage(workout: Workout, { includesDate = false } = {}): string {
+  const name = includesDate ? formatWorkoutName(workout) : getActivity(workout.activityType).label;
+  return `This overlaps with ${name} at ${formatTime(workout.start)}. Both workouts count.`;
 }

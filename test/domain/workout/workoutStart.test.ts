@@ -68,11 +68,14 @@ describe('workout start', () => {
     ['2027-01-04T07:00:00+09:00', '2027-01-04T06:30:00+09:00'],
     ['2026-03-29T02:10:00+01:00', '2026-03-29T00:40:00+00:00'],
     ['2026-10-25T01:10:00+00:00', '2026-10-25T01:40:00+01:00'],
-  ])('after a change of UTC offset, an entry made at %s starts at %s', (enteredAt, expectedStart) => {
-    const choice = { ...NO_CHOICE, enteredAt };
-    expect(resolveStart(choice, 30, [], NOW)).toBe(expectedStart);
-    expect(resolveStartDate(choice, 30)).toBe(getLocalDate(expectedStart));
-  });
+  ])(
+    'after a change of UTC offset, an entry made at %s starts at %s',
+    (enteredAt, expectedStart) => {
+      const choice = { ...NO_CHOICE, enteredAt };
+      expect(resolveStart(choice, 30, [], NOW)).toBe(expectedStart);
+      expect(resolveStartDate(choice, 30)).toBe(getLocalDate(expectedStart));
+    },
+  );
 
   it.each([
     ['2027-01-04T09:00:17+09:00', '2027-01-04T09:15:00Z', '2027-01-04T09:15:00+09:00'],
