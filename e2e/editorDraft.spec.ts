@@ -41,8 +41,17 @@ test('only offers an older draft, which keeps its start', async ({ app, editor }
   await app.getChip('Yoga').click();
   await app.getButton('Restore it').click();
   await app.getButton('Discard changes').click();
+  await expect(editor.snackbar).toHaveText('Unsaved workout discarded: Yoga · Today');
+  await app.getButton('Undo').click();
+  await expect(app.getChip('Yoga')).toBeChecked();
+  await app.getButton('Save workout').click();
+  await expect(app.getChip('Cycling')).toBeChecked();
   await editor.saveWorkout();
-  await expect(editor.rows).toHaveText([/WalkingToday 14:30 · 30/, /CyclingThu 17:25 · 75/]);
+  await expect(editor.rows).toHaveText([
+    /WalkingToday 14:30 · 30/,
+    /YogaToday 14:00 · 30/,
+    /CyclingThu 17:25 · 75/,
+  ]);
   await editor.openNewWorkout();
   await expect(app.getScreen()).not.toContainText('unsaved');
 });

@@ -85,6 +85,13 @@ export function WorkoutEditor({ setup, header }: WorkoutEditorProps): ReactNode 
     else if (OPTIONAL_FIELDS.some((field) => preview.errors[field])) setIsExpanded(true);
   }
 
+  function confirmReplacement(replaceForm: () => void): void {
+    confirmDiscard(() => {
+      if (formState.hasChanges) reportDiscard(request);
+      replaceForm();
+    });
+  }
+
   function toggleDetails(): void {
     setIsExpanded(!isExpanded);
     // The fields would otherwise open behind the footer.
@@ -116,7 +123,7 @@ export function WorkoutEditor({ setup, header }: WorkoutEditorProps): ReactNode 
       }
     >
       {!isHeaderPinned && header}
-      {earlierDraft && <DraftNotice draft={earlierDraft} confirmDiscard={confirmDiscard} />}
+      {earlierDraft && <DraftNotice draft={earlierDraft} confirmDiscard={confirmReplacement} />}
       {form.replacedRecord && (
         <InlineNotice message="Enter how long you really exercised. This counts instead of the recording from your watch." />
       )}
