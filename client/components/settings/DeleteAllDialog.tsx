@@ -27,6 +27,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode
 
   return (
     <ConfirmDialog
+      hasTextField
       isDestructive
       title="Delete all data?"
       message="This removes your workouts, profile, settings and reports from this phone, and cannot be undone. Backups and reports that you have sent elsewhere are not deleted."
