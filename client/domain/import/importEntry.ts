@@ -22,6 +22,8 @@ export interface WorkoutEntry {
   value: ImportedWorkout;
   /** False when `value.start` has the device's UTC offset because the record has none. */
   hasOwnOffset: boolean;
+  /** End minus start. */
+  elapsedMinutes: number;
 }
 
 export type ImportEntry = WorkoutEntry | { kind: 'notice'; value: ImportNotice };
@@ -35,15 +37,15 @@ function convertRecord(
   now: Date,
 ): Result<ImportEntry, RecordErrorCode> {
   const workout = convertHealthRecord(record, profile, now);
+  const startMs = Date.parse(record.startDate);
+  const elapsedMinutes = (Date.parse(record.endDate) - startMs) / MS_PER_MINUTE;
   if (workout.ok) {
     const hasOwnOffset = getOffsetMinutes(record.startDate) !== null;
-    return createSuccess({ kind: 'workout', value: workout.value, hasOwnOffset });
+    return createSuccess({ kind: 'workout', value: workout.value, hasOwnOffset, elapsedMinutes });
   }
   const header = parseRecordHeader(record, now);
   if (!header.ok) return header;
 
-  const startMs = Date.parse(record.startDate);
-  const elapsedMinutes = (Date.parse(record.endDate) - startMs) / MS_PER_MINUTE;
   const ageDays = (now.getTime() - startMs) / MS_PER_DAY;
   const { minElapsedMinutes, maxAgeDays } = SHORT_RECORD_NOTICE_LIMITS;
   return workout.error === 'too-long' ||

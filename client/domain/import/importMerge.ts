@@ -1,4 +1,3 @@
-import type { HeartRateSummary } from '@/domain/scoring/heartRate';
 import { scoreWorkout, type Workout } from '@/domain/workout/workout';
 
 import type { WorkoutEntry } from './importEntry';
@@ -14,12 +13,15 @@ export interface MergeOptions {
 const DURATION_CORRECTION_MINUTES = 1;
 
 function shouldReplaceHeartRate(
-  stored: HeartRateSummary,
-  incoming: HeartRateSummary,
+  stored: Workout,
+  { value: incoming, elapsedMinutes }: WorkoutEntry,
   { isHeartRateCorrection, isSuperseded }: MergeOptions,
 ): boolean {
   if (incoming.hrSampleCount !== stored.hrSampleCount) {
-    return incoming.hrSampleCount > stored.hrSampleCount;
+    // A trimmed record has fewer samples without being sparser.
+    const trimmedMinutes = stored.durationMin - Math.max(elapsedMinutes, incoming.durationMin);
+    const isTrimmed = !isSuperseded && trimmedMinutes >= DURATION_CORRECTION_MINUTES;
+    return incoming.hrSampleCount > (isTrimmed ? 0 : stored.hrSampleCount);
   }
   // Samples are not stored, so count, average and peak identify a series.
   const isSameSeries = incoming.avgHr === stored.avgHr && incoming.peakHr === stored.peakHr;
@@ -62,7 +64,7 @@ function selectSourceValues(
  * and everything that the user has set are kept.
  */
 export function mergeWorkout(stored: Workout, entry: WorkoutEntry, options: MergeOptions): Workout {
-  const heartRate = shouldReplaceHeartRate(stored, entry.value, options) ? entry.value : stored;
+  const heartRate = shouldReplaceHeartRate(stored, entry, options) ? entry.value : stored;
   const { avgHr, peakHr, hrSampleCount, z4Min, z5Min, isVigorous } = heartRate;
   return scoreWorkout({
     ...stored,

@@ -30,7 +30,8 @@ export function shouldSummarizeImport(workoutCount: number, isBackfill: boolean)
 
 /**
  * Returns the elements of `workouts` with one of `newIds`, once for each group of duplicates. A group
- * with an earlier member has been notified already, whichever member counts now.
+ * with an earlier member has been notified already, whichever member counts now. Omits those that the
+ * user has excluded.
  */
 export function selectWorkoutsToNotify<T extends SummaryWorkout>(
   workouts: readonly T[],
@@ -41,7 +42,10 @@ export function selectWorkoutsToNotify<T extends SummaryWorkout>(
     if (exclusion.reason !== 'duplicate') return;
     duplicates.add(newIds.has(workout.id) ? workout : exclusion.countedWorkout);
   });
-  return workouts.filter((workout) => newIds.has(workout.id) && !duplicates.has(workout));
+  return workouts.filter(
+    (workout) =>
+      newIds.has(workout.id) && !duplicates.has(workout) && workout.countChoice !== 'exclude',
+  );
 }
 
 function formatWeekLine(

@@ -61,10 +61,19 @@ export function planImport(
       }
       workouts.set(match.id, merged);
     } else if (!supersededIds.has(incoming.externalId)) {
+      // The source has corrected a duration that was outside the limits. The user's answer to its
+      // notice is kept, because they can have added the same workout by hand.
+      const matchingNotices = findMatchingRows(notices.values(), incoming);
+      const countChoice = matchingNotices.some(({ dismissed }) => dismissed) ? 'exclude' : null;
       const id = createId();
-      workouts.set(id, { ...incoming, id, createdAt: timestamp, updatedAt: timestamp });
-      // The source has corrected a duration that was outside the limits.
-      for (const notice of findMatchingRows(notices.values(), incoming)) {
+      workouts.set(id, {
+        ...incoming,
+        id,
+        countChoice,
+        createdAt: timestamp,
+        updatedAt: timestamp,
+      });
+      for (const notice of matchingNotices) {
         notices.set(notice.externalId, { ...notice, dismissed: true });
       }
     }

@@ -2,9 +2,11 @@ import { describe, expect, it } from 'vitest';
 
 import { importWorkouts } from '@/usecases/import/importWorkouts';
 import { deleteWorkouts } from '@/usecases/workout/deleteWorkouts';
+import { excludeRecord } from '@/usecases/workout/excludeRecord';
+import { loadRecordQuestions } from '@/usecases/workout/loadRecordQuestions';
 
 import { getTimeDaysAgo, NOW, PLATFORMS, START } from './connectedSources';
-import { addMinutes } from './fakes/workoutInput';
+import { addMinutes, createSamples } from './fakes/workoutInput';
 import { createImportFixture } from './importFixture';
 import { editWorkout, listQuestionRecords } from '../../usecases/import/importHelpers';
 
@@ -77,6 +79,41 @@ describe.each(PLATFORMS)('corrections in $platform', ({ connectStore }) => {
       { durationMin: expect.closeTo(25 / 60), elapsedMinutes: 30 },
     ]);
   });
+
+  it('takes the heart rate of a trimmed workout, although it has fewer samples', async () => {
+    const { store, context, listNewRows } = await createImportFixture(connectStore);
+    const walk = { id: 'a', activityType: 'walking', start: START };
+    store.addWorkout({ ...walk, elapsedMinutes: 90 });
+    store.addHeartRate(createSamples(START, [0, 5, 10], 100));
+    store.addHeartRate(createSamples(START, [60, 65, 70, 75], 155));
+    await importWorkouts(context);
+    expect(await listNewRows()).toMatchObject([{ z4Min: 15, highIntensity: true }]);
+
+    store.correctWorkout({ ...walk, elapsedMinutes: 10 });
+    await importWorkouts(context);
+
+    expect(await listNewRows()).toMatchObject([
+      { durationMin: 10, avgHr: 100, peakHr: 100, z4Min: 0, highIntensity: false },
+    ]);
+  });
+
+  it.each([420, 700])(
+    'keeps an excluded recording of %i minutes excluded when it is trimmed',
+    async (elapsedMinutes) => {
+      const { store, context, notifier, listNewRows, importWeekTotal } =
+        await createImportFixture(connectStore);
+      store.addWorkout({ ...RIDE, elapsedMinutes });
+      await importWorkouts(context);
+      await excludeRecord(context, (await loadRecordQuestions(context))[0]);
+      await notifier.dismissAll();
+
+      store.correctWorkout(RIDE);
+
+      expect(await importWeekTotal()).toBe('0.0');
+      expect(await listNewRows()).toMatchObject([{ durationMin: 90, countChoice: 'exclude' }]);
+      expect(notifier.notifications).toEqual([]);
+    },
+  );
 
   it('keeps a deleted import hidden when it is rewritten 2 seconds later', async () => {
     const { store, context, listNewRows, importWeekTotal } =
