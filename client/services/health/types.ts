@@ -12,6 +12,8 @@ export type HealthAccess = 'granted' | 'denied' | 'unknown';
 export interface QueryOptions {
   /** Also lists the unchanged records of the last `BACKFILL_WEEK_COUNT` weeks. */
   isReconciliation?: boolean;
+  /** UTC ISO timestamp. A query with an expired anchor also lists every record since then. */
+  lastImportAt?: string | null;
   /** Receives each error that the query or its `DetailReader` handles without rejecting. */
   onRecoveredError?(operation: string, error: unknown): void;
 }
@@ -71,9 +73,9 @@ export interface HealthSource {
   /** False when the store can be read only while the app is in the foreground. Shows no prompt. */
   hasBackgroundAccess(): Promise<boolean>;
   /**
-   * Lists the records changed since `anchor` and those of the period of `getRereadStartMs`. It lists the last
-   * `BACKFILL_WEEK_COUNT` weeks for a null or invalid `anchor`, and after a deletion, which can leave
-   * an earlier version of the workout in the store.
+   * Lists the records changed since `anchor` and those of the period of `getRereadStartMs`. It lists
+   * the last `BACKFILL_WEEK_COUNT` weeks for a null or invalid `anchor`, and after a deletion, which
+   * can leave an earlier version of the workout in the store.
    */
   queryWorkouts(anchor: string | null, options?: QueryOptions): Promise<WorkoutQueryResult>;
   /** Sets the single callback, which must not reject. No effect without background delivery. */

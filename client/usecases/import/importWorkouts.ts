@@ -19,6 +19,7 @@ async function importChanges(
   const query = await awaitSourceCall(
     services.healthSource.queryWorkouts(initialSettings.lastImportAnchor, {
       isReconciliation: isReconciliationDue(context),
+      lastImportAt: initialSettings.lastImportAt,
       onRecoveredError(operation, error) {
         if (!recordedOperations.has(operation)) recordEvent(operation, error);
         recordedOperations.add(operation);

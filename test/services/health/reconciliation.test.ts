@@ -15,6 +15,8 @@ import { createAdapterFixture, createImportFixture } from './importFixture';
 
 /** Adds workouts with energy and heart rate, evenly spaced over the last 80 days. */
 function addHistory(store, workoutCount) {
+  // With a daily total in Health Connect, each session takes three reads.
+  store.addEnergy?.({ start: getTimeDaysAgo(2), elapsedMinutes: 1440, energyKcal: 2000 });
   for (let index = 0; index < workoutCount; index++) {
     const start = getTimeDaysAgo(((index + 0.5) * 80) / workoutCount);
     store.addWorkout({ id: `workout-${index}`, start, energyKcal: 300, energyKind: 'active' });
@@ -95,6 +97,18 @@ describe.each(PLATFORMS)('reconciliation with $platform', ({ connectStore }) => 
     );
   });
 
+  it('reads every workout since the last import after six months without one', async () => {
+    const { store, clock, context, listNewRows } = await createImportFixture(connectStore);
+    for (const dayCount of [100, 1, -10, -170])
+      store.addWorkout({ id: String(dayCount), start: getTimeDaysAgo(dayCount) });
+    clock.time = getTimeDaysAgo(-180);
+    store.expireTokens?.();
+
+    await importWorkouts(context);
+
+    expect((await listNewRows()).map(({ externalId }) => externalId)).toEqual(['1', '-10', '-170']);
+  });
+
   it('makes no additional store call for a daily reconciliation with nothing new', async () => {
     const { store, clock, context } = await createAdapterFixture(connectStore);
     addHistory(store, 8);
@@ -115,7 +129,8 @@ describe.each(PLATFORMS)('reconciliation with $platform', ({ connectStore }) => 
       await createAdapterFixture(connectStore);
     addHistory(store, 80);
     store.failCall('queryQuantitySamples', new Error('read failed'), 60);
-    store.failCall('readRecords', new Error('read failed'), 1 + 3 * 60);
+    // One read lists the sessions, and one tests whether any total energy exists.
+    store.failCall('readRecords', new Error('read failed'), 2 + 3 * 60);
 
     expect(await importWorkouts(context)).toBe('query-error');
     const committedRows = await listNewRows();
@@ -154,4 +169,17 @@ describe('420 Health Connect sessions with a quota of 1,000 reads', () => {
       );
     },
   );
+
+  it('finish "Check now" without details, and receive those added to the oldest', async () => {
+    const { store, context, listNewRows } = await createAdapterFixture(connectHealthConnect);
+    for (let index = 1; index <= 420; index++)
+      store.addWorkout({ id: `workout-${index}`, start: getTimeDaysAgo(index / 6) });
+    store.state.readQuota = 1000;
+    expect(await importWorkouts(context)).toBeNull();
+    expect(await importWorkouts(context, 'user')).toBeNull();
+
+    store.addHeartRate(createSamples(getTimeDaysAgo(70), [-24 * 60, 1, 5], 150));
+    expect(await importWorkouts(context, 'user')).toBeNull();
+    expect((await listNewRows())[0]).toMatchObject({ externalId: 'workout-420', avgHr: 150 });
+  });
 });

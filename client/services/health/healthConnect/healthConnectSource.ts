@@ -5,11 +5,12 @@ import type { Clock } from '../../clock/types';
 import { mapRecords } from '../mapRecords';
 import type { HealthSource } from '../types';
 import { getAvailability, initializeClient } from './availability';
-import { hasErrorCode, type HealthConnectLibrary } from './library';
+import { createDetailRecordReader } from './detailRecordReader';
+import { hasErrorCode, type ExerciseSession, type HealthConnectLibrary } from './library';
 import { mapSession } from './mapSession';
 import { getReadableTypes, requestReadAccess, requireReadAccess } from './permissions';
 import { readInForeground, type AppStateSource } from './readInForeground';
-import { readEnergy, readHeartRate, type DetailQuery } from './readSessionDetails';
+import { readEnergy, readHeartRate } from './readSessionDetails';
 import { readSessions } from './readSessions';
 
 const BACKGROUND_PERMISSION = 'BackgroundAccessPermission';
@@ -55,18 +56,16 @@ export function createHealthConnectSource(
       );
       const { records, malformedCount } = mapRecords(sessions, mapSession);
       const sessionsById = new Map(sessions.map((session) => [session.metadata?.id, session]));
-      const createDetailQuery = ({ uuid }: HealthRecord): DetailQuery => ({
-        library,
-        readableTypes,
-        onRecoveredError: options.onRecoveredError,
-        session: requireValue(sessionsById.get(uuid), `session ${uuid}`),
-      });
+      const getSession = ({ uuid }: HealthRecord): ExerciseSession =>
+        requireValue(sessionsById.get(uuid), `session ${uuid}`);
+      const readDetailRecords = createDetailRecordReader(library, readableTypes, sessions, options);
       return {
         ...changes,
         records,
         malformedCount: malformedCount + invalidCount,
-        readHeartRate: (record) => runRead(() => readHeartRate(createDetailQuery(record))),
-        readEnergy: (record) => runRead(() => readEnergy(createDetailQuery(record))),
+        readHeartRate: (record) =>
+          runRead(() => readHeartRate(readDetailRecords, getSession(record))),
+        readEnergy: (record) => runRead(() => readEnergy(readDetailRecords, getSession(record))),
       };
     },
 

@@ -1,12 +1,20 @@
 import type { GetChangesResults } from 'react-native-health-connect';
 
 import { MS_PER_DAY } from '@/domain/calendar/dates';
+import { getRereadStartMs } from '@/domain/import/detailReads';
 
-import { createBackfillScope, formatAnchor, getListStartMs, parseAnchor } from '../queryScope';
+import {
+  createBackfillScope,
+  formatAnchor,
+  getListStartMs,
+  parseAnchor,
+  type QueryScope,
+} from '../queryScope';
 import { withStoreTimeout } from '../storeTimeout';
 import type { DetailReader, QueryOptions, WorkoutQueryResult } from '../types';
 import { hasErrorCode, type HealthConnectLibrary } from './library';
 import { readSessionsSince, type SessionRange } from './readSessionsSince';
+import { getEarliestStartMs } from './sessionTime';
 
 type SessionListing = SessionRange &
   Omit<WorkoutQueryResult, keyof DetailReader | 'records' | 'malformedCount'>;
@@ -22,13 +30,7 @@ const DEFAULT_HISTORY_MS = 30 * MS_PER_DAY;
 
 /** The library never reports the history permission, so only an older session proves that access. */
 function getCoveredStartMs({ sessions }: SessionRange, listStartMs: number, now: Date): number {
-  return sessions
-    .map(({ startTime }) => Date.parse(startTime))
-    .filter((startMs) => startMs >= listStartMs)
-    .reduce(
-      (earliestMs, startMs) => Math.min(earliestMs, startMs),
-      now.getTime() - DEFAULT_HISTORY_MS,
-    );
+  return Math.min(getEarliestStartMs(sessions, listStartMs), now.getTime() - DEFAULT_HISTORY_MS);
 }
 
 /** Without `changesToken`, the library creates one at the present time. */
@@ -74,17 +76,31 @@ async function readChanges(
   }
 }
 
-async function readBackfill(library: HealthConnectLibrary, now: Date): Promise<SessionListing> {
-  const scope = createBackfillScope(now);
+/** A token expires after 30 days, and the last import can be older than the start of a backfill. */
+function getBackfillStartMs(scope: QueryScope, now: Date, { lastImportAt }: QueryOptions): number {
+  const startMs = Math.min(
+    createBackfillScope(now).historyStartMs,
+    getRereadStartMs(new Date(lastImportAt ?? now)),
+  );
+  return Math.max(startMs, scope.historyStartMs);
+}
+
+async function readBackfill(
+  library: HealthConnectLibrary,
+  scope: QueryScope,
+  now: Date,
+  options: QueryOptions,
+): Promise<SessionListing> {
+  const listStartMs = getBackfillStartMs(scope, now, options);
   // The token comes first, so that it covers a session written during the read.
   const { nextChangesToken } = await readChangesPage(library);
-  const range = await readSessionsSince(library, scope.historyStartMs, now);
+  const range = await readSessionsSince(library, listStartMs, now);
   return {
     ...range,
     changedIds: new Set(),
     deletedIds: new Set(),
     isBackfill: true,
-    coveredStartMs: getCoveredStartMs(range, scope.historyStartMs, now),
+    coveredStartMs: getCoveredStartMs(range, listStartMs, now),
     nextAnchor: formatAnchor(scope, nextChangesToken),
   };
 }
@@ -97,7 +113,7 @@ export async function readSessions(
 ): Promise<SessionListing> {
   const scope = parseAnchor(anchor, now);
   const changes = scope.cursor === null ? null : await readChanges(library, scope.cursor, options);
-  if (!changes) return readBackfill(library, now);
+  if (!changes) return readBackfill(library, scope, now, options);
 
   // The library loses the order of upserts and deletions, so the changes only select sessions.
   // Their content, and whether they still exist, come from a read of the store.

@@ -11,6 +11,14 @@ export function parseInterval(record: { startTime: string; endTime: string }): T
   return { startMs: Date.parse(record.startTime), endMs: Date.parse(record.endTime) };
 }
 
+/** Ignores starts that are invalid or before `sinceMs`. Returns Infinity when none remains. */
+export function getEarliestStartMs(sessions: readonly ExerciseSession[], sinceMs = 0): number {
+  return sessions
+    .map(({ startTime }) => Date.parse(startTime))
+    .filter((startMs) => startMs >= sinceMs)
+    .reduce((earliestMs, startMs) => Math.min(earliestMs, startMs), Infinity);
+}
+
 /**
  * Returns the unpaused time of `session` within `interval`. Health Connect accepts only segments
  * that lie within their session and do not overlap.

@@ -193,7 +193,7 @@ export function createFakeHealthConnect() {
         )
         .sort((left, right) => Date.parse(left.startTime) - Date.parse(right.startTime));
       const startIndex = Number(pageToken ?? 0);
-      const endIndex = startIndex + state.pageSize;
+      const endIndex = startIndex + (options.pageSize ?? state.pageSize);
       const page = matches.slice(startIndex, endIndex);
       assertValid(page);
       // The declarations omit the null that the native module returns.
