@@ -38,6 +38,11 @@ async function visitEditor(app: AppPage, inspectScreen: InspectScreen) {
   const editor = new EditorPage(app);
   await editor.openNewWorkout();
   await inspectScreen('editor');
+  await app.page.getByTestId('editor-other-days').click();
+  for (const date of ['2027-01-03', '2027-01-05'])
+    await app.page.getByTestId(`editor-day-${date}`).click();
+  await inspectScreen('editor-other-days');
+  await app.getChip('Today').click();
   await openScreen(app, 'All activities', 'activit');
   await inspectScreen('activity-picker');
   await app.getButton('Cycling, 7.0 MET').click();
@@ -64,6 +69,28 @@ async function visitEditor(app: AppPage, inspectScreen: InspectScreen) {
   await expect(app.getButton('Log again')).toBeVisible();
   await inspectScreen('workout-detail');
   await app.getButton('Back').click();
+}
+
+async function visitHomeLinks(app: AppPage, inspectScreen: InspectScreen) {
+  await app.controls.updateSettings({ notify: false });
+  await app.controls.addHealthRecords([
+    createSampleRecord({
+      endTime: '2027-01-06T06:00:00Z',
+      activityType: 'running',
+      durationMin: 414,
+    }),
+  ]);
+  await openScreen(app, /^1 workout to check/, 'Workouts to check');
+  await inspectScreen('questions');
+  await openScreen(app, 'Back', 'This week');
+  await openScreen(app, 'Set a weekly target', 'Weekly target');
+  await inspectScreen('target');
+  await openScreen(app, 'Back', 'This week');
+  await app.controls.setWeeklyTarget(20);
+  await app.getButton('Mark a break').click();
+  await inspectScreen('break');
+  await app.getButton('Cancel').click();
+  await inspectScreen('home-target');
 }
 
 async function visitHistoryAndReports(app: AppPage, inspectScreen: InspectScreen) {
@@ -96,6 +123,15 @@ async function visitSettings(app: AppPage, inspectScreen: InspectScreen) {
   await inspectScreen('activity-table');
   await openScreen(app, 'Back', 'About');
   await openScreen(app, 'Back', 'Settings');
+  for (const [screenName, title] of [
+    ['save-backup', 'Save a backup'],
+    ['restore-backup', 'Restore a backup'],
+    ['technical-details', 'Technical details'],
+  ]) {
+    await openScreen(app, new RegExp(`^${title}`), title);
+    await inspectScreen(screenName);
+    await openScreen(app, 'Back', 'Settings');
+  }
   await app.getButton('Delete all data').click();
   await inspectScreen('delete-all');
 }
@@ -107,6 +143,7 @@ export async function visitEveryScreen(app: AppPage, inspectScreen: InspectScree
   await app.expectHomeWeek('12.2', 'Active');
   await inspectScreen('home');
   await visitEditor(app, inspectScreen);
+  await visitHomeLinks(app, inspectScreen);
   await visitHistoryAndReports(app, inspectScreen);
   await visitSettings(app, inspectScreen);
 }
