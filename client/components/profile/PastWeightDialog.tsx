@@ -38,6 +38,7 @@ export function PastWeightDialog({ usage, onSaved, onClose }: PastWeightDialogPr
 
   return (
     <ConfirmDialog
+      hasTextField
       title="Correct a past weight"
       message={`${formatWeightUsageSentence(usage, weightUnit)} What did you weigh then?`}
       confirmLabel={submission.isPending ? 'Saving…' : 'Correct weight'}
