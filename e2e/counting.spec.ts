@@ -95,12 +95,12 @@ test(
     await launchWithRecords(app, [
       createOvernightRun('2027-01-07T07:00:00Z'),
       createOvernightRun('2027-01-06T15:00:00Z', 700),
-      createSampleRecord({ ...RUN, durationMin: 30, activeDurationMin: 25 / 60 }),
+      createSampleRecord({ ...RUN, durationMin: 45, activeDurationMin: 25 / 60 }),
     ]);
     await app.expectHomeWeek('0.0', 'Baseline');
     await app.getButton(/^3 workouts to check/).click();
     await expect(app.getScreen()).toContainText('6 hours 54 minutes and would add 67.6 MET-hours');
-    await expect(app.getScreen()).toContainText('30 minutes was paused for all but 25 seconds');
+    await expect(app.getScreen()).toContainText('45 minutes was paused for all but 25 seconds');
     await expectAccessibleScreen(app);
 
     await app.getButton('Count it').click();
@@ -112,10 +112,19 @@ test(
     await editor.saveWorkout();
     await expect(app.getScreen()).toContainText('There is nothing left to check.');
     await app.getButton('Go back').click();
-    await app.expectHomeWeek('72.5', 'Peak Resilience');
+    await app.expectHomeWeek('75.0', 'Peak Resilience');
     await expect(page.getByRole('button', { name: 'to check' })).toHaveCount(0);
   },
 );
+
+test('replaces a long recording by hand from its detail', async ({ app, editor, page }) => {
+  await launchWithRecords(app, [createOvernightRun('2027-01-07T07:00:00Z')]);
+  await editor.rows.click();
+  await app.getButton('Add it by hand').click();
+  await editor.saveWorkout();
+  await app.expectHomeWeek('4.9', 'Baseline');
+  await expect(page.getByRole('button', { name: 'to check' })).toHaveCount(0);
+});
 
 test('keeps the gauge and Add in the first screen with 20 questions', async ({ app, page }) => {
   await launchWithRecords(

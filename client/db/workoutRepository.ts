@@ -215,7 +215,6 @@ export async function listWorkoutsByExternalIds(
     .where(sql`${workoutTable.externalId} in (select value from json_each(${idsJson}))`);
 }
 
-/** Includes hidden workouts. */
 /** Returns the time at which the newest imported row was stored. */
 export async function findLastImportedAt(orm: Orm): Promise<string | null> {
   const { createdAt, source } = workoutTable;
@@ -226,6 +225,7 @@ export async function findLastImportedAt(orm: Orm): Promise<string | null> {
   return row?.createdAt ?? null;
 }
 
+/** Includes hidden workouts. */
 export async function hasImportedWorkout(orm: Orm): Promise<boolean> {
   const { id, source } = workoutTable;
   const rows = await orm.select({ id }).from(workoutTable).where(eq(source, 'health')).limit(1);

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { InlineNotice } from '@/components/ui/InlineNotice';
+import { useQuestionActions } from '@/components/question/useQuestionActions';
+import { InlineNotice, type NoticeAction } from '@/components/ui/InlineNotice';
 import { useWorkoutChoices } from '@/components/workout/useWorkoutChoices';
+import { needsAnswer } from '@/domain/scoring/counting';
 import { formatMetHours } from '@/domain/scoring/rounding';
 import { formatExclusion, formatWorkoutWithSource } from '@/domain/workout/exclusionText';
 import type { WorkoutDetail } from '@/usecases/workout/loadWorkoutDetail';
@@ -9,20 +11,24 @@ import type { WorkoutDetail } from '@/usecases/workout/loadWorkoutDetail';
 /** Explains which recordings count, and offers the opposite choice. */
 export function CountingNotices({ workout, exclusion, duplicates }: WorkoutDetail): ReactNode {
   const { chooseCount } = useWorkoutChoices(workout.id);
-  if (exclusion) {
+  const questionActions = useQuestionActions({ kind: 'workout', id: workout.id, record: workout });
+
+  function getExclusionActions(): NoticeAction[] {
+    if (needsAnswer(workout)) return questionActions;
     const preferWorkout = (): void => chooseCount(workout, 'prefer');
+    if (exclusion?.reason !== 'duplicate') return [{ label: 'Count it', onPress: preferWorkout }];
+    return [
+      { label: 'Count this one instead', onPress: preferWorkout },
+      { label: 'Count both', onPress: () => chooseCount(workout, 'include') },
+    ];
+  }
+
+  if (exclusion) {
     return (
       <InlineNotice
         tone="warning"
         message={formatExclusion(workout, exclusion)}
-        actions={
-          exclusion.reason === 'duplicate'
-            ? [
-                { label: 'Count this one instead', onPress: preferWorkout },
-                { label: 'Count both', onPress: () => chooseCount(workout, 'include') },
-              ]
-            : [{ label: 'Count it', onPress: preferWorkout }]
-        }
+        actions={getExclusionActions()}
       />
     );
   }
@@ -37,7 +43,7 @@ export function CountingNotices({ workout, exclusion, duplicates }: WorkoutDetai
       {duplicates.map((duplicate) => (
         <InlineNotice
           key={duplicate.id}
-          message={`${formatWorkoutWithSource(duplicate)} covers the same time, so its ${formatMetHours(duplicate.metHours)} MET-hours are not counted.`}
+          message={`Another recording, ${formatWorkoutWithSource(duplicate)}, covers the same time, so its ${formatMetHours(duplicate.metHours)} MET-hours are not counted.`}
           actions={[
             { label: 'Count that one instead', onPress: () => chooseCount(duplicate, 'prefer') },
           ]}

@@ -72,7 +72,8 @@ export function findExclusions<T extends CountableWorkout>(
   const eligibleImports: T[] = [];
   for (const workout of workouts) {
     const { source, hidden, countChoice, recordFault } = workout;
-    if (source === 'manual' || hidden) continue;
+    // An included import excludes no other, even when late energy gives it the higher rank.
+    if (source === 'manual' || hidden || countChoice === 'include') continue;
     if (countChoice === 'exclude' || (recordFault && !countChoice)) {
       exclusions.set(workout, { reason: recordFault ?? 'user-choice' });
     } else eligibleImports.push(workout);
@@ -82,10 +83,9 @@ export function findExclusions<T extends CountableWorkout>(
     const counted: Candidate<T>[] = [];
     for (const candidate of group.sort(compareByPriority)) {
       const match = counted.find((other) => isOverlapping(other, candidate));
-      if (!match) counted.push(candidate);
-      else if (candidate.workout.countChoice !== 'include') {
+      if (match) {
         exclusions.set(candidate.workout, { reason: 'duplicate', countedWorkout: match.workout });
-      }
+      } else counted.push(candidate);
     }
   }
   return exclusions;

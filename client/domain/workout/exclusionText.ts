@@ -6,7 +6,7 @@ import { DURATION_RANGE_MINUTES } from '@/domain/input/limits';
 import { formatCount } from '@/domain/plurals';
 import type { Exclusion } from '@/domain/scoring/counting';
 import { calculateUnclampedMet, MINUTES_PER_HOUR } from '@/domain/scoring/met';
-import { formatMet, formatMetHours, roundHalfUp } from '@/domain/scoring/rounding';
+import { formatMet, formatMetHours, roundHalfUp, roundUp } from '@/domain/scoring/rounding';
 
 import type { RecordQuestion } from './recordQuestion';
 import type { Workout } from './workout';
@@ -55,7 +55,7 @@ function formatNotice({ durationMin, elapsedMinutes }: ImportNotice): string {
   if (durationMin > DURATION_RANGE_MINUTES.max) {
     return `This recording lasted ${formatHoursAndMinutes(durationMin)}, ${LEFT_RUNNING_CLAUSE}.`;
   }
-  const activeTime = formatCount(roundHalfUp(durationMin * SECONDS_PER_MINUTE, 0), 'second');
+  const activeTime = formatCount(roundUp(durationMin * SECONDS_PER_MINUTE), 'second');
   return `This recording of ${formatHoursAndMinutes(elapsedMinutes ?? durationMin)} was paused for all but ${activeTime}.`;
 }
 

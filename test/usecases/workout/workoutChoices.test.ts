@@ -44,6 +44,16 @@ it('follows each choice between duplicates, also after a later import', async ()
   expect(await loadTotal(context)).toBeCloseTo(2.8, 9);
 });
 
+it('keeps both counted when late energy gives the included import the higher rank', async () => {
+  const context = await createTestContext();
+  const [, short] = await importRecords(context, DUPLICATE_WALKS);
+  await setCountChoice(context, short.id, 'include');
+  await importRecords(context, [
+    { ...DUPLICATE_WALKS[1], activeDurationMin: 50, totalEnergyBurned: 210 },
+  ]);
+  expect(await loadTotal(context)).toBeCloseTo(6.5, 9);
+});
+
 it('counts the duplicate of a deleted import, unless both are deleted', async () => {
   const context = await createTestContext();
   const [long, short] = await importRecords(context, DUPLICATE_WALKS);
