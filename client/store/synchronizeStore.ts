@@ -23,6 +23,8 @@ export function synchronizeStore(store: AppStore): () => void {
   let pendingTrigger: ForegroundTrigger | null = 'launch';
 
   function refreshStore(): void {
+    // The first call needs it too: a background launch can precede the mount by days.
+    refreshDeviceTimeZone();
     const now = context.services.clock.getCurrentTime();
     const midnight = parseDeviceTime(`${addCalendarDays(getDeviceDate(now), 1)}T00:00`);
     clearTimeout(midnightTimer);
@@ -46,7 +48,6 @@ export function synchronizeStore(store: AppStore): () => void {
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     if (status !== 'active') return;
     pendingTrigger = 'foreground';
-    refreshDeviceTimeZone();
     refreshStore();
   });
   refreshStore();

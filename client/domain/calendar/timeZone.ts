@@ -1,5 +1,7 @@
 /** "1/4/2027, 6:10 PM", or "1/4/2027, 18:10" where the 24-hour setting of iOS overrides en-US. */
 const LOCAL_TIME_PATTERN = /^(\d+)\/(\d+)\/(\d{4})\D+(\d+):(\d+)\s*([AP]M)?$/;
+/** A larger result means that the text has another calendar or field order. */
+const MAX_OFFSET_MINUTES = 18 * 60;
 
 /** Returns the UTC offset at `time` in minutes, or null when the platform's format is unknown. */
 type OffsetReader = (time: Date) => number | null;
@@ -27,11 +29,12 @@ export function createOffsetReader(timeZone?: string): OffsetReader {
     const localTime = new Date(time);
     localTime.setUTCFullYear(Number(year), Number(month) - 1, Number(day));
     localTime.setUTCHours(hourOfDay, Number(minute));
-    return (localTime.getTime() - time.getTime()) / 60_000;
+    const offsetMinutes = (localTime.getTime() - time.getTime()) / 60_000;
+    return Math.abs(offsetMinutes) <= MAX_OFFSET_MINUTES ? offsetMinutes : null;
   };
 }
 
-/** Null until the first refresh, so that launch creates no formatter: `Date` is still correct. */
+/** Null until the first refresh, while `Date` is still correct. */
 let readDeviceOffset: OffsetReader | null = null;
 
 /**

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterEach, expect, it, vi } from 'vitest';
 
 import { formatDeviceStart, getDeviceDate, parseDeviceTime } from '@/domain/calendar/dates';
@@ -9,7 +9,7 @@ afterEach(() => {
   vi.unstubAllEnvs();
 });
 
-it('creates no formatter at launch, and one for each refresh', async () => {
+it('creates a formatter for each refresh, not for each offset', async () => {
   vi.resetModules();
   const timeZone = await import('@/domain/calendar/timeZone');
   const { DateTimeFormat } = Intl;
@@ -34,6 +34,20 @@ it('follows a time zone change while Date keeps the zone of the launch, as in He
   expect(getDeviceDate(time)).toBe('2027-01-11');
   expect(parseDeviceTime('2027-01-11T00:00').toISOString()).toBe('2027-01-10T13:00:00.000Z');
 });
+
+it.each(['en-US-u-ca-buddhist', 'en-GB'])(
+  "takes Date's offset when the platform formats en-US as %s",
+  (locale) => {
+    const { DateTimeFormat } = Intl;
+    vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (_, options) {
+      return new DateTimeFormat(locale, options);
+    });
+    vi.stubEnv('TZ', 'Asia/Bangkok');
+    refreshDeviceTimeZone();
+
+    expect(formatDeviceStart(new Date('2027-01-10T03:30:00Z'))).toBe('2027-01-10T10:30:00+07:00');
+  },
+);
 
 it.each([
   ['Europe/London', ['2027-03-28T01:30', '2027-10-31T01:30']],
