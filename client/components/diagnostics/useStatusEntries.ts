@@ -30,12 +30,20 @@ function useReadAccess(settings: Settings | undefined): AccessState {
   return settings?.healthImport && settings.lastImportAt && !failure ? 'granted' : 'unknown';
 }
 
+function useBackgroundAccess(hasBackgroundAccess: boolean | undefined): AccessState {
+  const { reportsDenial } = useAppContext().services.healthSource;
+  // HealthKit's background reads need the read permission, which it does not report.
+  if (!reportsDenial) return 'hidden';
+  if (hasBackgroundAccess === undefined) return 'unknown';
+  return hasBackgroundAccess ? 'granted' : 'denied';
+}
+
 export function useStatusEntries(): StatusEntry[] {
   const storeName = useAppContext().services.healthSource.displayName;
   const settings = useAppState((state) => state.snapshot?.settings);
   const readAccess = useReadAccess(settings);
   const { healthAvailability, hasBackgroundAccess, notificationAccess } = usePermissionStates();
-  const backgroundAccess = hasBackgroundAccess ? 'granted' : 'denied';
+  const backgroundAccess = useBackgroundAccess(hasBackgroundAccess);
   const system = Platform.select({
     ios: `iOS ${Platform.Version}`,
     android: `Android API ${Platform.Version}`,
@@ -53,10 +61,7 @@ export function useStatusEntries(): StatusEntry[] {
     { label: storeName, value: STATE_LABELS[healthAvailability ?? 'unknown'] },
     { label: 'Import', value: healthImport ? 'On' : 'Off' },
     { label: 'Reading workouts', value: STATE_LABELS[readAccess] },
-    {
-      label: 'Background access',
-      value: STATE_LABELS[hasBackgroundAccess === undefined ? 'unknown' : backgroundAccess],
-    },
+    { label: 'Background access', value: STATE_LABELS[backgroundAccess] },
     {
       label: 'Notifications',
       value:

@@ -1,3 +1,6 @@
+import { formatTime } from '@/domain/calendar/dateFormats';
+import { formatStartAtOffset } from '@/domain/calendar/dates';
+
 import { launchApp, setUpDevice, startProcess } from './support/appProcess';
 import { completeOnboarding, expectHomeTotal, IS_IOS, openTab } from './support/userFlows';
 
@@ -32,8 +35,27 @@ it('resumes after a locked keychain, and shares the events of the earlier proces
   await app.pressButton(/^Technical details/);
   expect(shareText).not.toHaveBeenCalled();
   await app.pressButton('Share details');
-  expect(shareText.mock.lastCall[0].message).toMatch(
-    /Background access: Allowed.*launch: OK.*periodic-task: .*DatabaseOpenError/s,
-  );
+  const [{ message }] = shareText.mock.lastCall;
+  expect(message).toContain(`Background access: ${IS_IOS ? 'Not shown to apps' : 'Allowed'}`);
+  expect(message).toMatch(/launch: OK.*periodic-task: .*DatabaseOpenError/s);
   expect(device.readFiles()['diagnostics.jsonl']).toContain('"trigger":"periodic-task"');
+});
+
+it('uses the current time zone when the screens mount after a background launch', async () => {
+  await connectAndRecordWorkout();
+  const backgroundProcess = startProcess(fixture.device);
+  await backgroundProcess.runRegisteredTasks();
+
+  // As in Hermes, only a new formatter has the new zone.
+  const { DateTimeFormat } = Intl;
+  const createFormat = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, options) =>
+        new DateTimeFormat(locale, { ...options, timeZone: options?.timeZone ?? 'Asia/Kathmandu' }),
+    );
+  const app = await backgroundProcess.mountScreens();
+  createFormat.mockRestore();
+
+  app.expectText(`Last checked today at ${formatTime(formatStartAtOffset(Date.now(), 345))}`);
 });
