@@ -27,11 +27,10 @@ export function TechnicalDetailsScreen(): ReactNode {
   );
 
   return (
-    <ScreenLayout
-      header={<ScreenHeader title="Technical details" onBack={navigation.goBack} />}
-    >
+    <ScreenLayout header={<ScreenHeader title="Technical details" onBack={navigation.goBack} />}>
       <AppText color="textMuted">
-        These can help someone find a fault. They hold no health details, and stay on this phone unless you share them.
+        These can help someone find a fault. They hold no health details, and stay on this phone
+        unless you share them.
       </AppText>
       <ActionButton icon="share-variant-outline" label="Share details" onPress={shareDetails} />
       <SectionCard title="App and access">

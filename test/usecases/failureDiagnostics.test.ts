@@ -110,7 +110,11 @@ function createImportScenario(name, createStore, createAdapter) {
 
 const SCENARIOS = [
   createImportScenario('a HealthKit import', createFakeHealthKit, createHealthKitSource),
-  createImportScenario('a Health Connect import', createFakeHealthConnect, createHealthConnectSource),
+  createImportScenario(
+    'a Health Connect import',
+    createFakeHealthConnect,
+    createHealthConnectSource,
+  ),
   {
     name: 'a launch',
     runUseCases: (context) => loadSnapshot(context).then(() => deleteResidualData(context)),
