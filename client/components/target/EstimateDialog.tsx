@@ -42,6 +42,7 @@ export function EstimateDialog({ storedMetH, onSave, onClose }: EstimateDialogPr
 
   return (
     <ConfirmDialog
+      hasTextField
       title="Your own estimate"
       message="Think of a usual week before you started."
       confirmLabel="Save starting level"
