@@ -2,8 +2,10 @@ import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { weekBreakTable, weeklyTargetTable } from '@/db/schema';
+import { listWeekBreaks } from '@/db/weekBreakRepository';
+import { listTargetChanges } from '@/db/weeklyTargetRepository';
 import { BREAK_REASONS } from '@/domain/week/weekBreak';
-import { getEndedMedicalBreak, shouldOfferLowerTarget } from '@/domain/week/weekPlan';
+import { getEndedMedicalBreak, getWeekPlan, shouldOfferLowerTarget } from '@/domain/week/weekPlan';
 import { deleteAllData } from '@/usecases/lifecycle/deleteAllData';
 import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
 import { saveProfile } from '@/usecases/profile/saveProfile';
@@ -133,8 +135,10 @@ it('loses no break or target when the first day of the week changes between edit
         }
       }
 
+      const changes = await context.storage.read(listTargetChanges);
+      const breaks = await context.storage.read(listWeekBreaks);
       for (let firstDay = currentFirstDay + 7; firstDay > -21; firstDay -= 7) {
-        const week = await loadWeekOverview(context, formatDay(firstDay));
+        const week = getWeekPlan(formatDay(firstDay), changes, breaks);
         const expectedEdit = targetEdits.findLast(({ day }) => day < firstDay + 7);
         expect(week.targetMetH).toBe(expectedEdit?.metHours ?? null);
         expect(week.breakReason).toBe(
