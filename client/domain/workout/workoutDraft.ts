@@ -57,8 +57,12 @@ function readForm(content: unknown, defaults: Partial<WorkoutForm>): WorkoutForm
   return isReadableForm(form) ? form : null;
 }
 
-export function getUnusedDraftId(storedDrafts: readonly WorkoutDraft<unknown>[]): number {
-  return Math.max(0, ...storedDrafts.map(({ id }) => id)) + 1;
+/** Starts from the time, so that the id of a discarded draft stays free for its Undo. */
+export function getUnusedDraftId(
+  storedDrafts: readonly WorkoutDraft<unknown>[],
+  now: Date,
+): number {
+  return Math.max(now.getTime(), ...storedDrafts.map(({ id }) => id)) + 1;
 }
 
 /** Returns the readable drafts of new workouts, in their given order. */
@@ -83,16 +87,17 @@ export function selectNewWorkoutDraft(
   const draft = drafts.find(({ id }) => id === draftId) ?? drafts[0] ?? null;
   const isFromToday = draft && getDeviceDate(new Date(draft.savedAt)) === getDeviceDate(now);
   const isRestored = draft && (draft.id === draftId || (isFromToday && !isPrefilled));
-  return { draftId: isRestored ? draft.id : getUnusedDraftId(storedDrafts), draft };
+  return { draftId: isRestored ? draft.id : getUnusedDraftId(storedDrafts, now), draft };
 }
 
 /** Restores the unsaved changes of `workout` on top of its current values. */
 export function selectEditDraft(
   storedDrafts: readonly WorkoutDraft<unknown>[],
   workout: Workout,
+  now: Date,
 ): DraftSelection {
   const draft = storedDrafts.find(({ workoutId }) => workoutId === workout.id);
-  if (!draft) return { draftId: getUnusedDraftId(storedDrafts), draft: null };
+  if (!draft) return { draftId: getUnusedDraftId(storedDrafts, now), draft: null };
   const form = readForm(draft.form, createEditForm(workout));
   return { draftId: draft.id, draft: form && { ...draft, form } };
 }

@@ -74,7 +74,7 @@ export function loadEditorSetup(
       originalWorkout,
       initialForm: createEditForm(originalWorkout),
       suggestions,
-      draftSelection: selectEditDraft(drafts, originalWorkout),
+      draftSelection: selectEditDraft(drafts, originalWorkout, now),
     };
   });
 }

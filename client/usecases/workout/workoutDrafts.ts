@@ -34,9 +34,12 @@ export function saveDraft({ services, storage }: AppContext, request: SaveReques
   );
 }
 
-/** Stores a closed editor's entry and returns its new draft id: the former one can be in use. */
+/** Stores a closed editor's entry and returns its new draft id. */
 export async function saveClosedEntry(context: AppContext, entry: WorkoutEntry): Promise<number> {
-  const draftId = getUnusedDraftId(await context.storage.read(listDrafts));
+  const draftId = getUnusedDraftId(
+    await context.storage.read(listDrafts),
+    context.services.clock.getCurrentTime(),
+  );
   await saveDraft(context, { ...entry, draftId });
   return draftId;
 }

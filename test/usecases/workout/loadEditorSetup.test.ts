@@ -4,7 +4,12 @@ import { listDrafts, upsertDraft } from '@/db/draftRepository';
 import { upsertWorkout } from '@/db/workoutRepository';
 import { loadEditorSetup } from '@/usecases/workout/loadEditorSetup';
 import { saveWorkout } from '@/usecases/workout/saveWorkout';
-import { saveClosedEntry, saveDraft } from '@/usecases/workout/workoutDrafts';
+import {
+  discardDraft,
+  restoreDraft,
+  saveClosedEntry,
+  saveDraft,
+} from '@/usecases/workout/workoutDrafts';
 
 import { createSaveRequest, failInsertsOnDate } from './saveRequest';
 import { createTestContext } from '../../support/testContext';
@@ -81,23 +86,30 @@ describe('suggestions', () => {
 });
 
 describe('drafts', () => {
+  const FIRST_DRAFT_ID = Date.parse(DEFAULT_TIME) + 1;
   const loadSelection = async (context, request = {}) =>
     (await loadEditorSetup(context, request)).draftSelection;
 
   it('restores invalid text until midnight, then only on request', async () => {
     const context = await createTestContext({ currentTime: '2027-01-07T23:59:00Z' });
-    await saveDraft(context, await createSaveRequest(context, { duration: '1.30' }));
+    await saveDraft(context, {
+      ...(await createSaveRequest(context, { duration: '1.30' })),
+      draftId: 1,
+    });
     const draft = { id: 1, form: { duration: '1.30', enteredAt: '2027-01-07T23:59:00+00:00' } };
     expect(await loadSelection(context)).toMatchObject({ draftId: 1, draft });
 
     context.services.clock.currentTime = '2027-01-08T00:00:00Z';
-    expect(await loadSelection(context)).toMatchObject({ draftId: 2, draft });
+    expect(await loadSelection(context)).toMatchObject({
+      draftId: Date.parse('2027-01-08') + 1,
+      draft,
+    });
     expect(await loadSelection(context, { draftId: 1 })).toMatchObject({ draftId: 1, draft });
   });
 
   async function saveStoredDraft(context) {
-    const { draft } = await loadSelection(context, { draftId: 1 });
-    const request = await createSaveRequest(context, draft.form, { draftId: 1 });
+    const { draft } = await loadSelection(context);
+    const request = await createSaveRequest(context, draft.form, { draftId: draft.id });
     return (await saveWorkout(context, request)).plan.workout;
   }
 
@@ -137,7 +149,7 @@ describe('drafts', () => {
     const context = await createTestContext();
     await saveDraft(context, await createSaveRequest(context, { duration: '45' }));
     expect(await loadSelection(context, { isAboveEditor: true })).toEqual({
-      draftId: 2,
+      draftId: FIRST_DRAFT_ID + 1,
       draft: null,
     });
   });
@@ -152,6 +164,21 @@ describe('drafts', () => {
       draft: { id: draftId, form: { duration: '20' } },
     });
     expect(await context.storage.read(listDrafts)).toHaveLength(2);
+  });
+
+  it('keeps a draft that is restored while a later editor is open', async () => {
+    const context = await createTestContext();
+    await saveDraft(context, await createSaveRequest(context, { duration: '20' }));
+    const { draft } = await loadSelection(context);
+    await discardDraft(context, draft.id);
+    context.services.clock.currentTime = '2027-01-07T12:00:05Z';
+    const laterRequest = await createSaveRequest(context, { duration: '45' });
+    await restoreDraft(context, draft);
+    await saveDraft(context, laterRequest);
+    expect(await context.storage.read(listDrafts)).toMatchObject([
+      { form: { duration: '45' } },
+      { form: { duration: '20' } },
+    ]);
   });
 
   it('keeps the replaced record', async () => {
@@ -175,7 +202,7 @@ describe('drafts', () => {
       duration: '45',
       avgHr: '99',
     });
-    expect(await loadSelection(context)).toEqual({ draftId: 2, draft: null });
+    expect(await loadSelection(context)).toEqual({ draftId: FIRST_DRAFT_ID + 1, draft: null });
   });
 
   it('ignores a draft write that is queued behind the save', async () => {
@@ -206,7 +233,7 @@ describe('drafts', () => {
       await context.storage.write((orm) =>
         upsertDraft(orm, { id: 1, form, savedAt: DEFAULT_TIME }),
       );
-      expect(await loadSelection(context)).toEqual({ draftId: 2, draft: null });
+      expect(await loadSelection(context)).toEqual({ draftId: FIRST_DRAFT_ID, draft: null });
     },
   );
 });
