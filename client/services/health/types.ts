@@ -62,6 +62,9 @@ export class ReadDeferred extends Error {
   override name = 'ReadDeferred';
 }
 
+/** Must not reject. `observerError` is set when the observer failed instead of reporting a change. */
+export type StoreChangeCallback = (observerError?: Error) => Promise<void>;
+
 export interface HealthSource {
   /** The store's name as users know it: "Apple Health" or "Health Connect". */
   readonly displayName: string;
@@ -78,8 +81,8 @@ export interface HealthSource {
    * can leave an earlier version of the workout in the store.
    */
   queryWorkouts(anchor: string | null, options?: QueryOptions): Promise<WorkoutQueryResult>;
-  /** Sets the single callback, which must not reject. No effect without background delivery. */
-  subscribeBackground(onChange: () => Promise<void>): Promise<void>;
+  /** Sets the single callback. No effect without background delivery. */
+  subscribeBackground(onChange: StoreChangeCallback): Promise<void>;
   /** Removes the callback and disables background delivery. */
   unsubscribeBackground(): Promise<void>;
 }

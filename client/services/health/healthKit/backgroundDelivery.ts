@@ -7,6 +7,10 @@ import { WORKOUT_TYPE, type HealthKitLibrary } from './library';
 
 const FREQUENCY_IMMEDIATE: UpdateFrequency.immediate = 1;
 
+class ObserverError extends Error {
+  override name = 'ObserverError';
+}
+
 export function createBackgroundDelivery(
   library: HealthKitLibrary,
 ): Pick<HealthSource, 'subscribeBackground' | 'unsubscribeBackground'> {
@@ -27,7 +31,11 @@ export function createBackgroundDelivery(
         await withStoreTimeout(
           library.configureBackgroundTypes([WORKOUT_TYPE], FREQUENCY_IMMEDIATE),
         );
-        subscription = library.subscribeToChanges(WORKOUT_TYPE, () => void onChange());
+        subscription = library.subscribeToChanges(
+          WORKOUT_TYPE,
+          ({ errorMessage }) =>
+            void onChange(errorMessage ? new ObserverError(errorMessage) : undefined),
+        );
       }),
 
     unsubscribeBackground: () =>

@@ -267,6 +267,10 @@ export function createFakeHealthKit() {
       this.addWorkout({ ...input, id: `${input.id}-corrected` });
     },
 
+    emitObserverError(errorMessage: string) {
+      changeCallback?.({ typeIdentifier: WORKOUT_TYPE, errorMessage });
+    },
+
     setHistoryLimit(time: string | null) {
       state.earliestReadableDate = new Date(time ?? 0);
     },
