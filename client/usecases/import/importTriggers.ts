@@ -32,8 +32,10 @@ export async function synchronizeImportTriggers(context: AppContext): Promise<vo
   try {
     const { healthImport } = await storage.read(getSettings);
     if (!healthImport) return await triggerRegistry.unregisterTriggers();
-    await triggerRegistry.registerTriggers(async () => {
-      await runBackgroundImport(context, 'health-store');
+    await triggerRegistry.registerTriggers(async (error) => {
+      const trigger = 'health-store';
+      if (error) services.diagnostics.recordEvent({ operation: 'observeStore', trigger, error });
+      else await runBackgroundImport(context, trigger);
     });
   } catch (error) {
     services.diagnostics.recordEvent({ operation: 'synchronizeImportTriggers', error });

@@ -1,10 +1,11 @@
+import type { StoreChangeCallback } from '@/services/health/types';
 import { createTaskQueue } from '@/services/taskQueue';
 import type { AppServices } from '@/services/types';
 import { settlePlatformCall } from '@/usecases/platformCall';
 
 /** Registers background delivery and the periodic task. Neither method rejects. */
 export interface TriggerRegistry {
-  registerTriggers(onStoreChange: () => Promise<void>): Promise<void>;
+  registerTriggers(onStoreChange: StoreChangeCallback): Promise<void>;
   unregisterTriggers(): Promise<void>;
 }
 

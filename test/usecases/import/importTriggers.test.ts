@@ -2,12 +2,14 @@ import { afterEach, expect, it, vi } from 'vitest';
 
 import { getAppContext } from '@/usecases/appContext';
 import { connectHealthSource, disconnectHealthSource } from '@/usecases/import/connectHealthSource';
-import { startImportTriggers } from '@/usecases/import/importTriggers';
+import { startImportTriggers, synchronizeImportTriggers } from '@/usecases/import/importTriggers';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
 import { deleteAllData } from '@/usecases/lifecycle/deleteAllData';
 import { PLATFORM_CALL_TIMEOUT_MS } from '@/usecases/platformCall';
 
 import { createRecord, getNotifications, pauseNextCall } from './importHelpers';
+import { connectHealthKit } from '../../services/health/connectedSources';
+import { createAdapterFixture } from '../../services/health/importFixture';
 import { createTestContext, listStoredWorkouts } from '../../support/testContext';
 import { createTestServices } from '../../support/testServices';
 
@@ -154,4 +156,15 @@ it('restores the triggers when the deletion fails', async () => {
   await flushMicrotasks();
 
   expect(context.services.backgroundScheduler.isRegistered).toBe(true);
+});
+
+it('records a failed HealthKit observer, and no successful import', async () => {
+  const { store, context } = await createAdapterFixture(connectHealthKit);
+  await synchronizeImportTriggers(context);
+  store.emitObserverError('Authorization not determined');
+  await importWorkouts(context, 'foreground');
+  expect(context.services.diagnostics.listEvents()).toMatchObject([
+    { operation: 'observeStore', trigger: 'health-store', errorCode: 'ObserverError' },
+    { operation: 'importWorkouts', trigger: 'foreground' },
+  ]);
 });
