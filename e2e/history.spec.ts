@@ -1,6 +1,7 @@
 import { expectAccessibleScreen } from './support/accessibility';
 import { DEFAULT_TIME } from './support/AppPage';
 import { expect, test } from './support/fixtures';
+import { createSampleRecord } from '../dev/scenarios/sampleData';
 
 const getWeekRows = (app) => app.getButton(/MET-hours, .* zone/);
 const listRowLabels = (app) =>
@@ -36,6 +37,7 @@ test(
       { start: '2026-12-20T09:00:00+00:00', activityType: 'cycling', durationMin: 120 },
       { start: '2026-12-20T09:10:00+00:00', activityType: 'cycling', durationMin: 120 },
     ]);
+    await scrollUntilRendered(page, '29 Dec – 4 Jan 2026');
 
     await expect
       .poll(() => listRowLabels(app))
@@ -97,6 +99,20 @@ test('scrolls to the first week of ten years and returns to it after an edit', a
 
   await expect(firstWeek).toHaveAccessibleName(/ 6\.7 MET-hours/);
   await expect(firstWeek).toBeInViewport();
+});
+
+test('scrolls past months of missing watch data, whose rows are shorter', async ({ app, page }) => {
+  await app.launchApp('empty', '2026-08-04T12:00:00Z');
+  await app.controls.addHealthRecords([
+    createSampleRecord({ endTime: '2026-08-04T10:00:00Z', durationMin: 30 }),
+  ]);
+  await app.controls.setHealthAccess('denied');
+  await app.controls.setCurrentTime(DEFAULT_TIME);
+  await app.openTab('History');
+
+  await scrollUntilRendered(page, '3 – 9 Aug 2026');
+
+  await expect(app.getButton(/^3 – 9 Aug 2026, 1\.8 MET-hours/)).toBeVisible();
 });
 
 test('shows a change that was made while its week was scrolled out of view', async ({

@@ -1,13 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  FlatList,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ScrollViewProps,
-  type ViewToken,
-} from 'react-native';
+import { FlatList, StyleSheet, View, type ScrollViewProps, type ViewToken } from 'react-native';
 
 import { PendingContent } from '@/components/ui/PendingContent';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/ScreenLayout';
@@ -16,11 +9,11 @@ import { SPACING } from '@/constants/spacing';
 import type { HistoryWeek } from '@/domain/week/history';
 import type { TrendRange } from '@/domain/week/trend';
 import { useToday } from '@/store/selectors';
-import { useHistory } from '@/store/useHistory';
+import { INITIAL_WEEK_COUNT, useHistory } from '@/store/useHistory';
 import { useTrend } from '@/store/useTrend';
 
 import { EmptyHistory } from './EmptyHistory';
-import { HistoryRow, MINIMUM_ROW_HEIGHT } from './HistoryRow';
+import { HistoryRow } from './HistoryRow';
 import { TrendCard } from './TrendCard';
 import { UntrackedRun } from './UntrackedRun';
 
@@ -48,18 +41,17 @@ function renderScrollView({ onScroll, ...props }: ScrollViewProps): ReactElement
 
 export function HistoryList(): ReactNode {
   const today = useToday();
-  // With the footer, these rows overflow the list by over one row, so scrolling reaches the next page.
-  const initialWeekCount = Math.floor(useWindowDimensions().height / MINIMUM_ROW_HEIGHT);
-  const { history, queryState, setFirstVisibleIndex } = useHistory(initialWeekCount);
+  const { history, queryState, setLastVisibleIndex } = useHistory();
   const [range, setRange] = useState<TrendRange>('3-months');
   const { trend, queryState: trendState } = useTrend(range);
   const listRef = useRef<FlatList<HistoryWeek>>(null);
   useScrollToTop(listRef);
   const handleViewableItemsChanged = useCallback(
-    ({ viewableItems: [firstItem] }: { viewableItems: ViewToken[] }) => {
-      if (firstItem) setFirstVisibleIndex(firstItem.index ?? 0);
+    ({ viewableItems }: { viewableItems: ViewToken[] }) => {
+      const lastItem = viewableItems.at(-1);
+      if (lastItem) setLastVisibleIndex(lastItem.index ?? 0);
     },
-    [setFirstVisibleIndex],
+    [setLastVisibleIndex],
   );
   const failedState = [queryState, trendState].find((state) => state.status === 'error');
   // The rows wait for the chart, which would otherwise move them as they are tapped.
@@ -98,7 +90,7 @@ export function HistoryList(): ReactNode {
         ListFooterComponent={
           isComplete || failedState ? null : <PendingContent state={{ status: 'loading' }} />
         }
-        initialNumToRender={initialWeekCount}
+        initialNumToRender={INITIAL_WEEK_COUNT}
         windowSize={RENDER_WINDOW_SIZE}
         onViewableItemsChanged={handleViewableItemsChanged}
         contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}

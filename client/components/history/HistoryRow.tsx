@@ -18,15 +18,12 @@ import {
 } from '@/domain/scoring/zones';
 import type { HistoryWeek } from '@/domain/week/history';
 import { hasKnownTotal } from '@/domain/week/weekAverage';
-import { listWeekLabelCodes, NOT_AVERAGED_LABEL, WEEK_LABELS } from '@/domain/week/weekLabels';
+import { listExclusionLabels, NOT_AVERAGED_LABEL, WEEK_LABELS } from '@/domain/week/weekLabels';
 import { isTargetReached, TARGET_REACHED_LABEL } from '@/domain/week/weeklyTarget';
 import { OVERLAP_LABEL } from '@/domain/workout/workoutLabels';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
 import { WeekBar } from './WeekBar';
-
-/** A row at the default text size, with the gap below it. */
-export const MINIMUM_ROW_HEIGHT = 114;
 
 interface HistoryRowProps {
   week: HistoryWeek;
@@ -41,9 +38,7 @@ function formatCaption({ status, workoutCount, hasWorkout }: HistoryWeek): strin
 
 /** Gives "In hospital · Not averaged". The caption already says that a week is in progress. */
 function formatStatus(week: HistoryWeek): string | null {
-  const labels = listWeekLabelCodes(week).flatMap((code) =>
-    code === 'in-progress' ? [] : WEEK_LABELS[code],
-  );
+  const labels = listExclusionLabels(week);
   return labels.length > 0 ? [...labels, NOT_AVERAGED_LABEL].join(' · ') : null;
 }
 

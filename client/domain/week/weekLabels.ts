@@ -33,6 +33,13 @@ export function listWeekLabelCodes({
   return codes;
 }
 
+/** Returns the labels of `listWeekLabelCodes`, except that of 'in-progress'. */
+export function listExclusionLabels(week: ClassifiedWeek): string[] {
+  return listWeekLabelCodes(week).flatMap((code) =>
+    code === 'in-progress' ? [] : WEEK_LABELS[code],
+  );
+}
+
 /** Gives "14 Dec 2026 – 10 Jan 2027". */
 export function formatWeekSpan(firstWeekStartDate: string, lastWeekStartDate: string): string {
   return `${formatDate(firstWeekStartDate)} – ${formatDate(getWeekEndDate(lastWeekStartDate))}`;
