@@ -61,61 +61,45 @@ export function filterByWeek<T extends Pick<Workout, 'localDate'>>(
   return workouts.filter(({ localDate }) => localDate >= weekStartDate && localDate <= endDate);
 }
 
-/** Groups `workouts` in one pass, and drops those outside the weeks of `weekStartDates`. */
-function groupByWeek<T extends Pick<Workout, 'localDate'>>(
-  weekStartDates: readonly string[],
-  workouts: readonly T[],
-): { weekStartDate: string; weekWorkouts: T[] }[] {
-  const referenceMs = Date.parse(weekStartDates[0] ?? '');
-  const getWeekIndex = (date: string): number =>
-    Math.floor((Date.parse(date) - referenceMs) / MS_PER_WEEK);
-  const groups = weekStartDates.map((weekStartDate) => ({
-    weekStartDate,
-    weekWorkouts: [] as T[],
-  }));
-  const groupsByIndex = new Map(groups.map((group) => [getWeekIndex(group.weekStartDate), group]));
-  for (const workout of workouts) {
-    groupsByIndex.get(getWeekIndex(workout.localDate))?.weekWorkouts.push(workout);
-  }
-  return groups;
-}
-
-/** Returns the `totalMetH` of each week's summary, without the cost of its other figures. */
+/** Returns the `totalMetH` of each week's summary, in one pass over `workouts`. */
 export function calculateWeekTotals(
   weekStartDates: readonly string[],
   workouts: readonly TotalWorkout[],
 ): Pick<WeekSummary, 'weekStartDate' | 'totalMetH'>[] {
-  return groupByWeek(weekStartDates, selectCountedWorkouts(workouts)).map(
-    ({ weekStartDate, weekWorkouts }) => ({ weekStartDate, totalMetH: sumMetHours(weekWorkouts) }),
-  );
-}
-
-function createSummary(
-  weekStartDate: string,
-  weekWorkouts: readonly SummaryWorkout[],
-  overlappingIds: ReadonlySet<string>,
-): WeekSummary {
-  const totalMetH = sumMetHours(weekWorkouts);
-  return {
+  const referenceMs = Date.parse(weekStartDates[0] ?? '');
+  const getWeekIndex = (date: string): number =>
+    Math.floor((Date.parse(date) - referenceMs) / MS_PER_WEEK);
+  const totalsByIndex = new Map<number, number>();
+  for (const { localDate, metHours } of selectCountedWorkouts(workouts)) {
+    const weekIndex = getWeekIndex(localDate);
+    totalsByIndex.set(weekIndex, (totalsByIndex.get(weekIndex) ?? 0) + metHours);
+  }
+  return weekStartDates.map((weekStartDate) => ({
     weekStartDate,
-    totalMetH,
-    zone: getWeeklyZone(totalMetH),
-    workoutCount: weekWorkouts.length,
-    totalMin: sumField(weekWorkouts, 'durationMin'),
-    hiSessions: weekWorkouts.filter((workout) => workout.highIntensity).length,
-    z4Min: sumField(weekWorkouts, 'z4Min'),
-    z5Min: sumField(weekWorkouts, 'z5Min'),
-    hasHeartRateSamples: weekWorkouts.some(({ hrSampleCount }) => hrSampleCount > 0),
-    hasOverlap: weekWorkouts.some(({ id }) => overlappingIds.has(id)),
-  };
+    totalMetH: totalsByIndex.get(getWeekIndex(weekStartDate)) ?? 0,
+  }));
 }
 
 function createWeekSummarizer(
   countedWorkouts: readonly SummaryWorkout[],
 ): (weekStartDate: string) => WeekSummary {
   const overlappingIds = findOverlappingIds(countedWorkouts);
-  return (weekStartDate) =>
-    createSummary(weekStartDate, filterByWeek(countedWorkouts, weekStartDate), overlappingIds);
+  return (weekStartDate) => {
+    const weekWorkouts = filterByWeek(countedWorkouts, weekStartDate);
+    const totalMetH = sumMetHours(weekWorkouts);
+    return {
+      weekStartDate,
+      totalMetH,
+      zone: getWeeklyZone(totalMetH),
+      workoutCount: weekWorkouts.length,
+      totalMin: sumField(weekWorkouts, 'durationMin'),
+      hiSessions: weekWorkouts.filter((workout) => workout.highIntensity).length,
+      z4Min: sumField(weekWorkouts, 'z4Min'),
+      z5Min: sumField(weekWorkouts, 'z5Min'),
+      hasHeartRateSamples: weekWorkouts.some(({ hrSampleCount }) => hrSampleCount > 0),
+      hasOverlap: weekWorkouts.some(({ id }) => overlappingIds.has(id)),
+    };
+  };
 }
 
 /** Summarizes one week. Elements of `workouts` outside the week matter only when they overlap. */
@@ -130,11 +114,7 @@ export function summarizeWeeks(
   weekStartDates: readonly string[],
   workouts: readonly SummaryWorkout[],
 ): WeekSummary[] {
-  const countedWorkouts = selectCountedWorkouts(workouts);
-  const overlappingIds = findOverlappingIds(countedWorkouts);
-  return groupByWeek(weekStartDates, countedWorkouts).map(({ weekStartDate, weekWorkouts }) =>
-    createSummary(weekStartDate, weekWorkouts, overlappingIds),
-  );
+  return weekStartDates.map(createWeekSummarizer(selectCountedWorkouts(workouts)));
 }
 
 /** `workouts` must cover the week and the week before it, and hold no hidden workout. */
