@@ -20,11 +20,11 @@ const getProtocolSwitch = (page) => page.getByRole('switch', { name: 'Include pr
 const getMonthsSwitch = (page) => page.getByRole('switch', { name: 'Include monthly averages' });
 const getPreviewRows = (page, name) => page.getByRole('list', { name }).getByRole('listitem');
 
-/** Imports a 30-minute walk on Monday 21 December, after which health access is denied. */
-async function createImportGap(app) {
-  await app.controls.setCurrentTime('2026-12-21T12:00:00Z');
+/** Imports a 30-minute walk on `startDate`, after which health access is denied. */
+async function createImportGap(app, startDate = '2026-12-21') {
+  await app.controls.setCurrentTime(`${startDate}T12:00:00Z`);
   await app.controls.addHealthRecords([
-    createSampleRecord({ endTime: '2026-12-21T10:00:00Z', durationMin: 30 }),
+    createSampleRecord({ endTime: `${startDate}T10:00:00Z`, durationMin: 30 }),
   ]);
   await app.controls.setHealthAccess('denied');
   await app.controls.setCurrentTime(DEFAULT_TIME);
@@ -90,7 +90,7 @@ test(
     expect(text).toContain(MARKUP_NAME);
     expect(text).toContain('14 Dec 2026 – 10 Jan 2027 (4 weeks) Made on 7 Jan 2027');
     expect(text).toContain('Average of 3 completed weeks 19.3 MET-hours a week');
-    expect(text).toContain('14 – 20 Dec 2026 9 275 20.7 Shield 2 no HR data');
+    expect(text).toContain('14 – 20 Dec 9 275 20.7 Shield 2 no HR data');
     expect(text).toContain('4 – 10 Jan In progress 5 160 12.2 Active 1 no HR data');
     expect(text).toContain('Active 9 to below 20; Shield 20 to below 27');
     expect(text).toContain('not a medical device');
@@ -161,7 +161,7 @@ test.describe('page layout', () => {
   test('fits the fullest 12-week report on one page', async ({ app }) => {
     await app.launchApp('empty', '2026-10-27T12:00:00Z');
     await app.controls.setWeeklyTarget(35);
-    await createImportGap(app);
+    await createImportGap(app, '2026-12-07');
     // 11 weeks, each with 34.98 MET-hours from overlapping activities that have the longest labels.
     await app.controls.addWorkouts(
       Array.from({ length: 33 }, (_, index) => ({
@@ -213,7 +213,7 @@ test.describe('page layout', () => {
       expect(text.match(/Wed Jan 6/g)).toHaveLength(45);
       expect(pageTexts, JSON.stringify(options)).toEqual(
         [1, 2, 3].map((pageNumber) =>
-          expect.stringMatching(`^Exercise report .* Activity Started .* Page ${pageNumber} of 3$`),
+          expect.stringMatching(`^Exercise report .* Started Source .* Page ${pageNumber} of 3$`),
         ),
       );
     }

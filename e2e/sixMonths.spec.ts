@@ -108,9 +108,9 @@ test(
       `Weeks on target ${averagedIndexes.filter(isOnTarget).length} of 9`,
       `Walking ${sumMinutes(WEEK_INDEXES.slice(-12))} min Active days: 2 a week`,
       'Logged by hand: 100%',
-      `${monthlyMeans[0]} Jul 2026 ${monthlyMeans[1]} Aug 2026`,
-      `${monthlyMeans[4]} Nov 2026 ${monthlyMeans[5]} Dec 2026`,
-      '2 – 8 Nov 2026 In hospital',
+      `${monthlyMeans.join(' ')} Jul 2026 Aug 2026`,
+      'Nov 2026 Dec 2026',
+      '2 – 8 Nov In hospital',
       ...completedIndexes.map(
         (index) =>
           ` ${WEEKLY_MINUTES[index]} ${formatMean([index])} ${getZone(index)} 12${isOnTarget(index) ? ' ✓' : ''}`,

@@ -27,7 +27,7 @@ function createActivitiesFact(workouts: readonly SummaryWorkout[]): ReportNote {
   return {
     term: 'Main activities',
     text: mainActivities
-      .map(([key, minutes]) => `${getActivity(key).label} ${formatDecimal(minutes, 0)} min`)
+      .map(([key, minutes]) => `${getActivity(key).label} ${formatDecimal(minutes, 0)}\u00A0min`)
       .join('; '),
   };
 }

@@ -20,7 +20,7 @@ import type { Report, ReportData, ReportOptions } from './types';
 export const REPORT_WEEK_RANGE: NumberRange = { min: 1, max: 12 };
 
 const WALKING_HOUR_MET_H = calculateMetHours(getActivity(WALKING_KEY).met, MINUTES_PER_HOUR);
-const UNIT_DEFINITION = `MET-hours are exercise intensity in metabolic equivalents (MET; sitting still is ${RESTING_MET}) multiplied by time in hours, so an hour of walking is ${formatMetHours(WALKING_HOUR_MET_H)} MET-hours.`;
+const UNIT_DEFINITION = `MET-hours are intensity in metabolic equivalents (MET; rest is ${RESTING_MET}) × hours: an hour of walking is ${formatMetHours(WALKING_HOUR_MET_H)}.`;
 const BASELINE_DEFINITION = `${ZONE_LABELS.Baseline} is the lowest zone, not the person’s starting level.`;
 const DISCLAIMER = `${PRODUCT_DISCLAIMER} Consult a clinician before changing exercise.`;
 
@@ -40,7 +40,7 @@ export function buildReport(
   const isSingleWeek = weekCount === 1;
   const hasOlderWeeks =
     firstAveragedWeekStartDate !== null && firstAveragedWeekStartDate < firstDate;
-  const weekTable = createWeekTable(weeks, today, includesProtocol);
+  const weekTable = createWeekTable(weeks, includesProtocol);
   const workoutTable = isSingleWeek ? createWorkoutTable(data, includesProtocol) : null;
   return {
     title: 'Exercise report',

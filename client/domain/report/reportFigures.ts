@@ -10,7 +10,7 @@ import {
   isAveraged,
   LEVEL_WEEK_COUNT,
 } from '@/domain/week/weekAverage';
-import { NO_AVERAGE_LABEL } from '@/domain/week/weekLabels';
+import { listExclusionLabels, NO_AVERAGE_LABEL } from '@/domain/week/weekLabels';
 import { isTargetReached, TARGET_REACHED_LABEL } from '@/domain/week/weeklyTarget';
 import { sumField } from '@/domain/week/weekSummary';
 
@@ -54,7 +54,7 @@ function createCurrentWeekFigure(week: ClassifiedSummary): ReportFigure {
   return {
     label: 'This week so far',
     ...createTotal(week.totalMetH, 'MET-hours', week.targetMetH),
-    details: [formatVolume([week])],
+    details: [formatVolume([week]), listExclusionLabels(week).join(' · ')].filter(Boolean),
   };
 }
 
@@ -65,7 +65,7 @@ function createAverageFigure(weeks: Weeks, targetMetH: number | null): ReportFig
   const breakDetails =
     averageWithBreaks && breakCount > 0
       ? [
-          `With ${formatCount(breakCount, 'break week')} included: ${formatWeeklyTotal(averageWithBreaks.meanMetH)}`,
+          `With ${formatCount(breakCount, 'break week')} included: ${formatWeeklyTotal(averageWithBreaks.meanMetH, targetMetH)}`,
         ]
       : [];
   if (!average) {
@@ -82,7 +82,11 @@ function createAverageFigure(weeks: Weeks, targetMetH: number | null): ReportFig
   };
 }
 
-function createStartingLevelFigure(weeks: Weeks, startingLevelMetH: number): ReportFigure {
+function createStartingLevelFigure(
+  weeks: Weeks,
+  targetMetH: number | null,
+  startingLevelMetH: number,
+): ReportFigure {
   const levelText = formatMetHours(startingLevelMetH);
   const average = calculateAverage(weeks);
   const latest = calculateAverage(weeks.filter(isAveraged).slice(-LEVEL_WEEK_COUNT));
@@ -93,10 +97,10 @@ function createStartingLevelFigure(weeks: Weeks, startingLevelMetH: number): Rep
       details: [],
     };
   }
-  const details = [`From ${levelText} to an average of ${formatMetHours(average.meanMetH)}`];
+  const details = [`From ${levelText} to ${formatMetHours(average.meanMetH)}`];
   if (latest.weekCount < average.weekCount) {
     details.push(
-      `Latest ${latest.weekCount} weeks: ${formatWeeklyTotal(latest.meanMetH)} (${formatChange(latest.meanMetH, startingLevelMetH)})`,
+      `Latest ${latest.weekCount} weeks: ${formatWeeklyTotal(latest.meanMetH, targetMetH)} (${formatChange(latest.meanMetH, startingLevelMetH)})`,
     );
   }
   return {
@@ -120,7 +124,7 @@ function createTargetFigure(
       label: 'Weeks on target',
       value: {
         text: `${reachedWeeks.length} of ${targetWeeks.length}`,
-        unit: `averaged ${targetWeeks.length === 1 ? 'week' : 'weeks'}`,
+        unit: targetWeeks.length === 1 ? 'week' : 'weeks',
       },
       details: [
         targetMetH === null
@@ -142,7 +146,9 @@ export function listReportFigures(weeks: Weeks, startingLevelMetH: number | null
   const currentWeek = requireValue(weeks.at(-1), 'currentWeek');
   const currentWeekFigure = createCurrentWeekFigure(currentWeek);
   const progressFigures = [
-    startingLevelMetH === null ? null : createStartingLevelFigure(weeks, startingLevelMetH),
+    startingLevelMetH === null
+      ? null
+      : createStartingLevelFigure(weeks, currentWeek.targetMetH, startingLevelMetH),
     createTargetFigure(weeks, currentWeek),
   ].filter((figure) => figure !== null);
   return weeks.length === 1

@@ -33,7 +33,7 @@ const TARGET_COLUMNS: ReportTable['columns'] = [
 
 const PROTOCOL_COLUMNS: ReportTable['columns'] = [
   { key: 'hiSessions', label: 'High-intensity sessions', isNumeric: true },
-  { key: 'zoneMinutes', label: 'Minutes in HR zone 4 / 5', isNumeric: true },
+  { key: 'zoneMinutes', label: 'Minutes in HR zone\u00A04\u00A0/\u00A05', isNumeric: true },
 ];
 
 const WORKOUT_COLUMNS: ReportTable['columns'] = [
@@ -71,12 +71,10 @@ function createWeekCells(week: ClassifiedSummary): ReportRow['cells'] {
 
 export function createWeekTable(
   weeks: readonly ClassifiedSummary[],
-  today: string,
   includesProtocol: boolean,
 ): ReportTable {
   return {
     title: weeks.length === 1 ? 'Weekly total' : 'Week by week',
-    rowTitleLabel: 'Week',
     columns: [
       ...WEEK_COLUMNS,
       ...(weeks.some(({ targetMetH }) => targetMetH !== null) ? TARGET_COLUMNS : []),
@@ -84,7 +82,8 @@ export function createWeekTable(
     ],
     rows: weeks.map((week) => ({
       key: week.weekStartDate,
-      title: formatWeekRange(week.weekStartDate, today),
+      // Omits the year, which `Report.period` gives.
+      title: formatWeekRange(week.weekStartDate, week.weekStartDate),
       annotations: listAnnotations(
         ...listWeekLabelCodes(week),
         week.hasOverlap && 'overlap',
@@ -127,7 +126,6 @@ export function createWorkoutTable(
   });
   return {
     title: 'Workouts',
-    rowTitleLabel: 'Activity',
     columns: WORKOUT_COLUMNS,
     rows: rows.reverse(),
   };

@@ -69,7 +69,6 @@ export interface ReportRow {
 
 export interface ReportTable {
   title: string;
-  rowTitleLabel: string;
   columns: { key: ReportColumn; label: string; isNumeric: boolean }[];
   rows: ReportRow[];
 }

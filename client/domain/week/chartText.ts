@@ -9,9 +9,11 @@ export const TARGET_LABEL = 'Target';
 export const STARTING_LEVEL_LABEL = 'Starting level';
 
 /** Returns the meaning of an outlined bar, or null when the chart has none. */
-export function getOutlineLabel({ interval, bars }: TotalsChart): string | null {
-  if (!bars.some(({ isOutlined, totalMetH }) => isOutlined && totalMetH !== null)) return null;
-  return interval === 'day' ? WEEK_LABELS['in-progress'] : NOT_AVERAGED_LABEL;
+export function getOutlineLabel({ bars }: TotalsChart): string | null {
+  const outlinedBars = bars.filter(({ isOutlined, totalMetH }) => isOutlined && totalMetH !== null);
+  if (outlinedBars.length === 0) return null;
+  // The bar of the current day or week is always outlined.
+  return outlinedBars.length === 1 ? WEEK_LABELS['in-progress'] : NOT_AVERAGED_LABEL;
 }
 
 /** Returns null when every bar has its full height. */

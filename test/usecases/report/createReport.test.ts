@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { renderReportHtml } from '@/domain/report/html/renderReportHtml';
 import { parseReportName } from '@/domain/report/reportName';
-import { getClippingNote } from '@/domain/week/chartText';
+import { getClippingNote, getOutlineLabel } from '@/domain/week/chartText';
 import { deleteResidualData } from '@/usecases/lifecycle/deleteResidualData';
 import { createReport } from '@/usecases/report/createReport';
 
@@ -38,13 +38,19 @@ describe('buildReport', () => {
     ]);
     expect(report.weekTable.rows[0].cells).toEqual({});
     expect(listBarTotals(report)).toEqual([null, 18, 0, 5]);
+    expect(getOutlineLabel(report.chart)).toBe('In progress');
     expect(report.figures[0]).toMatchObject({
       label: 'Average of 2 completed weeks',
       value: { text: '9.0' },
       zone: 'Active',
       details: ['0.5 workouts, 30 minutes'],
     });
-    expect(listTerms(report)).toEqual(['Not averaged', 'Zones', 'Method']);
+    expect(listTerms(report)).toEqual([
+      'Not averaged',
+      'Zones',
+      'CHALLENGE colon cancer trial',
+      'Method',
+    ]);
   });
 
   it('treats an empty period after an earlier workout as tracked', async () => {
@@ -138,7 +144,7 @@ describe('buildReport', () => {
       value: { text: '9.8' },
       details: ['1 workout, 60 minutes'],
     });
-    expect(report.activitySummary.facts[0].text).toBe('Running 60 min');
+    expect(report.activitySummary.facts[0].text).toBe('Running 60\u00A0min');
     expect(listTerms(report)).toContain('Not counted');
     expect(listTerms(report)).not.toContain('Overlap');
   });
@@ -155,7 +161,7 @@ describe('buildReport', () => {
     ]);
 
     expect(activitySummary.facts.map(({ text }) => text)).toEqual([
-      'Walking 180 min; Cycling 60 min; Swimming 30 min',
+      'Walking 180\u00A0min; Cycling 60\u00A0min; Swimming 30\u00A0min',
       '1.3 a week, on average',
       '70% of MET-hours (5 of 6 workouts)',
     ]);

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { upsertImportGap } from '@/db/importGapRepository';
 import { addCalendarDays } from '@/domain/calendar/dates';
 import { addCalendarWeeks, getWeekStartDate, listWeekDates } from '@/domain/calendar/weeks';
+import { getOutlineLabel } from '@/domain/week/chartText';
 import { classifyWeeks } from '@/domain/week/tracking';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
 import { loadHistoryPage } from '@/usecases/week/loadHistoryPage';
@@ -20,7 +21,7 @@ const TODAY = '2027-01-07';
 
 const listAnnotations = (report) => report.weekTable.rows.map((row) => row.annotations.join());
 
-describe('the average of a 4-week report', () => {
+describe('the average of a report', () => {
   it('excludes a first week that began on its last day', async () => {
     const context = await createTestContext({
       currentTime: '2027-01-11T12:00:00Z',
@@ -32,6 +33,7 @@ describe('the average of a 4-week report', () => {
     const report = await buildStoredReport(context);
 
     expect(listAnnotations(report)).toEqual(['partly-tracked', '', '', 'in-progress']);
+    expect(getOutlineLabel(report.chart)).toBe('Not averaged');
     expect(report.figures[0]).toMatchObject({
       label: 'Average of 2 completed weeks',
       value: { text: '24.5' },
@@ -77,6 +79,10 @@ describe('the average of a 4-week report', () => {
       label: 'Average of 1 completed week',
       value: { text: '10.5' },
     });
+    expect(report.figures[1]).toMatchObject({
+      label: 'This week so far',
+      details: ['0 workouts, 0 minutes', 'Watch data missing'],
+    });
 
     healthSource.access = 'granted';
     await importWorkouts(context);
@@ -113,9 +119,29 @@ describe('the average of a 4-week report', () => {
       {
         label: 'Change from starting level',
         value: { text: '+10.7' },
-        details: ['From 3.7 to an average of 14.4'],
+        details: ['From 3.7 to 14.4'],
       },
       { label: 'Weeks on target', value: { text: '1 of 1' } },
+    ]);
+  });
+
+  it('says "just under" for each average that displays as the target', async () => {
+    const context = await createTestContext({
+      settings: { startingLevelMetH: 4 },
+      workouts: Array.from({ length: 6 }, (_, index) =>
+        createWorkout(addCalendarWeeks('2026-12-29', -index), 13.96),
+      ),
+    });
+    await setWeeklyTarget(context, 14);
+    await setWeekBreak(context, '2026-12-21', 'away');
+
+    expect((await buildStoredReport(context, { weekCount: 7 })).figures).toMatchObject([
+      {
+        value: { text: '14.0', isRoundedUp: true },
+        details: ['1 workout, 60 minutes', 'With 1 break week included: just under 14.0'],
+      },
+      { details: ['From 4.0 to 14.0', 'Latest 4 weeks: just under 14.0 (+10.0)'] },
+      { label: 'This week’s target' },
     ]);
   });
 });

@@ -23,12 +23,12 @@ import {
 import { renderMarkup, type Markup } from './markup';
 
 // All lengths are in SVG user units. `left` to `bottom` are the edges of the plot.
-const FULL_WIDTH_LAYOUT = { width: 680, height: 124, left: 23, right: 596, top: 22, bottom: 110 };
-const HALF_WIDTH_LAYOUT = { width: 330, height: 76, left: 0, right: 330, top: 22, bottom: 62 };
+const FULL_WIDTH_LAYOUT = { width: 680, height: 124, left: 25, right: 588, top: 23, bottom: 109 };
+const HALF_WIDTH_LAYOUT = { width: 330, height: 76, left: 0, right: 330, top: 23, bottom: 61 };
 const MAX_BAR_WIDTH = 44;
-const LINE_HEIGHT = 10;
-const CHARACTER_WIDTH = 5;
-const LABEL_WIDTH = 46;
+const LINE_HEIGHT = 11;
+const CHARACTER_WIDTH = 6;
+const VALUE_WIDTH = 25;
 const BREAK_FILL = '#ddd';
 
 type Plot = typeof FULL_WIDTH_LAYOUT & { chart: TotalsChart; slotWidth: number };
@@ -75,10 +75,10 @@ function renderValue(
   if (isRoundedUpToThreshold(totalMetH, targetMetH)) linesFromBottom.push(ROUNDED_UP_PREFIX);
   return linesFromBottom.map((line, index) => {
     const y = getY(plot, totalMetH) - 3 - index * LINE_HEIGHT;
-    const width = line.length * CHARACTER_WIDTH + (index === 0 ? 4 : -4);
+    const width = Math.min(MAX_BAR_WIDTH, line.length * CHARACTER_WIDTH);
     return renderMarkup`
       <rect x="${centerX - width / 2}" y="${y + 2 - LINE_HEIGHT}" width="${width}" height="${LINE_HEIGHT}" fill="${hasBreak ? BREAK_FILL : '#fff'}"/>
-      <text x="${centerX}" y="${y}" text-anchor="middle" font-weight="${index === 0 ? 700 : 400}">${line}</text>`;
+      <text x="${centerX}" y="${y}" text-anchor="middle" class="${index === 0 ? 'value' : 'prefix'}">${line}</text>`;
   });
 }
 
@@ -86,11 +86,11 @@ function renderValue(
 function renderLabels(plot: Plot): Markup[] {
   const { bars } = plot.chart;
   const y = plot.height - 3;
-  if (plot.slotWidth >= LABEL_WIDTH) {
-    return bars.map((bar, index) => {
-      const centerX = getX(plot, index + 0.5);
-      return renderMarkup`${renderValue(plot, bar, centerX)}<text x="${centerX}" y="${y}" text-anchor="middle">${bar.label}</text>`;
-    });
+  if (bars.every(({ label }) => label.length * CHARACTER_WIDTH <= plot.slotWidth)) {
+    return bars.map(
+      ({ label }, index) =>
+        renderMarkup`<text x="${getX(plot, index + 0.5)}" y="${y}" text-anchor="middle">${label}</text>`,
+    );
   }
   const [firstLabel, lastLabel] = [bars[0], bars.at(-1)].map(
     (bar) =>
@@ -130,6 +130,7 @@ export function renderChart(chart: TotalsChart): Markup {
         ${bars.map((bar, index) => renderBar(plot, bar, index))}
         <line x1="${plot.left}" x2="${plot.right}" y1="${plot.bottom}" y2="${plot.bottom}" stroke="#333" stroke-width="0.75"/>
         ${listTargetSegments(chart).map(({ valueMetH, startIndex, endIndex }) => renderTargetLine(getX(plot, startIndex), getX(plot, endIndex), getY(plot, valueMetH)))}
+        ${plot.slotWidth >= VALUE_WIDTH && bars.map((bar, index) => renderValue(plot, bar, getX(plot, index + 0.5)))}
         ${renderLabels(plot)}
       </svg>
     </section>`;

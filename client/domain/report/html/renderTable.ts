@@ -13,9 +13,9 @@ const FOOTNOTE_SYMBOLS: Partial<Record<AnnotationCode, string>> = {
 
 const EMPTY_CELL_TEXT = '–';
 const TARGET_SYMBOL = '✓';
-const TARGET_LEGEND = renderMarkup`<br><small>${TARGET_SYMBOL}&nbsp;reached</small>`;
+const TARGET_LEGEND = renderMarkup`<br><small>${TARGET_SYMBOL}&nbsp;met</small>`;
 
-/** Returns undefined when `row` displays the label. Missing data has it unless another precedes. */
+/** Returns undefined for a label. 'watch-data-missing' is a label only as the first annotation. */
 export function getFootnoteSymbol(row: ReportRow, code: AnnotationCode): string | undefined {
   const index = row.annotations.indexOf(code);
   return index >= (code === 'watch-data-missing' ? 1 : 0) ? FOOTNOTE_SYMBOLS[code] : undefined;
@@ -39,7 +39,7 @@ function renderCellContent(
   return renderMarkup`${prefix}${cells[column] ?? EMPTY_CELL_TEXT}${suffix}`;
 }
 
-export function renderTable({ title, rowTitleLabel, columns, rows }: ReportTable): Markup {
+export function renderTable({ title, columns, rows }: ReportTable): Markup {
   const classNames = columns.map(({ key, isNumeric }) => (isNumeric ? `${key} numeric` : key));
   function renderRow(row: ReportRow): Markup {
     const titleAnnotations = row.annotations.filter((code) => code !== 'target-reached');
@@ -51,11 +51,10 @@ export function renderTable({ title, rowTitleLabel, columns, rows }: ReportTable
   }
   return renderMarkup`
     <section>
-      <h2>${title}</h2>
       <table class="${columns.some(({ key }) => key === 'zoneMinutes') && 'dense'}">
         <thead>
           <tr>
-            <th scope="col">${rowTitleLabel}</th>
+            <th scope="col"><h2>${title}</h2></th>
             ${columns.map(({ key, label }, index) => renderMarkup`<th scope="col" class="${classNames[index]}">${label}${key === 'target' && TARGET_LEGEND}</th>`)}
           </tr>
         </thead>
