@@ -153,15 +153,14 @@ test('10. Multi-week report', async ({ app }) => {
   const historyLabels = await historyRows.evaluateAll((rows) => rows.map((row) => row.ariaLabel));
   const expectedRows = historyLabels
     .reverse()
-    .map((label) => /^(.+?), ([\d.]+) MET-hours, (\w+) zone/.exec(label).slice(1));
+    .map((label) => /^(.+?)(?: \d{4})?, ([\d.]+) MET-hours, (\w+) zone/.exec(label).slice(1));
 
   await app.openTab('Reports');
   await app.getChip('4 weeks').click();
   await shareReport(app);
 
   const { text } = await readReportPdf(app);
-  const rowPattern =
-    /(\d+(?: [A-Z]\w+)? – \d+ [A-Z]\w+(?: \d{4})?)(?: In progress)? \d+ \d+ ([\d.]+) (\w+)/g;
+  const rowPattern = /(\d+(?: [A-Z]\w+)? – \d+ [A-Z]\w+)(?: In progress)? \d+ \d+ ([\d.]+) (\w+)/g;
   expect([...text.matchAll(rowPattern)].map((match) => match.slice(1))).toEqual(expectedRows);
   expect(text).toContain('not a medical device');
 });

@@ -105,28 +105,45 @@ export async function listSummaryWorkouts(
     .where(createWeeksFilter(lastWeekStartDate, weekCount));
 }
 
-/** Maps raw rows, because Drizzle's generic row mapping dominates a read of ten years. */
+type CountableRow = [
+  source: Workout['source'],
+  externalId: string | null,
+  start: string,
+  durationMin: number,
+  energyKcal: number | null,
+  isEnergyIgnored: number,
+  recordFault: Workout['recordFault'],
+  countChoice: Workout['countChoice'],
+  highIntensity: number,
+  metHours: number,
+];
+
+/**
+ * Reads one JSON text, because passing each cell from SQLite to JavaScript dominates a read of ten
+ * years. JSON keeps 15 digits of a real, which is finer than `quantizeValue`.
+ */
 export async function listCountableWorkouts(
   orm: Orm,
   lastWeekStartDate: string,
   weekCount: number,
 ): Promise<TotalWorkout[]> {
-  const rows = await orm
-    .select({
-      source: workoutTable.source,
-      externalId: workoutTable.externalId,
-      start: workoutTable.start,
-      durationMin: workoutTable.durationMin,
-      energyKcal: workoutTable.energyKcal,
-      isEnergyIgnored: workoutTable.isEnergyIgnored,
-      recordFault: workoutTable.recordFault,
-      countChoice: workoutTable.countChoice,
-      highIntensity: workoutTable.highIntensity,
-      metHours: workoutTable.metHours,
-    })
+  const columns = [
+    workoutTable.source,
+    workoutTable.externalId,
+    workoutTable.start,
+    workoutTable.durationMin,
+    workoutTable.energyKcal,
+    workoutTable.isEnergyIgnored,
+    workoutTable.recordFault,
+    workoutTable.countChoice,
+    workoutTable.highIntensity,
+    workoutTable.metHours,
+  ];
+  const [result] = await orm
+    .select({ json: sql<string>`json_group_array(json_array${columns})` })
     .from(workoutTable)
-    .where(createWeeksFilter(lastWeekStartDate, weekCount))
-    .values();
+    .where(createWeeksFilter(lastWeekStartDate, weekCount));
+  const rows: CountableRow[] = JSON.parse(result?.json ?? '[]');
   return rows.map((row) => ({
     source: row[0],
     externalId: row[1],
