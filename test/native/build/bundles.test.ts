@@ -69,6 +69,10 @@ describe.each([
     expect(findModules(/@expo\/vector-icons/)).toEqual([]);
   });
 
+  it("contains no client of Expo's development tools", () => {
+    expect(findModules(/@expo\/devtools/)).toEqual([]);
+  });
+
   it("contains Drizzle's SQLite tables and not its PostgreSQL tables", () => {
     expect(findModules(/drizzle-orm\/sqlite-core\/table/)).toHaveLength(1);
     expect(findModules(/drizzle-orm\/pg-core\/table/)).toEqual([]);
