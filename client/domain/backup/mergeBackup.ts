@@ -3,6 +3,7 @@ import type { ImportNotice } from '@/domain/import/importEntry';
 import type { ImportGap } from '@/domain/import/importGap';
 import type { Profile } from '@/domain/profile/profile';
 import type { Settings } from '@/domain/profile/settings';
+import type { TargetChange } from '@/domain/week/weeklyTarget';
 import type { Workout } from '@/domain/workout/workout';
 
 import { createRecordFinder, mergeRecords } from './mergeRecords';
@@ -37,9 +38,11 @@ function isBackupEditLater(
 
 /** With no edit the backup wins: a new phone has imported its row with today's weight. */
 function shouldReplaceWorkout(stored: Workout, backup: Workout): boolean {
-  if (stored.hidden) return false;
+  // A deletion outranks a later edit, because a weight correction marks every row as edited.
+  if (stored.hidden || backup.hidden) return !stored.hidden;
   if (stored.userEditedAt ?? backup.userEditedAt) return isBackupEditLater(stored, backup);
-  return !stored.isDeletedAtSource;
+  const isRewritten = backup.isDeletedAtSource && stored.externalId !== backup.externalId;
+  return !stored.isDeletedAtSource && !isRewritten;
 }
 
 function mergeWorkouts(stored: UserData, backup: UserData): Workout[] {
@@ -85,6 +88,18 @@ function mergeGaps(stored: UserData, backup: Backup): ImportGap[] {
   return mergeByKey<ImportGap>(stored.importGaps, gaps, 'startDate');
 }
 
+/** With another `weekStart`, the earlier edit of a week can have the later `midweekDate`. */
+function mergeTargets(stored: UserData, backup: UserData): TargetChange[] {
+  let latestEdit: TargetChange | undefined;
+  return mergeByKey(stored.targetChanges, backup.targetChanges, 'midweekDate', isBackupEditLater)
+    .sort((left, right) => Date.parse(left.midweekDate) - Date.parse(right.midweekDate))
+    .map((change) => {
+      if (!latestEdit || !isLater(latestEdit.userEditedAt, change.userEditedAt))
+        latestEdit = change;
+      return { ...latestEdit, midweekDate: change.midweekDate };
+    });
+}
+
 function mergeProfile(stored: Profile | null, backup: Profile | null): Profile | null {
   if (!stored || !backup) return stored ?? backup;
   const { trackingStartDate } =
@@ -118,12 +133,7 @@ export function mergeBackup(stored: UserData, backup: Backup): UserData {
     importNotices: mergeNotices(stored, backup),
     supersededRecords: mergeByKey(stored.supersededRecords, supersededRecords, 'externalId'),
     importGaps: mergeGaps(stored, backup),
-    targetChanges: mergeByKey(
-      stored.targetChanges,
-      backup.targetChanges,
-      'midweekDate',
-      isBackupEditLater,
-    ),
+    targetChanges: mergeTargets(stored, backup),
     weekBreaks: mergeByKey(stored.weekBreaks, backup.weekBreaks, 'midweekDate', isBackupEditLater),
   };
 }

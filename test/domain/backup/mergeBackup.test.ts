@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { mergeBackup } from '@/domain/backup/mergeBackup';
 import { DEFAULT_SETTINGS } from '@/domain/profile/settings';
+import { getWeekTarget } from '@/domain/week/weeklyTarget';
 
 import { createSampleWorkout, SAMPLE_PROFILE } from '../../../dev/scenarios/sampleData';
 import { setSuiteTimeZone } from '../../support/timeZones';
@@ -65,7 +66,10 @@ describe('imports', () => {
     [{ userEditedAt: EARLIER }, { userEditedAt: LATER }, 'backup'],
     [{ userEditedAt: EARLIER }, { userEditedAt: EARLIER }, 'phone'],
     [{ userEditedAt: EARLIER, hidden: true }, { userEditedAt: LATER }, 'phone'],
+    [{ userEditedAt: LATER }, { userEditedAt: EARLIER, hidden: true }, 'backup'],
     [{ isDeletedAtSource: true }, {}, 'phone'],
+    [{}, { isDeletedAtSource: true }, 'backup'],
+    [{ externalId: 'rewritten' }, { isDeletedAtSource: true }, 'phone'],
   ])('of %o and %o take the values of the %s', (storedFields, backupFields, sourceName) => {
     expect(mergeImports(storedFields, backupFields)).toMatchObject([{ sourceName }]);
   });
@@ -164,7 +168,14 @@ it('takes the later change of a target or a break, removals included', () => {
   expect(merged).toMatchObject({ targetChanges: [laterTarget], weekBreaks: [removedBreak] });
 });
 
-it('asks no answered question again under a new record id', () => {
+it('applies the later target of a week that the two phones start on different days', () => {
+  const laterTarget = { midweekDate: '2027-01-06', metHours: 12, userEditedAt: LATER };
+  const earlierTarget = { midweekDate: '2027-01-07', metHours: 9, userEditedAt: EARLIER };
+  const merged = mergeParts({ targetChanges: [laterTarget] }, { targetChanges: [earlierTarget] });
+  expect(getWeekTarget(merged.targetChanges, '2027-01-03')).toBe(12);
+});
+
+it('keeps a notice dismissed under a new record id', () => {
   const notice = { externalId: 'new', sourceId: 'watch', start: START, dismissed: false };
   const merged = mergeParts(
     { importNotices: [notice] },
