@@ -1,8 +1,7 @@
 import { getAppContext } from '@/usecases/appContext';
-import { createBackup } from '@/usecases/backup/createBackup';
+import { createBackup, recordSentBackup } from '@/usecases/backup/createBackup';
 import { readBackup } from '@/usecases/backup/readBackup';
 import { restoreBackup } from '@/usecases/backup/restoreBackup';
-import { updateSettings } from '@/usecases/profile/updateSettings';
 
 import { createPickedFile, getExportedBytes } from './fakes/previewBackupFiles';
 import { previewServices } from './previewServices';
@@ -18,9 +17,11 @@ const context = getAppContext(previewServices);
 
 export const backupControls: BackupControls = {
   async createBackup(password) {
-    const { uri, createdAt } = await createBackup(context, password);
-    await updateSettings(context, { lastBackupAt: createdAt });
-    return btoa(Array.from(getExportedBytes(uri), (byte) => String.fromCharCode(byte)).join(''));
+    const file = await createBackup(context, password);
+    await recordSentBackup(context, file);
+    return btoa(
+      Array.from(getExportedBytes(file.uri), (byte) => String.fromCharCode(byte)).join(''),
+    );
   },
   async restoreBackup(base64, password) {
     const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));

@@ -36,7 +36,7 @@ test(
     await page.getByRole('link', { name: 'Download the file' }).click();
     await app.getButton('Close share sheet').click();
     await expectAccessibleScreen(app);
-    await app.getButton('Done').press('Enter');
+    await app.getButton('I have sent it').press('Enter');
     await app.expectHomeWeek('3.5', 'Baseline');
     await expect(page.getByTestId('home-notices')).toBeHidden();
 

@@ -8,18 +8,25 @@ import { InlineNotice } from '@/components/ui/InlineNotice';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useReportedAction } from '@/hooks/useReportedAction';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAppContext } from '@/store/selectors';
-import { createBackup, shareBackup, type BackupFile } from '@/usecases/backup/createBackup';
+import { createBackup, recordSentBackup, type BackupFile } from '@/usecases/backup/createBackup';
 
 export function SaveBackupScreen({ navigation }: RootScreenProps<'SaveBackup'>): ReactNode {
   const context = useAppContext();
   const [backupFile, setBackupFile] = useState<BackupFile | null>(null);
-  const sharing = useAsyncAction('shareBackup', (file: BackupFile) => shareBackup(context, file));
+  const sharing = useAsyncAction('shareBackup', (file: BackupFile) =>
+    context.services.backupFiles.shareFile(file.uri),
+  );
   const saving = useAsyncAction('createBackup', async (password: string) => {
     const file = await createBackup(context, password);
     setBackupFile(file);
     if (navigation.isFocused()) await sharing.runAction(file);
+  });
+  const confirmSending = useReportedAction('recordSentBackup', (file: BackupFile) => {
+    navigation.goBack();
+    return recordSentBackup(context, file);
   });
   const header = <ScreenHeader title="Save a backup" onBack={navigation.goBack} />;
 
@@ -28,7 +35,7 @@ export function SaveBackupScreen({ navigation }: RootScreenProps<'SaveBackup'>):
     <ScreenLayout
       hidesSnackbar
       header={header}
-      footer={<ActionButton label="Done" onPress={navigation.goBack} />}
+      footer={<ActionButton label="I have sent it" onPress={() => confirmSending(backupFile)} />}
     >
       {sharing.hasFailed && (
         <InlineNotice tone="error" message="The backup may not have been sent. Please try again." />

@@ -1,6 +1,6 @@
 // One invalid row rejects a backup, so each rule accepts whatever any version of the app can store.
 import { isActivityKey } from '@/domain/activity/activities';
-import { addCalendarDays, getLocalDate } from '@/domain/calendar/dates';
+import { getLocalDate } from '@/domain/calendar/dates';
 import { DAYS_PER_WEEK } from '@/domain/calendar/weeks';
 import {
   DURATION_RANGE_MINUTES,
@@ -45,7 +45,7 @@ const RANGES_BY_FIELD: Record<string, NumberRange> = {
 };
 
 function isDate(text: string): boolean {
-  return DATE_PATTERN.test(text) && !isNaN(Date.parse(text)) && addCalendarDays(text, 0) === text;
+  return DATE_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(-2));
 }
 
 export function isTimestamp(text: string): boolean {

@@ -17,7 +17,10 @@ export interface BackupFile {
   createdAt: string;
 }
 
-/** Writes an encrypted copy of the database to the cache, in place of any earlier one. */
+/**
+ * Writes an encrypted copy of the database to the cache, in place of any earlier one. It stays until
+ * the next launch, because the receiving app can read it after the share sheet has closed.
+ */
 export async function createBackup(context: AppContext, password: string): Promise<BackupFile> {
   if (!hasMinimumLength(password)) {
     throw new RangeError(`password must have at least ${MIN_PASSWORD_LENGTH} characters`);
@@ -43,8 +46,7 @@ export async function createBackup(context: AppContext, password: string): Promi
   }
 }
 
-/** The receiving app can read the file after the sheet closes, so it stays until the next launch. */
-export async function shareBackup(context: AppContext, file: BackupFile): Promise<void> {
-  await context.services.backupFiles.shareFile(file.uri);
+/** Call it on the user's confirmation: the share sheet does not report a cancellation. */
+export async function recordSentBackup(context: AppContext, file: BackupFile): Promise<void> {
   await updateSettings(context, { lastBackupAt: file.createdAt });
 }

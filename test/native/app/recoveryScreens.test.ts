@@ -108,6 +108,9 @@ it('shares an encrypted backup, and restores it after the key is lost', async ()
   expect(Object.values(device.readFiles()).join()).not.toContain('walking');
   const userFile = new File(Paths.cache, '..', 'download');
   await device.sharedFiles[0].copy(userFile);
+  // A cancelled share sheet resolves identically, so only a confirmation records the backup.
+  await firstApp.pressButton('Back');
+  firstApp.expectText('No backup yet');
 
   device.keychain.clear();
   const app = await launchApp(device);

@@ -6,6 +6,7 @@ import { createBackup } from '@/usecases/backup/createBackup';
 import { readBackup } from '@/usecases/backup/readBackup';
 
 import { SAMPLE_PROFILE } from '../../../dev/scenarios/sampleData';
+import { FIXTURE_KEY } from '../../db/formatFixtures';
 import { createRelaunchedContext } from '../../db/storageFiles';
 import { createPickedFile } from '../../support/testBackupFiles';
 import { createTemporaryDirectory } from '../../support/testContext';
@@ -16,13 +17,15 @@ export const BACKUP_FIXTURE_PATH = join(
 );
 /** Also the password of the frozen fixture. */
 export const PASSWORD = `it's "mine"; 🚶‍♀️`;
+/** SQLCipher takes this form as a raw key, without key derivation. */
+export const RAW_KEY_PASSWORD = `x'${FIXTURE_KEY}'`;
 
 export const createNewInstallation = () => createRelaunchedContext(createTemporaryDirectory());
 
 /** Returns the data of `context` after a round trip through an encrypted file. */
-export async function exportAndRead(context) {
-  const { uri } = await createBackup(context, PASSWORD);
-  const result = await readBackup(context, createPickedFile(uri), PASSWORD);
+export async function exportAndRead(context, password: string) {
+  const { uri } = await createBackup(context, password);
+  const result = await readBackup(context, createPickedFile(uri), password);
   expect(result.error).toBeUndefined();
   return result.value;
 }

@@ -12,7 +12,7 @@ import { deleteWorkouts } from '@/usecases/workout/deleteWorkouts';
 import { setCountChoice, setEnergyChoice } from '@/usecases/workout/workoutChoices';
 import { writeUserEdit } from '@/usecases/workout/writeUserEdit';
 
-import { createNewInstallation, exportAndRead } from './backupHelpers';
+import { createNewInstallation, exportAndRead, PASSWORD, RAW_KEY_PASSWORD } from './backupHelpers';
 import { createSampleRecord, createWorkoutHistory } from '../../../dev/scenarios/sampleData';
 import { readTables } from '../../db/readTables';
 import { createTestContext } from '../../support/testContext';
@@ -101,7 +101,7 @@ it.each([
 ])('gives every week the same total on a new phone: %o', async ({ seed, idPrefix, firstStep }) => {
   const [scenario] = fc.sample(scenarioArbitrary, { seed, numRuns: 1 });
   const oldPhone = await createUsedPhone(scenario);
-  const backup = await exportAndRead(oldPhone);
+  const backup = await exportAndRead(oldPhone, seed === 1 ? PASSWORD : RAW_KEY_PASSWORD);
   const records = createRecords(scenario.recordFields, idPrefix);
 
   const newPhone =

@@ -5,15 +5,12 @@ import { MIGRATIONS } from '@/db/migrations';
 import { readBackup } from '@/usecases/backup/readBackup';
 import { restoreBackup } from '@/usecases/backup/restoreBackup';
 
-import { createNewInstallation } from './backupHelpers';
-import { copyFormatFixture, FIXTURE_KEY } from '../../db/formatFixtures';
+import { createNewInstallation, RAW_KEY_PASSWORD } from './backupHelpers';
+import { copyFormatFixture } from '../../db/formatFixtures';
 import { readTables } from '../../db/readTables';
 import { createRelaunchedContext } from '../../db/storageFiles';
 import { createPickedFile } from '../../support/testBackupFiles';
 import { getDatabasePath } from '../../support/testServices';
-
-/** SQLCipher takes this form as a raw key, which saves each case the key derivation. */
-const RAW_KEY_PASSWORD = `x'${FIXTURE_KEY}'`;
 
 /** Turns the database fixture of `formatVersion` into a backup, applies `script` and reads it. */
 async function readChangedBackup(formatVersion: number, script = '') {
