@@ -10,14 +10,13 @@ import {
   createSeedDirectory,
   launchAfterEachKill,
   listDistinctValues,
-  listKillSteps,
-  runChild,
+  listKillStates,
 } from './killHarness';
 import { getBackupDataPath } from './scenarios';
 import { getBackupDirectory } from '../../support/testBackupFiles';
 import { createTestContext } from '../../support/testContext';
 import { DEFAULT_TIME, getDatabasePath } from '../../support/testServices';
-import { exportAndRead } from '../../usecases/backup/backupHelpers';
+import { exportAndRead, RAW_KEY_PASSWORD } from '../../usecases/backup/backupHelpers';
 import { flipPageBit, readRootPage } from '../pages';
 import { readTables } from '../readTables';
 import { closeStorage, createRelaunchedContext, readStoredFiles } from '../storageFiles';
@@ -43,7 +42,7 @@ it('keeps every row and leaves no file after a kill during a backup', async () =
 it('restores all rows or none after a kill during a restore', async () => {
   const seedDirectory = await createSeedDirectory();
   const workouts = ['02', '03'].map((day) => ({ start: `2027-01-${day}T09:00:00+00:00` }));
-  const backup = await exportAndRead(await createTestContext({ workouts }));
+  const backup = await exportAndRead(await createTestContext({ workouts }), RAW_KEY_PASSWORD);
   writeFileSync(getBackupDataPath(seedDirectory), JSON.stringify(backup));
   const launches = await launchAfterEachKill(seedDirectory, 'restore');
   expect(listDistinctValues(launches, ({ tables }) => tables.workouts.length)).toEqual([1, 3]);
@@ -61,15 +60,13 @@ it('offers recovery again, or has completed it, after a kill during a recovery',
   const expectedFiles = readStoredFiles(seedDirectory);
 
   const failures = new Set();
-  for (const [index, step] of listKillSteps(seedDirectory, 'recovery')) {
-    const context = createRelaunchedContext(
-      runChild(seedDirectory, 'recovery', index + 1).directory,
-    );
+  for (const { directory, message } of await listKillStates(seedDirectory, 'recovery')) {
+    const context = createRelaunchedContext(directory);
     const { error } = await loadSnapshot(context);
     failures.add(error);
     if (error) await recoverData(context);
-    expect(await readTables(context), step).toEqual(expectedTables);
-    expect(readStoredFiles(context.directory), step).toEqual(expectedFiles);
+    expect(await readTables(context), message).toEqual(expectedTables);
+    expect(readStoredFiles(directory), message).toEqual(expectedFiles);
     await closeStorage(context);
   }
   expect([...failures]).toEqual(['corrupt', undefined]);

@@ -1,30 +1,19 @@
-import { spawnSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
-import { beforeAll, expect, onTestFinished } from 'vitest';
+import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, onTestFinished } from 'vitest';
 
 import { synchronizeImportTriggers } from '@/usecases/import/importTriggers';
 import { deleteResidualData } from '@/usecases/lifecycle/deleteResidualData';
 import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
 
-import { bundleNodeScript } from '../../support/bundleNodeScript';
 import { createTemporaryDirectory, createTestContext } from '../../support/testContext';
 import { readTables } from '../readTables';
-import { closeStorage } from '../storageFiles';
+import { closeStorage, createRelaunchedContext } from '../storageFiles';
+import { hashFiles, runScenario } from './runScenario';
 import { createScenarioContext, OPERATIONS_BY_SCENARIO, setPlatformState } from './scenarios';
 
 /** SQLite writes this header to a journal just before it modifies the database file. */
 const HOT_JOURNAL_HEADER = 'd9d505f920a163d7';
-
-let bundlePath: string;
-
-beforeAll(async () => {
-  const outputDirectory = mkdtempSync(join(tmpdir(), 'briskweek-'));
-  bundlePath = join(outputDirectory, 'childProcess.cjs');
-  await bundleNodeScript(join(import.meta.dirname, 'childProcess.ts'), bundlePath);
-  return () => rmSync(outputDirectory, { recursive: true });
-});
 
 export async function createSeedDirectory() {
   const context = await createTestContext({
@@ -35,50 +24,48 @@ export async function createSeedDirectory() {
   return context.directory;
 }
 
-function copyDirectory(sourceDirectory: string) {
+export function copyDirectory(sourceDirectory: string) {
   const directory = createTemporaryDirectory();
   cpSync(sourceDirectory, directory, { recursive: true });
   return directory;
 }
 
-const CHILD_OPTIONS = {
-  encoding: 'utf8',
-  env: { ...process.env, NODE_PATH: resolve('node_modules') },
-};
-
-/** Returns the result of `loadSnapshot` in a process whose writes to any file fail. */
-export function launchWithoutDiskSpace(directory: string) {
-  const command = [process.execPath, bundlePath, directory, 'launch', '0'];
-  const { stdout } = spawnSync(
-    'sh',
-    ['-c', 'ulimit -f 0; exec "$@"', 'sh', ...command],
-    CHILD_OPTIONS,
-  );
-  return JSON.parse(stdout).lastResult;
-}
-
-/** A `killStepCount` of 0 lets the child finish. */
-export function runChild(seedDirectory: string, scenarioName: string, killStepCount: number) {
+/**
+ * Returns what a kill after each step leaves, without consecutive repeats. SIGKILL discards only
+ * process memory, so a copy of the files at that step is that state; see childProcess.test.ts.
+ */
+export async function listKillStates(seedDirectory: string, scenarioName: string) {
   const directory = copyDirectory(seedDirectory);
-  const { signal, status, stdout, stderr } = spawnSync(
-    process.execPath,
-    [bundlePath, directory, scenarioName, String(killStepCount)],
-    CHILD_OPTIONS,
-  );
-  expect(signal ?? status, stderr).toBe(killStepCount === 0 ? 0 : 'SIGKILL');
-  return { directory, ...JSON.parse(stdout) };
-}
-
-/** Returns `[index, name]` pairs. A kill after any other step leaves the state of the previous one. */
-export function listKillSteps(seedDirectory: string, scenarioName: string) {
-  const { steps, changingStepIndexes } = runChild(seedDirectory, scenarioName, 0);
-  return changingStepIndexes.map((index) => [index, steps[index]]);
+  const states = [];
+  let previousKey;
+  await runScenario(directory, scenarioName, (step) => {
+    const key = JSON.stringify([hashFiles(directory), step.acknowledgedCount, step.platformState]);
+    if (key === previousKey) return;
+    previousKey = key;
+    const message = `kill after step ${step.stepNumber}: ${step.name}`;
+    states.push({ ...step, message, directory: copyDirectory(directory) });
+  });
+  return states;
 }
 
 export function hasHotJournal(directory: string) {
   return readdirSync(directory)
     .filter((name) => name.endsWith('-journal'))
     .some((name) => readFileSync(join(directory, name), 'hex').startsWith(HOT_JOURNAL_HEADER));
+}
+
+/** Returns the kill states on both sides of the commit of `saveWorkout`, and the earlier rows. */
+export async function createInterruptedSave() {
+  const seedDirectory = await createSeedDirectory();
+  const states = await listKillStates(seedDirectory, 'save');
+  const commitIndex = states.findIndex(
+    ({ name, acknowledgedCount }) => name === 'COMMIT' && acknowledgedCount === 1,
+  );
+  const [stateBeforeCommit, stateAfterCommit] = states.slice(commitIndex - 1);
+  expect(hasHotJournal(stateBeforeCommit.directory)).toBe(true);
+  const { profile, settings, workouts } = await readTables(createRelaunchedContext(seedDirectory));
+  const expectedTables = { profile, settings, workouts };
+  return { seedDirectory, stateBeforeCommit, stateAfterCommit, expectedTables };
 }
 
 /** Element n is the content of the tables after n uninterrupted operations. */
@@ -94,8 +81,8 @@ async function listCommittedStates(seedDirectory: string, scenarioName: string) 
 }
 
 /**
- * Kills one child after each step and launches on its files. The tables must hold every
- * acknowledged operation, and either all or none of the interrupted one.
+ * Launches on the files of each kill state. The tables must hold every acknowledged operation, and
+ * either all or none of the interrupted one.
  */
 export async function launchAfterEachKill(
   seedDirectory: string,
@@ -104,13 +91,8 @@ export async function launchAfterEachKill(
 ) {
   const committedStates = await listCommittedStates(seedDirectory, scenarioName);
   const launches = [];
-  for (const [index, step] of listKillSteps(seedDirectory, scenarioName)) {
-    const message = `SIGKILL after step ${index + 1}: ${step}`;
-    const { directory, acknowledgedCount, platformState } = runChild(
-      seedDirectory,
-      scenarioName,
-      index + 1,
-    );
+  const killStates = await listKillStates(seedDirectory, scenarioName);
+  for (const { directory, acknowledgedCount, platformState, message } of killStates) {
     const needsRollback = hasHotJournal(directory);
     inspectFiles?.(directory);
 

@@ -63,7 +63,7 @@ it('creates the schema after a kill during the first launch', async () => {
 it('migrates stored rows exactly once after a kill during a migration', async () => {
   const seedDirectory = await createSeedDirectory();
   onTestFinished(appendNextMigration());
-  const launches = await launchAfterEachKill(seedDirectory, 'migration');
+  const launches = await launchAfterEachKill(seedDirectory, 'open');
   expect(listDistinctValues(launches, ({ tables }) => tables.workouts[0].durationMin)).toEqual([
     41,
   ]);

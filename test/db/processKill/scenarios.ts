@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { MIGRATIONS } from '@/db/migrations';
 import { DEFAULT_CHOICES } from '@/domain/workout/workoutForm';
 import { getAppContext } from '@/usecases/appContext';
-import { createBackup, shareBackup } from '@/usecases/backup/createBackup';
+import { createBackup, recordSentBackup } from '@/usecases/backup/createBackup';
 import { restoreBackup } from '@/usecases/backup/restoreBackup';
 import { importWorkouts } from '@/usecases/import/importWorkouts';
 import { deleteAllData } from '@/usecases/lifecycle/deleteAllData';
@@ -103,7 +103,9 @@ export const INITIAL_PLATFORM_STATE = {
 
 const openDatabase = (context) => context.storage.getDatabase();
 
-export const BACKUP_PASSWORD = 'three random words';
+/** SQLCipher takes this form as a raw key, without key derivation. */
+const BACKUP_PASSWORD = `x'${'b'.repeat(64)}'`;
+
 export const getBackupDataPath = (directory: string) => join(directory, 'backup.json');
 
 /** Starts from the result of `readBackup`, which never opens the app's database. */
@@ -120,9 +122,10 @@ export const OPERATIONS_BY_SCENARIO = {
   import: [importWorkouts],
   firstLaunch: [openDatabase, (context) => saveProfile(context, SAMPLE_PROFILE)],
   open: [openDatabase],
-  migration: [openDatabase],
   launch: [loadSnapshot],
-  backup: [async (context) => shareBackup(context, await createBackup(context, BACKUP_PASSWORD))],
+  backup: [
+    async (context) => recordSentBackup(context, await createBackup(context, BACKUP_PASSWORD)),
+  ],
   restore: [restoreStoredBackup],
   recovery: [recoverData],
   deleteAll: [openDatabase, deleteAllData],

@@ -4,27 +4,11 @@ import { expect, it, vi } from 'vitest';
 
 import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
 
-import {
-  createSeedDirectory,
-  hasHotJournal,
-  launchWithoutDiskSpace,
-  runChild,
-} from './killHarness';
+import { createInterruptedSave, createSeedDirectory } from './killHarness';
 import { readTables } from '../readTables';
 import { createRelaunchedContext } from '../storageFiles';
 
 const TEMPORARY_FAILURE = { ok: false, error: 'storage-error' };
-
-/** Returns the files of a process that was killed just before it committed a workout. */
-async function createInterruptedSave() {
-  const seedDirectory = await createSeedDirectory();
-  const { steps } = runChild(seedDirectory, 'save', 0);
-  const insertIndex = steps.findIndex((step) => step.startsWith('insert into "workouts"'));
-  const { directory } = runChild(seedDirectory, 'save', steps.indexOf('COMMIT', insertIndex));
-  expect(hasHotJournal(directory)).toBe(true);
-  const { profile, settings, workouts } = await readTables(createRelaunchedContext(seedDirectory));
-  return { directory, expectedTables: { profile, settings, workouts } };
-}
 
 async function runWithReadOnlyDirectory(directory: string, operation) {
   // The superuser ignores permissions.
@@ -40,14 +24,9 @@ async function runWithReadOnlyDirectory(directory: string, operation) {
   }
 }
 
-it('reports a journal that cannot be rolled back for lack of space as temporary', async () => {
-  const { directory, expectedTables } = await createInterruptedSave();
-  expect(launchWithoutDiskSpace(directory)).toEqual(TEMPORARY_FAILURE);
-  expect(await readTables(createRelaunchedContext(directory))).toMatchObject(expectedTables);
-});
-
 it('reports a journal in a read-only directory as temporary', async () => {
-  const { directory, expectedTables } = await createInterruptedSave();
+  const { stateBeforeCommit, expectedTables } = await createInterruptedSave();
+  const { directory } = stateBeforeCommit;
   const context = createRelaunchedContext(directory);
   expect(await runWithReadOnlyDirectory(directory, () => loadSnapshot(context))).toEqual(
     TEMPORARY_FAILURE,

@@ -46,6 +46,8 @@ export function closeDatabases() {
 }
 
 function translateSql(sql: string) {
+  // fsync matters only after power loss. The pragma reads the file, so it cannot run at open.
+  if (sql === 'BEGIN IMMEDIATE') return `PRAGMA synchronous = OFF; ${sql}`;
   return sqliteState.hasSqlCipher ? sql : sql.replace(/^PRAGMA (key|cipher_\w+)/, 'PRAGMA unknown');
 }
 

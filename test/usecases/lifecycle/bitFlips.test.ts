@@ -1,6 +1,8 @@
 import { cpSync } from 'node:fs';
 import { expect, it } from 'vitest';
 
+import { listColumns } from '@/db/copy/userDataTables';
+import { workoutTable } from '@/db/schema';
 import { insertWorkouts } from '@/db/workoutRepository';
 import { loadSnapshot } from '@/usecases/lifecycle/loadSnapshot';
 import { recoverData } from '@/usecases/lifecycle/recoverData';
@@ -12,8 +14,11 @@ import { closeStorage, createRelaunchedContext } from '../../db/storageFiles';
 import { createTemporaryDirectory, createTestContext } from '../../support/testContext';
 import { DEFAULT_TIME, getDatabasePath } from '../../support/testServices';
 
+/** SQLite joins the values of each row, because the binding is slow to return many columns. */
 async function readWorkoutTexts({ storage }) {
-  return (await storage.read((orm) => orm.values('SELECT * FROM workouts'))).map(String);
+  const values = listColumns(workoutTable).map(({ name }) => `quote(${name})`);
+  const sql = `SELECT concat_ws(',', ${values}) FROM workouts`;
+  return (await storage.read((orm) => orm.values(sql))).flat();
 }
 
 it('runs or offers recovery with one bit flipped in each page of 1,000 workouts', async () => {
@@ -34,7 +39,11 @@ it('runs or offers recovery with one bit flipped in each page of 1,000 workouts'
 
     const { error } = await loadSnapshot(context);
     expect(pageIndex === 0 ? ['unreadable'] : [undefined, 'corrupt'], message).toContain(error);
-    if (error === 'unreadable') continue;
+    const counts = (countsByKind[kind] ??= []);
+    if (error === 'unreadable') {
+      counts.push(0);
+      continue;
+    }
     const { workoutCount, isComplete } = await recoverData(context);
     expect((await loadSnapshot(context)).ok, message).toBe(true);
     const texts = await readWorkoutTexts(context);
@@ -44,7 +53,7 @@ it('runs or offers recovery with one bit flipped in each page of 1,000 workouts'
     ).toEqual([]);
     expect(texts.length, message).toBe(workoutCount);
     if (workoutCount < 1000) expect(isComplete, message).toBe(false);
-    (countsByKind[kind] ??= []).push(workoutCount);
+    counts.push(workoutCount);
     await closeStorage(context);
   }
 
@@ -55,4 +64,12 @@ it('runs or offers recovery with one bit flipped in each page of 1,000 workouts'
   }
   expect(Math.min(...countsByKind.index)).toBe(1000);
   expect(Math.min(...countsByKind.leaf)).toBeGreaterThanOrEqual(950);
-}, 240_000);
+  // Known limit: SQL reaches no workout without the first page, both leaves of `sqlite_schema` and
+  // the root of `workouts`.
+  expect(countsByKind).toEqual({
+    index: expect.any(Array),
+    leaf: expect.any(Array),
+    schema: [0, 0, 0],
+    interior: [0],
+  });
+}, 120_000);

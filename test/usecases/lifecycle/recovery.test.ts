@@ -19,7 +19,7 @@ import { readTables } from '../../db/readTables';
 import { createRelaunchedContext, readStoredFiles } from '../../db/storageFiles';
 import { createTestContext, listStoredWorkouts } from '../../support/testContext';
 import { DEFAULT_TIME, getDatabasePath, getKeyPath } from '../../support/testServices';
-import { createBackupData, createNewInstallation, PASSWORD } from '../backup/backupHelpers';
+import { createBackupData, createNewInstallation, RAW_KEY_PASSWORD } from '../backup/backupHelpers';
 
 const WORKOUTS = createWorkoutHistory(new Date(DEFAULT_TIME), 200, 1).reverse();
 const NEW_WORKOUT = createSampleWorkout({ start: '2027-01-07T11:00:00+00:00' });
@@ -98,7 +98,7 @@ describe('the connection', () => {
 
   it('reports the corruption that a backup finds, and leaves no backup file', async () => {
     const context = await launchWithFault(corruptLeaves(-8));
-    await expect(createBackup(context, PASSWORD)).rejects.toThrow();
+    await expect(createBackup(context, RAW_KEY_PASSWORD)).rejects.toThrow();
     expect(context.storage.isCorrupt()).toBe(true);
     expect(readdirSync(context.directory)).toEqual(['briskweek.db', 'key']);
   });
@@ -209,7 +209,7 @@ describe('a new generation', () => {
       'key-1',
     ]);
 
-    await createBackup(context, PASSWORD);
+    await createBackup(context, RAW_KEY_PASSWORD);
     context.services.diagnostics.recordEvent({ operation: 'saveWorkout' });
     await deleteAllData(context);
     expect(readdirSync(context.directory)).toEqual([]);
