@@ -4,7 +4,7 @@ import { findProfile } from '@/db/profileRepository';
 import { createHealthConnectSource } from '@/services/health/healthConnect/healthConnectSource';
 import { createHealthKitSource } from '@/services/health/healthKit/healthKitSource';
 import { getAppContext } from '@/usecases/appContext';
-import { createBackup, shareBackup } from '@/usecases/backup/createBackup';
+import { createBackup, recordSentBackup } from '@/usecases/backup/createBackup';
 import { readBackup } from '@/usecases/backup/readBackup';
 import { restoreBackup } from '@/usecases/backup/restoreBackup';
 import { connectHealthSource } from '@/usecases/import/connectHealthSource';
@@ -20,6 +20,7 @@ import { createReport } from '@/usecases/report/createReport';
 import { setWeekBreak } from '@/usecases/week/setWeekBreak';
 import { saveWorkout } from '@/usecases/workout/saveWorkout';
 
+import { RAW_KEY_PASSWORD } from './backup/backupHelpers';
 import { buildStoredReport } from './report/reportHelpers';
 import { createSaveRequest } from './workout/saveRequest';
 import { createFakeHealthConnect } from '../services/health/fakes/fakeHealthConnect';
@@ -30,12 +31,11 @@ import { createTestServices } from '../support/testServices';
 
 const PROFILE = { weightKg: 83.7, birthYear: 1953, restingHr: 57, maxHr: 163 };
 const WORKOUT = { activityType: 'cycling', start: '2027-01-05T09:41:00+00:00', energyKcal: 613 };
-const PASSWORD = 'orchard lantern';
 const REPORT_NAME = 'Sample Patient';
 const PRIVATE_VALUES = [
   ...Object.values({ ...PROFILE, ...WORKOUT, start: '2027-01-05' }),
   'hospital',
-  PASSWORD,
+  RAW_KEY_PASSWORD,
   REPORT_NAME,
 ];
 
@@ -135,9 +135,9 @@ const SCENARIOS = [
   {
     name: 'a backup and restore',
     async runUseCases(context) {
-      const file = await createBackup(context, PASSWORD);
-      await shareBackup(context, file);
-      const backup = await readBackup(context, createPickedFile(file.uri), PASSWORD);
+      const file = await createBackup(context, RAW_KEY_PASSWORD);
+      await recordSentBackup(context, file);
+      const backup = await readBackup(context, createPickedFile(file.uri), RAW_KEY_PASSWORD);
       if (backup.ok) await restoreBackup(context, backup.value);
     },
   },
