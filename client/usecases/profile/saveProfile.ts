@@ -1,6 +1,6 @@
 import { findProfile, upsertProfile } from '@/db/profileRepository';
 import { upsertSettings } from '@/db/settingsRepository';
-import { correctWeightOfWorkouts } from '@/db/workoutRepository';
+import { correctWeightOfWorkouts, findFirstManualEntryTime } from '@/db/workoutRepository';
 import { getDeviceDate } from '@/domain/calendar/dates';
 import type { Profile } from '@/domain/profile/profile';
 import type { EditKinds } from '@/domain/profile/profileEdit';
@@ -23,11 +23,13 @@ export async function saveProfile(
     const stored = await findProfile(orm);
     const keepsEntryTime = stored && (isWeightCorrection || stored.weightKg === values.weightKg);
     const weightEnteredAt = keepsEntryTime ? stored.weightEnteredAt : timestamp;
+    // A recovery can lose the profile and keep the workouts.
+    const firstUseTime = new Date((await findFirstManualEntryTime(orm, '')) ?? now);
     await upsertProfile(orm, {
       ...values,
       weightEnteredAt,
       onboarded: stored?.onboarded ?? false,
-      trackingStartDate: stored?.trackingStartDate ?? getDeviceDate(now),
+      trackingStartDate: stored?.trackingStartDate ?? getDeviceDate(firstUseTime),
     });
     if (stored && isWeightCorrection) {
       await correctWeightOfWorkouts(orm, stored, values.weightKg, timestamp);

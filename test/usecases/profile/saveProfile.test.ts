@@ -55,6 +55,15 @@ describe('the first profile', () => {
     expect(await loadProfile(context)).toEqual({ ...expected, onboarded: true });
   });
 
+  it('starts tracking with the first manual workout that a recovery has kept', async () => {
+    const context = await createTestContext({
+      workouts: [{ start: '2026-03-02T12:00:00+00:00', createdAt: '2026-03-02T13:00:00.000Z' }],
+    });
+    await context.storage.write((orm) => orm.run('DELETE FROM profile'));
+    await saveProfile(context, VALUES);
+    expect((await loadProfile(context)).trackingStartDate).toBe('2026-03-02');
+  });
+
   it('needs no confirmation, also when it is edited before onboarding ends', async () => {
     const context = createEmptyContext();
     expect(await loadProfileImpact(context, VALUES)).toBeNull();
