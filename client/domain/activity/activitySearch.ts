@@ -1,6 +1,7 @@
-import { ACTIVITIES, getActivity, type Activity } from './activities';
+import { ACTIVITIES, getActivity, OTHER_KEY, type Activity } from './activities';
 import {
   getWordStem,
+  isIndexedPrefix,
   isIndexedWord,
   listKeywords,
   listStems,
@@ -42,7 +43,8 @@ export function searchActivities(query: string): Activity[] {
   if (words.length === 0) return [...ACTIVITIES];
   // On its own, a stop word can be the start of an activity's name.
   const keywords = words.length === 1 ? words : listKeywords(query);
-  const correctedQuery = correctWords(keywords).join(' ');
+  const correctedWords = correctWords(keywords);
+  const correctedQuery = correctedWords.join(' ');
   const queryStems = listStems(correctedQuery);
   const matches = searchIndex.search(correctedQuery, {
     prefix: (term) => !isIndexedWord(term),
@@ -53,6 +55,9 @@ export function searchActivities(query: string): Activity[] {
   const rankedActivities = matches
     .filter(({ score }) => score >= minScore)
     .map(({ id }) => getActivity(id));
+  // An unknown word can be the activity itself, as in "horse riding".
+  if (matches.length > 0 && !correctedWords.every(isIndexedPrefix))
+    rankedActivities.push(getActivity(OTHER_KEY));
   // A label that is being typed never leaves the list, and the shortest one leads it.
   const completions = listLabelCompletions(query);
   return [...new Set([...completions.slice(0, 1), ...rankedActivities, ...completions])];

@@ -53,3 +53,7 @@ export function listMatchingTerms(word: string, options?: SearchOptions): string
 export function isIndexedWord(word: string): boolean {
   return listMatchingTerms(word).length > 0;
 }
+
+export function isIndexedPrefix(word: string): boolean {
+  return listMatchingTerms(word, { prefix: true }).length > 0;
+}

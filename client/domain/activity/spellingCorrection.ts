@@ -1,4 +1,10 @@
-import { getWordStem, isIndexedWord, listMatchingTerms, modifierStems } from './searchIndex';
+import {
+  getWordStem,
+  isIndexedPrefix,
+  isIndexedWord,
+  listMatchingTerms,
+  modifierStems,
+} from './searchIndex';
 
 const MIN_CORRECTED_WORD_LENGTH = 4;
 /** A shorter word is often one edit from an unrelated one: "holes" and "poles". */
@@ -12,7 +18,7 @@ const FUZZINESS = 0.2;
  * space. A known word or prefix is unchanged, so "hiking" does not match "biking".
  */
 function correctWord(word: string): string[] {
-  if (listMatchingTerms(word, { prefix: true }).length > 0) return [word];
+  if (isIndexedPrefix(word)) return [word];
   const splits = [...word].map((_, index): [string, string] => [
     word.slice(0, index),
     word.slice(index),

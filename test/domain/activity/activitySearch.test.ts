@@ -99,3 +99,8 @@ describe('searchActivities', () => {
     expect(searchActivities(' ')).toEqual(ACTIVITIES);
   });
 });
+
+it('ends with Other when a word matches no activity', () => {
+  expect(searchActivities('horse riding').at(-1).key).toBe('other');
+  expect(searchActivities('bike riding').at(-1).key).not.toBe('other');
+});
