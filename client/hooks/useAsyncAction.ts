@@ -29,9 +29,8 @@ export function useAsyncAction<Args extends unknown[]>(
     } catch (error) {
       diagnostics.recordEvent({ operation, trigger: 'user', error });
       setStatus('failed');
-    } finally {
-      isRunning.current = false;
     }
+    isRunning.current = false;
   }
 
   return { runAction, isPending: status === 'pending', hasFailed: status === 'failed' };

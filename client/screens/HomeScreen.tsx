@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useDeferredValue, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 
 import { HomeNotices } from '@/components/home/HomeNotices';
@@ -21,10 +21,8 @@ const INITIAL_ROW_COUNT = 2;
 
 export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
-  // A changed week renders in interruptible steps, so that an import never blocks input.
-  const week = useDeferredValue(useCurrentWeek());
-  // Deferred with `week`, which a newer date would display as a past week.
-  const today = useDeferredValue(useToday());
+  const week = useCurrentWeek();
+  const today = useToday();
   // The first frame omits the notices, which await their queries, and the off-screen footer.
   const hasPainted = useHasPainted();
   const isImportOn = useAppState((state) => state.snapshot?.settings.healthImport);

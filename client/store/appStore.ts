@@ -18,6 +18,8 @@ export interface AppState {
   recoveryResult: RecoveryResult | null;
   setRecoveryResult: (result: RecoveryResult | null) => void;
   refreshSnapshot: () => Promise<void>;
+  /** Resolves when the load that the latest commit started has ended. */
+  waitForSnapshot: () => Promise<void>;
 }
 
 export type AppStore = StoreApi<AppState>;
@@ -25,23 +27,28 @@ export type AppStore = StoreApi<AppState>;
 export function createAppStore(context: AppContext): AppStore {
   const trackKeyFailure = createKeyFailureTracker(context);
   let latestRequestId = 0;
-  return createStore<AppState>((setState) => ({
+  let latestRefresh = Promise.resolve();
+
+  async function applySnapshot(requestId: number): Promise<void> {
+    const result = await loadSnapshot(context);
+    const failure = await trackKeyFailure(result.ok ? null : result.error);
+    if (requestId !== latestRequestId) return;
+    store.setState({
+      ...(result.ok && { snapshot: result.value }),
+      failure,
+      isStorageCorrupt: context.storage.isCorrupt(),
+    });
+  }
+
+  const store = createStore<AppState>((setState) => ({
     context,
     snapshot: null,
     failure: null,
     isStorageCorrupt: false,
     recoveryResult: null,
     setRecoveryResult: (recoveryResult) => setState({ recoveryResult }),
-    async refreshSnapshot() {
-      const requestId = ++latestRequestId;
-      const result = await loadSnapshot(context);
-      const failure = await trackKeyFailure(result.ok ? null : result.error);
-      if (requestId !== latestRequestId) return;
-      setState({
-        ...(result.ok && { snapshot: result.value }),
-        failure,
-        isStorageCorrupt: context.storage.isCorrupt(),
-      });
-    },
+    refreshSnapshot: () => (latestRefresh = applySnapshot(++latestRequestId)),
+    waitForSnapshot: () => latestRefresh,
   }));
+  return store;
 }

@@ -44,7 +44,7 @@ export function synchronizeStore(store: AppStore): () => void {
     const hasLoaded = !failure && snapshot !== previousState.snapshot;
     if (pendingTrigger && hasLoaded) void runImport(pendingTrigger);
   });
-  const unsubscribeStorage = context.storage.subscribe(refreshStore);
+  const unsubscribeStorage = context.storage.subscribe(refreshSnapshot);
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     if (status !== 'active') return;
     pendingTrigger = 'foreground';

@@ -7,7 +7,13 @@ import { SCREEN_CONTENT_STYLE } from '@/components/ui/ScreenLayout';
 import { renderScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { TextField } from '@/components/ui/TextField';
 import { RADIUS, SPACING } from '@/constants/spacing';
-import { ACTIVITIES, getActivity, OTHER_KEY, type Activity } from '@/domain/activity/activities';
+import {
+  ACTIVITIES,
+  getActivity,
+  OTHER_KEY,
+  WALKING_KEY,
+  type Activity,
+} from '@/domain/activity/activities';
 import { searchActivities } from '@/domain/activity/activitySearch';
 import { MAX_INPUT_LENGTH } from '@/domain/input/limits';
 import { formatCount } from '@/domain/plurals';
@@ -65,6 +71,11 @@ function getListContent(query: string): ListContent {
   return { sections: [{ data: matches }], status: formatCount(matches.length, 'result') };
 }
 
+/** Keyed by index, a search updates the mounted rows instead of replacing them. */
+function getRowKey(_activity: Activity, index: number): string {
+  return String(index);
+}
+
 function renderSectionHeader({ section }: { section: ActivitySection }): ReactElement | null {
   return section.category === undefined ? null : (
     <AppText variant="overline" color="textMuted" headingLevel={2} style={styles.heading}>
@@ -92,6 +103,7 @@ export function ActivityList({
     <View style={[SCREEN_CONTENT_STYLE, styles.fill]}>
       <SectionList<Activity, ActivitySection>
         sections={sections}
+        keyExtractor={getRowKey}
         initialNumToRender={INITIAL_ROW_COUNT}
         stickySectionHeadersEnabled={false}
         // On Android, clipping the header would take the focus from its field.
@@ -113,6 +125,8 @@ export function ActivityList({
               maxLength={MAX_INPUT_LENGTH}
               value={query}
               onChangeText={setQuery}
+              // The first search builds the index, which would otherwise delay a keystroke.
+              onFocus={() => searchActivities(WALKING_KEY)}
             />
             <AppText aria-live="polite" variant="caption" color="textMuted">
               {status}

@@ -12,7 +12,7 @@ import {
   UNCONFIRMED_START_AGE_WEEKS,
 } from '@/domain/workout/workoutStartLimits';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useAppContext, useProfile } from '@/store/selectors';
+import { useAppContext, useAppState, useProfile } from '@/store/selectors';
 import { saveWorkout } from '@/usecases/workout/saveWorkout';
 
 import { formatSaveMessage } from './editorText';
@@ -33,6 +33,7 @@ export function useWorkoutSave(
 ): WorkoutSave {
   const context = useAppContext();
   const { weekStart } = useProfile();
+  const waitForSnapshot = useAppState((state) => state.waitForSnapshot);
   const offerUndo = useUndoMessage();
   const [dateToConfirm, setDateToConfirm] = useState<string>();
   // Save can be pressed again before the editor has closed.
@@ -45,6 +46,8 @@ export function useWorkoutSave(
     });
     isSavedRef.current = true;
     void impactAsync(ImpactFeedbackStyle.Light);
+    // Home would otherwise appear with the previous total.
+    await waitForSnapshot();
     offerUndo(formatSaveMessage(plan, today), changes);
     onSaved(getWeekStartDate((plan.workouts.at(-1) ?? plan.workout).start, weekStart));
   });

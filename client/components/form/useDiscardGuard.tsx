@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 
@@ -16,6 +16,7 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard: () => void): Dis
   const navigation = useNavigation();
   const [pendingDiscard, setPendingDiscard] = useState<{ discardChanges: () => void } | null>(null);
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
+  const isExitingRef = useRef(false);
 
   function confirmDiscard(discardChanges: () => void): void {
     if (hasChanges) setPendingDiscard({ discardChanges });
@@ -23,15 +24,20 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard: () => void): Dis
   }
 
   function exitScreen(action: NavigationAction): void {
-    setExitAction((firstAction) => firstAction ?? action);
+    if (isExitingRef.current) return;
+    isExitingRef.current = true;
+    navigation.dispatch(action);
   }
 
-  usePreventRemove(hasChanges && !exitAction, ({ data }) =>
+  usePreventRemove(hasChanges && !exitAction, ({ data }) => {
+    // React Navigation does not offer the same action to this guard twice.
+    if (isExitingRef.current) return navigation.dispatch(data.action);
     confirmDiscard(() => {
       onDiscard();
-      exitScreen(data.action);
-    }),
-  );
+      isExitingRef.current = true;
+      setExitAction(data.action);
+    });
+  });
 
   // Runs after the render that releases the guard and unmounts the dialog.
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, memo, useContext, useState, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,8 +34,7 @@ function FormFooter({ style, children }: ViewProps): ReactNode {
   );
 }
 
-/** A `ScreenLayout` that keeps the focused field, its error and the footer above the keyboard. */
-export function FormLayout(layoutProps: ScreenLayoutProps): ReactNode {
+const KeyboardLayout = memo(function KeyboardLayout(layoutProps: ScreenLayoutProps): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
@@ -45,5 +44,30 @@ export function FormLayout(layoutProps: ScreenLayoutProps): ReactNode {
         <ScreenLayout ScrollComponent={FormContent} FooterComponent={FormFooter} {...layoutProps} />
       </FooterMetricsContext>
     </KeyboardScope>
+  );
+});
+
+type Slots = Pick<ScreenLayoutProps, 'footer' | 'children'>;
+
+const SlotsContext = createContext<Slots>({ children: null });
+
+function Slot({ name }: { name: keyof Slots }): ReactNode {
+  return useContext(SlotsContext)[name];
+}
+
+const CONTENT_SLOT = <Slot name="children" />;
+const FOOTER_SLOT = <Slot name="footer" />;
+
+/**
+ * A `ScreenLayout` that keeps the focused field, its error and the footer above the keyboard. Its
+ * content passes through a context, so that a keystroke renders none of the keyboard components.
+ */
+export function FormLayout({ footer, children, ...layoutProps }: ScreenLayoutProps): ReactNode {
+  return (
+    <SlotsContext value={{ footer, children }}>
+      <KeyboardLayout {...layoutProps} footer={footer && FOOTER_SLOT}>
+        {CONTENT_SLOT}
+      </KeyboardLayout>
+    </SlotsContext>
   );
 }

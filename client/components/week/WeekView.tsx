@@ -1,5 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useDeferredValue,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -35,35 +43,33 @@ interface WeekViewProps {
   footer?: ReactNode;
 }
 
-/** One week as a virtualized list. Render it in a `ScreenLayout` with `hasOwnScrollView`. */
-export function WeekView({
+const GaugeContext = createContext<ReactNode>(null);
+
+function GaugeSlot(): ReactNode {
+  return useContext(GaugeContext);
+}
+
+interface WeekListProps extends Omit<WeekViewProps, 'testIdPrefix'> {
+  onAdd: () => void;
+  onSelectDate: (date: string) => void;
+}
+
+const WeekList = memo(function WeekList({
   week,
   today,
-  testIdPrefix,
   listRef,
   initialRowCount,
   banner,
   notices,
   emptyAction,
   footer,
-}: WeekViewProps): ReactNode {
-  const navigation = useNavigation();
-  const { weekStartDate } = week.summary;
-  const tense = getWeekTense(weekStartDate, today);
-  const weekEndDate = getWeekEndDate(weekStartDate);
-  const canAdd = tense === 'current' || canAddWorkoutOnDate(weekEndDate, today);
+  onAdd,
+  onSelectDate,
+}: WeekListProps): ReactNode {
+  const tense = getWeekTense(week.summary.weekStartDate, today);
   const isEmpty = week.workouts.length === 0;
   // A week without workouts may not have been tracked, and the empty state has its own figures.
   const showsPreviousTotal = !isEmpty && week.previousSummary.workoutCount > 0;
-
-  function addWorkoutOnDate(date: string): void {
-    navigation.navigate('WorkoutEditor', { prefill: { date } });
-  }
-
-  function addWorkout(): void {
-    if (tense === 'current') navigation.navigate('WorkoutEditor', {});
-    else addWorkoutOnDate(weekEndDate);
-  }
 
   function renderWorkout({ item, index }: ListRenderItemInfo<Workout>): ReactElement {
     return (
@@ -94,15 +100,10 @@ export function WeekView({
       ListHeaderComponent={
         <Column gap="md">
           {banner}
-          <GaugeCard
-            week={week}
-            tense={tense}
-            testIdPrefix={testIdPrefix}
-            onAdd={canAdd ? addWorkout : null}
-          />
+          <GaugeSlot />
           {notices}
           {isEmpty && (
-            <EmptyWeekCard week={week} tense={tense} onAdd={addWorkout}>
+            <EmptyWeekCard week={week} tense={tense} onAdd={onAdd}>
               {emptyAction}
             </EmptyWeekCard>
           )}
@@ -117,12 +118,56 @@ export function WeekView({
               )
             }
           >
-            <DayBars days={week.days} today={today} onSelectDate={addWorkoutOnDate} />
+            <DayBars days={week.days} today={today} onSelectDate={onSelectDate} />
           </SectionCard>
         </Column>
       }
       ListFooterComponent={<Column>{footer}</Column>}
     />
+  );
+});
+
+/**
+ * One week as a virtualized list. Render it in a `ScreenLayout` with `hasOwnScrollView`. The gauge
+ * card follows a change at once, and the list in interruptible steps, so that no import blocks input.
+ */
+export function WeekView({ week, today, testIdPrefix, ...listProps }: WeekViewProps): ReactNode {
+  const navigation = useNavigation();
+  const deferredWeek = useDeferredValue(week);
+  const deferredToday = useDeferredValue(today);
+  const { weekStartDate } = week.summary;
+  const tense = getWeekTense(weekStartDate, today);
+  const weekEndDate = getWeekEndDate(weekStartDate);
+  const canAdd = tense === 'current' || canAddWorkoutOnDate(weekEndDate, today);
+
+  function addWorkoutOnDate(date: string): void {
+    navigation.navigate('WorkoutEditor', { prefill: { date } });
+  }
+
+  function addWorkout(): void {
+    if (tense === 'current') navigation.navigate('WorkoutEditor', {});
+    else addWorkoutOnDate(weekEndDate);
+  }
+
+  return (
+    <GaugeContext
+      value={
+        <GaugeCard
+          week={week}
+          tense={tense}
+          testIdPrefix={testIdPrefix}
+          onAdd={canAdd ? addWorkout : null}
+        />
+      }
+    >
+      <WeekList
+        {...listProps}
+        week={deferredWeek}
+        today={deferredToday}
+        onAdd={addWorkout}
+        onSelectDate={addWorkoutOnDate}
+      />
+    </GaugeContext>
   );
 }
 
