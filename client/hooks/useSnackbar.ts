@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useState } from 'react';
 
 export interface SnackbarMessage {
   text: string;
@@ -21,4 +21,11 @@ export function useSnackbarMessage(): SnackbarMessage | null {
 /** Returns a function that replaces the current message. Null dismisses it. */
 export function useSetSnackbar(): SnackbarSetter {
   return useContext(SnackbarSetterContext);
+}
+
+/** True for a message from before the caller mounted, whose Undo would be misread. */
+export function useIsEarlierMessage(): boolean {
+  const message = useSnackbarMessage();
+  const [initialMessage] = useState(message);
+  return message !== null && message === initialMessage;
 }

@@ -14,7 +14,7 @@ import { formatCount } from '@/domain/plurals';
 import { getInitialTarget } from '@/domain/week/startingLevel';
 import { TARGET_RANGE_MET_H } from '@/domain/week/weeklyTarget';
 import { useReportedAction } from '@/hooks/useReportedAction';
-import { useSetSnackbar } from '@/hooks/useSnackbar';
+import { useIsEarlierMessage, useSetSnackbar } from '@/hooks/useSnackbar';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAppContext, useCurrentWeek, useSettings } from '@/store/selectors';
 import { useStorageQuery } from '@/store/useStorageQuery';
@@ -24,6 +24,7 @@ import { setWeeklyTarget } from '@/usecases/week/setWeeklyTarget';
 export function WeeklyTargetScreen({ navigation }: RootScreenProps<'WeeklyTarget'>): ReactNode {
   const context = useAppContext();
   const setSnackbar = useSetSnackbar();
+  const isEarlierMessage = useIsEarlierMessage();
   const storedMetH = useCurrentWeek().nextTargetMetH;
   const averageState = useStorageQuery(loadInitialAverage);
   const average = averageState.status === 'ready' ? averageState.data : null;
@@ -58,6 +59,7 @@ export function WeeklyTargetScreen({ navigation }: RootScreenProps<'WeeklyTarget
   return (
     <ScreenLayout
       isFooterRaised
+      hidesSnackbar={isEarlierMessage}
       header={<ScreenHeader title="Weekly target" onBack={navigation.goBack} />}
       footer={
         <ActionButton

@@ -6,6 +6,7 @@ import { InlineNotice } from '@/components/ui/InlineNotice';
 import { PendingContent } from '@/components/ui/PendingContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { useIsEarlierMessage } from '@/hooks/useSnackbar';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useStorageQuery } from '@/store/useStorageQuery';
 import { loadRecordQuestions } from '@/usecases/workout/loadRecordQuestions';
@@ -14,8 +15,12 @@ export function WorkoutQuestionsScreen({
   navigation,
 }: RootScreenProps<'WorkoutQuestions'>): ReactNode {
   const state = useStorageQuery(loadRecordQuestions);
+  const isEarlierMessage = useIsEarlierMessage();
   return (
-    <ScreenLayout header={<ScreenHeader title="Workouts to check" onBack={navigation.goBack} />}>
+    <ScreenLayout
+      hidesSnackbar={isEarlierMessage}
+      header={<ScreenHeader title="Workouts to check" onBack={navigation.goBack} />}
+    >
       {state.status !== 'ready' ? (
         <PendingContent state={state} />
       ) : state.data.length === 0 ? (

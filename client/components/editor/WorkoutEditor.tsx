@@ -10,7 +10,7 @@ import { formatOverlapMessage } from '@/components/workout/workoutText';
 import { getDeviceDate } from '@/domain/calendar/dates';
 import { FORM_FIELDS, hasOptionalValues, OPTIONAL_FIELDS } from '@/domain/workout/workoutForm';
 import { useFormFields } from '@/hooks/useFormFields';
-import { useSnackbarMessage } from '@/hooks/useSnackbar';
+import { useIsEarlierMessage } from '@/hooks/useSnackbar';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { EditorSetup } from '@/usecases/workout/loadEditorSetup';
 
@@ -76,9 +76,7 @@ export function WorkoutEditor({ setup, header }: WorkoutEditorProps): ReactNode 
   // Undefined until the user toggles More details or the form first has a value in it.
   const [isExpanded, setIsExpanded] = useState<boolean>();
   if (isExpanded === undefined && hasOptionalValues(form)) setIsExpanded(true);
-  // The Undo of an earlier message would be misread. A later one comes from a screen above this one.
-  const message = useSnackbarMessage();
-  const [initialMessage] = useState(message);
+  const isEarlierMessage = useIsEarlierMessage();
 
   function submitForm(): void {
     if (validateForm()) requestSave(preview);
@@ -109,7 +107,7 @@ export function WorkoutEditor({ setup, header }: WorkoutEditorProps): ReactNode 
 
   return (
     <FormLayout
-      hidesSnackbar={message === initialMessage}
+      hidesSnackbar={isEarlierMessage}
       isFooterRaised
       scrollRef={scrollRef}
       header={isHeaderPinned && header}
