@@ -17,10 +17,10 @@ import { useProfile } from '@/store/selectors';
 export function ProfileEditorScreen({ navigation }: RootScreenProps<'ProfileEditor'>): ReactNode {
   const setSnackbar = useSetSnackbar();
   const draft = useProfileDraft();
-  const { discardDialog, exitScreen } = useDiscardGuard(draft.isDirty, Keyboard.dismiss);
+  const { discardDialog, exitAfterRender } = useDiscardGuard(draft.isDirty, Keyboard.dismiss);
   const editor = useProfileEditor(draft, useProfile().disclaimerAcceptedAt, () => {
     setSnackbar({ text: 'Profile saved.' });
-    exitScreen(CommonActions.goBack());
+    exitAfterRender(CommonActions.goBack());
   });
 
   return (

@@ -9,6 +9,8 @@ interface DiscardGuard {
   confirmDiscard: (discardChanges: () => void) => void;
   /** Leaves the screen without asking. Only the first call has an effect. */
   exitScreen: (action: NavigationAction) => void;
+  /** `exitScreen` for a caller that is closing a dialog, which iOS must dismiss first. */
+  exitAfterRender: (action: NavigationAction) => void;
 }
 
 /** Asks before the Close button, the Android back button or the iOS swipe loses changes. */
@@ -18,12 +20,29 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard: () => void): Dis
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
   const isExitingRef = useRef(false);
 
+  // A save can end under the discard dialog, or after an unmount, when it would pop another screen.
+  const canDispatchRef = useRef(false);
+  useEffect(() => {
+    canDispatchRef.current = pendingDiscard === null;
+    return () => {
+      canDispatchRef.current = false;
+    };
+  }, [pendingDiscard]);
+
   function confirmDiscard(discardChanges: () => void): void {
     if (hasChanges) setPendingDiscard({ discardChanges });
     else discardChanges();
   }
 
+  function exitAfterRender(action: NavigationAction): void {
+    if (isExitingRef.current) return;
+    isExitingRef.current = true;
+    setPendingDiscard(null);
+    setExitAction(action);
+  }
+
   function exitScreen(action: NavigationAction): void {
+    if (!canDispatchRef.current) return exitAfterRender(action);
     if (isExitingRef.current) return;
     isExitingRef.current = true;
     navigation.dispatch(action);
@@ -34,8 +53,7 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard: () => void): Dis
     if (isExitingRef.current) return navigation.dispatch(data.action);
     confirmDiscard(() => {
       onDiscard();
-      isExitingRef.current = true;
-      setExitAction(data.action);
+      exitAfterRender(data.action);
     });
   });
 
@@ -58,5 +76,5 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard: () => void): Dis
       onCancel={() => setPendingDiscard(null)}
     />
   );
-  return { discardDialog, confirmDiscard, exitScreen };
+  return { discardDialog, confirmDiscard, exitScreen, exitAfterRender };
 }
