@@ -4,7 +4,7 @@ import { useDeviceState, useOverlayState } from '../deviceState';
 
 const htmlByFileName = new Map<string, string>();
 
-/** Keeps the report as HTML, which the stand-in share sheet prints. The URI is the file name. */
+/** Keeps the report as HTML, which the fake share sheet prints. The URI is the file name. */
 export const previewReportExporter: ReportExporter = {
   async createPdf(html, fileName) {
     htmlByFileName.set(fileName, html);

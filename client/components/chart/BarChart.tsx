@@ -20,7 +20,7 @@ const PLOT_TOP = GRID_LABEL_HEIGHT / 2;
 const PLOT_BOTTOM = PLOT_TOP + PLOT_HEIGHT;
 const AXIS_WIDTH = 24;
 /** A total of 0 has this height, which distinguishes it from an interval without data. */
-const MINIMUM_BAR_HEIGHT = 2;
+const MIN_BAR_HEIGHT = 2;
 const BAR_SLOT_FRACTION = 0.66;
 const MAX_BAR_PERCENT = 10;
 
@@ -45,7 +45,7 @@ export function BarChart({ chart, referenceLines = [] }: BarChartProps): ReactNo
 
   function renderBar(totalMetH: number, isOutlined: boolean, index: number): ReactNode {
     const color = colors[getZoneColor(getWeeklyZone(totalMetH))];
-    const height = Math.max(MINIMUM_BAR_HEIGHT, PLOT_BOTTOM - getY(totalMetH));
+    const height = Math.max(MIN_BAR_HEIGHT, PLOT_BOTTOM - getY(totalMetH));
     return (
       <Rect
         x={`${(index + 0.5) * slotPercent - barPercent / 2}%`}

@@ -6,12 +6,12 @@ import { SectionCard } from '@/components/ui/SectionCard';
 import { useImportStatus } from '@/store/useImportStatus';
 
 /** A routine check reads fewer records, and must not shift the layout of Home. */
-const MINIMUM_RECORD_COUNT = 20;
+const MIN_RECORD_COUNT = 20;
 const TITLE = 'Reading your workouts';
 
 export function ImportProgress(): ReactNode {
   const progress = useImportStatus((status) => status.progress);
-  if (!progress || progress.totalCount < MINIMUM_RECORD_COUNT) return null;
+  if (!progress || progress.totalCount < MIN_RECORD_COUNT) return null;
   const { completedCount, totalCount } = progress;
   return (
     <SectionCard

@@ -31,7 +31,7 @@ export function OnboardingFlowProvider({
     Keyboard.dismiss,
   );
   const [disclaimerAcceptedAt, setDisclaimerAcceptedAt] = useState(
-    draft.stored?.disclaimerAcceptedAt ?? null,
+    draft.storedProfile?.disclaimerAcceptedAt ?? null,
   );
   const state = useMemo(
     () => ({ disclaimerAcceptedAt, setDisclaimerAcceptedAt, closeReplay }),

@@ -21,7 +21,7 @@ export function HeartRateCard({ editor }: { editor: ProfileEditor }): ReactNode 
     <SectionCard title="Heart rate" gap="md" accessory={<TagChip label="Optional" />}>
       <AppText variant="caption" color="textMuted">
         These set your heart-rate zones for workouts from a watch.
-        {editor.stored?.onboarded && ' A change applies to workouts imported from now on.'}
+        {editor.storedProfile?.onboarded && ' A change applies to workouts imported from now on.'}
       </AppText>
       <ProfileField
         editor={editor}

@@ -14,18 +14,18 @@ export interface ProfileDraft {
   form: ProfileForm;
   setForm: Dispatch<SetStateAction<ProfileForm>>;
   /** Null until the first save. */
-  stored: Profile | null;
+  storedProfile: Profile | null;
   /** True when `form` differs from an existing profile. */
   isDirty: boolean;
 }
 
 /** Holds the typed values. Onboarding calls it above its steps, so that Back keeps them. */
 export function useProfileDraft(): ProfileDraft {
-  const stored = useOptionalProfile();
+  const storedProfile = useOptionalProfile();
   const currentYear = useCurrentYear();
   const [form, setForm] = useState(() =>
-    stored ? createProfileForm(stored) : createEmptyProfileForm(getDeviceRegion()),
+    storedProfile ? createProfileForm(storedProfile) : createEmptyProfileForm(getDeviceRegion()),
   );
-  const isDirty = stored !== null && hasUnsavedChanges(form, stored, currentYear);
-  return { form, setForm, stored, isDirty };
+  const isDirty = storedProfile !== null && hasUnsavedChanges(form, storedProfile, currentYear);
+  return { form, setForm, storedProfile, isDirty };
 }

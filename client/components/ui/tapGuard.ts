@@ -15,7 +15,7 @@ interface Tap {
 /** iOS and browsers add screen coordinates. A browser's click has a click count in `detail`. */
 type TapEventData = Partial<NativeTouchEvent & Record<'screenX' | 'screenY' | 'detail', number>>;
 
-/** Module state, because the second tap can land on another screen, a dialog or a message. */
+/** Module state, because the second tap can target another screen, a dialog or a message. */
 let previousTap: Tap | null = null;
 /** Null for a browser's click that no press event preceded. */
 let tapStartTimeMs: number | null = null;

@@ -15,12 +15,12 @@ import type { WeekOverview } from '@/domain/week/weekSummary';
 import { useColors, useIsLargeText } from '@/hooks/useAppearance';
 
 const MAX_BAR_HEIGHT = 40;
-const MINIMUM_BAR_HEIGHT = 6;
+const MIN_BAR_HEIGHT = 6;
 const EMPTY_BAR_HEIGHT = 3;
 /** Lower bound of the scale: one walk fills a bar, and a few minutes do not. */
-const MINIMUM_SCALE_MET_H = addNextWalk(0);
+const MIN_SCALE_MET_H = addNextWalk(0);
 /** Seven touch targets need the card's padding too. In a narrower window the days are rows. */
-const MINIMUM_COLUMNS_WINDOW_WIDTH = 360;
+const MIN_COLUMNS_WINDOW_WIDTH = 360;
 const MIDDLE_DAY_INDEX = (DAYS_PER_WEEK - 1) / 2;
 
 interface DayContentProps {
@@ -35,7 +35,7 @@ function VerticalDay({ label, isToday, totalMetH, fraction }: DayContentProps): 
   const barStyle =
     totalMetH > 0
       ? {
-          height: Math.max(MINIMUM_BAR_HEIGHT, fraction * MAX_BAR_HEIGHT),
+          height: Math.max(MIN_BAR_HEIGHT, fraction * MAX_BAR_HEIGHT),
           backgroundColor: colors.textMuted,
         }
       : { height: EMPTY_BAR_HEIGHT, backgroundColor: colors.border };
@@ -120,8 +120,8 @@ interface DayBarsProps extends Pick<DayBarProps, 'today' | 'onSelectDate'> {
 
 export function DayBars({ days, today, onSelectDate }: DayBarsProps): ReactNode {
   const { width } = useWindowDimensions();
-  const hasColumns = !useIsLargeText() && width >= MINIMUM_COLUMNS_WINDOW_WIDTH;
-  const scaleMetH = Math.max(MINIMUM_SCALE_MET_H, ...days.map((day) => day.totalMetH));
+  const hasColumns = !useIsLargeText() && width >= MIN_COLUMNS_WINDOW_WIDTH;
+  const scaleMetH = Math.max(MIN_SCALE_MET_H, ...days.map((day) => day.totalMetH));
   // Where the touch targets overflow the card, their content is shifted back inside it.
   const columnOverflow = Math.max(
     0,

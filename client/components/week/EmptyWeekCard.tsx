@@ -25,12 +25,12 @@ interface EmptyWeekCardProps {
 }
 
 function getCurrentWeekMessage(week: PlannedWeek): string | null {
-  const { workoutCount, totalMin, totalMetH } = week.previousSummary;
+  const { workoutCount, totalMinutes, totalMetH } = week.previousSummary;
   if (workoutCount === 0)
     return week.breakReason ? null : 'Any exercise counts, even a short walk.';
   const figures = [
     formatCount(workoutCount, 'workout'),
-    formatCount(roundHalfUp(totalMin, 0), 'minute'),
+    formatCount(roundHalfUp(totalMinutes, 0), 'minute'),
     `${formatWeeklyTotal(totalMetH, week.previousTargetMetH)} MET-hours`,
   ];
   return `Last week: ${figures.join(', ')}`;

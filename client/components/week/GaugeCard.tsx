@@ -19,7 +19,7 @@ import { TargetStatus } from './TargetStatus';
 import { WeekGauge } from './WeekGauge';
 
 /** In a shorter window, as with large text, the notes would push Add out of the viewport. */
-const MINIMUM_NOTES_FIRST_HEIGHT = 640;
+const MIN_NOTES_FIRST_HEIGHT = 640;
 
 interface GaugeCardProps {
   week: PlannedWeek;
@@ -58,7 +58,7 @@ function PlanLinks({ week, tense }: Pick<GaugeCardProps, 'week' | 'tense'>): Rea
 
 export function GaugeCard({ week, tense, testIdPrefix, onAdd }: GaugeCardProps): ReactNode {
   const { height } = useWindowDimensions();
-  const isAddFirst = useIsLargeText() || height < MINIMUM_NOTES_FIRST_HEIGHT;
+  const isAddFirst = useIsLargeText() || height < MIN_NOTES_FIRST_HEIGHT;
   const { targetMetH, breakReason } = week;
   const { totalMetH } = week.summary;
   const suggestsWalking = tense === 'current' && !breakReason;

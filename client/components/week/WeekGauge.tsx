@@ -17,7 +17,7 @@ import { GaugeArc } from './GaugeArc';
 
 const MAX_GAUGE_WIDTH = 326;
 /** Below this width the unit and the zone name do not fit inside the arc. */
-const MINIMUM_INLINE_WIDTH = 290;
+const MIN_INLINE_WIDTH = 290;
 
 interface WeekGaugeProps {
   totalMetH: number;
@@ -34,7 +34,7 @@ export const WeekGauge = memo(function WeekGauge({
 }: WeekGaugeProps): ReactNode {
   // The screen and the card each have one margin on both sides.
   const width = Math.min(useWindowDimensions().width - 4 * SPACING.lg, MAX_GAUGE_WIDTH);
-  const isInline = useAppearance().fontScale <= 1 && width >= MINIMUM_INLINE_WIDTH;
+  const isInline = useAppearance().fontScale <= 1 && width >= MIN_INLINE_WIDTH;
   const zone = getWeeklyZone(totalMetH);
   const isRoundedUp = isRoundedUpToThreshold(totalMetH, targetMetH);
   const totalText = formatMetHours(totalMetH);

@@ -20,7 +20,7 @@ type TolerantQuery = (sql: string) => Promise<SqlValue[][] | null>;
 
 export interface RecoverableData {
   userData: UserData;
-  /** False when a row was unreadable or invalid. A corrupt index costs no row. */
+  /** False when a row was unreadable or invalid. A corrupt index omits no row. */
   isComplete: boolean;
 }
 

@@ -36,7 +36,7 @@ function isBackupEditLater(
   return isLater(backupRow.userEditedAt, storedRow.userEditedAt);
 }
 
-/** With no edit the backup wins: a new phone has imported its row with today's weight. */
+/** With no edit the backup has priority: a new phone has imported its row with today's weight. */
 function shouldReplaceWorkout(stored: Workout, backup: Workout): boolean {
   // A deletion outranks a later edit, because a weight correction marks every row as edited.
   if (stored.hidden || backup.hidden) return !stored.hidden;
@@ -60,7 +60,7 @@ function mergeWorkouts(stored: UserData, backup: UserData): Workout[] {
     (storedRow, backupRow) => ({
       ...(shouldReplaceWorkout(storedRow, backupRow) ? backupRow : storedRow),
       id: storedRow.id,
-      // This phone's health store knows the stored id, unless the source has since rewritten it.
+      // This phone's health store contains the stored id, unless the source has since rewritten it.
       externalId: (supersededIds.has(storedRow.externalId) ? backupRow : storedRow).externalId,
     }),
   );

@@ -23,7 +23,7 @@ export interface NotifiedWeek {
 /** Restored access or a new watch app can deliver as many workouts as a backfill. */
 const MAX_NOTIFICATIONS_PER_IMPORT = 10;
 
-/** A single workout always has its own notification, which says more than a summary. */
+/** A single workout always has its own notification, which is more detailed than a summary. */
 export function shouldSummarizeImport(workoutCount: number, isBackfill: boolean): boolean {
   return workoutCount > (isBackfill ? 1 : MAX_NOTIFICATIONS_PER_IMPORT);
 }

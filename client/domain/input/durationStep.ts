@@ -13,8 +13,8 @@ export const DURATION_STEP_LABELS = {
 /** Returns the duration after one press of minus or plus. */
 function stepDurationMinutes(durationMin: number, direction: -1 | 1): number {
   // The minimum counts as 0, so that plus leads from 1 back to a multiple of the step.
-  const baseMin = durationMin === DURATION_RANGE_MINUTES.min ? 0 : durationMin;
-  return clampToRange(baseMin + direction * DURATION_STEP_MINUTES, DURATION_RANGE_MINUTES);
+  const baseMinutes = durationMin === DURATION_RANGE_MINUTES.min ? 0 : durationMin;
+  return clampToRange(baseMinutes + direction * DURATION_STEP_MINUTES, DURATION_RANGE_MINUTES);
 }
 
 /** Returns the value that a step starts from, or null for text that a step must not replace. */
@@ -26,8 +26,10 @@ function getStepBase(text: string, result: ParseResult, blankValue: number): num
 
 /** Returns the field's text after one press of minus or plus. Invalid text is returned unchanged. */
 export function stepDurationText(text: string, direction: -1 | 1, blankMinutes = 0): string {
-  const baseMin = getStepBase(text, parseDuration(text), blankMinutes);
-  return baseMin === null ? text : formatDurationText(stepDurationMinutes(baseMin, direction));
+  const baseMinutes = getStepBase(text, parseDuration(text), blankMinutes);
+  return baseMinutes === null
+    ? text
+    : formatDurationText(stepDurationMinutes(baseMinutes, direction));
 }
 
 export function stepDayCountText(text: string, direction: -1 | 1): string {

@@ -40,7 +40,7 @@ function createTotal(
 /** Gives the means of `weeks`, which must not be empty: "3.5 workouts, 120 minutes". */
 function formatVolume(weeks: Weeks): string {
   const workoutCount = roundHalfUp(sumField(weeks, 'workoutCount') / weeks.length, 1);
-  const minuteCount = roundHalfUp(sumField(weeks, 'totalMin') / weeks.length, 0);
+  const minuteCount = roundHalfUp(sumField(weeks, 'totalMinutes') / weeks.length, 0);
   return `${formatCount(workoutCount, 'workout')}, ${formatCount(minuteCount, 'minute')}`;
 }
 

@@ -58,7 +58,7 @@ function listAnnotations(...candidates: (AnnotationCode | false | undefined)[]):
 function createWeekCells(week: ClassifiedSummary): ReportRow['cells'] {
   return {
     workouts: String(week.workoutCount),
-    minutes: formatDecimal(week.totalMin, 0),
+    minutes: formatDecimal(week.totalMinutes, 0),
     metHours: formatMetHours(week.totalMetH),
     zone: ZONE_LABELS[week.zone],
     target: week.targetMetH?.toString(),

@@ -49,7 +49,7 @@ const CHART_TITLES: Record<ChartInterval, string> = {
 };
 
 /** A bar above this value and twice the median is clipped, so that the others stay legible. */
-const MINIMUM_CLIPPED_MET_H = 50;
+const MIN_CLIPPED_MET_H = 50;
 const SCALE_STEP_MET_H = 5;
 /** The height of a grid label, as a fraction of the plot. */
 const GRID_LABEL_FRACTION = 0.125;
@@ -62,7 +62,7 @@ function calculateScale(bars: readonly ChartBar[], referenceMetH: number): numbe
     .sort((left, right) => left - right);
   const medianMetH = totals[Math.floor((totals.length - 1) / 2)] ?? 0;
   const highestMetH = Math.max(
-    Math.min(totals.at(-1) ?? 0, Math.max(MINIMUM_CLIPPED_MET_H, 2 * medianMetH)),
+    Math.min(totals.at(-1) ?? 0, Math.max(MIN_CLIPPED_MET_H, 2 * medianMetH)),
     referenceMetH,
     ...bars.map(({ targetMetH }) => targetMetH ?? 0),
   );

@@ -25,7 +25,7 @@ export interface Trend {
 }
 
 /** Returns the consecutive weeks from that of the first workout to the current one. */
-export function listAllWeekStartDates(tracking: Tracking): string[] {
+function listAllWeekStartDates(tracking: Tracking): string[] {
   const { currentWeekStartDate } = tracking;
   const [firstDate = currentWeekStartDate] = listTrackedWeekStartDates(tracking);
   return listWeekStartDates(currentWeekStartDate, countWeeks(firstDate, currentWeekStartDate));

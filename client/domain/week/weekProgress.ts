@@ -13,7 +13,7 @@ export const NEXT_WALK_MINUTES = 30;
 export interface ThresholdGap {
   /** The threshold minus the displayed total, so that the two displayed figures add up. */
   displayedMetH: number;
-  walkingMin: number;
+  walkingMinutes: number;
 }
 
 export interface NextZoneGap extends ThresholdGap {
@@ -38,7 +38,7 @@ export function addNextWalk(totalMetH: number): number {
 export function getThresholdGap(totalMetH: number, thresholdMetH: number): ThresholdGap {
   return {
     displayedMetH: quantizeValue(thresholdMetH - roundHalfUp(totalMetH, 1)),
-    walkingMin: calculateWalkingMinutes(thresholdMetH - totalMetH),
+    walkingMinutes: calculateWalkingMinutes(thresholdMetH - totalMetH),
   };
 }
 

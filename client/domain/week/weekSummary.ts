@@ -23,7 +23,7 @@ export interface WeekSummary {
   totalMetH: number;
   zone: WeeklyZone;
   workoutCount: number;
-  totalMin: number;
+  totalMinutes: number;
   hiSessions: number;
   z4Min: number;
   z5Min: number;
@@ -92,7 +92,7 @@ function createWeekSummarizer(
       totalMetH,
       zone: getWeeklyZone(totalMetH),
       workoutCount: weekWorkouts.length,
-      totalMin: sumField(weekWorkouts, 'durationMin'),
+      totalMinutes: sumField(weekWorkouts, 'durationMin'),
       hiSessions: weekWorkouts.filter((workout) => workout.highIntensity).length,
       z4Min: sumField(weekWorkouts, 'z4Min'),
       z5Min: sumField(weekWorkouts, 'z5Min'),

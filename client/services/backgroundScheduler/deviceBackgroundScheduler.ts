@@ -6,7 +6,7 @@ import type { BackgroundScheduler } from './types';
 /** The operating system stores this name, so it must not change between releases. */
 const TASK_NAME = 'import-workouts';
 /** A registered task keeps its interval until it is unregistered. */
-const MINIMUM_INTERVAL_MINUTES = 30;
+const MIN_INTERVAL_MINUTES = 30;
 
 export const deviceBackgroundScheduler: BackgroundScheduler = {
   defineTask(runTask) {
@@ -14,6 +14,6 @@ export const deviceBackgroundScheduler: BackgroundScheduler = {
       (await runTask()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
     );
   },
-  registerTask: () => registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES }),
+  registerTask: () => registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES }),
   unregisterTask: () => unregisterTaskAsync(TASK_NAME),
 };

@@ -39,17 +39,17 @@ export function loadProfileImpact(
   const today = getDeviceDate(services.clock.getCurrentTime());
   const backfillStartDate = addCalendarWeeks(today, -BACKFILL_WEEK_COUNT);
   return storage.read(async (orm) => {
-    const stored = await findProfile(orm);
-    if (!stored) return null;
-    const usages = values.weightKg === stored.weightKg ? [] : await listWeightUsages(orm);
-    const usage = usages.find((entry) => isSameWeightEntry(entry, stored));
-    const changes = listHeartRateChanges(stored, values, getYear(today));
+    const storedProfile = await findProfile(orm);
+    if (!storedProfile) return null;
+    const usages = values.weightKg === storedProfile.weightKg ? [] : await listWeightUsages(orm);
+    const usage = usages.find((entry) => isSameWeightEntry(entry, storedProfile));
+    const changes = listHeartRateChanges(storedProfile, values, getYear(today));
     const workoutCount =
       changes.length > 0 ? await countWorkoutsWithSamplesSince(orm, backfillStartDate) : 0;
     const impact = {
-      weight: usage ? { previous: stored, next: values, usage } : null,
+      weight: usage ? { previous: storedProfile, next: values, usage } : null,
       heartRate: workoutCount > 0 ? { changes, workoutCount } : null,
-      isWeekStartChanged: stored.onboarded && values.weekStart !== stored.weekStart,
+      isWeekStartChanged: storedProfile.onboarded && values.weekStart !== storedProfile.weekStart,
     };
     return Object.values(impact).some(Boolean) ? impact : null;
   });

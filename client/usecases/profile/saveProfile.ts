@@ -20,19 +20,20 @@ export async function saveProfile(
   await context.storage.write(async (orm) => {
     const now = context.services.clock.getCurrentTime();
     const timestamp = now.toISOString();
-    const stored = await findProfile(orm);
-    const keepsEntryTime = stored && (isWeightCorrection || stored.weightKg === values.weightKg);
-    const weightEnteredAt = keepsEntryTime ? stored.weightEnteredAt : timestamp;
+    const storedProfile = await findProfile(orm);
+    const keepsEntryTime =
+      storedProfile && (isWeightCorrection || storedProfile.weightKg === values.weightKg);
+    const weightEnteredAt = keepsEntryTime ? storedProfile.weightEnteredAt : timestamp;
     // A recovery can lose the profile and keep the workouts.
     const firstUseTime = new Date((await findFirstManualEntryTime(orm, '')) ?? now);
     await upsertProfile(orm, {
       ...values,
       weightEnteredAt,
-      onboarded: stored?.onboarded ?? false,
-      trackingStartDate: stored?.trackingStartDate ?? getDeviceDate(firstUseTime),
+      onboarded: storedProfile?.onboarded ?? false,
+      trackingStartDate: storedProfile?.trackingStartDate ?? getDeviceDate(firstUseTime),
     });
-    if (stored && isWeightCorrection) {
-      await correctWeightOfWorkouts(orm, stored, values.weightKg, timestamp);
+    if (storedProfile && isWeightCorrection) {
+      await correctWeightOfWorkouts(orm, storedProfile, values.weightKg, timestamp);
     }
     if (isHeartRateCorrection) await upsertSettings(orm, { hrCorrectionPending: true });
   });

@@ -17,11 +17,17 @@ export function setCountChoice(
     const changes = [await writeUserEdit(orm, workout, { countChoice }, now)];
     if (countChoice !== 'prefer') return changes;
     const storedWorkouts = await listWorkoutsAroundWeeks(orm, workout.localDate, 1);
-    for (const other of listOverlappingWorkouts(workout, storedWorkouts)) {
-      if (other.countChoice === null || other.countChoice === 'exclude') continue;
-      // Null would ask about a faulty record again.
+    for (const overlappingWorkout of listOverlappingWorkouts(workout, storedWorkouts)) {
+      if (overlappingWorkout.countChoice === null || overlappingWorkout.countChoice === 'exclude')
+        continue;
+      // Null would list a faulty record as a question again.
       changes.push(
-        await writeUserEdit(orm, other, { countChoice: other.recordFault && 'exclude' }, now),
+        await writeUserEdit(
+          orm,
+          overlappingWorkout,
+          { countChoice: overlappingWorkout.recordFault && 'exclude' },
+          now,
+        ),
       );
     }
     return changes;

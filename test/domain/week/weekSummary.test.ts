@@ -66,7 +66,7 @@ describe('weekly totals', () => {
       {
         weekStartDate: '2027-01-04',
         totalMetH: 1.75,
-        totalMin: 30,
+        totalMinutes: 30,
         hiSessions: 0,
         hasOverlap: true,
       },
@@ -90,9 +90,9 @@ describe('weekly totals', () => {
   });
 
   it.each([
-    [0, { zone: 'Active', displayedMetH: 9, walkingMin: 155 }],
-    [18.25, { zone: 'Shield', displayedMetH: 1.7, walkingMin: 30 }],
-    [20, { zone: 'Peak', displayedMetH: 7, walkingMin: 120 }],
+    [0, { zone: 'Active', displayedMetH: 9, walkingMinutes: 155 }],
+    [18.25, { zone: 'Shield', displayedMetH: 1.7, walkingMinutes: 30 }],
+    [20, { zone: 'Peak', displayedMetH: 7, walkingMinutes: 120 }],
     [27, null],
   ])('gives the gap from %d', (totalMetH, expected) => {
     expect(getNextZoneGap(totalMetH)).toEqual(expected);

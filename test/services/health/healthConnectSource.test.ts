@@ -247,7 +247,7 @@ describe('energy of a 30-minute session', () => {
   });
 
   it.each([
-    ['another origin', [createEnergy(0, 30, 300, { sourceId: 'com.example.phone' })]],
+    ['another data source', [createEnergy(0, 30, 300, { sourceId: 'com.example.phone' })]],
     ['an hourly total', [createEnergy(0, 60, 340)]],
     ['records that cover less than 90%', createMinuteRecords(0, 26)],
   ])('ignores %s', async (_, energyRecords) => {

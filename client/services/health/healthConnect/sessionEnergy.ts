@@ -30,7 +30,7 @@ export function sumSessionEnergy(
     )
     .sort((left, right) => left.startMs - right.startMs || right.endMs - left.endMs);
 
-  // An origin may write both a session total and its parts, so each instant counts only once.
+  // A data source may write both a session total and its parts, so each instant counts only once.
   let cursorMs = sessionInterval.startMs;
   let coveredMs = 0;
   let totalKcal = 0;
