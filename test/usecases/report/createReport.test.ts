@@ -3,9 +3,7 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 
 import { renderReportHtml } from '@/domain/report/html/renderReportHtml';
-import { parseReportName } from '@/domain/report/reportName';
 import { getClippingNote, getOutlineLabel } from '@/domain/week/chartText';
-import { deleteResidualData } from '@/usecases/lifecycle/deleteResidualData';
 import { createReport } from '@/usecases/report/createReport';
 
 import { buildStoredReport, createWorkout } from './reportHelpers';
@@ -244,24 +242,6 @@ describe('buildReport', () => {
   });
 });
 
-describe('parseReportName', () => {
-  it.each([
-    ['   ', ''],
-    [' Ann\n\tO’Brien\u0000 ', 'Ann O’Brien'],
-    ['𠮷'.repeat(80), '𠮷'.repeat(80)],
-    ['e\u0301'.repeat(80), 'é'.repeat(80)],
-  ])('accepts case %#', (text, expected) => {
-    expect(parseReportName(text)).toEqual({ ok: true, value: expected });
-  });
-
-  it('refuses 81 characters', () => {
-    expect(parseReportName('a'.repeat(81))).toEqual({
-      ok: false,
-      error: 'Enter a name of up to 80 characters. This one has 81.',
-    });
-  });
-});
-
 describe('renderReportHtml', () => {
   it('has the same tags for every name and references no resource', async () => {
     const report = await loadReport([createWorkout('2027-01-05', 5)], { weekCount: 1 });
@@ -289,23 +269,5 @@ describe('createReport', () => {
     expect([...reportExporter.htmlByUri.keys()]).toEqual(['exercise-report-2027-01-07.pdf']);
     expect(reportExporter.htmlByUri.get(uri).match(/Ann Example/g)).toHaveLength(1);
     expect(readFileSync(getDatabasePath(context.directory)).equals(databaseBytes)).toBe(true);
-  });
-});
-
-describe('deleteResidualData', () => {
-  it('deletes every PDF', async () => {
-    const context = await createTestContext();
-    const { services } = context;
-    await services.reportExporter.createPdf('earlier', 'earlier.pdf');
-
-    await deleteResidualData(context);
-
-    expect(services.reportExporter.htmlByUri.size).toBe(0);
-  });
-
-  it('resolves when the deletion fails', async () => {
-    const reportExporter = { deletePdfs: () => Promise.reject(new Error('Simulated failure')) };
-    const context = await createTestContext({ services: { reportExporter } });
-    await expect(deleteResidualData(context)).resolves.toBeUndefined();
   });
 });

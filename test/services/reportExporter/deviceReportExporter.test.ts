@@ -7,9 +7,9 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import { deviceReportExporter as exporter } from '@/services/reportExporter/deviceReportExporter';
 
-import { createAppSandbox, File, Paths } from './fakes/fakeFileSystem';
+import { createAppSandbox, File, Paths } from '../fakes/fakeFileSystem';
 
-vi.mock('expo-file-system', () => import('./fakes/fakeFileSystem'));
+vi.mock('expo-file-system', () => import('../fakes/fakeFileSystem'));
 vi.mock('expo-print', () => ({ printToFileAsync: vi.fn() }));
 vi.mock('expo-sharing', () => ({ shareAsync: vi.fn(async () => {}) }));
 

@@ -5,11 +5,11 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { convertLibraryError } from '@/services/database/convertLibraryError';
 import { createSqlCipherDriver } from '@/services/database/sqlCipherDriver';
 
-import { createAppSandbox, Paths } from './fakes/fakeFileSystem';
-import { closeDatabases, sqliteState } from './fakes/fakeSqlite';
+import { createAppSandbox, Paths } from '../fakes/fakeFileSystem';
+import { closeDatabases, sqliteState } from '../fakes/fakeSqlite';
 
-vi.mock('expo-file-system', () => import('./fakes/fakeFileSystem'));
-vi.mock('expo-sqlite', () => import('./fakes/fakeSqlite'));
+vi.mock('expo-file-system', () => import('../fakes/fakeFileSystem'));
+vi.mock('expo-sqlite', () => import('../fakes/fakeSqlite'));
 
 const KEY = '0f'.repeat(32);
 const getPath = (fileName = '') => join(Paths.document.path, 'SQLite', fileName);

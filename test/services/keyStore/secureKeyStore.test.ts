@@ -3,7 +3,7 @@ import { beforeEach, expect, it, vi } from 'vitest';
 
 import { secureKeyStore } from '@/services/keyStore/secureKeyStore';
 
-import { createAppSandbox } from './fakes/fakeFileSystem';
+import { createAppSandbox } from '../fakes/fakeFileSystem';
 
 const keychain = vi.hoisted(() => new Map());
 
@@ -13,7 +13,7 @@ vi.mock('expo-secure-store', () => ({
   setItemAsync: vi.fn(async (name, value, options) => void keychain.set(name, { value, options })),
   deleteItemAsync: async (name) => void keychain.delete(name),
 }));
-vi.mock('expo-file-system', () => import('./fakes/fakeFileSystem'));
+vi.mock('expo-file-system', () => import('../fakes/fakeFileSystem'));
 vi.mock('expo-crypto', () => ({
   getRandomBytesAsync: async (length) => Uint8Array.from({ length }, (_, index) => index * 8),
 }));

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 
 import { createExpoSqliteConnection } from '@/services/database/expoSqliteConnection';
 
-import { wrapDatabase } from './fakes/fakeSqlite';
+import { wrapDatabase } from '../fakes/fakeSqlite';
 
 const QUERY = 'select "value" from numbers where value > ?';
 
