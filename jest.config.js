@@ -20,6 +20,7 @@ function createAppProject(platform, otherPlatform) {
 module.exports = {
   // The first test of a suite includes the transformation of React Native and of the app.
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     createAppProject('ios', 'android'),
     createAppProject('android', 'ios'),

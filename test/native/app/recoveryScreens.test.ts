@@ -1,5 +1,6 @@
 import { Database } from '@signalapp/sqlcipher';
-import { truncateSync } from 'node:fs';
+import { mkdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 
 import { MIGRATIONS } from '@/db/migrations';
 
@@ -26,6 +27,19 @@ async function launchWithWorkout() {
   return app;
 }
 
+let seedState;
+
+/** Gives the device the file and key of `launchWithWorkout`, which runs only for the first call. */
+async function storeWorkout({ databasePath, keychain }) {
+  if (!seedState) {
+    await launchWithWorkout();
+    seedState = { content: readFileSync(databasePath), key: keychain.get('databaseKey') };
+  }
+  mkdirSync(dirname(databasePath), { recursive: true });
+  writeFileSync(databasePath, seedState.content);
+  keychain.set('databaseKey', seedState.key);
+}
+
 function runStatement({ databasePath, keychain }, sql: string) {
   const database = new Database(databasePath);
   database.exec(`PRAGMA key = "x'${keychain.get('databaseKey')}'"`);
@@ -50,7 +64,7 @@ const readStoredState = (device) => ({
 /** Stores a workout, applies `injectFault`, and checks that a launch and a retry change nothing. */
 async function launchWithFault(injectFault, expectedHeading: string) {
   const { device } = fixture;
-  await launchWithWorkout();
+  await storeWorkout(device);
   injectFault(device);
   const expectedState = readStoredState(device);
 
