@@ -52,6 +52,11 @@ export async function importBatches(
   const { services, database, outcome } = context;
   let profile = context.initialProfile;
 
+  function reportProgress(completedCount: number): Promise<void> {
+    context.reportProgress({ completedCount, totalCount: reads.length });
+    return yieldToEventLoop(database);
+  }
+
   /** Appends to `entries`, which keeps the completed reads after a rejection. */
   async function readBatch(startIndex: number, entries: ImportEntry[]): Promise<void> {
     let completedCount = startIndex;
@@ -67,8 +72,7 @@ export async function importBatches(
       completedCount++;
       if (sampleCount >= SAMPLES_PER_TASK || completedCount % RECORDS_PER_TASK === 0) {
         sampleCount = 0;
-        context.reportProgress({ completedCount, totalCount: reads.length });
-        await yieldToEventLoop(database);
+        await reportProgress(completedCount);
       }
     }
   }
@@ -95,6 +99,8 @@ export async function importBatches(
     return 'committed';
   }
 
+  // The first report mounts the progress card, which needs a task of its own.
+  if (reads.length > RECORDS_PER_TASK) await reportProgress(0);
   for (let startIndex = 0; ;) {
     const entries: ImportEntry[] = [];
     // Reading is the slow part. It runs outside the transaction, so that it delays no save.

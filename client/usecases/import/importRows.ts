@@ -13,7 +13,7 @@ import { planSourceDeletions } from '@/domain/import/sourceDeletions';
 import type { Workout } from '@/domain/workout/workout';
 
 /** Bounds the work of one event-loop task. */
-export const RECORDS_PER_TASK = 5;
+export const RECORDS_PER_TASK = 10;
 
 export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>

@@ -9,9 +9,10 @@ import { findImportRows, RECORDS_PER_TASK, splitIntoChunks } from './importRows'
 
 /** Compares whole seconds, so that the versions of one workout keep the store's order. */
 function sortNewestFirst<T extends { record: HealthRecord }>(items: T[]): T[] {
-  const getStartSeconds = ({ record }: T): number =>
-    Math.floor(Date.parse(record.startDate) / 1000);
-  return items.sort((left, right) => getStartSeconds(right) - getStartSeconds(left));
+  return items
+    .map((item) => ({ item, startSeconds: Math.floor(Date.parse(item.record.startDate) / 1000) }))
+    .sort((left, right) => right.startSeconds - left.startSeconds)
+    .map(({ item }) => item);
 }
 
 function convertListedRecords(
