@@ -9,7 +9,14 @@ import {
   isHighIntensityMet,
   type MetResult,
 } from './met';
-import { formatMet, formatMetHours, isAbove, isAtLeast, quantizeValue, roundHalfUp } from './rounding';
+import {
+  formatMet,
+  formatMetHours,
+  isAbove,
+  isAtLeast,
+  quantizeValue,
+  roundHalfUp,
+} from './rounding';
 
 /** The operands and results of one workout's calculation. */
 export type CalculationOperands = CalculationInput & MetResult;
