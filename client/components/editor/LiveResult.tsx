@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/FlexLayout';
@@ -41,6 +42,9 @@ function ValidResult({ workout, workouts, weekChanges, isCounted }: WorkoutPrevi
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowWindow();
+  const openCalculation = useLatestCallback(() =>
+    navigation.navigate('Calculation', { input: workout }),
+  );
   const warning = workout.source === 'manual' ? getEnergyWarning(workout) : null;
   const warningLabel = isCounted ? warning && WARNING_LABELS[warning] : NOT_COUNTED_LABEL;
   return (
@@ -56,7 +60,7 @@ function ValidResult({ workout, workouts, weekChanges, isCounted }: WorkoutPrevi
             variant="caption"
             color="textMuted"
             style={!isLargeText && styles.link}
-            onPress={() => navigation.navigate('Calculation', { input: workout })}
+            onPress={openCalculation}
           />
         </Column>
         <Column

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { FormLayout } from '@/components/ui/FormLayout';
@@ -78,10 +79,10 @@ export function WorkoutEditor({ setup, header }: WorkoutEditorProps): ReactNode 
   if (isExpanded === undefined && hasOptionalValues(form)) setIsExpanded(true);
   const isEarlierMessage = useIsEarlierMessage();
 
-  function submitForm(): void {
+  const submitForm = useLatestCallback(() => {
     if (validateForm()) requestSave(preview);
     else if (OPTIONAL_FIELDS.some((field) => preview.errors[field])) setIsExpanded(true);
-  }
+  });
 
   function confirmReplacement(replaceForm: () => void): void {
     confirmDiscard(() => {

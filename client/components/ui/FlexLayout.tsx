@@ -1,5 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { SPACING, type SpacingName } from '@/constants/spacing';
 
@@ -15,30 +22,30 @@ interface RowProps extends ColumnProps {
   spaceBetween?: boolean;
 }
 
-export function Column({
-  gap = 'sm',
-  grow,
-  style,
-  'aria-live': ariaLive,
-  ...viewProps
-}: ColumnProps): ReactNode {
+function renderFlexView(
+  { gap = 'sm', grow, style, 'aria-live': ariaLive, ...viewProps }: ColumnProps,
+  rowStyle?: StyleProp<ViewStyle>,
+): ReactNode {
   return (
     <View
       // TalkBack would repeat the message of `useAnnouncement`.
       aria-live={Platform.OS === 'android' ? undefined : ariaLive}
-      style={[gapStyles[gap], grow && styles.grow, style]}
+      style={[gapStyles[gap], grow && styles.grow, rowStyle, style]}
       {...viewProps}
     />
   );
 }
 
-export function Row({ wrap, spaceBetween, style, ...columnProps }: RowProps): ReactNode {
-  return (
-    <Column
-      style={[styles.row, wrap && styles.wrap, spaceBetween && styles.spaceBetween, style]}
-      {...columnProps}
-    />
-  );
+export function Column(props: ColumnProps): ReactNode {
+  return renderFlexView(props);
+}
+
+export function Row({ wrap, spaceBetween, ...props }: RowProps): ReactNode {
+  return renderFlexView(props, [
+    styles.row,
+    wrap && styles.wrap,
+    spaceBetween && styles.spaceBetween,
+  ]);
 }
 
 const gapStyles = StyleSheet.create(

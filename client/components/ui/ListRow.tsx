@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
@@ -37,8 +37,9 @@ export function ListRow({
   ...targetProps
 }: ListRowProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const trailingElement = trailingIcon && <AppIcon name={trailingIcon} color="textMuted" />;
   const content = (
-    <Row gap="md" style={styles.row}>
+    <>
       {icon && !isLargeText && <IconBadge name={icon} color={color} />}
       <Column grow style={styles.text}>
         <AppText variant="bodyStrong" color={color}>
@@ -52,22 +53,26 @@ export function ListRow({
         {children}
         {isLargeText && value}
       </Column>
-      <Row gap="xs">
-        {!isLargeText && value}
-        {trailingIcon && <AppIcon name={trailingIcon} color="textMuted" />}
-      </Row>
-    </Row>
+      {value && !isLargeText ? (
+        <Row gap="xs">
+          {value}
+          {trailingElement}
+        </Row>
+      ) : (
+        trailingElement
+      )}
+    </>
   );
   return onPress ? (
-    <TouchTarget onPress={onPress} {...targetProps}>
+    <TouchTarget style={styles.row} onPress={onPress} {...targetProps}>
       {content}
     </TouchTarget>
   ) : (
-    content
+    <View style={styles.row}>{content}</View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 2 },
   text: { gap: SPACING.xs / 2 },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { SPACING } from '@/constants/spacing';
 import type { TextVariant } from '@/constants/typography';
@@ -57,22 +58,12 @@ export function NumberField({
     (variant) => getTextWidth(variant) <= inputWidth - 2 * SPACING.md - SPACING.xs,
   );
 
-  function renderStepButton(direction: -1 | 1): ReactNode {
-    return (
-      stepper && (
-        <IconButton
-          isOutlined
-          icon={direction < 0 ? 'minus' : 'plus'}
-          label={direction < 0 ? stepper.decreaseLabel : stepper.increaseLabel}
-          onPress={() => {
-            stepper.onStep(direction);
-            // A step leaves invalid text unchanged, so its error must explain why.
-            onEditingEnd?.();
-          }}
-        />
-      )
-    );
-  }
+  const applyStep = useLatestCallback((direction: -1 | 1) => {
+    stepper?.onStep(direction);
+    // A step leaves invalid text unchanged, so its error must explain why.
+    onEditingEnd?.();
+  });
+  const { decreaseLabel, increaseLabel } = stepper ?? {};
 
   return (
     <TextField
@@ -82,8 +73,16 @@ export function NumberField({
       maxLength={MAX_INPUT_LENGTH}
       unit={SELF_DESCRIBING_TEXT.test(value) ? undefined : unit}
       isUnitBelow={getTextWidth('monoLarge') > inputWidth / 2 - SPACING.md}
-      leading={renderStepButton(-1)}
-      trailing={renderStepButton(1)}
+      leading={
+        decreaseLabel && (
+          <IconButton isOutlined icon="minus" label={decreaseLabel} onPress={() => applyStep(-1)} />
+        )
+      }
+      trailing={
+        increaseLabel && (
+          <IconButton isOutlined icon="plus" label={increaseLabel} onPress={() => applyStep(1)} />
+        )
+      }
       // A field on a hidden screen has a width of 0.
       onLayout={({ nativeEvent }) => setInputWidth(nativeEvent.layout.width || Infinity)}
       hint={fittingVariant ? hint : `You typed “${value}”`}

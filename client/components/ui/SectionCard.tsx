@@ -33,16 +33,21 @@ export function SectionCard({
     borderColor: border,
     boxShadow: `0 4px 10px ${shadow}`,
   };
+  const heading = title !== undefined && (
+    <AppText variant="overline" color="textMuted" headingLevel={2}>
+      {title}
+    </AppText>
+  );
   return (
     <View style={[styles.card, themeStyle, style]} {...viewProps}>
       <GradientFill variant={isTinted ? 'tintedCard' : 'card'} />
-      {title !== undefined && (
+      {accessory ? (
         <Row wrap spaceBetween>
-          <AppText variant="overline" color="textMuted" headingLevel={2}>
-            {title}
-          </AppText>
+          {heading}
           {accessory}
         </Row>
+      ) : (
+        heading
       )}
       {children}
     </View>
