@@ -5,6 +5,7 @@ import type { SqlConnection } from '@/services/database/types';
 import { createTaskQueue } from '@/services/taskQueue';
 
 import { isCorruptionError } from './corruption';
+import { memoizeByObject } from './memoizeByObject';
 import { monitorConnection, type MonitoredConnection } from './monitoredConnection';
 import { runTransaction } from './transaction';
 
@@ -39,16 +40,20 @@ interface DatabaseOptions {
   onCorruption: () => void;
 }
 
+/** One instance for each connection, so that its prepared queries are reused. */
+const getOrm = memoizeByObject((connection: SqlConnection): Orm =>
+  drizzle(async (sql, parameters, method) => {
+    const rows = await connection.executeQuery(sql, parameters);
+    return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
+  }),
+);
+
 async function runWithOrm<T>(
   connection: SqlConnection,
   operation: DatabaseOperation<T>,
 ): Promise<T> {
-  const orm = drizzle(async (sql, parameters, method) => {
-    const rows = await connection.executeQuery(sql, parameters);
-    return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
-  });
   try {
-    return await operation(orm);
+    return await operation(getOrm(connection));
   } catch (error) {
     // A DrizzleQueryError message lists the bound parameters, which are health values.
     throw error instanceof DrizzleQueryError ? error.cause : error;

@@ -1,10 +1,13 @@
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/profile/settings';
 
 import type { Orm } from './database';
+import { memoizeByObject } from './memoizeByObject';
 import { settingsTable, SINGLETON_ID } from './schema';
 
+const getSettingsQuery = memoizeByObject((orm: Orm) => orm.select().from(settingsTable).prepare());
+
 export async function getSettings(orm: Orm): Promise<Settings> {
-  const [row] = await orm.select().from(settingsTable);
+  const [row] = await getSettingsQuery(orm).all();
   if (!row) return DEFAULT_SETTINGS;
   const { id, ...settings } = row;
   return settings;

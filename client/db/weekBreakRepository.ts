@@ -1,10 +1,15 @@
 import type { WeekBreak } from '@/domain/week/weekBreak';
 
 import type { Orm } from './database';
+import { memoizeByObject } from './memoizeByObject';
 import { weekBreakTable } from './schema';
 
+const getBreaksQuery = memoizeByObject((orm: Orm) =>
+  orm.select().from(weekBreakTable).orderBy(weekBreakTable.midweekDate).prepare(),
+);
+
 export async function listWeekBreaks(orm: Orm): Promise<WeekBreak[]> {
-  return orm.select().from(weekBreakTable).orderBy(weekBreakTable.midweekDate);
+  return getBreaksQuery(orm).all();
 }
 
 export async function upsertWeekBreak(orm: Orm, weekBreak: WeekBreak): Promise<void> {

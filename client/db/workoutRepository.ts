@@ -12,6 +12,7 @@ import {
   max,
   min,
   sql,
+  type Placeholder,
   type SQL,
 } from 'drizzle-orm/sql';
 
@@ -25,25 +26,38 @@ import { scoreWorkout, type Workout } from '@/domain/workout/workout';
 import type { RecentWorkout } from '@/domain/workout/workoutSuggestions';
 
 import type { Orm } from './database';
+import { memoizeByObject } from './memoizeByObject';
 import { createRecordFilter } from './recordFilter';
 import { workoutTable } from './schema';
 
+type DateRange = Record<'firstDate' | 'lastDate', string | Placeholder>;
+
 /**
- * Matches the visible workouts of the `weekCount` weeks that end with `lastWeekStartDate`, and of
- * two days on each side: an overlap can cross a week boundary, also between different UTC offsets.
+ * Covers the `weekCount` weeks that end with `lastWeekStartDate`, and two days on each side: an
+ * overlap can cross a week boundary, also between different UTC offsets.
  */
-function createWeeksFilter(lastWeekStartDate: string, weekCount: number): SQL | undefined {
-  const firstDate = addCalendarDays(addCalendarWeeks(lastWeekStartDate, 1 - weekCount), -2);
-  const lastDate = addCalendarDays(getWeekEndDate(lastWeekStartDate), 2);
+function getWeeksRange(lastWeekStartDate: string, weekCount: number): DateRange {
+  return {
+    firstDate: addCalendarDays(addCalendarWeeks(lastWeekStartDate, 1 - weekCount), -2),
+    lastDate: addCalendarDays(getWeekEndDate(lastWeekStartDate), 2),
+  };
+}
+
+function createVisibleFilter({ firstDate, lastDate }: DateRange): SQL | undefined {
   return and(between(workoutTable.localDate, firstDate, lastDate), eq(workoutTable.hidden, false));
 }
+
+const getDateRangeQuery = memoizeByObject((orm: Orm) => {
+  const range = { firstDate: sql.placeholder('firstDate'), lastDate: sql.placeholder('lastDate') };
+  return orm.select().from(workoutTable).where(createVisibleFilter(range)).prepare();
+});
 
 export async function listWorkoutsAroundWeeks(
   orm: Orm,
   lastWeekStartDate: string,
   weekCount: number,
 ): Promise<Workout[]> {
-  return orm.select().from(workoutTable).where(createWeeksFilter(lastWeekStartDate, weekCount));
+  return getDateRangeQuery(orm).all(getWeeksRange(lastWeekStartDate, weekCount));
 }
 
 /** Returns the visible workouts from `firstDate` on that have a `recordFault`. */
@@ -102,7 +116,7 @@ export async function listSummaryWorkouts(
       hrSampleCount: workoutTable.hrSampleCount,
     })
     .from(workoutTable)
-    .where(createWeeksFilter(lastWeekStartDate, weekCount));
+    .where(createVisibleFilter(getWeeksRange(lastWeekStartDate, weekCount)));
 }
 
 type CountableRow = [
@@ -142,7 +156,7 @@ export async function listCountableWorkouts(
   const [result] = await orm
     .select({ json: sql<string>`json_group_array(json_array${columns})` })
     .from(workoutTable)
-    .where(createWeeksFilter(lastWeekStartDate, weekCount));
+    .where(createVisibleFilter(getWeeksRange(lastWeekStartDate, weekCount)));
   const rows: CountableRow[] = JSON.parse(result?.json ?? '[]');
   return rows.map((row) => ({
     source: row[0],
