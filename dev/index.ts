@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { InteractionManager } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { startImportTriggers } from '@/usecases/import/importTriggers';
@@ -9,10 +10,14 @@ import { previewServices } from './previewServices';
 
 /** SQLite's worker starts only while the main thread is free. It then loads in parallel with React. */
 const WORKER_START_DELAY_MS = 20;
+const LIST_BATCH_DEADLINE_MS = 16;
 
 function renderPreview(): void {
   // Hides inactive tabs on web, as is the default on a phone.
   enableScreens();
+  // With a deadline, a list schedules its rows by timer, as on a phone. Chromium can withhold the
+  // default idle callback until the next frame, which leaves the list truncated.
+  InteractionManager.setDeadline(LIST_BATCH_DEADLINE_MS);
   window.devControls = devControls;
   registerRootComponent(PreviewPage);
 }

@@ -92,6 +92,7 @@ test(
     await app.getField('Search activities').fill('Píng pong');
     await expect(app.getButton(/ MET/)).toHaveText([/Table tennis/]);
     await app.getField('Search activities').fill('');
+    await app.getField('Search activities').blur();
     await expect(app.getButton(/^Snowshoeing/)).toBeVisible();
     await expectAccessibleScreen(app);
     await app.getButton('Table tennis, 4.0 MET').click();

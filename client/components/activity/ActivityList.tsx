@@ -1,10 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { Keyboard, SectionList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/FlexLayout';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/ScreenLayout';
 import { renderScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import {
@@ -36,13 +37,15 @@ interface ActivitySection {
 interface ListContent {
   sections: ActivitySection[];
   status: string;
+  isTruncated?: boolean;
 }
 
-/** One or two letters match up to half of the table, so only their best matches are listed. */
-const SHORT_QUERY_LENGTH = 2;
-const SHORT_QUERY_RESULT_COUNT = 8;
+/** The rows that fit above a phone's keyboard. A keystroke renders no more. */
+const BEST_RESULT_COUNT = 5;
 /** One screenful. */
 const INITIAL_ROW_COUNT = 14;
+/** In screen heights. The default mounts all rows, which the first keystroke must then remove. */
+const TYPING_WINDOW_SIZE = 2;
 
 const CATEGORY_SECTIONS = [...new Set(ACTIVITIES.map(({ category }) => category))].map(
   (category) => ({
@@ -51,7 +54,7 @@ const CATEGORY_SECTIONS = [...new Set(ACTIVITIES.map(({ category }) => category)
   }),
 );
 
-function getListContent(query: string): ListContent {
+function getListContent(query: string, isExpanded: boolean): ListContent {
   if (query === '') {
     return { sections: CATEGORY_SECTIONS, status: formatCount(ACTIVITIES.length, 'result') };
   }
@@ -62,10 +65,15 @@ function getListContent(query: string): ListContent {
       status: 'Nothing matches that. Try another word, or use Other.',
     };
   }
-  if (query.length <= SHORT_QUERY_LENGTH && matches.length > SHORT_QUERY_RESULT_COUNT) {
+  const bestMatches = matches.filter(
+    ({ key }, index) => index < BEST_RESULT_COUNT || key === OTHER_KEY,
+  );
+  // The button would take the height of a single hidden row.
+  if (!isExpanded && matches.length > bestMatches.length + 1) {
     return {
-      sections: [{ data: matches.slice(0, SHORT_QUERY_RESULT_COUNT) }],
-      status: `Best ${SHORT_QUERY_RESULT_COUNT} of ${matches.length} results`,
+      sections: [{ data: bestMatches }],
+      status: `Best ${bestMatches.length} of ${matches.length} results`,
+      isTruncated: true,
     };
   }
   return { sections: [{ data: matches }], status: formatCount(matches.length, 'result') };
@@ -96,8 +104,26 @@ export function ActivityList({
 }: ActivityListProps): ReactNode {
   const colors = useColors();
   const [query, setQuery] = useState('');
-  const { sections, status } = getListContent(query.trim());
+  const [isTyping, setIsTyping] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { sections, status, isTruncated } = getListContent(query.trim(), isExpanded);
   useAnnouncement(query === '' ? null : status);
+
+  function startTyping(): void {
+    setIsTyping(true);
+    // The first search builds the index, which would otherwise delay a keystroke.
+    searchActivities(WALKING_KEY);
+  }
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    setIsExpanded(false);
+  }
+
+  function showAllResults(): void {
+    Keyboard.dismiss();
+    setIsExpanded(true);
+  }
 
   return (
     <View style={[SCREEN_CONTENT_STYLE, styles.fill]}>
@@ -105,6 +131,7 @@ export function ActivityList({
         sections={sections}
         keyExtractor={getRowKey}
         initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={isTyping ? TYPING_WINDOW_SIZE : undefined}
         stickySectionHeadersEnabled={false}
         // On Android, clipping the header would take the focus from its field.
         removeClippedSubviews={false}
@@ -124,14 +151,17 @@ export function ActivityList({
               clearButtonMode="while-editing"
               maxLength={MAX_INPUT_LENGTH}
               value={query}
-              onChangeText={setQuery}
-              // The first search builds the index, which would otherwise delay a keystroke.
-              onFocus={() => searchActivities(WALKING_KEY)}
+              onChangeText={changeQuery}
+              onFocus={startTyping}
+              onBlur={() => setIsTyping(false)}
             />
             <AppText aria-live="polite" variant="caption" color="textMuted">
               {status}
             </AppText>
           </Column>
+        }
+        ListFooterComponent={
+          isTruncated ? <TextButton label="Show all results" onPress={showAllResults} /> : null
         }
         renderSectionHeader={renderSectionHeader}
         renderItem={({ item }) => (

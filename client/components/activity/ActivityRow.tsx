@@ -12,8 +12,8 @@ import { useColors, useIsLargeText } from '@/hooks/useAppearance';
 import { getActivityIconName } from './activityIcons';
 
 export interface ActivityRowOptions {
-  /** Makes each row a button. Must be referentially stable, because rows are memoized. */
-  onSelect?: (key: string) => void;
+  /** Must be referentially stable, because rows are memoized. */
+  onSelect: (key: string) => void;
   /** Displayed below the label, in place of the MET. Define it at module level. */
   Details?: ComponentType<{ activity: Activity }>;
 }
@@ -34,43 +34,46 @@ export const ActivityRow = memo(function ActivityRow({
   const color = isSelected ? 'onPrimary' : 'text';
   const metText = `${formatMet(activity.met)} MET`;
   const isStacked = isLargeText || Details !== undefined;
-  const content = (
+  const text = (
     <>
-      {!isLargeText && <AppIcon name={getActivityIconName(activity.key)} color={color} />}
-      <View style={[styles.fill, !isStacked && styles.inline]}>
-        <AppText
-          variant={isSelected || Details ? 'bodyStrong' : 'body'}
-          color={color}
-          style={!isStacked && styles.fill}
-        >
-          {activity.label}
+      <AppText
+        variant={isSelected || Details ? 'bodyStrong' : 'body'}
+        color={color}
+        style={!isStacked && styles.fill}
+      >
+        {activity.label}
+      </AppText>
+      {Details ? (
+        <Details activity={activity} />
+      ) : (
+        <AppText variant="mono" color={isSelected ? color : 'textMuted'}>
+          {metText}
         </AppText>
-        {Details ? (
-          <Details activity={activity} />
-        ) : (
-          <AppText variant="mono" color={isSelected ? color : 'textMuted'}>
-            {metText}
-          </AppText>
-        )}
-      </View>
+      )}
     </>
   );
-  if (!onSelect) return <View style={[styles.inline, styles.row]}>{content}</View>;
   return (
     <TouchTarget
       aria-label={
         Details ? undefined : `${activity.label}, ${metText}${isSelected ? ', selected' : ''}`
       }
-      style={[styles.inline, styles.row, isSelected && { backgroundColor: colors.primary }]}
+      style={[styles.row, isSelected && { backgroundColor: colors.primary }]}
       onPress={() => onSelect(activity.key)}
     >
-      {content}
+      {!isLargeText && <AppIcon name={getActivityIconName(activity.key)} color={color} />}
+      {isStacked ? <View style={styles.fill}>{text}</View> : text}
     </TouchTarget>
   );
 });
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  row: { marginHorizontal: -SPACING.sm, padding: SPACING.sm, borderRadius: RADIUS.field },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginHorizontal: -SPACING.sm,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.field,
+  },
 });

@@ -13,6 +13,8 @@ import { correctWords } from './spellingCorrection';
 
 /** A match that scores less than this fraction of the best one is omitted. */
 const MIN_RELATIVE_SCORE = 0.1;
+/** Fewer letters are a prefix of too many synonyms, so labels that start with them take precedence. */
+const MIN_RANKED_QUERY_LENGTH = 3;
 const LABEL_WEIGHT = 1.5;
 const SYNONYM_PREFIX_WEIGHT = 0.2;
 const MODIFIER_WEIGHT = 0.2;
@@ -41,6 +43,8 @@ function listLabelCompletions(query: string): Activity[] {
 export function searchActivities(query: string): Activity[] {
   const words = splitWords(query);
   if (words.length === 0) return [...ACTIVITIES];
+  const completions = listLabelCompletions(query);
+  if (query.trim().length < MIN_RANKED_QUERY_LENGTH && completions.length > 0) return completions;
   // On its own, a stop word can be the start of an activity's name.
   const keywords = words.length === 1 ? words : listKeywords(query);
   const correctedWords = correctWords(keywords);
@@ -59,6 +63,5 @@ export function searchActivities(query: string): Activity[] {
   if (matches.length > 0 && !correctedWords.every(isIndexedPrefix))
     rankedActivities.push(getActivity(OTHER_KEY));
   // A label that is being typed never leaves the list, and the shortest one leads it.
-  const completions = listLabelCompletions(query);
   return [...new Set([...completions.slice(0, 1), ...rankedActivities, ...completions])];
 }

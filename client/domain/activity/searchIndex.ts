@@ -30,30 +30,37 @@ export function listStems(text: string): string[] {
 
 export const modifierStems = new Set(listStems(MODIFIER_WORDS));
 
+/** Whole words are indexed too, so that a partly typed suffix matches as a prefix. */
+function listTerms(text: string): string[] {
+  const keywords = listKeywords(text);
+  return [...new Set([...keywords, ...keywords.map(getWordStem)])];
+}
+
+const documents = ACTIVITIES.map(({ key, label, category }) => ({
+  key,
+  terms: listTerms([label, SYNONYMS_BY_KEY[key], SYNONYMS_BY_CATEGORY[category]].join(' ')),
+}));
+const indexedTerms = [...new Set(documents.flatMap(({ terms }) => terms))];
+
 // One field, because MiniSearch weighs a word by its rarity within each field.
 export const searchIndex = new MiniSearch({
   idField: 'key',
   fields: ['text'],
-  // Whole words are indexed too, so that a partly typed suffix matches as a prefix.
-  tokenize: (text) => [...new Set([...listKeywords(text), ...listStems(text)])],
+  tokenize: (text) => text.split(' '),
   // With `b` at 0, a long list of synonyms does not lower an activity's score.
   searchOptions: { tokenize: splitWords, processTerm: getWordStem, bm25: { k: 1, b: 0, d: 0 } },
 });
-searchIndex.addAll(
-  ACTIVITIES.map(({ key, label, category }) => ({
-    key,
-    text: [label, SYNONYMS_BY_KEY[key], SYNONYMS_BY_CATEGORY[category]].join(' '),
-  })),
-);
+searchIndex.addAll(documents.map(({ key, terms }) => ({ key, text: terms.join(' ') })));
 
-export function listMatchingTerms(word: string, options?: SearchOptions): string[] {
+export function listMatchingTerms(word: string, options: SearchOptions): string[] {
   return searchIndex.search(word, options).flatMap(({ terms }) => terms);
 }
 
 export function isIndexedWord(word: string): boolean {
-  return listMatchingTerms(word).length > 0;
+  return indexedTerms.includes(getWordStem(word));
 }
 
 export function isIndexedPrefix(word: string): boolean {
-  return listMatchingTerms(word, { prefix: true }).length > 0;
+  const stem = getWordStem(word);
+  return indexedTerms.some((term) => term.startsWith(stem));
 }

@@ -104,3 +104,19 @@ it('ends with Other when a word matches no activity', () => {
   expect(searchActivities('horse riding').at(-1).key).toBe('other');
   expect(searchActivities('bike riding').at(-1).key).not.toBe('other');
 });
+
+it.each([
+  ['s', ['Stairs', 'Swimming', 'Strength']],
+  [' St ', ['Stairs', 'Strength', 'Stretching']],
+  ['y', ['Yoga']],
+])('lists the labels that start with "%s"', (query, expectedLabels) => {
+  expect(
+    searchActivities(query)
+      .slice(0, 3)
+      .map(({ label }) => label),
+  ).toEqual(expectedLabels);
+});
+
+it('searches the synonyms for two letters that start no label', () => {
+  expect(searchKeys('bi')).toContain('cycling');
+});
