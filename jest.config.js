@@ -11,7 +11,10 @@ function createAppProject(platform, otherPlatform) {
         { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
       ],
     },
-    setupFiles: ['<rootDir>/test/native/setup/keyboardController.ts'],
+    setupFiles: [
+      '<rootDir>/test/native/setup/keyboardController.ts',
+      '<rootDir>/test/native/setup/idleCallbacks.ts',
+    ],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/client/$1' },
   };

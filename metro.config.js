@@ -1,4 +1,17 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
+/** These modules evaluate their imports at once, so that `useEditorPreload` loads the whole editor. */
+const EAGER_MODULE_PATTERN =
+  /^(components\/(editor\/|ui\/Form)|domain\/(input\/|workout\/workout(SavePlan|Evaluation)))/;
+
+const clientDirectory = path.join(__dirname, 'client');
+const blockList = Object.fromEntries(
+  readdirSync(clientDirectory, { recursive: true })
+    .filter((file) => EAGER_MODULE_PATTERN.test(file.replaceAll('\\', '/')))
+    .map((file) => [path.join(clientDirectory, file), true]),
+);
 
 const config = getDefaultConfig(__dirname);
 
@@ -7,7 +20,7 @@ config.cacheVersion = require('./package.json').version;
 config.resolver.sourceExts.push('sql');
 // Inline requires evaluate a module at its first use, which keeps unopened screens out of launch.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 module.exports = config;

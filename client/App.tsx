@@ -34,7 +34,8 @@ function AppContent({ services }: AppProps): ReactNode {
   useEffect(() => {
     if (!isSettled) return;
     hideSplashScreen();
-    void deleteResidualData(getAppContext(services));
+    // Its file operations are synchronous, and would delay the first frame.
+    requestIdleCallback(() => deleteResidualData(getAppContext(services)));
   }, [isSettled, services]);
   useEffect(() => {
     if (fontError) services.diagnostics.recordEvent({ operation: 'loadFonts', error: fontError });

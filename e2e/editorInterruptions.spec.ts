@@ -96,8 +96,11 @@ test('refuses to save an import that was deleted during its edit', async ({
 });
 
 test('can be closed while its read waits', async ({ app, page }) => {
-  // The database runs in a worker, which receives no further statement.
-  await page.evaluate(() => void (Worker.prototype.postMessage = () => undefined));
+  // The database runs in a worker, which receives no further statement, so the write never ends.
+  await page.evaluate(() => {
+    Worker.prototype.postMessage = () => undefined;
+    void window.devControls.addWorkouts([]);
+  });
   await app.getButton('Add workout').click();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await app.getButton('Close').click();

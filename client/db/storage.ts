@@ -22,6 +22,8 @@ export interface Storage extends DatabaseAccess {
   getDatabase(): Promise<Database>;
   /** True once a statement has found corruption in the current file. Other pages stay usable. */
   isCorrupt(): boolean;
+  /** Increases whenever a write is requested or `subscribe` reports a change. */
+  getRevision(): number;
   /** Switches to a new generation that `populate` fills. Earlier files and keys do not change. */
   replaceDatabase<T>(populate: WriteOperation<T>): Promise<T>;
   /** Deletes every generation. An interruption leaves all current data or none. */
@@ -48,8 +50,10 @@ export function createStorage(services: StorageServices): Storage {
   let database: Database | undefined;
   let hasOpenFailed = false;
   let isCorrupt = false;
+  let revision = 0;
 
   function notifyListeners(): void {
+    revision++;
     listeners.forEach((listener) => listener());
   }
 
@@ -99,7 +103,11 @@ export function createStorage(services: StorageServices): Storage {
   return {
     getDatabase,
     read: async (operation) => (await getDatabase()).read(operation),
-    write: async (operation, options) => (await getDatabase()).write(operation, options),
+    async write(operation, options) {
+      revision++;
+      return (await getDatabase()).write(operation, options);
+    },
+    getRevision: () => revision,
     isCorrupt: () => isCorrupt,
     replaceDatabase: (populate) =>
       runFileChange(async () => {

@@ -3,6 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 
 import { HomeNotices } from '@/components/home/HomeNotices';
+import { useEditorPreload } from '@/components/home/useEditorPreload';
 import { ConnectButton } from '@/components/import/ConnectButton';
 import { HealthAccessNotice } from '@/components/import/HealthAccessNotice';
 import { ImportStatusCard } from '@/components/import/ImportStatusCard';
@@ -17,7 +18,7 @@ import { useHasPainted } from '@/hooks/useHasPainted';
 import { useAppState, useCurrentWeek, useToday } from '@/store/selectors';
 
 /** The tallest phones display no more rows below the cards. */
-const INITIAL_ROW_COUNT = 2;
+const INITIAL_ROW_COUNT = 1;
 
 export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactNode {
   const today = useToday();
   // The first frame omits the notices, which await their queries, and the off-screen footer.
   const hasPainted = useHasPainted();
+  useEditorPreload(hasPainted);
   const isImportOn = useAppState((state) => state.snapshot?.settings.healthImport);
   const hasReadFailed = useAppState((state) => state.failure !== null);
   const listRef = useRef<FlatList<Workout>>(null);
@@ -56,7 +58,7 @@ export function HomeScreen(): ReactNode {
           testIdPrefix="home"
           listRef={listRef}
           initialRowCount={INITIAL_ROW_COUNT}
-          banner={isImportOn && <HealthAccessNotice />}
+          banner={hasPainted && isImportOn && <HealthAccessNotice />}
           notices={hasPainted && <HomeNotices />}
           emptyAction={!isImportOn && <ConnectButton onImportEnabled={scrollToTop} />}
           footer={hasPainted && isImportOn && <ImportStatusCard />}

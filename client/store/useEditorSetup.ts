@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import {
+  createPrefetchedSetup,
   loadEditorSetup,
   type EditorRequest,
   type EditorSetup,
@@ -17,10 +18,17 @@ export function useEditorSetup({
   isAboveEditor,
 }: EditorRequest): QueryState<EditorSetup> {
   const context = useAppContext();
-  const [state, setState] = useState<QueryState<EditorSetup>>({ status: 'loading' });
+  const request = useMemo(
+    () => ({ workoutId, prefill, draftId, isAboveEditor }),
+    [workoutId, prefill, draftId, isAboveEditor],
+  );
+  const [prefetched] = useState(() => ({ request, data: createPrefetchedSetup(context, request) }));
+  const [state, setState] = useState<QueryState<EditorSetup>>(
+    prefetched.data ? { status: 'ready', data: prefetched.data } : { status: 'loading' },
+  );
   useEffect(() => {
     function loadSetup(): void {
-      loadEditorSetup(context, { workoutId, prefill, draftId, isAboveEditor }).then(
+      loadEditorSetup(context, request).then(
         (data) => setState({ status: 'ready', data }),
         (error: unknown) => {
           context.services.diagnostics.recordEvent({ operation: 'loadEditorSetup', error });
@@ -28,7 +36,7 @@ export function useEditorSetup({
         },
       );
     }
-    loadSetup();
-  }, [context, workoutId, prefill, draftId, isAboveEditor]);
+    if (!prefetched.data || prefetched.request !== request) loadSetup();
+  }, [context, request, prefetched]);
   return state;
 }

@@ -1,8 +1,4 @@
-import type { Orm } from '@/db/database';
-import { listDrafts } from '@/db/draftRepository';
-import { findLastManualWorkout, listRecentWorkouts } from '@/db/workoutRepository';
-import { addCalendarDays, getDeviceDate } from '@/domain/calendar/dates';
-import { addCalendarWeeks } from '@/domain/calendar/weeks';
+import { getDeviceDate } from '@/domain/calendar/dates';
 import type { Workout } from '@/domain/workout/workout';
 import {
   selectEditDraft,
@@ -16,13 +12,11 @@ import {
   type WorkoutForm,
   type WorkoutPrefill,
 } from '@/domain/workout/workoutForm';
-import {
-  createSuggestions,
-  SUGGESTION_WEEK_COUNT,
-  type WorkoutSuggestions,
-} from '@/domain/workout/workoutSuggestions';
+import type { WorkoutSuggestions } from '@/domain/workout/workoutSuggestions';
+import type { AppServices } from '@/services/types';
 import type { AppContext } from '@/usecases/appContext';
 
+import { getPrefetchedEditorData, readEditorData, type EditorData } from './editorData';
 import { getVisibleWorkout } from './writeUserEdit';
 
 export interface EditorRequest extends Omit<DraftRequest, 'isPrefilled'> {
@@ -41,40 +35,49 @@ export interface EditorSetup {
   draftSelection: DraftSelection;
 }
 
-async function readSuggestions(orm: Orm, today: string): Promise<WorkoutSuggestions> {
-  const firstDate = addCalendarDays(addCalendarWeeks(today, -SUGGESTION_WEEK_COUNT), 1);
-  return createSuggestions(
-    ...(await Promise.all([listRecentWorkouts(orm, firstDate), findLastManualWorkout(orm)])),
-  );
+function createNewSetup(
+  { clock, idGenerator }: AppServices,
+  { suggestions, drafts }: EditorData,
+  { prefill, draftId, isAboveEditor }: EditorRequest,
+): EditorSetup {
+  const now = clock.getCurrentTime();
+  const isPrefilled = prefill !== undefined;
+  return {
+    workoutId: idGenerator.createId(),
+    originalWorkout: null,
+    initialForm: createNewForm(suggestions, now, prefill),
+    suggestions,
+    draftSelection: selectNewWorkoutDraft(drafts, { draftId, isAboveEditor, isPrefilled }, now),
+  };
+}
+
+/** Returns the result of `loadEditorSetup` without a read, or null when it needs one. */
+export function createPrefetchedSetup(
+  context: AppContext,
+  request: EditorRequest,
+): EditorSetup | null {
+  const data = getPrefetchedEditorData(context);
+  return data && request.workoutId === undefined
+    ? createNewSetup(context.services, data, request)
+    : null;
 }
 
 export function loadEditorSetup(
   { services, storage }: AppContext,
-  { workoutId, prefill, ...draftRequest }: EditorRequest,
+  request: EditorRequest,
 ): Promise<EditorSetup> {
+  const { workoutId } = request;
   const now = services.clock.getCurrentTime();
   return storage.read(async (orm) => {
-    const [suggestions, drafts] = await Promise.all([
-      readSuggestions(orm, getDeviceDate(now)),
-      listDrafts(orm),
-    ]);
-    if (workoutId === undefined) {
-      const isPrefilled = prefill !== undefined;
-      return {
-        workoutId: services.idGenerator.createId(),
-        originalWorkout: null,
-        initialForm: createNewForm(suggestions, now, prefill),
-        suggestions,
-        draftSelection: selectNewWorkoutDraft(drafts, { ...draftRequest, isPrefilled }, now),
-      };
-    }
+    const data = await readEditorData(orm, getDeviceDate(now));
+    if (workoutId === undefined) return createNewSetup(services, data, request);
     const originalWorkout = await getVisibleWorkout(orm, workoutId);
     return {
       workoutId,
       originalWorkout,
       initialForm: createEditForm(originalWorkout),
-      suggestions,
-      draftSelection: selectEditDraft(drafts, originalWorkout, now),
+      suggestions: data.suggestions,
+      draftSelection: selectEditDraft(data.drafts, originalWorkout, now),
     };
   });
 }
