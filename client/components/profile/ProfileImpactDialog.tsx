@@ -6,7 +6,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Column } from '@/components/ui/FlexLayout';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { SelectionRow } from '@/components/ui/SelectionRow';
-import { formatWeekStart } from '@/domain/calendar/weekStartName';
+import { getWeekdayName } from '@/domain/calendar/dateFormats';
 import type { EditKinds } from '@/domain/profile/profileEdit';
 import type { ProfileImpact } from '@/usecases/profile/loadProfileImpact';
 
@@ -57,7 +57,7 @@ export function ProfileImpactDialog({
       ))}
       {impact.isWeekStartChanged && (
         <InlineNotice
-          message={`Every week will start on ${formatWeekStart(editor.form.weekStart)}, past weeks too. Their totals and zones may change. No workout is lost.`}
+          message={`Every week will start on ${getWeekdayName(editor.form.weekStart)}, past weeks too. Their totals and zones may change. No workout is lost.`}
         />
       )}
       <FieldError

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Row } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { formatWeekStart } from '@/domain/calendar/weekStartName';
+import { getWeekdayName } from '@/domain/calendar/dateFormats';
 import { useIsLargeText } from '@/hooks/useAppearance';
 
 import type { ProfileDraft } from './useProfileDraft';
@@ -29,7 +29,7 @@ export const WeekStartCard = memo(function WeekStartCard({
             key={weekStart}
             grow
             style={isLargeText ? styles.fullWidth : styles.halfWidth}
-            label={formatWeekStart(weekStart)}
+            label={getWeekdayName(weekStart)}
             isSelected={weekStart === selectedWeekStart}
             onPress={() => setForm((form) => ({ ...form, weekStart }))}
           />

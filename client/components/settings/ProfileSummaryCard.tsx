@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/FlexLayout';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { formatWeekStart } from '@/domain/calendar/weekStartName';
+import { getWeekdayName } from '@/domain/calendar/dateFormats';
 import { getRestingHeartRateNote } from '@/domain/profile/restingHeartRateNote';
 import { formatWeight } from '@/domain/profile/weight';
 import { getHeartRateProfile } from '@/domain/scoring/heartRate';
@@ -31,7 +31,7 @@ export function ProfileSummaryCard({ onEdit }: { onEdit: () => void }): ReactNod
         label="Maximum heart rate"
         value={`${maxHr} ${profile.maxHrSource === 'age' ? '(from age)' : 'bpm'}`}
       />
-      <ValueRow label="Week starts on" value={formatWeekStart(profile.weekStart)} />
+      <ValueRow label="Week starts on" value={getWeekdayName(profile.weekStart)} />
       <ActionButton
         variant="secondary"
         icon="pencil-outline"

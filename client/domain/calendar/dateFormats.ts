@@ -1,12 +1,17 @@
-import { getYear } from './dates';
+import { requireValue } from '@/domain/requireValue';
+
+import { getLocalDate, getYear } from './dates';
 import { getDeviceRegion, isRegionIn } from './region';
 import { getWeekEndDate } from './weeks';
 
 const MONTH_FIRST_REGIONS = 'AS CA CN GU HU JP KP KR LT MH MN MP PH PR TW UM US VI';
+const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+
+let dateLocale: string | undefined;
 
 /** Both locales use Latin digits and the Gregorian calendar, whatever the device's language. */
 function getDateLocale(): string {
-  return isRegionIn(getDeviceRegion(), MONTH_FIRST_REGIONS) ? 'en-US' : 'en-GB';
+  return (dateLocale ??= isRegionIn(getDeviceRegion(), MONTH_FIRST_REGIONS) ? 'en-US' : 'en-GB');
 }
 
 function getTimeLocale(): string {
@@ -33,16 +38,27 @@ function createFormatter(
 // The examples are en-GB.
 /** "18:10" */
 export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' }, getTimeLocale);
-/** "Mon" */
-export const formatShortWeekday = createFormatter({ weekday: 'short' });
-/** "Monday" */
-export const formatWeekday = createFormatter({ weekday: 'long' });
 /** "4 Jan" */
 export const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
 /** "Jan 2027" */
 export const formatMonthAndYear = createFormatter({ month: 'short', year: 'numeric' });
 /** "4 Jan 2027" */
 export const formatDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
+
+/** Gives "Monday" for 1. */
+export function getWeekdayName(dayIndex: number): string {
+  return requireValue(WEEKDAY_NAMES[dayIndex], `WEEKDAY_NAMES[${dayIndex}]`);
+}
+
+/** "Monday" */
+export function formatWeekday(dateOrStart: string): string {
+  return getWeekdayName(new Date(getLocalDate(dateOrStart)).getUTCDay());
+}
+
+/** "Mon" */
+export function formatShortWeekday(dateOrStart: string): string {
+  return formatWeekday(dateOrStart).slice(0, 3);
+}
 
 /**
  * Gives "4 – 10 Jan" or "28 Dec – 3 Jan", with the year when the week lies outside the year of

@@ -36,6 +36,9 @@ export function createOffsetReader(timeZone?: string): OffsetReader {
 
 /** Null until the first refresh, while `Date` is still correct. */
 let readDeviceOffset: OffsetReader | null = null;
+/** Each read is a native call in Hermes, and each render of the editor repeats a dozen. */
+const deviceOffsetsByTimeMs = new Map<number, number>();
+const MAX_CACHED_OFFSET_COUNT = 100;
 
 /**
  * Call it whenever the process resumes. Hermes keeps the time zone of its launch for every
@@ -43,9 +46,15 @@ let readDeviceOffset: OffsetReader | null = null;
  */
 export function refreshDeviceTimeZone(): void {
   readDeviceOffset = createOffsetReader();
+  deviceOffsetsByTimeMs.clear();
 }
 
 /** Returns the device's UTC offset at `time`, in minutes east of UTC. */
 export function getDeviceOffsetMinutes(time: Date): number {
-  return readDeviceOffset?.(time) ?? -Math.round(time.getTimezoneOffset());
+  const offsetMinutes =
+    deviceOffsetsByTimeMs.get(time.getTime()) ?? readDeviceOffset?.(time) ?? null;
+  if (offsetMinutes === null) return -Math.round(time.getTimezoneOffset());
+  if (deviceOffsetsByTimeMs.size >= MAX_CACHED_OFFSET_COUNT) deviceOffsetsByTimeMs.clear();
+  deviceOffsetsByTimeMs.set(time.getTime(), offsetMinutes);
+  return offsetMinutes;
 }

@@ -67,3 +67,13 @@ it.each([
     { numRuns: 500, examples: examples.map((example) => [example]) },
   );
 });
+
+it('gives the same instant a new offset after a time zone change', () => {
+  const time = new Date('2027-01-10T20:30:00Z');
+  const starts = ['Europe/Paris', 'America/New_York'].map((timeZone) => {
+    vi.stubEnv('TZ', timeZone);
+    refreshDeviceTimeZone();
+    return formatDeviceStart(time);
+  });
+  expect(starts).toEqual(['2027-01-10T21:30:00+01:00', '2027-01-10T15:30:00-05:00']);
+});
