@@ -29,6 +29,7 @@ export const previewServices = {
     openHealthSettings: async () => useOverlayState.setState({ settingsPage: 'healthAccess' }),
     openNotificationSettings: async () =>
       useOverlayState.setState({ settingsPage: 'notificationAccess' }),
+    getLocale: () => navigator.language,
     useFontScale: () => useDeviceState((state) => state.fontScale),
   },
   dateTimePicker: { Dialog: PreviewDateTimeDialog },

@@ -1,4 +1,5 @@
 import { createStorage, type Storage } from '@/db/storage';
+import { setDeviceLocale } from '@/domain/calendar/region';
 import type { AppServices } from '@/services/types';
 
 import { createImportQueue, type ImportQueue } from './import/importQueue';
@@ -14,14 +15,19 @@ export interface AppContext {
 
 const contextsByServices = new WeakMap<AppServices, AppContext>();
 
-/** Returns one context per `services`, so that screens and background tasks share a connection. */
-export function getAppContext(services: AppServices): AppContext {
-  const context = contextsByServices.get(services) ?? {
+function createAppContext(services: AppServices): AppContext {
+  setDeviceLocale(services.systemSettings.getLocale());
+  return {
     services,
     storage: createStorage(services),
     importQueue: createImportQueue(),
     triggerRegistry: createTriggerRegistry(services),
   };
+}
+
+/** Returns one context per `services`, so that screens and background tasks share a connection. */
+export function getAppContext(services: AppServices): AppContext {
+  const context = contextsByServices.get(services) ?? createAppContext(services);
   contextsByServices.set(services, context);
   return context;
 }

@@ -63,6 +63,7 @@ export function createTestServices(directory: string, currentTime = DEFAULT_TIME
     deletePdfs: async () => reportExporter.htmlByUri.clear(),
   };
   return {
+    systemSettings: { getLocale: () => 'en-GB' },
     clock,
     diagnostics: createDiagnostics(clock, createMemoryDiagnosticsPlatform()),
     notifier,

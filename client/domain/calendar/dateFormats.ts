@@ -4,46 +4,58 @@ import { getLocalDate, getYear } from './dates';
 import { getDeviceRegion, isRegionIn } from './region';
 import { getWeekEndDate } from './weeks';
 
-const MONTH_FIRST_REGIONS = 'AS CA CN GU HU JP KP KR LT MH MN MP PH PR TW UM US VI';
+// Dates use no `Intl`, which in Hermes is a native call for each value. The examples are British.
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+const MONTH_FIRST_REGIONS = 'AS CA CN GU HU JP KP KR LT MH MN MP PH PR TW UM US VI';
 
-let dateLocale: string | undefined;
+let timeFormat: Intl.DateTimeFormat | undefined;
 
-/** Both locales use Latin digits and the Gregorian calendar, whatever the device's language. */
-function getDateLocale(): string {
-  return (dateLocale ??= isRegionIn(getDeviceRegion(), MONTH_FIRST_REGIONS) ? 'en-US' : 'en-GB');
-}
-
-function getTimeLocale(): string {
+/** Both locales use Latin digits, whatever the device's language. */
+function createTimeFormat(): Intl.DateTimeFormat {
   const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
-  return hour12 ? 'en-US' : 'en-GB';
+  return new Intl.DateTimeFormat(hour12 ? 'en-US' : 'en-GB', {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+  });
 }
 
-/**
- * Returns an English formatter for the wall-clock value of a date or a start. The value is
- * formatted as UTC, so the device's current time zone does not shift it.
- */
-function createFormatter(
-  options: Intl.DateTimeFormatOptions,
-  getLocale: () => string = getDateLocale,
-): (dateOrStart: string) => string {
-  let format: Intl.DateTimeFormat | undefined;
-  return (dateOrStart) => {
-    format ??= new Intl.DateTimeFormat(getLocale(), { ...options, timeZone: 'UTC' });
-    const time = dateOrStart.slice(11, 19) || '00:00:00';
-    return format.format(new Date(`${dateOrStart.slice(0, 10)}T${time}Z`));
-  };
+/** "18:10". The wall-clock time is formatted as UTC, so the device's time zone does not shift it. */
+export function formatTime(start: string): string {
+  timeFormat ??= createTimeFormat();
+  return timeFormat.format(new Date(`${start.slice(0, 16)}Z`));
 }
 
-// The examples are en-GB.
-/** "18:10" */
-export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' }, getTimeLocale);
+function isMonthFirst(): boolean {
+  return isRegionIn(getDeviceRegion(), MONTH_FIRST_REGIONS);
+}
+
+function getDayOfMonth(dateOrStart: string): number {
+  return Number(dateOrStart.slice(8, 10));
+}
+
+function formatMonth(dateOrStart: string): string {
+  const monthIndex = Number(dateOrStart.slice(5, 7)) - 1;
+  return requireValue(MONTH_NAMES[monthIndex], `MONTH_NAMES[${monthIndex}]`);
+}
+
 /** "4 Jan" */
-export const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
+export function formatDayAndMonth(dateOrStart: string): string {
+  const day = getDayOfMonth(dateOrStart);
+  const month = formatMonth(dateOrStart);
+  return isMonthFirst() ? `${month} ${day}` : `${day} ${month}`;
+}
+
 /** "Jan 2027" */
-export const formatMonthAndYear = createFormatter({ month: 'short', year: 'numeric' });
+export function formatMonthAndYear(dateOrStart: string): string {
+  return `${formatMonth(dateOrStart)} ${getYear(dateOrStart)}`;
+}
+
 /** "4 Jan 2027" */
-export const formatDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
+export function formatDate(dateOrStart: string): string {
+  return `${formatDayAndMonth(dateOrStart)}${isMonthFirst() ? ',' : ''} ${getYear(dateOrStart)}`;
+}
 
 /** Gives "Monday" for 1. */
 export function getWeekdayName(dayIndex: number): string {
@@ -60,16 +72,11 @@ export function formatShortWeekday(dateOrStart: string): string {
   return formatWeekday(dateOrStart).slice(0, 3);
 }
 
-/**
- * Gives "4 – 10 Jan" or "28 Dec – 3 Jan", with the year when the week lies outside the year of
- * `today`. Hermes has no `Intl.DateTimeFormat.formatRange`.
- */
+/** Gives "4 – 10 Jan" or "28 Dec – 3 Jan", with the year when the week lies outside that of `today`. */
 export function formatWeekRange(weekStartDate: string, today: string): string {
   const endDate = getWeekEndDate(weekStartDate);
   const isOtherYear = getYear(endDate) < getYear(today) || getYear(weekStartDate) > getYear(today);
-  const startText = formatDayAndMonth(weekStartDate);
-  const endText = isOtherYear ? formatDate(endDate) : formatDayAndMonth(endDate);
-  const isSameMonth = weekStartDate.slice(0, 7) === endDate.slice(0, 7);
-  const leadingDay = isSameMonth ? /^\d+\.?(?= )/.exec(startText)?.[0] : undefined;
-  return `${leadingDay ?? startText} – ${endText}`;
+  const sharesMonth = !isMonthFirst() && formatMonth(weekStartDate) === formatMonth(endDate);
+  const startText = sharesMonth ? getDayOfMonth(weekStartDate) : formatDayAndMonth(weekStartDate);
+  return `${startText} – ${isOtherYear ? formatDate(endDate) : formatDayAndMonth(endDate)}`;
 }

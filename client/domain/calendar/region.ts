@@ -1,5 +1,7 @@
 /** Language, optional script, region. Hermes has no `Intl.Locale`. */
 const REGION_SUBTAG = /^[a-z]{2,3}(?:[-_][a-z]{4})?[-_]([a-z]{2})(?![a-z])/i;
+/** iOS appends a Region that differs from that of the language: "en_US@rg=gbzzzz". */
+const REGION_OVERRIDE = /[@;]rg=([a-z]{2})/i;
 
 /** The territories whose `firstDay` is not Monday in Unicode CLDR 48. 0 is Sunday. */
 const WEEK_START_REGIONS = [
@@ -17,12 +19,18 @@ const MONDAY = 1;
 export type Region = string | undefined;
 
 export function getLocaleRegion(locale: string): Region {
-  return REGION_SUBTAG.exec(locale)?.[1]?.toUpperCase();
+  return (REGION_OVERRIDE.exec(locale) ?? REGION_SUBTAG.exec(locale))?.[1]?.toUpperCase();
 }
 
-/** On iOS, Hermes drops a region override: "en_US@rg=gbzzzz" gives "US". */
+let deviceRegion: Region;
+
+/** `getAppContext` calls it before anything formats a date. */
+export function setDeviceLocale(locale: string): void {
+  deviceRegion = getLocaleRegion(locale);
+}
+
 export function getDeviceRegion(): Region {
-  return getLocaleRegion(new Intl.DateTimeFormat().resolvedOptions().locale);
+  return deviceRegion;
 }
 
 /** `regions` is a space-separated list of codes. */

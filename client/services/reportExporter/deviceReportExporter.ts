@@ -2,6 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { getDeviceRegion } from '@/domain/calendar/region';
+
 import { getPaperSize } from './paperSize';
 import type { ReportExporter } from './types';
 
@@ -12,7 +14,7 @@ export const deviceReportExporter: ReportExporter = {
   async createPdf(html, fileName) {
     const { uri } = await printToFileAsync({
       html,
-      ...getPaperSize(new Intl.DateTimeFormat().resolvedOptions().locale),
+      ...getPaperSize(getDeviceRegion()),
       // Android's WebView otherwise applies the system text size to the page.
       textZoom: 100,
     });

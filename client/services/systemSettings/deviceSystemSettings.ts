@@ -1,11 +1,24 @@
 import { openSettings } from 'expo-linking';
-import { useWindowDimensions } from 'react-native';
+import { I18nManager, Platform, Settings, useWindowDimensions } from 'react-native';
 
 import { openHealthSettings } from './openHealthSettings';
 import type { SystemSettings } from './types';
 
+/**
+ * Hermes's `Intl` drops an iPhone's Region when it differs from that of the language. It serves only
+ * an iPhone whose language has no region, which has no `AppleLocale`.
+ */
+function getLocale(): string {
+  const locale: string | null | undefined =
+    Platform.OS === 'ios'
+      ? Settings.get('AppleLocale')
+      : I18nManager.getConstants().localeIdentifier;
+  return locale ?? new Intl.DateTimeFormat().resolvedOptions().locale;
+}
+
 export const deviceSystemSettings: SystemSettings = {
   openHealthSettings,
   openNotificationSettings: openSettings,
+  getLocale,
   useFontScale: () => useWindowDimensions().fontScale,
 };

@@ -5,6 +5,8 @@ export interface SystemSettings {
    */
   openHealthSettings(): Promise<void>;
   openNotificationSettings(): Promise<void>;
+  /** Returns the device's locale at launch, such as "en-GB" or "en_US@rg=gbzzzz". */
+  getLocale(): string;
   /** React hook that returns the system text size multiplier; 1 is the default size. */
   useFontScale(): number;
 }

@@ -5,6 +5,7 @@ import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, dirname } from 'node:path';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
+import { setDeviceLocale } from '@/domain/calendar/region';
 import { deviceReportExporter as exporter } from '@/services/reportExporter/deviceReportExporter';
 
 import { createAppSandbox, File, Paths } from '../fakes/fakeFileSystem';
@@ -54,7 +55,7 @@ it.each([
   ['zh-Hans-US', US_LETTER],
   ['es-MX-u-hc-h23', US_LETTER],
 ])('prints for locale %s on %o, whatever the system text size', async (locale, paperSize) => {
-  vi.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ locale });
+  setDeviceLocale(locale);
   await exporter.createPdf('report', FILE_NAME);
   expect(printToFileAsync).toHaveBeenLastCalledWith({
     html: 'report',

@@ -62,6 +62,12 @@ function createLibraries(device) {
       hide: () => void (device.isSplashVisible = false),
     },
     'expo-sqlite': sqlite,
+    'react-native/Libraries/ReactNative/NativeI18nManager': {
+      getConstants: () => ({ localeIdentifier: device.locale }),
+    },
+    'react-native/Libraries/Settings/NativeSettingsManager': {
+      getConstants: () => ({ settings: { AppleLocale: device.locale } }),
+    },
     'react-native-health-connect': device.healthConnect.library,
   };
 }
@@ -71,6 +77,7 @@ export function installFakeDevice() {
   const deleteSandbox = fileSystem.createAppSandbox();
   const sandboxPath = dirname(Paths.document.path);
   const device = {
+    locale: 'en_GB',
     healthKit: createFakeHealthKit(),
     healthConnect: createFakeHealthConnect(),
     notifications: createFakeNotifications(),

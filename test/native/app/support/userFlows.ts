@@ -10,15 +10,17 @@ export function expectHomeTotal(app, expectedTotal: string) {
   expect(app.screen.getByTestId('home-total').props.children).toBe(expectedTotal);
 }
 
-export async function completeOnboarding(app, healthChoice: 'Connect' | 'Skip for now') {
+export async function openProfileStep(app) {
   for (const title of [FIRST_STEP_TITLE, 'See a week add up', 'Your data stays with you']) {
     app.expectHeading(title);
     await app.pressButton('Next');
   }
   await app.pressControl('checkbox', 'I understand and accept this');
   await app.pressButton('Next');
-  // The default unit and first day of the week follow the process locale.
-  for (const name of ['kg', 'Monday']) await app.pressControl('radio', name);
+}
+
+export async function completeOnboarding(app, healthChoice: 'Connect' | 'Skip for now') {
+  await openProfileStep(app);
   await app.enterText(/^Weight/, '70');
   await app.enterText('Birth year', '1960');
   await app.pressButton('Next');
