@@ -18,13 +18,13 @@ import { useHasPainted } from '@/hooks/useHasPainted';
 import { useAppState, useCurrentWeek, useToday } from '@/store/selectors';
 
 /** The tallest phones display no more rows below the cards. */
-const INITIAL_ROW_COUNT = 1;
+const INITIAL_ROW_COUNT = 2;
 
 export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const week = useCurrentWeek();
   const today = useToday();
-  // The first frame omits the notices, which await their queries, and the off-screen footer.
+  // The first frame omits the notices, which await their queries, and all that is below the cards.
   const hasPainted = useHasPainted();
   useEditorPreload(hasPainted);
   const isImportOn = useAppState((state) => state.snapshot?.settings.healthImport);
@@ -57,7 +57,7 @@ export function HomeScreen(): ReactNode {
           today={today}
           testIdPrefix="home"
           listRef={listRef}
-          initialRowCount={INITIAL_ROW_COUNT}
+          initialRowCount={hasPainted ? INITIAL_ROW_COUNT : 0}
           banner={hasPainted && isImportOn && <HealthAccessNotice />}
           notices={hasPainted && <HomeNotices />}
           emptyAction={!isImportOn && <ConnectButton onImportEnabled={scrollToTop} />}

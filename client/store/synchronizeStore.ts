@@ -9,6 +9,8 @@ import type { AppStore } from './appStore';
 
 type ForegroundTrigger = 'launch' | 'foreground';
 
+const LAUNCH_IDLE_TIMEOUT_MS = 2000;
+
 /**
  * Loads the snapshot now, after each commit, on foreground and at midnight. Imports now and on
  * foreground. Returns the cleanup.
@@ -16,33 +18,50 @@ type ForegroundTrigger = 'launch' | 'foreground';
 export function synchronizeStore(store: AppStore): () => void {
   const { context, refreshSnapshot } = store.getState();
   let midnightTimer: ReturnType<typeof setTimeout> | undefined;
+  let idleHandle: number | undefined;
   /**
    * The import waits for a loaded snapshot, so that its queries do not delay Home, and so that it
    * follows the retry that opens the storage after a locked keychain.
    */
   let pendingTrigger: ForegroundTrigger | null = 'launch';
 
-  function refreshStore(): void {
-    // The first call needs it too: a background launch can precede the mount by days.
+  /** Reads the time zone, schedules the refresh at midnight, and returns today's date. */
+  function refreshCalendar(): string {
     refreshDeviceTimeZone();
     const now = context.services.clock.getCurrentTime();
-    const midnight = parseDeviceTime(`${addCalendarDays(getDeviceDate(now), 1)}T00:00`);
+    const today = getDeviceDate(now);
+    const midnight = parseDeviceTime(`${addCalendarDays(today, 1)}T00:00`);
     clearTimeout(midnightTimer);
     midnightTimer = setTimeout(refreshStore, midnight.getTime() - now.getTime());
+    return today;
+  }
+
+  function refreshStore(): void {
+    refreshCalendar();
     void refreshSnapshot();
   }
 
   async function runImport(trigger: ForegroundTrigger): Promise<void> {
-    pendingTrigger = null;
     if (!store.getState().snapshot?.settings.healthImport) return;
     const failure = await importWorkouts(context, trigger);
     // Health access can have been granted in the system settings, after a refusal in the app.
     if (!failure && AppState.currentState !== 'background') await offerNotifications(context);
   }
 
+  /**
+   * Follows the first screen, because the first use of `Intl` is slow. The zone is out of date only
+   * when a background launch has preceded the mount.
+   */
+  function completeLaunch(): void {
+    if (refreshCalendar() !== store.getState().snapshot?.today) void refreshSnapshot();
+    void runImport('launch');
+  }
+
   const unsubscribeStore = store.subscribe(({ snapshot, failure }, previousState) => {
-    const hasLoaded = !failure && snapshot !== previousState.snapshot;
-    if (pendingTrigger && hasLoaded) void runImport(pendingTrigger);
+    if (!pendingTrigger || failure || snapshot === previousState.snapshot) return;
+    if (pendingTrigger === 'foreground') void runImport(pendingTrigger);
+    else idleHandle = requestIdleCallback(completeLaunch, { timeout: LAUNCH_IDLE_TIMEOUT_MS });
+    pendingTrigger = null;
   });
   const unsubscribeStorage = context.storage.subscribe(refreshSnapshot);
   const appStateSubscription = AppState.addEventListener('change', (status) => {
@@ -50,8 +69,9 @@ export function synchronizeStore(store: AppStore): () => void {
     pendingTrigger = 'foreground';
     refreshStore();
   });
-  refreshStore();
+  void refreshSnapshot();
   return () => {
+    if (idleHandle !== undefined) cancelIdleCallback(idleHandle);
     clearTimeout(midnightTimer);
     unsubscribeStore();
     unsubscribeStorage();
