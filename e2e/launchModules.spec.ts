@@ -38,6 +38,25 @@ test('launch evaluates neither the keyboard nor the search library', async ({ ap
   expect(listEvaluatedMarkers(scripts)).toEqual([]);
 });
 
+test('launch creates no date formatter before Home has rendered', async ({ app, editor, page }) => {
+  await app.launchApp('four-weeks');
+  await page.addInitScript(() => {
+    window.homeStates = [];
+    Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
+      construct(DateTimeFormat, args) {
+        window.homeStates.push(
+          document.querySelector('[data-testid=home-total]') ? 'rendered' : 'absent',
+        );
+        return new DateTimeFormat(...args);
+      },
+    });
+  });
+  await app.restartApp();
+  await expect(editor.rows.first()).toBeVisible();
+
+  expect(await page.evaluate(() => window.homeStates[0])).toBe('rendered');
+});
+
 test('an idle Home prepares the editor, which then opens without a read', async ({
   app,
   editor,

@@ -5,16 +5,14 @@ import type { SqlConnection } from '@/services/database/types';
 import { createTaskQueue } from '@/services/taskQueue';
 
 import { isCorruptionError } from './corruption';
-import { memoizeByObject } from './memoizeByObject';
 import { monitorConnection, type MonitoredConnection } from './monitoredConnection';
 import { runTransaction } from './transaction';
 
-export type Orm = SqliteRemoteDatabase;
+/** `connection` serves `selectRows` and bulk statements. */
+export type Orm = SqliteRemoteDatabase & { connection: SqlConnection };
 
 /** Must not call `read` or `write`: it would wait for itself. */
-type DatabaseOperation<T> = (orm: Orm) => Promise<T>;
-/** `connection` is the one behind `orm`, for bulk statements. */
-export type WriteOperation<T> = (orm: Orm, connection: SqlConnection) => Promise<T>;
+export type DatabaseOperation<T> = (orm: Orm) => Promise<T>;
 
 interface WriteOptions {
   /** Skips change listeners, for data that no other screen displays. */
@@ -24,7 +22,7 @@ interface WriteOptions {
 export interface DatabaseAccess {
   read<T>(operation: DatabaseOperation<T>): Promise<T>;
   /** Runs `operation` in one transaction. */
-  write<T>(operation: WriteOperation<T>, options?: WriteOptions): Promise<T>;
+  write<T>(operation: DatabaseOperation<T>, options?: WriteOptions): Promise<T>;
 }
 
 export interface Database extends DatabaseAccess {
@@ -40,20 +38,27 @@ interface DatabaseOptions {
   onCorruption: () => void;
 }
 
-/** One instance for each connection, so that its prepared queries are reused. */
-const getOrm = memoizeByObject((connection: SqlConnection): Orm =>
-  drizzle(async (sql, parameters, method) => {
-    const rows = await connection.executeQuery(sql, parameters);
-    return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
-  }),
-);
+/** Loads Drizzle's query builder at its first use, which `selectRows` keeps out of launch. */
+function createOrm(connection: SqlConnection): Orm {
+  let builder: SqliteRemoteDatabase | undefined;
+  return new Proxy({} as Orm, {
+    get(_, key: keyof Orm) {
+      if (key === 'connection') return connection;
+      builder ??= drizzle(async (sql, parameters, method) => {
+        const rows = await connection.executeQuery(sql, parameters);
+        return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
+      });
+      return builder[key];
+    },
+  });
+}
 
 async function runWithOrm<T>(
   connection: SqlConnection,
   operation: DatabaseOperation<T>,
 ): Promise<T> {
   try {
-    return await operation(getOrm(connection));
+    return await operation(createOrm(connection));
   } catch (error) {
     // A DrizzleQueryError message lists the bound parameters, which are health values.
     throw error instanceof DrizzleQueryError ? error.cause : error;
@@ -62,11 +67,9 @@ async function runWithOrm<T>(
 
 export function runOrmTransaction<T>(
   connection: SqlConnection,
-  operation: WriteOperation<T>,
+  operation: DatabaseOperation<T>,
 ): Promise<T> {
-  return runTransaction(connection, () =>
-    runWithOrm(connection, (orm) => operation(orm, connection)),
-  );
+  return runTransaction(connection, () => runWithOrm(connection, operation));
 }
 
 /**

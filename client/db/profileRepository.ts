@@ -1,14 +1,12 @@
 import type { Profile } from '@/domain/profile/profile';
 
 import type { Orm } from './database';
-import { memoizeByObject } from './memoizeByObject';
 import { profileTable, SINGLETON_ID } from './schema';
-
-const getProfileQuery = memoizeByObject((orm: Orm) => orm.select().from(profileTable).prepare());
+import { selectRows } from './selectRows';
 
 /** Returns null before onboarding has stored a profile. */
 export async function findProfile(orm: Orm): Promise<Profile | null> {
-  const [row] = await getProfileQuery(orm).all();
+  const [row] = await selectRows(orm, profileTable);
   if (!row) return null;
   const { id, ...profile } = row;
   return profile;

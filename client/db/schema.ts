@@ -1,5 +1,9 @@
 import { sql } from 'drizzle-orm/sql';
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer } from 'drizzle-orm/sqlite-core/columns/integer';
+import { real } from 'drizzle-orm/sqlite-core/columns/real';
+import { text } from 'drizzle-orm/sqlite-core/columns/text';
+import { index } from 'drizzle-orm/sqlite-core/indexes';
+import { sqliteTable } from 'drizzle-orm/sqlite-core/table';
 
 /** Primary key of the only row in `profile` and `settings`. */
 export const SINGLETON_ID = 1;

@@ -1,13 +1,11 @@
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/profile/settings';
 
 import type { Orm } from './database';
-import { memoizeByObject } from './memoizeByObject';
 import { settingsTable, SINGLETON_ID } from './schema';
-
-const getSettingsQuery = memoizeByObject((orm: Orm) => orm.select().from(settingsTable).prepare());
+import { selectRows } from './selectRows';
 
 export async function getSettings(orm: Orm): Promise<Settings> {
-  const [row] = await getSettingsQuery(orm).all();
+  const [row] = await selectRows(orm, settingsTable);
   if (!row) return DEFAULT_SETTINGS;
   const { id, ...settings } = row;
   return settings;

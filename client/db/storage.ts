@@ -6,7 +6,7 @@ import {
   runOrmTransaction,
   type Database,
   type DatabaseAccess,
-  type WriteOperation,
+  type DatabaseOperation,
 } from './database';
 import {
   createGeneration,
@@ -25,7 +25,7 @@ export interface Storage extends DatabaseAccess {
   /** Increases whenever a write is requested or `subscribe` reports a change. */
   getRevision(): number;
   /** Switches to a new generation that `populate` fills. Earlier files and keys do not change. */
-  replaceDatabase<T>(populate: WriteOperation<T>): Promise<T>;
+  replaceDatabase<T>(populate: DatabaseOperation<T>): Promise<T>;
   /** Deletes every generation. An interruption leaves all current data or none. */
   destroy(): Promise<void>;
   /**

@@ -1,15 +1,11 @@
 import type { WeekBreak } from '@/domain/week/weekBreak';
 
 import type { Orm } from './database';
-import { memoizeByObject } from './memoizeByObject';
 import { weekBreakTable } from './schema';
-
-const getBreaksQuery = memoizeByObject((orm: Orm) =>
-  orm.select().from(weekBreakTable).orderBy(weekBreakTable.midweekDate).prepare(),
-);
+import { selectRows } from './selectRows';
 
 export async function listWeekBreaks(orm: Orm): Promise<WeekBreak[]> {
-  return getBreaksQuery(orm).all();
+  return selectRows(orm, weekBreakTable, 'order by midweekDate');
 }
 
 export async function upsertWeekBreak(orm: Orm, weekBreak: WeekBreak): Promise<void> {

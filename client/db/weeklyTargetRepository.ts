@@ -1,15 +1,11 @@
 import type { TargetChange } from '@/domain/week/weeklyTarget';
 
 import type { Orm } from './database';
-import { memoizeByObject } from './memoizeByObject';
 import { weeklyTargetTable } from './schema';
-
-const getTargetsQuery = memoizeByObject((orm: Orm) =>
-  orm.select().from(weeklyTargetTable).orderBy(weeklyTargetTable.midweekDate).prepare(),
-);
+import { selectRows } from './selectRows';
 
 export async function listTargetChanges(orm: Orm): Promise<TargetChange[]> {
-  return getTargetsQuery(orm).all();
+  return selectRows(orm, weeklyTargetTable, 'order by midweekDate');
 }
 
 export async function upsertTargetChange(orm: Orm, change: TargetChange): Promise<void> {

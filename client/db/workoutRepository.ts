@@ -12,7 +12,6 @@ import {
   max,
   min,
   sql,
-  type Placeholder,
   type SQL,
 } from 'drizzle-orm/sql';
 
@@ -26,38 +25,33 @@ import { scoreWorkout, type Workout } from '@/domain/workout/workout';
 import type { RecentWorkout } from '@/domain/workout/workoutSuggestions';
 
 import type { Orm } from './database';
-import { memoizeByObject } from './memoizeByObject';
 import { createRecordFilter } from './recordFilter';
 import { workoutTable } from './schema';
-
-type DateRange = Record<'firstDate' | 'lastDate', string | Placeholder>;
+import { selectRows } from './selectRows';
 
 /**
- * Covers the `weekCount` weeks that end with `lastWeekStartDate`, and two days on each side: an
- * overlap can cross a week boundary, also between different UTC offsets.
+ * Returns the first and last date of the `weekCount` weeks that end with `lastWeekStartDate`, widened
+ * by two days: an overlap can cross a week boundary, also between different UTC offsets.
  */
-function getWeeksRange(lastWeekStartDate: string, weekCount: number): DateRange {
-  return {
-    firstDate: addCalendarDays(addCalendarWeeks(lastWeekStartDate, 1 - weekCount), -2),
-    lastDate: addCalendarDays(getWeekEndDate(lastWeekStartDate), 2),
-  };
+function getWeeksRange(lastWeekStartDate: string, weekCount: number): [string, string] {
+  return [
+    addCalendarDays(addCalendarWeeks(lastWeekStartDate, 1 - weekCount), -2),
+    addCalendarDays(getWeekEndDate(lastWeekStartDate), 2),
+  ];
 }
 
-function createVisibleFilter({ firstDate, lastDate }: DateRange): SQL | undefined {
-  return and(between(workoutTable.localDate, firstDate, lastDate), eq(workoutTable.hidden, false));
+function createWeeksFilter(lastWeekStartDate: string, weekCount: number): SQL | undefined {
+  const range = getWeeksRange(lastWeekStartDate, weekCount);
+  return and(between(workoutTable.localDate, ...range), eq(workoutTable.hidden, false));
 }
 
-const getDateRangeQuery = memoizeByObject((orm: Orm) => {
-  const range = { firstDate: sql.placeholder('firstDate'), lastDate: sql.placeholder('lastDate') };
-  return orm.select().from(workoutTable).where(createVisibleFilter(range)).prepare();
-});
-
-export async function listWorkoutsAroundWeeks(
+export function listWorkoutsAroundWeeks(
   orm: Orm,
   lastWeekStartDate: string,
   weekCount: number,
 ): Promise<Workout[]> {
-  return getDateRangeQuery(orm).all(getWeeksRange(lastWeekStartDate, weekCount));
+  const range = getWeeksRange(lastWeekStartDate, weekCount);
+  return selectRows(orm, workoutTable, 'where "localDate" between ? and ? and "hidden" = 0', range);
 }
 
 /** Returns the visible workouts from `firstDate` on that have a `recordFault`. */
@@ -116,7 +110,7 @@ export async function listSummaryWorkouts(
       hrSampleCount: workoutTable.hrSampleCount,
     })
     .from(workoutTable)
-    .where(createVisibleFilter(getWeeksRange(lastWeekStartDate, weekCount)));
+    .where(createWeeksFilter(lastWeekStartDate, weekCount));
 }
 
 type CountableRow = [
@@ -156,7 +150,7 @@ export async function listCountableWorkouts(
   const [result] = await orm
     .select({ json: sql<string>`json_group_array(json_array${columns})` })
     .from(workoutTable)
-    .where(createVisibleFilter(getWeeksRange(lastWeekStartDate, weekCount)));
+    .where(createWeeksFilter(lastWeekStartDate, weekCount));
   const rows: CountableRow[] = JSON.parse(result?.json ?? '[]');
   return rows.map((row) => ({
     source: row[0],

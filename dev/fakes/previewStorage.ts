@@ -11,7 +11,7 @@ import { useDeviceState } from '../deviceState';
 
 const WORKOUT_WRITE_PATTERN = /^(insert into|update|delete from) "workouts"/;
 /** The simulated corrupt page belongs to the index of workouts by date. */
-const DATE_INDEX_READ_PATTERN = /"workouts"\."localDate" between/;
+const DATE_INDEX_READ_PATTERN = /"localDate" between/;
 
 let shouldFailNextWrite = false;
 let currentDatabase: SQLiteDatabase | undefined;

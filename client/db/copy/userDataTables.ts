@@ -5,7 +5,7 @@ import { getTableColumns } from 'drizzle-orm/utils';
 
 import type { UserData, UserDataLists } from '@/domain/backup/userData';
 import { requireValue } from '@/domain/requireValue';
-import type { SqlConnection, SqlValue } from '@/services/database/types';
+import type { SqlValue } from '@/services/database/types';
 
 import { insertRows, splitIntoBatches } from './rowBatches';
 import type { Orm } from '../database';
@@ -55,7 +55,6 @@ function encodeValue(column: SQLiteColumn, row: TableRow): SqlValue {
 /** Deletes every changed row before it inserts any, so that no unique value exists twice. */
 async function writeRowChanges(
   orm: Orm,
-  connection: SqlConnection,
   table: SQLiteTable,
   storedRows: readonly object[],
   nextRows: readonly object[],
@@ -78,7 +77,7 @@ async function writeRowChanges(
   }
   const valueRows = newRows.map((row) => columns.map((column) => encodeValue(column, row)));
   await insertRows(
-    connection,
+    orm.connection,
     getTableName(table),
     columns.map(({ name }) => name).join(),
     valueRows,
@@ -88,7 +87,6 @@ async function writeRowChanges(
 /** Makes the database hold the result of `getNextData`. Run it in a transaction. */
 export async function updateUserData(
   orm: Orm,
-  connection: SqlConnection,
   getNextData: (storedData: UserData) => UserData,
 ): Promise<{ storedData: UserData; nextData: UserData }> {
   const storedData = await readUserData(orm);
@@ -96,13 +94,7 @@ export async function updateUserData(
   if (nextData.profile) await upsertProfile(orm, nextData.profile);
   await upsertSettings(orm, nextData.settings);
   for (const name of LIST_NAMES) {
-    await writeRowChanges(
-      orm,
-      connection,
-      TABLES_BY_LIST_NAME[name],
-      storedData[name],
-      nextData[name],
-    );
+    await writeRowChanges(orm, TABLES_BY_LIST_NAME[name], storedData[name], nextData[name]);
   }
   return { storedData, nextData };
 }

@@ -2,7 +2,6 @@ import { updateUserData } from '@/db/copy/userDataTables';
 import type { Orm } from '@/db/database';
 import { mergeBackup } from '@/domain/backup/mergeBackup';
 import { listVisibleWorkouts, type Backup } from '@/domain/backup/userData';
-import type { SqlConnection } from '@/services/database/types';
 import type { AppContext } from '@/usecases/appContext';
 import { copyRecoverableData } from '@/usecases/lifecycle/recoverData';
 import { replaceDatabase } from '@/usecases/lifecycle/replaceDatabase';
@@ -12,10 +11,8 @@ import {
   type StorageFailure,
 } from '@/usecases/lifecycle/storageFailure';
 
-async function writeBackup(orm: Orm, connection: SqlConnection, backup: Backup): Promise<number> {
-  const { storedData, nextData } = await updateUserData(orm, connection, (data) =>
-    mergeBackup(data, backup),
-  );
+async function writeBackup(orm: Orm, backup: Backup): Promise<number> {
+  const { storedData, nextData } = await updateUserData(orm, (data) => mergeBackup(data, backup));
   const storedIds = new Set(storedData.workouts.map(({ id }) => id));
   return listVisibleWorkouts(nextData).filter(({ id }) => !storedIds.has(id)).length;
 }
@@ -32,15 +29,14 @@ export async function restoreBackup(
 ): Promise<number> {
   const { storage } = context;
   try {
-    if (!storage.isCorrupt())
-      return await storage.write((orm, connection) => writeBackup(orm, connection, backup));
+    if (!storage.isCorrupt()) return await storage.write((orm) => writeBackup(orm, backup));
   } catch (error) {
     const failure = classifyStorageError(error, storage);
     const isKeyStoreBroken = failure === 'key-unavailable' && knownFailure === 'key-store-broken';
     if (!isKeyStoreBroken && !isPermanentFailure(failure)) throw error;
   }
-  return replaceDatabase(context, async (orm, connection) => {
-    if (storage.isCorrupt()) await copyRecoverableData(context, orm, connection);
-    return writeBackup(orm, connection, backup);
+  return replaceDatabase(context, async (orm) => {
+    if (storage.isCorrupt()) await copyRecoverableData(context, orm);
+    return writeBackup(orm, backup);
   });
 }

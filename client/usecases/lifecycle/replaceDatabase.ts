@@ -1,10 +1,10 @@
-import type { WriteOperation } from '@/db/database';
+import type { DatabaseOperation } from '@/db/database';
 import type { AppContext } from '@/usecases/appContext';
 
 /** A running import holds the previous database, so it is cancelled instead of failing. */
 export function replaceDatabase<T>(
   { storage, importQueue }: AppContext,
-  populate: WriteOperation<T>,
+  populate: DatabaseOperation<T>,
 ): Promise<T> {
   importQueue.cancelImports();
   return storage.replaceDatabase(populate);
