@@ -15,14 +15,14 @@ import { RECORDS_PER_TASK, writeEntries } from './importRows';
 /** The records of one transaction. */
 export const RECORDS_PER_BATCH = 50;
 /** Bounds the work of one event-loop task. */
-const SAMPLES_PER_TASK = 3_000;
+const SAMPLES_PER_TASK = 1_000;
 
 /**
  * Android suspends JavaScript timers when the app leaves the foreground, and React Native's
  * `setImmediate` is a microtask. A database reply is a new task that arrives in every app state.
  */
 async function yieldToEventLoop(database: Database): Promise<void> {
-  await database.read(async (orm) => orm.run('select 1'));
+  await database.read(({ connection }) => connection.executeScript('select 1'));
 }
 
 async function readDetails(
@@ -52,6 +52,7 @@ export async function importBatches(
   const { services, database, outcome } = context;
   let profile = context.initialProfile;
 
+  /** The render of the progress card takes a task of its own. */
   function reportProgress(completedCount: number): Promise<void> {
     context.reportProgress({ completedCount, totalCount: reads.length });
     return yieldToEventLoop(database);
@@ -70,10 +71,12 @@ export async function importBatches(
       if (entry.ok && entry.value.kind === 'workout')
         sampleCount += entry.value.value.hrSampleCount;
       completedCount++;
-      if (sampleCount >= SAMPLES_PER_TASK || completedCount % RECORDS_PER_TASK === 0) {
+      const isProgressDue = completedCount % RECORDS_PER_TASK === 0;
+      if (sampleCount >= SAMPLES_PER_TASK || isProgressDue) {
         sampleCount = 0;
-        await reportProgress(completedCount);
+        await yieldToEventLoop(database);
       }
+      if (isProgressDue) await reportProgress(completedCount);
     }
   }
 
@@ -99,7 +102,6 @@ export async function importBatches(
     return 'committed';
   }
 
-  // The first report mounts the progress card, which needs a task of its own.
   if (reads.length > RECORDS_PER_TASK) await reportProgress(0);
   for (let startIndex = 0; ;) {
     const entries: ImportEntry[] = [];
