@@ -35,10 +35,11 @@ test('lists the best matches while typing, and all of them on request', async ({
 
   await field.fill('s');
   await expect(rows).toHaveText([/Stairs/, /Swimming/, /Strength/, /Spin class/, /Stretching/]);
-  await expect(app.getScreen()).toContainText('Best 5 of 12 results');
+  await expect(app.getScreen()).toContainText('Best 5 of 21 results');
 
   await app.getButton('Show all results').click();
-  await expect(rows).toHaveCount(12);
+  await expect(rows).toHaveCount(21);
+  await expect(rows.nth(5)).toBeFocused();
   await expect(app.getButton('Show all results')).toHaveCount(0);
 
   await field.fill('llama walking');

@@ -6,15 +6,9 @@ import {
   useState,
   type RefObject,
 } from 'react';
-import {
-  AccessibilityInfo,
-  Keyboard,
-  Platform,
-  type ScrollView,
-  type Text,
-  type View,
-} from 'react-native';
+import { Keyboard, type ScrollView, type Text, type View } from 'react-native';
 
+import { moveAccessibilityFocus } from '@/components/ui/accessibilityFocus';
 import { SPACING } from '@/constants/spacing';
 import type { AboutSectionId, RootScreenProps } from '@/navigation/routes';
 
@@ -33,11 +27,6 @@ interface SectionNavigation {
 }
 
 export const SectionNavigatorContext = createContext<SectionNavigator | null>(null);
-
-function focusHeading(heading: Text): void {
-  if (Platform.OS === 'web') heading.focus();
-  else AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
-}
 
 /**
  * Treats the route's `section` param as a request to scroll, and clears it when done. The sections
@@ -67,7 +56,7 @@ export function useSectionNavigation({
     if (!heading || !contentRef.current) return;
     heading.measureLayout(contentRef.current, (_left, top) => {
       scrollRef.current?.scrollTo({ y: top - SPACING.lg, animated: false });
-      focusHeading(heading);
+      moveAccessibilityFocus(heading);
     });
     navigation.setParams({ section: undefined });
   }, [areSectionsMounted, navigation, requestedId]);

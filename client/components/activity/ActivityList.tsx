@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, SectionList, StyleSheet, View } from 'react-native';
 
+import { moveAccessibilityFocus } from '@/components/ui/accessibilityFocus';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/FlexLayout';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/ScreenLayout';
@@ -45,7 +46,7 @@ const BEST_RESULT_COUNT = 5;
 /** One screenful. */
 const INITIAL_ROW_COUNT = 14;
 /** In screen heights. The default mounts all rows, which the first keystroke must then remove. */
-const TYPING_WINDOW_SIZE = 2;
+const SEARCH_WINDOW_SIZE = 2;
 
 const CATEGORY_SECTIONS = [...new Set(ACTIVITIES.map(({ category }) => category))].map(
   (category) => ({
@@ -84,6 +85,11 @@ function getRowKey(_activity: Activity, index: number): string {
   return String(index);
 }
 
+/** Waits one frame, because a native view is mounted after its ref is set. */
+function focusRow(row: View | null): void {
+  if (row) requestAnimationFrame(() => moveAccessibilityFocus(row));
+}
+
 function renderSectionHeader({ section }: { section: ActivitySection }): ReactElement | null {
   return section.category === undefined ? null : (
     <AppText variant="overline" color="textMuted" headingLevel={2} style={styles.heading}>
@@ -104,13 +110,13 @@ export function ActivityList({
 }: ActivityListProps): ReactNode {
   const colors = useColors();
   const [query, setQuery] = useState('');
-  const [isTyping, setIsTyping] = useState(false);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
   const { sections, status, isTruncated } = getListContent(query.trim(), isExpanded);
   useAnnouncement(query === '' ? null : status);
 
-  function startTyping(): void {
-    setIsTyping(true);
+  function handleSearchFocus(): void {
+    setIsSearchFocused(true);
     // The first search builds the index, which would otherwise delay a keystroke.
     searchActivities(WALKING_KEY);
   }
@@ -131,7 +137,7 @@ export function ActivityList({
         sections={sections}
         keyExtractor={getRowKey}
         initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={isTyping ? TYPING_WINDOW_SIZE : undefined}
+        windowSize={isSearchFocused ? SEARCH_WINDOW_SIZE : undefined}
         stickySectionHeadersEnabled={false}
         // On Android, clipping the header would take the focus from its field.
         removeClippedSubviews={false}
@@ -152,8 +158,8 @@ export function ActivityList({
               maxLength={MAX_INPUT_LENGTH}
               value={query}
               onChangeText={changeQuery}
-              onFocus={startTyping}
-              onBlur={() => setIsTyping(false)}
+              onFocus={handleSearchFocus}
+              onBlur={() => setIsSearchFocused(false)}
             />
             <AppText aria-live="polite" variant="caption" color="textMuted">
               {status}
@@ -164,8 +170,10 @@ export function ActivityList({
           isTruncated ? <TextButton label="Show all results" onPress={showAllResults} /> : null
         }
         renderSectionHeader={renderSectionHeader}
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <ActivityRow
+            // The first added row takes the focus from the button that it replaces.
+            ref={isExpanded && index === BEST_RESULT_COUNT ? focusRow : undefined}
             activity={item}
             isSelected={item.key === selectedKey}
             onSelect={onSelect}

@@ -1,4 +1,4 @@
-import { memo, type ComponentType, type ReactNode } from 'react';
+import { memo, type ComponentType, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '@/components/ui/AppIcon';
@@ -19,11 +19,13 @@ export interface ActivityRowOptions {
 }
 
 interface ActivityRowProps extends ActivityRowOptions {
+  ref?: Ref<View>;
   activity: Activity;
   isSelected: boolean;
 }
 
 export const ActivityRow = memo(function ActivityRow({
+  ref,
   activity,
   isSelected,
   onSelect,
@@ -54,6 +56,7 @@ export const ActivityRow = memo(function ActivityRow({
   );
   return (
     <TouchTarget
+      ref={ref}
       aria-label={
         Details ? undefined : `${activity.label}, ${metText}${isSelected ? ', selected' : ''}`
       }

@@ -44,7 +44,13 @@ export function searchActivities(query: string): Activity[] {
   const words = splitWords(query);
   if (words.length === 0) return [...ACTIVITIES];
   const completions = listLabelCompletions(query);
-  if (query.trim().length < MIN_RANKED_QUERY_LENGTH && completions.length > 0) return completions;
+  if (query.trim().length < MIN_RANKED_QUERY_LENGTH && completions.length > 0) {
+    const [prefix = ''] = words;
+    const wordCompletions = ACTIVITIES.filter(({ key }) =>
+      labelStemsByKey.get(key)?.some((stem) => stem.startsWith(prefix)),
+    );
+    return [...new Set([...completions, ...wordCompletions])];
+  }
   // On its own, a stop word can be the start of an activity's name.
   const keywords = words.length === 1 ? words : listKeywords(query);
   const correctedWords = correctWords(keywords);
