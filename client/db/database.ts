@@ -8,7 +8,7 @@ import { isCorruptionError } from './corruption';
 import { monitorConnection, type MonitoredConnection } from './monitoredConnection';
 import { runTransaction } from './transaction';
 
-/** `connection` serves `selectRows` and bulk statements. */
+/** `connection` is used by `selectRows` and bulk statements. */
 export type Orm = SqliteRemoteDatabase & { connection: SqlConnection };
 
 /** Must not call `read` or `write`: it would wait for itself. */

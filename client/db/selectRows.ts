@@ -7,7 +7,7 @@ import type { SqlValue } from '@/services/database/types';
 import type { Orm } from './database';
 
 /**
- * Returns whole rows of `table`, as `orm.select()` does. It serves the queries of launch and of
+ * Returns whole rows of `table`, as `orm.select()` does. It runs the queries of launch and of
  * every commit, for which Drizzle's builder takes longer than SQLite. `clause` must be a constant.
  */
 export async function selectRows<Table extends SQLiteTable>(

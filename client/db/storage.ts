@@ -22,7 +22,7 @@ export interface Storage extends DatabaseAccess {
   getDatabase(): Promise<Database>;
   /** True once a statement has found corruption in the current file. Other pages stay usable. */
   isCorrupt(): boolean;
-  /** Increases whenever a write is requested or `subscribe` reports a change. */
+  /** Increases at each call of `Storage.write`, and at each change that `subscribe` reports. */
   getRevision(): number;
   /** Switches to a new generation that `populate` fills. Earlier files and keys do not change. */
   replaceDatabase<T>(populate: DatabaseOperation<T>): Promise<T>;

@@ -57,7 +57,8 @@ export function HomeScreen(): ReactNode {
           today={today}
           testIdPrefix="home"
           listRef={listRef}
-          initialRowCount={hasPainted ? INITIAL_ROW_COUNT : 0}
+          initialRowCount={INITIAL_ROW_COUNT}
+          hidesRows={!hasPainted}
           banner={hasPainted && isImportOn && <HealthAccessNotice />}
           notices={hasPainted && <HomeNotices />}
           emptyAction={!isImportOn && <ConnectButton onImportEnabled={scrollToTop} />}

@@ -9,6 +9,7 @@ import type { AppStore } from './appStore';
 
 type ForegroundTrigger = 'launch' | 'foreground';
 
+/** Applies in a browser. React Native ignores it, and runs the callback once its queue is empty. */
 const LAUNCH_IDLE_TIMEOUT_MS = 2000;
 
 /**
@@ -49,8 +50,8 @@ export function synchronizeStore(store: AppStore): () => void {
   }
 
   /**
-   * Follows the first screen, because the first use of `Intl` is slow. The zone is out of date only
-   * when a background launch has preceded the mount.
+   * Runs after the first render, because the first use of `Intl` is slow. The time zone of `Date` is
+   * stale only when a background launch has preceded the mount.
    */
   function completeLaunch(): void {
     if (refreshCalendar() !== store.getState().snapshot?.today) void refreshSnapshot();

@@ -33,6 +33,8 @@ interface WeekViewProps {
   testIdPrefix: string;
   listRef?: Ref<FlatList<Workout>>;
   initialRowCount?: number;
+  /** Keeps the rows out of a screen's first frame. */
+  hidesRows?: boolean;
   /** Displayed above the gauge card. */
   banner?: ReactNode;
   /** Displayed below the gauge card. */
@@ -59,6 +61,7 @@ const WeekList = memo(function WeekList({
   today,
   listRef,
   initialRowCount,
+  hidesRows,
   banner,
   notices,
   emptyAction,
@@ -92,7 +95,7 @@ const WeekList = memo(function WeekList({
   return (
     <FlatList
       ref={listRef}
-      data={week.workouts}
+      data={hidesRows ? null : week.workouts}
       renderItem={renderWorkout}
       initialNumToRender={initialRowCount}
       renderScrollComponent={renderScreenScrollView}

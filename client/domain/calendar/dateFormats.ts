@@ -4,7 +4,7 @@ import { getLocalDate, getYear } from './dates';
 import { getDeviceRegion, isRegionIn } from './region';
 import { getWeekEndDate } from './weeks';
 
-// Dates use no `Intl`, which in Hermes is a native call for each value. The examples are British.
+// Dates use no `Intl`, which in Hermes is a native call for each value. The examples are en-GB.
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 const MONTH_FIRST_REGIONS = 'AS CA CN GU HU JP KP KR LT MH MN MP PH PR TW UM US VI';

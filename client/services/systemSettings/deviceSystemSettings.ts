@@ -5,8 +5,8 @@ import { openHealthSettings } from './openHealthSettings';
 import type { SystemSettings } from './types';
 
 /**
- * Hermes's `Intl` drops an iPhone's Region when it differs from that of the language. It serves only
- * an iPhone whose language has no region, which has no `AppleLocale`.
+ * `AppleLocale` can be absent when the language has no region. `Intl` is only the fallback, because
+ * Hermes drops an iPhone's Region when it differs from that of the language.
  */
 function getLocale(): string {
   const locale: string | null | undefined =
