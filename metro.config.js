@@ -2,7 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
-/** These modules evaluate their imports at once, so that `useEditorPreload` loads the whole editor. */
+/** These modules evaluate their imports at once, so that `useEditorPreload` loads those too. */
 const EAGER_MODULE_PATTERN =
   /^(components\/(editor\/|ui\/Form)|domain\/(input\/|workout\/workout(SavePlan|Evaluation)))/;
 

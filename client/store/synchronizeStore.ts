@@ -13,8 +13,8 @@ type ForegroundTrigger = 'launch' | 'foreground';
 const LAUNCH_IDLE_TIMEOUT_MS = 2000;
 
 /**
- * Loads the snapshot now, after each commit, on foreground and at midnight. Imports now and on
- * foreground. Returns the cleanup.
+ * Loads the snapshot now, after each commit, on foreground and at midnight. Imports after the
+ * first load and on foreground. Returns the cleanup.
  */
 export function synchronizeStore(store: AppStore): () => void {
   const { context, refreshSnapshot } = store.getState();

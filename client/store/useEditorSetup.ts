@@ -22,9 +22,12 @@ export function useEditorSetup({
     () => ({ workoutId, prefill, draftId, isAboveEditor }),
     [workoutId, prefill, draftId, isAboveEditor],
   );
-  const [prefetched] = useState(() => ({ request, data: createPrefetchedSetup(context, request) }));
+  const [prefetchResult] = useState(() => ({
+    request,
+    data: createPrefetchedSetup(context, request),
+  }));
   const [state, setState] = useState<QueryState<EditorSetup>>(
-    prefetched.data ? { status: 'ready', data: prefetched.data } : { status: 'loading' },
+    prefetchResult.data ? { status: 'ready', data: prefetchResult.data } : { status: 'loading' },
   );
   useEffect(() => {
     function loadSetup(): void {
@@ -36,7 +39,7 @@ export function useEditorSetup({
         },
       );
     }
-    if (!prefetched.data || prefetched.request !== request) loadSetup();
-  }, [context, request, prefetched]);
+    if (!prefetchResult.data || prefetchResult.request !== request) loadSetup();
+  }, [context, request, prefetchResult]);
   return state;
 }

@@ -41,7 +41,7 @@ interface ListContent {
   isTruncated?: boolean;
 }
 
-/** The rows that fit above a phone's keyboard. A keystroke renders no more. */
+/** The number of rows that fit above a phone's keyboard. */
 const BEST_RESULT_COUNT = 5;
 /** One screenful. */
 const INITIAL_ROW_COUNT = 14;
@@ -147,7 +147,7 @@ export function ActivityList({
           { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
         ListHeaderComponent={
-          <Column>
+          <Column style={styles.search}>
             {introduction}
             <TextField
               label="Search activities"
@@ -188,5 +188,6 @@ export function ActivityList({
 const styles = StyleSheet.create({
   fill: { flex: 1, paddingBottom: 0 },
   card: { padding: SPACING.lg - 1, borderRadius: RADIUS.card, borderWidth: 1 },
+  search: { paddingBottom: SPACING.sm },
   heading: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });
